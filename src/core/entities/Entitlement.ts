@@ -1,0 +1,10 @@
+import { z } from 'zod';
+
+export const entitlementSchema = z.object({
+  proUnlocked: z.boolean(),
+  productId: z.string(),
+  transactionId: z.string(),
+  verifiedAt: z.iso.datetime(),
+});
+
+export type Entitlement = z.infer<typeof entitlementSchema>;

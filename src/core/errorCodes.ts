@@ -1,0 +1,49 @@
+import { z } from 'zod';
+
+/** Every failure that a screen can explain. `src/i18n/errorMessages.ts` has the text of each. */
+export const errorCodeSchema = z.enum([
+  // General
+  'cancelled',
+  'invalidOptions',
+  'unexpected',
+
+  // Files and storage
+  'diskFull',
+  'documentNotFound',
+  'emptyFile',
+  'fileTooLarge',
+  'fileUnreadable',
+  'newerFormatVersion',
+  'revisionConflict',
+
+  // Engine
+  'engineCrashed',
+  'engineOutdated',
+  'engineWithoutWebAssembly',
+  'outOfMemory',
+
+  // PDF
+  'damagedPage',
+  'damagedPdf',
+  'notPdf',
+  'pageOutOfRange',
+  'tooManyPages',
+  'truncatedPdf',
+
+  // Protection
+  'ownerPasswordRequired',
+  'passwordLockout',
+  'passwordRequired',
+  'unsupportedEncryption',
+  'wrongPassword',
+
+  // Tools
+  'invalidPageRange',
+  'jobInputTooLarge',
+  'jobInterrupted',
+  'proRequired',
+  'tooFewInputs',
+  'tooManyInputs',
+]);
+
+export type ErrorCode = z.infer<typeof errorCodeSchema>;

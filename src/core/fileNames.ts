@@ -1,0 +1,37 @@
+import sanitizeFilename from 'sanitize-filename';
+
+import { truncateUtf8 } from './truncateUtf8';
+
+// File systems allow 255 bytes. The rest is room for an extension and a " (2)" suffix.
+const MAX_STEM_BYTES = 200;
+const EXTENSION_PATTERN = /\.[a-z0-9]{1,10}$/i;
+// Direction overrides can make "fdp.exe" read as "exe.pdf".
+const BIDI_CONTROL_PATTERN = /[\u202a-\u202e\u2066-\u2069]/g;
+
+/** Splits "a.b.pdf" into the stem "a.b" and the extension ".pdf". */
+export function splitFileName(fileName: string): { stem: string; extension: string } {
+  const extension = EXTENSION_PATTERN.exec(fileName)?.[0] ?? '';
+  return { stem: fileName.slice(0, fileName.length - extension.length), extension };
+}
+
+/** Returns a name without directories, control characters or excess length, valid on any system. */
+export function toSafeFileName(fileName: string): string {
+  const { stem, extension } = splitFileName(fileName.replace(BIDI_CONTROL_PATTERN, ''));
+  const safeStem = truncateUtf8(sanitizeFilename(stem, { replacement: '_' }), MAX_STEM_BYTES);
+  const visibleStem = safeStem.replace(/^[\s.]+/, '').trimEnd();
+  return (visibleStem || 'file') + extension;
+}
+
+/** Makes each name safe and appends " (2)", " (3)", ... to repeats, ignoring case. */
+export function toUniqueFileNames(fileNames: string[]): string[] {
+  const usedNames = new Set<string>();
+  return fileNames.map((fileName) => {
+    const { stem, extension } = splitFileName(toSafeFileName(fileName));
+    let uniqueName = stem + extension;
+    for (let copyNumber = 2; usedNames.has(uniqueName.toLowerCase()); copyNumber += 1) {
+      uniqueName = `${stem} (${copyNumber})${extension}`;
+    }
+    usedNames.add(uniqueName.toLowerCase());
+    return uniqueName;
+  });
+}

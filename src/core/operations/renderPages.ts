@@ -1,0 +1,22 @@
+import { z } from 'zod';
+
+import { defineOperation } from '../engine/defineOperation';
+import { rectSchema } from '../geometry/shapes';
+
+/** Renders pages of one PDF, with annotations and field values, to one image file per page. */
+export const renderPages = defineOperation({
+  name: 'renderPages',
+  thread: 'render',
+  optionsSchema: z.object({
+    /** Defaults to every page. */
+    pageIndexes: z.array(z.int().nonnegative()).optional(),
+    /** The image's width. It is reduced where the image would exceed MAX_CANVAS_PIXELS. */
+    widthPx: z.int().positive().default(1000),
+    /** The part of the displayed page to render, in fractions of its width and height. */
+    region: rectSchema.default({ x: 0, y: 0, width: 1, height: 1 }),
+    format: z.enum(['jpeg', 'png']).default('jpeg'),
+  }),
+  resultSchema: z.object({
+    pages: z.array(z.object({ pageIndex: z.int(), widthPx: z.int(), heightPx: z.int() })),
+  }),
+});

@@ -1,0 +1,17 @@
+import { z } from 'zod';
+
+export const assetNameSchema = z.enum([
+  'cjkFallbackFont',
+  'sansFont',
+  'serifFont',
+  'monospaceFont',
+  'handwritingFont',
+]);
+
+export type AssetName = z.infer<typeof assetNameSchema>;
+
+/** Bundled files that the engine loads on demand. */
+export interface AssetStore {
+  /** Returns a URI that `FileStore` can read. */
+  getAssetUri(assetName: AssetName): Promise<string>;
+}

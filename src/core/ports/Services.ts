@@ -1,0 +1,29 @@
+import type { AssetStore } from './AssetStore';
+import type { EngineHost } from './EngineHost';
+import type { FilePicker } from './FilePicker';
+import type { FileSharer } from './FileSharer';
+import type { FileStore } from './FileStore';
+import type { KeyValueStore } from './KeyValueStore';
+import type { PdfView } from './PdfView';
+import type { Printer } from './Printer';
+import type { SqlExecutors } from './SqlExecutor';
+
+/** Everything that the app needs from its platform. An entry point passes it in. */
+export interface Services {
+  // Storage
+  assetStore: AssetStore;
+  fileStore: FileStore;
+  keyValueStore: KeyValueStore;
+  sqlExecutors: SqlExecutors;
+
+  // System features
+  /** Returns a random UUID. */
+  createId: () => string;
+  filePicker: FilePicker;
+  fileSharer: FileSharer;
+  printer: Printer;
+
+  // Native views
+  EngineHost: EngineHost;
+  PdfView: PdfView;
+}

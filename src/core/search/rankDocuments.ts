@@ -1,0 +1,49 @@
+import { sortBy } from 'es-toolkit';
+import Fuse from 'fuse.js';
+
+import type { Document } from '../entities/Document';
+import { isCorrectableTerm, MAX_ERROR_RATIO } from './findClosestWord';
+import { normalizeText } from './normalizeText';
+
+interface DocumentLabels {
+  document: Document;
+  title: string;
+  tags: string;
+}
+
+// Records are immutable, so each is normalized once and not on every keystroke.
+const labelsByDocument = new WeakMap<Document, DocumentLabels>();
+
+/** Returns the documents whose title or tags match every normalized term, best match first. */
+export function rankDocuments(documents: readonly Document[], terms: string[]): Document[] {
+  let candidates = documents.map(getLabels);
+  for (const term of terms) {
+    candidates = matchTerm(candidates, term);
+  }
+  return candidates.map((labels) => labels.document);
+}
+
+function matchTerm(candidates: DocumentLabels[], term: string): DocumentLabels[] {
+  const exactMatches = candidates.filter(
+    ({ title, tags }) => title.includes(term) || tags.includes(term),
+  );
+  if (exactMatches.length > 0 || !isCorrectableTerm(term)) {
+    return sortBy(exactMatches, [({ title }) => (title.includes(term) ? title.length : Infinity)]);
+  }
+  const fuse = new Fuse(candidates, {
+    keys: [{ name: 'title', weight: 2 }, 'tags'],
+    threshold: MAX_ERROR_RATIO,
+    ignoreLocation: true,
+  });
+  return fuse.search(term).map((result) => result.item);
+}
+
+function getLabels(document: Document): DocumentLabels {
+  const labels = labelsByDocument.get(document) ?? {
+    document,
+    title: normalizeText(document.title),
+    tags: normalizeText(document.tags.join(', ')),
+  };
+  labelsByDocument.set(document, labels);
+  return labels;
+}
