@@ -1,0 +1,4 @@
+import type { OperationHandler } from '../runtime/OperationContext';
+
+/** The operations that need the DOM and therefore run on the WebView's main thread. */
+export const pageHandlers: OperationHandler[] = [];

@@ -1,0 +1,80 @@
+import { AppError } from '../../../src/core/AppError';
+import type { Rect } from '../../../src/core/geometry/shapes';
+import { MAX_CANVAS_PIXELS } from '../../../src/core/limits';
+import type { RgbaImage } from '../../runtime/ImageCodec';
+import type { OperationContext } from '../../runtime/OperationContext';
+import { isFallbackFontLoaded, loadFallbackFontIfRequested } from './fallbackFont';
+import type { PdfiumDocument, PdfiumPage } from './PdfiumDocument';
+
+// FPDF_ANNOT and FPDF_REVERSE_BYTE_ORDER (RGBA instead of BGRA) in fpdfview.h.
+const RENDER_FLAGS = 0x01 | 0x10;
+const OPAQUE_WHITE = 0xff_ff_ff_ff;
+const BYTES_PER_PIXEL = 4;
+const WHOLE_PAGE: Rect = { x: 0, y: 0, width: 1, height: 1 };
+
+export interface RenderOptions {
+  /** Reduced where the image would exceed MAX_CANVAS_PIXELS. */
+  widthPx: number;
+  /** The part of the displayed page to render, in fractions of its width and height. */
+  region?: Rect;
+}
+
+/** Renders a page on white as a reader displays it, with its annotations and field values. */
+export async function renderPage(
+  document: PdfiumDocument,
+  pageIndex: number,
+  options: RenderOptions,
+  context: OperationContext,
+): Promise<RgbaImage> {
+  const image = document.withPage(pageIndex, (page) => rasterizePage(page, options));
+  if (!image) {
+    throw new AppError('damagedPage', `PDFium cannot load pageIndex ${pageIndex}`, {
+      pageNumber: pageIndex + 1,
+    });
+  }
+  await loadFallbackFontIfRequested(context);
+  if (isFallbackFontLoaded() && !document.hasFallbackFont) {
+    document.reopen();
+    return renderPage(document, pageIndex, options, context);
+  }
+  return image;
+}
+
+function rasterizePage(
+  { pdfium, handle, formHandle }: PdfiumPage,
+  { widthPx, region = WHOLE_PAGE }: RenderOptions,
+): RgbaImage {
+  const regionWidth = pdfium.FPDF_GetPageWidthF(handle) * region.width;
+  const regionHeight = pdfium.FPDF_GetPageHeightF(handle) * region.height;
+  const aspectRatio = regionWidth / regionHeight;
+  const width = Math.min(widthPx, Math.floor(Math.sqrt(MAX_CANVAS_PIXELS * aspectRatio)));
+  const maxHeight = Math.floor(MAX_CANVAS_PIXELS / width);
+  const height = Math.max(1, Math.min(Math.round(width / aspectRatio), maxHeight));
+
+  const pageWidth = Math.round(width / region.width);
+  const pageHeight = Math.round(height / region.height);
+  const left = -Math.round(region.x * pageWidth);
+  const top = -Math.round(region.y * pageHeight);
+
+  const bitmap = pdfium.FPDFBitmap_Create(width, height, 1);
+  if (bitmap === 0) {
+    throw new AppError('outOfMemory', `cannot allocate a ${width}x${height} bitmap`);
+  }
+  pdfium.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, OPAQUE_WHITE);
+  pdfium.FPDF_RenderPageBitmap(bitmap, handle, left, top, pageWidth, pageHeight, 0, RENDER_FLAGS);
+  pdfium.FPDF_FFLDraw(
+    formHandle,
+    bitmap,
+    handle,
+    left,
+    top,
+    pageWidth,
+    pageHeight,
+    0,
+    RENDER_FLAGS,
+  );
+  const pointer = pdfium.FPDFBitmap_GetBuffer(bitmap);
+  const pixels = pdfium.pdfium.HEAPU8.slice(pointer, pointer + width * height * BYTES_PER_PIXEL);
+  pdfium.FPDFBitmap_Destroy(bitmap);
+  return { data: new Uint8ClampedArray(pixels.buffer), width, height };
+}

@@ -1,0 +1,132 @@
+import { LRUCache } from 'lru-cache';
+
+import { AppError, toAppError } from '../../src/core/AppError';
+import type {
+  EngineMessage,
+  FileCall,
+  ReplyMessage,
+  RunMessage,
+} from '../../src/core/engine/protocol';
+import { FileTransfer } from './FileTransfer';
+import type {
+  EnginePlatform,
+  InputFile,
+  OperationContext,
+  OperationHandler,
+} from './OperationContext';
+
+const CACHE_BUDGET_BYTES = 64_000_000;
+const PROGRESS_INTERVAL_MS = 100;
+
+type Bytes = Uint8Array<ArrayBuffer>;
+
+/** Runs the requests of one thread. The app sends a thread one request at a time. */
+export class OperationRunner {
+  private readonly handlers: OperationHandler[];
+  private readonly platform: EnginePlatform;
+  private readonly postMessage: (message: EngineMessage) => void;
+  private readonly resolversByCallId = new Map<number, (data: string) => void>();
+  private nextCallId = 0;
+  // A file above the budget counts as the whole budget: it evicts the others but stays cached,
+  // so paging through it transfers it once.
+  private readonly fileCache = new LRUCache<string, Bytes>({
+    maxSize: CACHE_BUDGET_BYTES,
+    sizeCalculation: (bytes) => Math.min(bytes.length + 1, CACHE_BUDGET_BYTES),
+  });
+
+  constructor(
+    handlers: OperationHandler[],
+    platform: EnginePlatform,
+    postMessage: (message: EngineMessage) => void,
+  ) {
+    this.handlers = handlers;
+    this.platform = platform;
+    this.postMessage = postMessage;
+  }
+
+  handleMessage(message: RunMessage | ReplyMessage): void {
+    if (message.type === 'run') {
+      void this.runRequest(message);
+      return;
+    }
+    this.resolversByCallId.get(message.callId)?.(message.data);
+    this.resolversByCallId.delete(message.callId);
+  }
+
+  private async runRequest(request: RunMessage): Promise<void> {
+    const { requestId, operationName } = request;
+    const startMs = performance.now();
+    const transfer = new FileTransfer((call) => this.callApp(requestId, call));
+    try {
+      const handler = this.handlers.find(({ operation }) => operation.name === operationName);
+      if (!handler) {
+        throw new AppError('invalidOptions', `operationName "${operationName}" has no handler`);
+      }
+      const result = await handler.run(request.options, this.createContext(request, transfer));
+      await transfer.flushOutputs();
+      const durationMs = performance.now() - startMs - transfer.elapsedMs;
+      this.postMessage({
+        type: 'result',
+        requestId,
+        result,
+        outputs: transfer.outputs,
+        durationMs,
+      });
+    } catch (error) {
+      const { code, message, details } = toAppError(error);
+      if (error instanceof WebAssembly.RuntimeError) {
+        // PDFium's heap is corrupt after a trap, so the app has to replace this thread.
+        this.postMessage({ type: 'crashed', thread: request.thread, message });
+        return;
+      }
+      this.postMessage({ type: 'error', requestId, code, message, details });
+    }
+  }
+
+  private createContext(request: RunMessage, transfer: FileTransfer): OperationContext {
+    const inputFiles = request.inputFiles.map(
+      ({ uri, name, sizeBytes, password }, index): InputFile => ({
+        index,
+        name,
+        sizeBytes,
+        password,
+        readBytes: () => this.readCachedFile(uri, () => transfer.readInput(index, sizeBytes)),
+      }),
+    );
+    let lastProgressMs = performance.now();
+    return {
+      ...this.platform,
+      inputFiles,
+      getInputFile: (index = 0) => {
+        if (index >= inputFiles.length) {
+          throw new AppError('invalidOptions', `inputFiles has no file at index ${index}`);
+        }
+        return inputFiles[index];
+      },
+      readAsset: (assetName) => this.readCachedFile(assetName, () => transfer.readAsset(assetName)),
+      writeFile: (name, bytes, pdfSummary) => transfer.writeOutput(name, bytes, pdfSummary),
+      reportProgress: (fraction) => {
+        // A timer cannot throttle here: synchronous work keeps it from firing.
+        if (performance.now() - lastProgressMs >= PROGRESS_INTERVAL_MS) {
+          lastProgressMs = performance.now();
+          this.postMessage({ type: 'progress', requestId: request.requestId, fraction });
+        }
+      },
+    };
+  }
+
+  private async readCachedFile(cacheKey: string, readFile: () => Promise<Bytes>): Promise<Bytes> {
+    const bytes = this.fileCache.get(cacheKey) ?? (await readFile());
+    this.fileCache.set(cacheKey, bytes);
+    return bytes;
+  }
+
+  private callApp(requestId: number, call: FileCall): Promise<string> {
+    const callId = this.nextCallId;
+    this.nextCallId += 1;
+    return new Promise((resolve) => {
+      this.resolversByCallId.set(callId, resolve);
+      this.postMessage({ type: 'call', requestId, callId, call });
+    });
+  }
+}

@@ -1,0 +1,19 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+import type { LaunchOptions } from '@playwright/test';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Returns the options that start the installed Chromium: CHROMIUM_PATH, or the one on PATH. */
+export function getChromiumLaunchOptions(): LaunchOptions {
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const candidatePaths = EXECUTABLE_NAMES.flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  );
+  const executablePath = process.env.CHROMIUM_PATH ?? candidatePaths.find(existsSync);
+  if (!executablePath) {
+    throw new Error(`None of ${EXECUTABLE_NAMES.join(', ')} is on PATH. Set CHROMIUM_PATH.`);
+  }
+  return { executablePath };
+}

@@ -1,0 +1,4 @@
+import path from 'node:path';
+
+export const PROJECT_DIRECTORY = path.resolve(__dirname, '..');
+export const ENGINE_HTML_PATH = path.join(PROJECT_DIRECTORY, 'assets/generated/engine.html');

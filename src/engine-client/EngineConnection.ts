@@ -1,0 +1,89 @@
+import { AppError } from '../core/AppError';
+import { engineMessageSchema, type AppMessage, type EngineMessage } from '../core/engine/protocol';
+import { Observable } from '../core/Observable';
+import type { EngineHostProps } from '../core/ports/EngineHost';
+
+/** The props for one mount of `EngineHost`. A new `hostId` requires a new mount. */
+export interface HostMount extends EngineHostProps {
+  hostId: number;
+}
+
+export type ConnectionEvent = EngineMessage | { type: 'disconnected' };
+
+/** Owns the lifetime of the engine's WebView: the handshake, its messages and its replacement. */
+export class EngineConnection {
+  /** Null until the first request, so that the app's launch never waits for the engine. */
+  readonly hostMount = new Observable<HostMount | null>(null);
+  private readonly listeners = new Set<(event: ConnectionEvent) => void>();
+  private handshake: Promise<void> | undefined;
+  private postToHost: ((message: string) => void) | undefined;
+  private mountCount = 0;
+
+  /** Mounts the host if none is running, and resolves when the engine accepts requests. */
+  connect(): Promise<void> {
+    this.handshake ??= new Promise((resolve, reject) => this.mountHost(resolve, reject));
+    return this.handshake;
+  }
+
+  /** Unmounts the host, which frees all engine memory and fails every running request. */
+  disconnect(): void {
+    this.hostMount.getValue()?.onTerminate();
+  }
+
+  postMessage(message: AppMessage): void {
+    this.postToHost?.(JSON.stringify(message));
+  }
+
+  /** Returns the function that unsubscribes. */
+  subscribe(listener: (event: ConnectionEvent) => void): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  private mountHost(onReady: () => void, onFailure: (error: AppError) => void): void {
+    this.mountCount += 1;
+    const hostId = this.mountCount;
+    const isMounted = (): boolean => this.hostMount.getValue()?.hostId === hostId;
+
+    this.hostMount.setValue({
+      hostId,
+      onConnect: (postToHost) => {
+        if (isMounted()) {
+          this.postToHost = postToHost;
+          this.postMessage({ type: 'start' });
+        }
+      },
+      onMessage: (text) => {
+        const message = engineMessageSchema.parse(JSON.parse(text));
+        if (message.type === 'ready') {
+          onReady();
+        } else if (message.type === 'unsupported') {
+          onFailure(createUnsupportedError(message.missingFeature));
+        } else if (isMounted()) {
+          this.emitEvent(message);
+        }
+      },
+      onTerminate: () => {
+        if (isMounted()) {
+          this.handshake = undefined;
+          this.postToHost = undefined;
+          this.hostMount.setValue(null);
+          onFailure(new AppError('engineCrashed', `host ${hostId} ended before the handshake`));
+          this.emitEvent({ type: 'disconnected' });
+        }
+      },
+    });
+  }
+
+  private emitEvent(event: ConnectionEvent): void {
+    for (const listener of this.listeners) {
+      listener(event);
+    }
+  }
+}
+
+function createUnsupportedError(missingFeature: string): AppError {
+  // Lockdown Mode removes WebAssembly from an otherwise current WebView.
+  const code = missingFeature === 'WebAssembly' ? 'engineWithoutWebAssembly' : 'engineOutdated';
+  return new AppError(code, `the WebView lacks ${missingFeature}`);
+}

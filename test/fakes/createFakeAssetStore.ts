@@ -1,0 +1,26 @@
+import { readFileSync } from 'node:fs';
+
+import type { AssetName, AssetStore } from '../../src/core/ports/AssetStore';
+import type { MemoryFileStore } from './MemoryFileStore';
+
+const MODULE_PATH_BY_ASSET_NAME: Record<AssetName, string> = {
+  cjkFallbackFont: '../../assets/fonts/DroidSansFallback.ttf',
+  sansFont: '@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf',
+  serifFont: '@expo-google-fonts/noto-serif/400Regular/NotoSerif_400Regular.ttf',
+  monospaceFont: '@expo-google-fonts/noto-sans-mono/400Regular/NotoSansMono_400Regular.ttf',
+  handwritingFont: '@expo-google-fonts/caveat/400Regular/Caveat_400Regular.ttf',
+};
+
+/** Serves the real bundled files from `fileStore`. */
+export function createFakeAssetStore(fileStore: MemoryFileStore): AssetStore {
+  return {
+    async getAssetUri(assetName) {
+      const uri = `file:///bundle/${assetName}`;
+      if (!fileStore.listUris().includes(uri)) {
+        const assetPath = require.resolve(MODULE_PATH_BY_ASSET_NAME[assetName]);
+        fileStore.writeBytes(uri, readFileSync(assetPath));
+      }
+      return uri;
+    },
+  };
+}
