@@ -1,0 +1,32 @@
+import { lookupNumber } from '../lookups';
+import type { Encryption } from './Encryption';
+
+export type Permission =
+  | 'read'
+  | 'copy'
+  | 'print'
+  | 'modify'
+  | 'annotate'
+  | 'fillForms'
+  | 'assemble';
+
+// ISO 32000-2, table 22, which counts bits from 1. Any one of the listed bits grants a permission.
+const BITS_BY_PERMISSION = {
+  print: [3],
+  modify: [4],
+  copy: [5],
+  annotate: [6],
+  fillForms: [6, 9],
+  assemble: [11],
+};
+const REVISION_2_BITS_BY_PERMISSION = { ...BITS_BY_PERMISSION, fillForms: [6], assemble: [4] };
+
+export function isPermitted(encryption: Encryption | undefined, permission: Permission): boolean {
+  if (!encryption || permission === 'read') {
+    return true;
+  }
+  const flags = lookupNumber(encryption.dictionary, 'P') ?? 0;
+  const isRevision2 = lookupNumber(encryption.dictionary, 'R') === 2;
+  const bits = (isRevision2 ? REVISION_2_BITS_BY_PERMISSION : BITS_BY_PERMISSION)[permission];
+  return bits.some((bit) => (flags & (1 << (bit - 1))) !== 0) || encryption.hasOwnerAccess();
+}

@@ -1,0 +1,232 @@
+import {
+  PDFArray,
+  PDFBool,
+  PDFDict,
+  PDFHexString,
+  PDFName,
+  PDFNull,
+  PDFNumber,
+  PDFRef,
+  PDFString,
+  type PDFContext,
+  type PDFObject,
+} from '@cantoo/pdf-lib';
+
+import { DIGIT_ZERO, isDigit, isRegular, Scanner, SLASH } from './Scanner';
+
+const LEFT_PARENTHESIS = 0x28;
+const RIGHT_PARENTHESIS = 0x29;
+const PLUS_SIGN = 0x2b;
+const MINUS_SIGN = 0x2d;
+const PERIOD = 0x2e;
+const LESS_THAN_SIGN = 0x3c;
+const GREATER_THAN_SIGN = 0x3e;
+const CAPITAL_R = 0x52;
+const LEFT_BRACKET = 0x5b;
+const BACKSLASH = 0x5c;
+const RIGHT_BRACKET = 0x5d;
+
+const MAX_NESTING_DEPTH = 200;
+const MAX_FRACTION_SCALE = 1e15;
+// ISO 32000-1, annex C.
+export const MAX_OBJECT_NUMBER = 8_388_607;
+
+/**
+ * Parses PDF syntax into pdf-lib's objects. Like a viewer, it never throws: what it cannot read
+ * becomes null, and an unclosed container ends with its object.
+ */
+export class ObjectParser extends Scanner {
+  private readonly context: PDFContext;
+  // Both spare the string that pdf-lib's own pools need as a key.
+  private readonly namesByHash = new Map<number, PDFName>();
+  private readonly refsByObjectNumber = new Map<number, PDFRef>();
+
+  constructor(bytes: Uint8Array, context: PDFContext) {
+    super(bytes);
+    this.context = context;
+  }
+
+  parseObject(depth = 0): PDFObject {
+    const byte = this.peekByte();
+    if (byte === -1 || depth > MAX_NESTING_DEPTH) {
+      this.position = this.end;
+      return PDFNull;
+    }
+    if (isDigit(byte)) {
+      return this.parseRef() ?? this.parseNumber();
+    }
+    switch (byte) {
+      case SLASH:
+        return this.parseName();
+      case LEFT_BRACKET:
+        return this.parseArray(depth);
+      case LESS_THAN_SIGN:
+        return this.skipKeyword('<<') ? this.parseDictEntries(depth) : this.parseHexString();
+      case LEFT_PARENTHESIS:
+        return this.parseLiteralString();
+      case PLUS_SIGN:
+      case MINUS_SIGN:
+      case PERIOD:
+        return this.parseNumber();
+      default:
+        return this.parseKeyword();
+    }
+  }
+
+  /** Expects a slash at `position`. */
+  parseName(): PDFName {
+    const { bytes, end, position: start } = this;
+    let position = start + 1;
+    let hash = 0;
+    for (; position < end && isRegular(bytes[position]); position += 1) {
+      hash = (hash * 31 + bytes[position]) & 0xff_ffff;
+    }
+    this.position = position;
+    const cachedName = this.namesByHash.get(hash);
+    if (
+      cachedName?.sizeInBytes() === position - start &&
+      this.hasTextAt(start, cachedName.asString())
+    ) {
+      return cachedName;
+    }
+    // PDFName.of decodes only upper-case escapes.
+    const text = this.getText(start + 1, position);
+    const name = PDFName.of(text.replace(/#[\da-f]{2}/gi, (escape) => escape.toUpperCase()));
+    this.namesByHash.set(hash, name);
+    return name;
+  }
+
+  getRef(objectNumber: number, generationNumber: number): PDFRef {
+    let ref = this.refsByObjectNumber.get(objectNumber);
+    if (ref?.generationNumber !== generationNumber) {
+      ref = PDFRef.of(objectNumber, generationNumber);
+      this.refsByObjectNumber.set(objectNumber, ref);
+      // A new object must not take the number of a dangling reference.
+      const reservedNumber = Math.min(objectNumber, MAX_OBJECT_NUMBER);
+      this.context.largestObjectNumber = Math.max(this.context.largestObjectNumber, reservedNumber);
+    }
+    return ref;
+  }
+
+  private parseRef(): PDFRef | undefined {
+    const start = this.position;
+    const objectNumber = this.readInteger();
+    const generationNumber = this.readInteger();
+    if (generationNumber !== -1 && this.peekByte() === CAPITAL_R) {
+      this.position += 1;
+      return this.getRef(objectNumber, generationNumber);
+    }
+    this.position = start;
+    return undefined;
+  }
+
+  private parseNumber(): PDFNumber {
+    const { bytes, end } = this;
+    let { position } = this;
+    const sign = bytes[position] === MINUS_SIGN ? -1 : 1;
+    while (position < end && (bytes[position] === MINUS_SIGN || bytes[position] === PLUS_SIGN)) {
+      position += 1;
+    }
+    let digits = 0;
+    let scale = 1;
+    let isInFraction = false;
+    for (; position < end; position += 1) {
+      const byte = bytes[position];
+      if (byte === PERIOD && !isInFraction) {
+        isInFraction = true;
+      } else if (!isDigit(byte)) {
+        break;
+      } else if (scale < MAX_FRACTION_SCALE) {
+        digits = digits * 10 + byte - DIGIT_ZERO;
+        scale *= isInFraction ? 10 : 1;
+      }
+    }
+    this.position = position;
+    return PDFNumber.of(Number.isFinite(digits) ? (sign * digits) / scale : 0);
+  }
+
+  private parseArray(depth: number): PDFArray {
+    const array = PDFArray.withContext(this.context);
+    this.position += 1;
+    while (this.peekByte() !== RIGHT_BRACKET) {
+      if (this.isAtDictEnd()) {
+        return array;
+      }
+      array.push(this.parseObject(depth + 1));
+    }
+    this.position += 1;
+    return array;
+  }
+
+  private parseDictEntries(depth: number): PDFDict {
+    const entries = new Map<PDFName, PDFObject>();
+    while (!this.isAtDictEnd()) {
+      const key = this.parseObject(depth + 1);
+      if (key instanceof PDFName && !this.isAtDictEnd()) {
+        entries.set(key, this.parseObject(depth + 1));
+      }
+    }
+    this.skipKeyword('>>');
+    return PDFDict.fromMapWithContext(entries, this.context);
+  }
+
+  private isAtDictEnd(): boolean {
+    const byte = this.peekByte();
+    if (byte < GREATER_THAN_SIGN) {
+      return byte === -1;
+    }
+    const { position } = this;
+    return (
+      this.hasTextAt(position, '>>') ||
+      this.hasTextAt(position, 'endobj') ||
+      this.hasTextAt(position, 'stream')
+    );
+  }
+
+  private parseHexString(): PDFHexString {
+    const start = this.position + 1;
+    const closingPosition = this.findText('>', start);
+    const end = closingPosition === -1 ? this.end : closingPosition;
+    this.position = end + 1;
+    return PDFHexString.of(this.getText(start, end).replace(/[^\da-f]/gi, ''));
+  }
+
+  private parseLiteralString(): PDFObject {
+    const { bytes, end, position: start } = this;
+    let openCount = 0;
+    for (let position = start; position < end; position += 1) {
+      const byte = bytes[position];
+      if (byte === BACKSLASH) {
+        position += 1;
+      } else if (byte === LEFT_PARENTHESIS) {
+        openCount += 1;
+      } else if (byte === RIGHT_PARENTHESIS) {
+        openCount -= 1;
+      }
+      if (openCount === 0) {
+        this.position = position + 1;
+        return PDFString.of(removeLineContinuations(this.getText(start + 1, position)));
+      }
+    }
+    this.position = end;
+    return PDFNull;
+  }
+
+  private parseKeyword(): PDFObject {
+    if (this.skipKeyword('true')) {
+      return PDFBool.True;
+    }
+    if (this.skipKeyword('false')) {
+      return PDFBool.False;
+    }
+    do {
+      this.position += 1;
+    } while (this.position < this.end && isRegular(this.bytes[this.position]));
+    return PDFNull;
+  }
+}
+
+/** pdf-lib would keep the line feed of a backslash that is followed by CR LF. */
+function removeLineContinuations(text: string): string {
+  return text.includes('\\\r\n') ? text.replace(/\\\r\n|(\\.)/gs, '$1') : text;
+}

@@ -1,0 +1,18 @@
+import { randomUUID } from 'node:crypto';
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import type { TestFile } from '../../../test/engine/EngineHarness';
+
+/** A PDF that command-line readers can open. */
+export interface PdfOnDisk {
+  filePath: string;
+  /** The user or the owner password. */
+  password?: string;
+}
+
+export function writeToDisk(file: TestFile, directory: string, password?: string): PdfOnDisk {
+  const filePath = path.join(directory, `${randomUUID()}.pdf`);
+  writeFileSync(filePath, file.bytes);
+  return { filePath, password };
+}
