@@ -9,6 +9,10 @@ const MODULE_PATH_BY_ASSET_NAME: Record<AssetName, string> = {
   serifFont: '@expo-google-fonts/noto-serif/400Regular/NotoSerif_400Regular.ttf',
   monospaceFont: '@expo-google-fonts/noto-sans-mono/400Regular/NotoSansMono_400Regular.ttf',
   handwritingFont: '@expo-google-fonts/caveat/400Regular/Caveat_400Regular.ttf',
+  carlitoRegularFont: '@expo-google-fonts/carlito/400Regular/Carlito_400Regular.ttf',
+  carlitoBoldFont: '@expo-google-fonts/carlito/700Bold/Carlito_700Bold.ttf',
+  carlitoItalicFont: '@expo-google-fonts/carlito/400Regular_Italic/Carlito_400Regular_Italic.ttf',
+  carlitoBoldItalicFont: '@expo-google-fonts/carlito/700Bold_Italic/Carlito_700Bold_Italic.ttf',
 };
 
 /** Serves the real bundled files from `fileStore`. */

@@ -6,6 +6,10 @@ export const assetNameSchema = z.enum([
   'serifFont',
   'monospaceFont',
   'handwritingFont',
+  'carlitoRegularFont',
+  'carlitoBoldFont',
+  'carlitoItalicFont',
+  'carlitoBoldItalicFont',
 ]);
 
 export type AssetName = z.infer<typeof assetNameSchema>;
