@@ -6,9 +6,6 @@ import type { EditablePdf } from './EditablePdf';
 export async function createPdf(sources: EditablePdf[] = []): Promise<EditablePdf> {
   const document = await PDFDocument.create({ updateMetadata: false });
   document.setProducer('Ownleaf');
-  return { document, encryption: findInheritedEncryption(sources) };
-}
-
-export function findInheritedEncryption(sources: EditablePdf[]): EditablePdf['encryption'] {
-  return sources.find(({ encryption }) => encryption?.needsPassword())?.encryption;
+  const protectedSource = sources.find(({ encryption }) => encryption?.needsPassword());
+  return { document, encryption: protectedSource?.encryption };
 }

@@ -97,7 +97,7 @@ function joinChunks(decodedChunks: Iterable<Uint8Array>, filterName: string): Ui
       byteCount += chunk.length;
       if (byteCount > MAX_DECODED_STREAM_BYTES) {
         const message = `decoded byteCount exceeds ${MAX_DECODED_STREAM_BYTES}`;
-        throw new AppError('outOfMemory', message, {
+        throw new AppError('streamTooLarge', message, {
           limit: toMegabytes(MAX_DECODED_STREAM_BYTES),
         });
       }

@@ -1,10 +1,11 @@
-import { arrayAsString, PDFName, type PDFDict } from '@cantoo/pdf-lib';
+import { PDFName, type PDFDict } from '@cantoo/pdf-lib';
 
+import type { PdfSummary } from '../../src/core/entities/Document';
 import type { OperationContext } from '../runtime/OperationContext';
-import { decodeStreamIfIntact } from './decodeStream';
 import type { EditablePdf } from './EditablePdf';
-import { lookupDict, lookupDicts, lookupStream, lookupValue } from './lookups';
+import { lookupDict, lookupDicts, lookupValue } from './lookups';
 import { FileWriter } from './syntax/FileWriter';
+import { readXmp } from './xmpEdits';
 
 const FIRST_VERSION_WITH_OBJECT_STREAMS = 1.5;
 const PDF_A_1_PATTERN = /pdfaid:part(>\s*|\s*=\s*["'])1/;
@@ -15,12 +16,15 @@ export async function savePdf(
   fileName: string,
   context: OperationContext,
 ): Promise<void> {
-  const { catalog } = pdf.document;
-  await context.writeFile(fileName, await serializePdf(pdf), {
-    pageCount: catalog.Pages().Count().asNumber(),
-    encrypted: pdf.encryption?.needsPassword() ?? false,
-    hasDigitalSignature: hasSignedField(catalog),
-  });
+  await context.writeFile(fileName, await serializePdf(pdf), summarizePdf(pdf));
+}
+
+export function summarizePdf({ document, encryption }: EditablePdf): PdfSummary {
+  return {
+    pageCount: document.catalog.Pages().Count().asNumber(),
+    encrypted: encryption?.needsPassword() ?? false,
+    hasDigitalSignature: hasSignedField(document.catalog),
+  };
 }
 
 /**
@@ -52,9 +56,7 @@ function allowsObjectStreams(catalog: PDFDict): boolean {
   if (Number(catalog.context.header.getVersionString()) < FIRST_VERSION_WITH_OBJECT_STREAMS) {
     return false;
   }
-  const metadata = lookupStream(catalog, 'Metadata');
-  const xmp = metadata && decodeStreamIfIntact(metadata);
-  return !xmp || !PDF_A_1_PATTERN.test(arrayAsString(xmp));
+  return !PDF_A_1_PATTERN.test(readXmp(catalog));
 }
 
 function hasSignedField(catalog: PDFDict): boolean {

@@ -1,14 +1,8 @@
+import type { Permissions } from '../../../src/core/protection';
 import { lookupNumber } from '../lookups';
 import type { Encryption } from './Encryption';
 
-export type Permission =
-  | 'read'
-  | 'copy'
-  | 'print'
-  | 'modify'
-  | 'annotate'
-  | 'fillForms'
-  | 'assemble';
+export type Permission = 'read' | keyof Permissions;
 
 // ISO 32000-2, table 22, which counts bits from 1. Any one of the listed bits grants a permission.
 const BITS_BY_PERMISSION = {

@@ -1,0 +1,17 @@
+import { z } from 'zod';
+
+import { defineOperation } from '../engine/defineOperation';
+
+/** Writes one PDF per page, or per page range. */
+export const splitDocument = defineOperation({
+  name: 'splitDocument',
+  thread: 'job',
+  optionsSchema: z.object({
+    /** As people type them: "1-3, 7, 9-". */
+    pageRanges: z.string().optional(),
+  }),
+  resultSchema: z.object({
+    /** One per output file. */
+    parts: z.array(z.object({ firstPageIndex: z.int(), pageCount: z.int() })),
+  }),
+});
