@@ -2,12 +2,24 @@ import type { OperationHandler } from '../runtime/OperationContext';
 import { extractTextHandler } from './extract-text/extractTextHandler';
 import { inspectDocumentHandler } from './inspect/inspectDocumentHandler';
 import { readOutlineHandler } from './inspect/readOutlineHandler';
+import { mergeDocumentsHandler } from './pages/mergeDocumentsHandler';
+import { organizePagesHandler } from './pages/organizePagesHandler';
+import { splitDocumentHandler } from './pages/splitDocumentHandler';
+import { createPrintCopyHandler } from './protect/createPrintCopyHandler';
+import { decryptDocumentHandler } from './protect/decryptDocumentHandler';
+import { encryptDocumentHandler } from './protect/encryptDocumentHandler';
 import { renderPagesHandler } from './render/renderPagesHandler';
 
 /** The operations that run in a Worker. */
 export const workerHandlers: OperationHandler[] = [
   extractTextHandler,
   inspectDocumentHandler,
+  mergeDocumentsHandler,
+  organizePagesHandler,
+  splitDocumentHandler,
+  createPrintCopyHandler,
+  decryptDocumentHandler,
+  encryptDocumentHandler,
   readOutlineHandler,
   renderPagesHandler,
 ];

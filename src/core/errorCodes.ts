@@ -27,6 +27,8 @@ export const errorCodeSchema = z.enum([
   'damagedPdf',
   'notPdf',
   'pageOutOfRange',
+  'streamTooLarge',
+  'tooManyOutputPages',
   'tooManyPages',
   'truncatedPdf',
 
