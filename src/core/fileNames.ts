@@ -27,11 +27,19 @@ export function toUniqueFileNames(fileNames: string[]): string[] {
   const usedNames = new Set<string>();
   return fileNames.map((fileName) => {
     const { stem, extension } = splitFileName(toSafeFileName(fileName));
-    let uniqueName = stem + extension;
-    for (let copyNumber = 2; usedNames.has(uniqueName.toLowerCase()); copyNumber += 1) {
-      uniqueName = `${stem} (${copyNumber})${extension}`;
-    }
+    const isUsed = (candidate: string): boolean =>
+      usedNames.has((candidate + extension).toLowerCase());
+    const uniqueName = appendCopyNumber(stem, isUsed) + extension;
     usedNames.add(uniqueName.toLowerCase());
     return uniqueName;
   });
+}
+
+/** Returns the first of "name", "name (2)", "name (3)", ... that is not in use. */
+export function appendCopyNumber(name: string, isUsed: (candidate: string) => boolean): string {
+  let candidate = name;
+  for (let copyNumber = 2; isUsed(candidate); copyNumber += 1) {
+    candidate = `${name} (${copyNumber})`;
+  }
+  return candidate;
 }

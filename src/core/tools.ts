@@ -1,3 +1,5 @@
+import type { Entitlement } from './entities/Entitlement';
+
 export interface ToolRules {
   isPro: boolean;
   /** How many Library documents the tool takes. Other inputs are part of its options. */
@@ -38,4 +40,8 @@ export type ToolId = keyof typeof RULES_BY_TOOL_ID;
 
 export function getToolRules(toolId: ToolId): ToolRules {
   return RULES_BY_TOOL_ID[toolId];
+}
+
+export function isToolLocked(toolId: ToolId, entitlement: Entitlement | null): boolean {
+  return getToolRules(toolId).isPro && !entitlement?.proUnlocked;
 }

@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+import { appendCopyNumber } from '../fileNames';
+import { toSingleLine } from '../toSingleLine';
+
 export const MAX_TITLE_LENGTH = 200;
 export const MAX_TAG_LENGTH = 40;
 
@@ -38,3 +41,19 @@ export const documentSchema = revisionSchema.extend({
 export type PdfSummary = z.infer<typeof pdfSummarySchema>;
 export type Revision = z.infer<typeof revisionSchema>;
 export type Document = z.infer<typeof documentSchema>;
+
+/** The summary of a PDF that the engine has not opened yet. The indexer replaces it. */
+export const UNINSPECTED_PDF: PdfSummary = {
+  pageCount: 0,
+  encrypted: false,
+  hasDigitalSignature: false,
+};
+
+export function toTitle(text: string): string {
+  return toSingleLine(text, MAX_TITLE_LENGTH);
+}
+
+/** Appends " (2)", " (3)", ... to a title that is in use. */
+export function toUniqueTitle(title: string, usedTitles: ReadonlySet<string>): string {
+  return appendCopyNumber(title, (candidate) => usedTitles.has(candidate));
+}

@@ -1,0 +1,81 @@
+import { UNINSPECTED_PDF, type Document, type Revision } from '../core/entities/Document';
+import type { FileStore } from '../core/ports/FileStore';
+import type { AppFiles } from './AppFiles';
+import type { DocumentEraser } from './DocumentEraser';
+import { createDocumentRecord, type DocumentRepository } from './DocumentRepository';
+import type { RecordStore } from './RecordStore';
+
+interface Dependencies {
+  fileStore: FileStore;
+  files: AppFiles;
+  documentStore: RecordStore<Document>;
+  documents: DocumentRepository;
+  eraser: DocumentEraser;
+}
+
+/** Repairs what the death of the process left between two storage calls. */
+export class DocumentRecovery {
+  private readonly dependencies: Dependencies;
+
+  constructor(dependencies: Dependencies) {
+    this.dependencies = dependencies;
+  }
+
+  /** Finishes recorded deletions and purges. Quick when there are none. */
+  async finishErasures(): Promise<void> {
+    const { documents, eraser } = this.dependencies;
+    await documents.deleteDocuments(eraser.listUnfinishedDeletions());
+    for (const document of documents.listDocuments()) {
+      if (document.isPurgePending) {
+        await documents.lockDocument(document.id, () => eraser.eraseObsoleteData(document));
+      }
+    }
+  }
+
+  /** Lists again each directory that has no readable record, and deletes uncommitted revisions. */
+  async reconcileFiles(recoveredTitle: string): Promise<void> {
+    const { files, documents, eraser } = this.dependencies;
+    for (const documentId of await files.listDocumentDirectories()) {
+      await documents.lockDocument(documentId, async () => {
+        const document = documents.findDocument(documentId);
+        if (document) {
+          await files.deleteUnusedFiles(document);
+        } else if (!eraser.listUnfinishedDeletions().includes(documentId)) {
+          await this.recoverDirectory(documentId, recoveredTitle);
+        }
+      });
+    }
+  }
+
+  private async recoverDirectory(documentId: string, title: string): Promise<void> {
+    const { fileStore, files, documentStore } = this.dependencies;
+    const revisions = await this.listRevisions(documentId);
+    const latestRevision = revisions.pop();
+    if (!latestRevision) {
+      await fileStore.deleteEntry(files.documentsDirectoryUri + documentId);
+      return;
+    }
+    const fields = { id: documentId, title, source: 'import', folderId: null } as const;
+    await documentStore.putRecord({
+      ...createDocumentRecord(fields, latestRevision),
+      originalRevision: revisions.at(0) ?? null,
+      previousRevision: revisions.at(-1) ?? null,
+    });
+  }
+
+  /** Returns the revisions in a document's directory, oldest first. */
+  private async listRevisions(documentId: string): Promise<Revision[]> {
+    const { fileStore, files } = this.dependencies;
+    const fileNames = await fileStore.listDirectory(files.documentsDirectoryUri + documentId);
+    const revisions: Revision[] = [];
+    for (const fileName of fileNames.sort()) {
+      const revisionId = fileName.replace(/\.pdf$/, '');
+      const filePath = files.getRevisionPath(documentId, revisionId);
+      const sizeBytes = await fileStore.getFileSize(files.getRevisionUri({ filePath }));
+      if (sizeBytes) {
+        revisions.push({ ...UNINSPECTED_PDF, revisionId, filePath, sizeBytes });
+      }
+    }
+    return revisions;
+  }
+}

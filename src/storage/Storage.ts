@@ -1,0 +1,81 @@
+import { z } from 'zod';
+
+import { documentSchema } from '../core/entities/Document';
+import { entitlementSchema, type Entitlement } from '../core/entities/Entitlement';
+import { folderSchema, type Folder } from '../core/entities/Folder';
+import { settingsSchema, type Settings } from '../core/entities/Settings';
+import { passwordAttemptsSchema, type PasswordAttempts } from '../core/passwordLockout';
+import type { Services } from '../core/ports/Services';
+import { AppFiles } from './AppFiles';
+import { Databases } from './database/Databases';
+import { DocumentEraser } from './DocumentEraser';
+import { DocumentRecovery } from './DocumentRecovery';
+import { DocumentRepository } from './DocumentRepository';
+import { DraftStore } from './DraftStore';
+import { checkFormatVersion } from './formatVersion';
+import { PageTextRepository } from './PageTextRepository';
+import { RecordStore } from './RecordStore';
+import { ToolJobRepository } from './ToolJobRepository';
+import { ValueStore } from './ValueStore';
+
+export interface Storage {
+  // Documents and what derives from them
+  databases: Databases;
+  documents: DocumentRepository;
+  drafts: DraftStore;
+  files: AppFiles;
+  pageTexts: PageTextRepository;
+  recovery: DocumentRecovery;
+  toolJobs: ToolJobRepository;
+
+  // Other records
+  entitlement: ValueStore<Entitlement | null>;
+  folders: RecordStore<Folder>;
+  passwordAttempts: RecordStore<PasswordAttempts>;
+  settings: ValueStore<Settings>;
+}
+
+export async function openStorage(services: Services): Promise<Storage> {
+  const { fileStore, keyValueStore: keyValues } = services;
+  await checkFormatVersion(keyValues);
+
+  const files = new AppFiles(fileStore, services.createId);
+  const [databases, documentStore, deletionStore] = await Promise.all([
+    Databases.open(services.sqlExecutors),
+    RecordStore.open(keyValues, 'document', documentSchema),
+    RecordStore.open(keyValues, 'deletion', z.object({ id: z.string() })),
+  ]);
+  const eraser = new DocumentEraser({ fileStore, files, databases, documentStore, deletionStore });
+  const documents = new DocumentRepository({
+    services,
+    store: documentStore,
+    files,
+    databases,
+    eraser,
+  });
+
+  return {
+    databases,
+    documents,
+    drafts: new DraftStore(fileStore, files, documents),
+    files,
+    pageTexts: new PageTextRepository(databases, documents),
+    recovery: new DocumentRecovery({ fileStore, files, documentStore, documents, eraser }),
+    toolJobs: new ToolJobRepository(databases.persistent),
+
+    entitlement: await ValueStore.open(
+      keyValues,
+      'entitlement',
+      entitlementSchema.nullable(),
+      null,
+    ),
+    folders: await RecordStore.open(keyValues, 'folder', folderSchema),
+    passwordAttempts: await RecordStore.open(keyValues, 'passwordAttempts', passwordAttemptsSchema),
+    settings: await ValueStore.open(
+      keyValues,
+      'settings',
+      settingsSchema,
+      settingsSchema.parse({}),
+    ),
+  };
+}

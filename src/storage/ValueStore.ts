@@ -1,0 +1,42 @@
+import { Mutex } from 'async-mutex';
+import type { z } from 'zod';
+
+import { Observable } from '../core/Observable';
+import type { KeyValueStore } from '../core/ports/KeyValueStore';
+import { parseStoredValue, writeStoredValue } from './storedValues';
+
+/** An entity of which there is exactly one, such as the settings. */
+export class ValueStore<Value> {
+  readonly value: Observable<Value>;
+  private readonly keyValueStore: KeyValueStore;
+  private readonly key: string;
+  private readonly updateMutex = new Mutex();
+
+  private constructor(keyValueStore: KeyValueStore, key: string, value: Value) {
+    this.keyValueStore = keyValueStore;
+    this.key = key;
+    this.value = new Observable(value);
+  }
+
+  static async open<Value>(
+    keyValueStore: KeyValueStore,
+    key: string,
+    schema: z.ZodType<Value>,
+    defaultValue: Value,
+  ): Promise<ValueStore<Value>> {
+    const [text] = await keyValueStore.getValues([key]);
+    return new ValueStore(keyValueStore, key, parseStoredValue(text, schema) ?? defaultValue);
+  }
+
+  getValue(): Value {
+    return this.value.getValue();
+  }
+
+  updateValue(update: (currentValue: Value) => Value): Promise<void> {
+    return this.updateMutex.runExclusive(async () => {
+      const nextValue = update(this.getValue());
+      await writeStoredValue(this.keyValueStore, this.key, nextValue, this.getValue());
+      this.value.setValue(nextValue);
+    });
+  }
+}

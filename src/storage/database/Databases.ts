@@ -1,0 +1,49 @@
+import { eq, sql } from 'drizzle-orm';
+
+import type { Document } from '../../core/entities/Document';
+import type { SqlExecutors } from '../../core/ports/SqlExecutor';
+import { openDatabase, type Database } from './openDatabase';
+import { documents } from './schema/documents';
+
+/** Two databases with one schema. A document that needs a password uses only `inMemory`. */
+export class Databases {
+  readonly persistent: Database;
+  readonly inMemory: Database;
+
+  private constructor(persistent: Database, inMemory: Database) {
+    this.persistent = persistent;
+    this.inMemory = inMemory;
+  }
+
+  static async open(executors: SqlExecutors): Promise<Databases> {
+    const [persistent, inMemory] = await Promise.all([
+      openDatabase(executors.persistent),
+      openDatabase(executors.inMemory),
+    ]);
+    return new Databases(persistent, inMemory);
+  }
+
+  /** For reading. Write through `DocumentRepository.writeDerivedData`. */
+  getDatabase(document: Document): Database {
+    return document.encrypted ? this.inMemory : this.persistent;
+  }
+
+  /** Returns the document's database once it holds the parent row that other tables refer to. */
+  async prepareDatabase(document: Document): Promise<Database> {
+    const database = this.getDatabase(document);
+    await database.insert(documents).values({ id: document.id }).onConflictDoNothing();
+    return database;
+  }
+
+  async deleteDocumentRows(documentId: string): Promise<void> {
+    for (const database of [this.persistent, this.inMemory]) {
+      await database.delete(documents).where(eq(documents.id, documentId));
+    }
+  }
+
+  /** Deleted text stays in the FTS5 index and in the write-ahead log until this rewrites both. */
+  async eraseDeletedContent(): Promise<void> {
+    await this.persistent.run(sql`INSERT INTO chunk_index(chunk_index) VALUES ('optimize')`);
+    await this.persistent.run(sql`PRAGMA wal_checkpoint(TRUNCATE)`);
+  }
+}
