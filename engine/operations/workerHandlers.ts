@@ -9,9 +9,11 @@ import { createPrintCopyHandler } from './protect/createPrintCopyHandler';
 import { decryptDocumentHandler } from './protect/decryptDocumentHandler';
 import { encryptDocumentHandler } from './protect/encryptDocumentHandler';
 import { renderPagesHandler } from './render/renderPagesHandler';
+import { createZipHandler } from './zip/createZipHandler';
 
 /** The operations that run in a Worker. */
 export const workerHandlers: OperationHandler[] = [
+  createZipHandler,
   extractTextHandler,
   inspectDocumentHandler,
   mergeDocumentsHandler,

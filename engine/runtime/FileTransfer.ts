@@ -48,8 +48,13 @@ export class FileTransfer {
   }
 
   writeOutput(name: string, bytes: Uint8Array, pdfSummary?: PdfSummary): Promise<void> {
-    const outputIndex = this.outputs.length;
-    this.outputs.push({ name, sizeBytes: bytes.length, pdfSummary });
+    this.outputs.push({ name, sizeBytes: 0, pdfSummary });
+    return this.appendToLastOutput(bytes);
+  }
+
+  appendToLastOutput(bytes: Uint8Array): Promise<void> {
+    const outputIndex = this.outputs.length - 1;
+    this.outputs[outputIndex].sizeBytes += bytes.length;
     return this.measureTime(async () => {
       // An empty output takes one empty chunk, which creates its file.
       let position = 0;

@@ -28,6 +28,8 @@ export interface OperationContext extends EnginePlatform {
   readAsset(assetName: AssetName): Promise<Uint8Array<ArrayBuffer>>;
   /** Adds an output file. Await each call: it holds the operation back while the app catches up. */
   writeFile(name: string, bytes: Uint8Array, pdfSummary?: PdfSummary): Promise<void>;
+  /** Extends the latest output file, for an output that is too large to hold in memory. */
+  appendToLastFile(bytes: Uint8Array): Promise<void>;
   /** `fraction` is between 0 and 1. Calls are throttled, so report as often as is convenient. */
   reportProgress(fraction: number): void;
 }

@@ -105,6 +105,7 @@ export class OperationRunner {
       },
       readAsset: (assetName) => this.readCachedFile(assetName, () => transfer.readAsset(assetName)),
       writeFile: (name, bytes, pdfSummary) => transfer.writeOutput(name, bytes, pdfSummary),
+      appendToLastFile: (bytes) => transfer.appendToLastOutput(bytes),
       reportProgress: (fraction) => {
         // A timer cannot throttle here: synchronous work keeps it from firing.
         if (performance.now() - lastProgressMs >= PROGRESS_INTERVAL_MS) {

@@ -1,0 +1,43 @@
+import { Mutex } from 'async-mutex';
+
+import type { Services } from '../core/ports/Services';
+import { EngineClient } from '../engine-client/EngineClient';
+import { openStorage } from '../storage/Storage';
+import { DocumentIndexer } from './indexing/DocumentIndexer';
+import { PasswordVault } from './passwords/PasswordVault';
+import type { Runtime } from './Runtime';
+import { rollBackInterruptedJobs } from './tools/rollBackJobs';
+
+/** Opens the storage and repairs what the last launch left unfinished. */
+export async function startRuntime(services: Services): Promise<Runtime> {
+  const storage = await openStorage(services);
+  const documentRuntime = {
+    engine: new EngineClient(services),
+    passwords: new PasswordVault(),
+    services,
+    storage,
+  };
+
+  // Each step is repeated at the next launch, so a failure (a full disk) must not block this one.
+  await Promise.allSettled([
+    services.fileStore.deleteEntry(storage.files.tempDirectoryUri),
+    services.fileStore.deleteEntry(storage.files.exportsDirectoryUri),
+    storage.recovery.finishErasures(),
+    rollBackInterruptedJobs(storage),
+  ]);
+
+  return {
+    ...documentRuntime,
+    indexer: new DocumentIndexer(documentRuntime, await storage.pageTexts.listIndexedRevisionIds()),
+    jobQueue: new Mutex(),
+  };
+}
+
+/** Starts the work that the first screen does not wait for. */
+export async function startBackgroundWork(runtime: Runtime, recoveredTitle: string): Promise<void> {
+  runtime.indexer.start();
+  await Promise.allSettled([
+    // A failed task runs again at the next launch.
+    runtime.storage.recovery.reconcileFiles(recoveredTitle),
+  ]);
+}
