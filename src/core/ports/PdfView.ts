@@ -1,7 +1,7 @@
 import type { ComponentType, Ref } from 'react';
 
 export interface PdfViewHandle {
-  /** Has no effect before `onLoad`. */
+  /** Has no effect while the document loads. */
   goToPage(pageIndex: number): void;
 }
 
@@ -11,7 +11,6 @@ export interface PdfViewProps {
   uri: string;
   password: string | undefined;
   initialPageIndex: number;
-  onLoad: () => void;
   onError: () => void;
   onPageChange: (pageIndex: number) => void;
   onTap: () => void;

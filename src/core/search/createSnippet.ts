@@ -1,4 +1,4 @@
-import { escapeRegExp } from 'es-toolkit';
+import { escapeRegExp, minBy } from 'es-toolkit';
 
 import { foldCharacters, joinLines } from './normalizeText';
 
@@ -16,7 +16,7 @@ export function createSnippet(pageText: string, terms: string[]): TextSegment[] 
   const text = joinLines(pageText).trim();
   const foldedText = foldCharacters(text);
   const phraseIndex = foldedText.indexOf(terms.join(' '));
-  const foldedIndex = phraseIndex >= 0 ? phraseIndex : foldedText.search(createPattern(terms));
+  const foldedIndex = phraseIndex >= 0 ? phraseIndex : findRarestTerm(foldedText, terms);
   const matchIndex = toSourceIndex(text, Math.max(0, foldedIndex));
 
   const start = findSnippetStart(text, matchIndex);
@@ -41,6 +41,12 @@ export function highlightTerms(text: string, terms: string[]): TextSegment[] {
   }
   segments.push({ text: text.slice(position), isMatch: false });
   return segments.filter((segment) => segment.text !== '');
+}
+
+/** Returns the index of the term that says most about why the page matched. */
+function findRarestTerm(foldedText: string, terms: string[]): number {
+  const rarestTerm = minBy(terms, (term) => foldedText.split(term).length);
+  return foldedText.indexOf(rarestTerm ?? '');
 }
 
 function createPattern(terms: string[]): RegExp {

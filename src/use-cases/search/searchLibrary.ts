@@ -3,9 +3,7 @@ import { filterDocuments, type LibraryFilter } from '../../core/libraryFilter';
 import { parseSearchTerms } from '../../core/search/parseSearchTerms';
 import { rankDocuments } from '../../core/search/rankDocuments';
 import type { DocumentRuntime } from '../Runtime';
-import { searchPages, type PageSearchResult } from './searchPages';
-
-export const PAGE_MATCH_LIMIT = 25;
+import { PAGE_MATCH_LIMIT, searchPages, type PageSearchResult } from './searchPages';
 
 export interface LibrarySearchResult {
   /** The documents whose title or tags match, best first. */

@@ -6,6 +6,9 @@ import type { Database } from '../../storage/database/openDatabase';
 import { findPages, findSimilarChunks, type PageQuery } from '../../storage/database/searchQueries';
 import type { DocumentRuntime } from '../Runtime';
 
+/** How many pages a result list loads at first. */
+export const PAGE_MATCH_LIMIT = 25;
+
 export interface PageMatch {
   document: Document;
   pageIndex: number;

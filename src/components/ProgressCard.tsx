@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { useTheme } from '../theme/useTheme';
+import { AppText } from './AppText';
+import { Card } from './GroupedCard';
+import { ProgressBar } from './ProgressBar';
+
+/** The state of a running job. */
+export function ProgressCard(props: { label: string; fraction: number }): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Card>
+      <View style={styles.row}>
+        <ActivityIndicator aria-hidden color={colors.accent} />
+        <AppText variant="bodyStrong" style={styles.label}>
+          {props.label}
+        </AppText>
+        <AppText color="textSecondary">{Math.round(props.fraction * 100)}%</AppText>
+      </View>
+      <ProgressBar {...props} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  label: { flex: 1 },
+});

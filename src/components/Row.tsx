@@ -1,0 +1,80 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ROW_HEIGHT, SPACING } from '../theme/tokens';
+import { AppText } from './AppText';
+import { Icon, type IconComponent } from './Icon';
+import { Touchable, type TouchableProps } from './Touchable';
+
+export interface RowProps extends Pick<TouchableProps, 'role' | 'aria-checked'> {
+  label: string;
+  description?: string;
+  icon?: IconComponent;
+  value?: string;
+  /** Replaces the chevron of a pressable row. Null shows nothing. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  isDestructive?: boolean;
+  isDisabled?: boolean;
+}
+
+/** One row of a `GroupedCard`. */
+export function Row({
+  label,
+  description,
+  icon,
+  value,
+  trailing,
+  onPress,
+  isDestructive,
+  isDisabled,
+  ...accessibilityProps
+}: RowProps): ReactElement {
+  const content = (
+    <>
+      {icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'accent'} />}
+      <View style={styles.labels}>
+        <AppText color={isDestructive ? 'danger' : 'text'}>{label}</AppText>
+        {description !== undefined && (
+          <AppText variant="caption" color="textSecondary">
+            {description}
+          </AppText>
+        )}
+      </View>
+      {value !== undefined && (
+        <AppText color="textSecondary" numberOfLines={2} style={styles.value}>
+          {value}
+        </AppText>
+      )}
+      {trailing}
+    </>
+  );
+  if (!onPress) {
+    return <View style={styles.row}>{content}</View>;
+  }
+  return (
+    <Touchable
+      {...accessibilityProps}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      {content}
+      {trailing === undefined && <Icon icon={ChevronRight} color="textSecondary" size={18} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: ROW_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+  },
+  labels: { flex: 1, paddingVertical: 6 },
+  value: { maxWidth: '45%', textAlign: 'right' },
+});

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { MAX_CONTENT_WIDTH, SPACING } from '../theme/tokens';
+import { HEADER_HEIGHT } from './Header';
+import { Notice, type NoticeTone } from './Notice';
+
+const DURATION_MS = 2500;
+const ERROR_DURATION_MS = 7000;
+
+const TOAST_CONFIG: ToastConfig = {
+  notice: ({ text1 = '', props, isVisible }: ToastConfigParams<{ tone: NoticeTone }>) => (
+    <View aria-hidden={!isVisible} style={styles.toast}>
+      <Notice message={text1} tone={props.tone} />
+    </View>
+  ),
+};
+
+export function showToast(message: string, tone: NoticeTone = 'success'): void {
+  const visibilityTime = tone === 'success' ? DURATION_MS : ERROR_DURATION_MS;
+  Toast.show({ type: 'notice', text1: message, props: { tone }, visibilityTime });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** Mount once, above everything else. Touches pass through a toast to the screen below. */
+export function ToastHost(): ReactElement {
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={styles.host}>
+      <Toast
+        config={TOAST_CONFIG}
+        type="notice"
+        topOffset={top + HEADER_HEIGHT}
+        swipeable={false}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+  toast: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    paddingHorizontal: SPACING.md,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,32 @@
+import type { UseMutationResult } from '@tanstack/react-query';
+
+import type { Document } from '../../core/entities/Document';
+import { useAction } from '../../hooks/useAction';
+import { useCommonMessages } from '../../i18n/useCommonMessages';
+import { deleteDocuments } from '../../use-cases/documents/deleteDocuments';
+import { useDialogs } from '../sheets/useDialogs';
+import { useDocumentMessages } from './useDocumentMessages';
+
+/** Deletes documents after a confirmation. `onConfirm` runs before they disappear. */
+export function useDeleteDocuments(
+  onConfirm?: () => void,
+): UseMutationResult<void, Error, Document[]> {
+  const t = useDocumentMessages();
+  const common = useCommonMessages();
+  const dialogs = useDialogs();
+  return useAction(async (runtime, documents: Document[]) => {
+    const isConfirmed = await dialogs.confirm({
+      title: t('deleteTitle', { count: documents.length, title: documents[0].title }),
+      description: t('deleteDescription'),
+      confirmLabel: common('delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      onConfirm?.();
+      await deleteDocuments(
+        runtime,
+        documents.map(({ id }) => id),
+      );
+    }
+  });
+}

@@ -1,0 +1,130 @@
+import X from 'lucide-react-native/icons/x';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { useCommonMessages } from '../../i18n/useCommonMessages';
+import { createStyles } from '../../theme/createStyles';
+import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../../theme/tokens';
+import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
+
+const ENTRY_OFFSET = 160;
+const DISMISS_DISTANCE = 80;
+const SLIDE_ANIMATION = { duration: 180 };
+
+export interface SheetAppearance {
+  title: string;
+  description?: string;
+  /** A tall sheet does not scroll: its content fills it and brings its own list. */
+  isTall?: boolean;
+}
+
+interface SheetProps extends SheetAppearance {
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** The frame of a bottom sheet. Open one with `useDialogs`. */
+export function Sheet({ title, description, isTall, onClose, children }: SheetProps): ReactElement {
+  const styles = useStyles();
+  const t = useCommonMessages();
+  const insets = useSafeAreaInsets();
+  const offset = useSharedValue(ENTRY_OFFSET);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+
+  useEffect(() => offset.set(withTiming(0, SLIDE_ANIMATION)), [offset]);
+  useAndroidBack(onClose);
+
+  const dragGesture = Gesture.Pan()
+    .activeOffsetY(SPACING.sm)
+    .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
+    .onEnd(({ translationY }) => {
+      if (translationY > DISMISS_DISTANCE) {
+        scheduleOnRN(onClose);
+      } else {
+        offset.set(withTiming(0, SLIDE_ANIMATION));
+      }
+    });
+
+  const contentStyle = [styles.content, { paddingBottom: Math.max(insets.bottom, SPACING.md) }];
+  const content = (
+    <>
+      {description !== undefined && <AppText color="textSecondary">{description}</AppText>}
+      {children}
+    </>
+  );
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.overlay, { paddingTop: insets.top + SPACING.lg }]}
+    >
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <Animated.View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        style={[styles.sheet, isTall && styles.fill, slideStyle]}
+      >
+        <GestureDetector gesture={dragGesture}>
+          <View collapsable={false}>
+            <View style={styles.handle} />
+            <View style={styles.titleRow}>
+              <AppText role="heading" variant="heading" numberOfLines={2} style={styles.fill}>
+                {title}
+              </AppText>
+              <IconButton variant="plain" icon={X} label={t('close')} onPress={onClose} />
+            </View>
+          </View>
+        </GestureDetector>
+        {isTall ? (
+          <View style={[styles.fill, contentStyle]}>{content}</View>
+        ) : (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={contentStyle}>
+            {content}
+          </ScrollView>
+        )}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  overlay: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+    backgroundColor: colors.scrim,
+  },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.surface,
+  },
+  fill: { flex: 1 },
+  handle: {
+    width: 40,
+    height: 4,
+    alignSelf: 'center',
+    marginTop: SPACING.sm,
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.border,
+  },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.xs,
+    paddingVertical: SPACING.xs,
+  },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.md },
+}));

@@ -1,0 +1,103 @@
+import { union } from 'es-toolkit';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import FilePlus from 'lucide-react-native/icons/file-plus';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+
+import type { Document } from '../../core/entities/Document';
+import type { ToolRules } from '../../core/tools';
+import { DocumentRow } from '../documents/DocumentRow';
+import { usePickDocuments } from '../documents/usePickDocuments';
+import { GroupedCard } from '../GroupedCard';
+import { IconButton } from '../IconButton';
+import { Row } from '../Row';
+import { useToolMessages } from './useToolMessages';
+import type { ToolSource } from './useToolSource';
+
+interface ToolSourceCardProps {
+  source: ToolSource;
+  rules: ToolRules;
+}
+
+/** Lists a tool's input documents, and adds, reorders and removes them. */
+export function ToolSourceCard({ source, rules }: ToolSourceCardProps): ReactElement {
+  const t = useToolMessages();
+  const pickDocuments = usePickDocuments();
+  const { documents, setDocumentIds } = source;
+  const documentIds = documents.map(({ id }) => id);
+  const allowsMultiple = rules.maxInputCount > 1;
+
+  async function chooseDocuments(): Promise<void> {
+    const pickedIds = await pickDocuments({ allowsMultiple });
+    if (pickedIds.length > 0) {
+      setDocumentIds(allowsMultiple ? union(documentIds, pickedIds) : pickedIds);
+    }
+  }
+
+  function moveUp(index: number): void {
+    const reorderedIds = [...documentIds];
+    reorderedIds.splice(index - 1, 2, documentIds[index], documentIds[index - 1]);
+    setDocumentIds(reorderedIds);
+  }
+
+  function renderButtons({ id, title }: Document, index: number): ReactElement {
+    if (!allowsMultiple) {
+      return (
+        <IconButton
+          variant="plain"
+          icon={ArrowLeftRight}
+          label={t('changeDocument')}
+          onPress={() => void chooseDocuments()}
+        />
+      );
+    }
+    return (
+      <>
+        {index > 0 && (
+          <IconButton
+            variant="plain"
+            icon={ArrowUp}
+            label={t('moveUp', { title })}
+            onPress={() => moveUp(index)}
+          />
+        )}
+        <IconButton
+          variant="plain"
+          icon={X}
+          label={t('remove', { title })}
+          onPress={() => setDocumentIds(documentIds.filter((otherId) => otherId !== id))}
+        />
+      </>
+    );
+  }
+
+  function getFootnote(): string | undefined {
+    if (allowsMultiple && documents.length < rules.minInputCount) {
+      return t('chooseAtLeast', { count: rules.minInputCount });
+    }
+    if (documents.length > rules.maxInputCount) {
+      return t('chooseAtMost', { count: rules.maxInputCount });
+    }
+    return undefined;
+  }
+
+  return (
+    <GroupedCard caption={t('source')} footnote={getFootnote()}>
+      {documents.map((document, index) => (
+        <DocumentRow
+          key={document.id}
+          document={document}
+          trailing={renderButtons(document, index)}
+        />
+      ))}
+      {documents.length < rules.maxInputCount && (
+        <Row
+          icon={FilePlus}
+          label={t(allowsMultiple ? 'addDocuments' : 'chooseDocument')}
+          onPress={() => void chooseDocuments()}
+        />
+      )}
+    </GroupedCard>
+  );
+}

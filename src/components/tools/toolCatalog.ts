@@ -1,0 +1,31 @@
+import type { Href } from 'expo-router';
+
+import type { ToolId } from '../../core/tools';
+import type { IconComponent } from '../Icon';
+
+export const TOOL_SECTIONS = ['convert', 'organize', 'optimize', 'pro'] as const;
+
+/** The tools that have a screen of their own, unlike the Viewer's editors. */
+export type CatalogToolId = Exclude<ToolId, 'annotate' | 'sign' | 'fill' | 'organize'>;
+
+export interface CatalogEntry {
+  id: CatalogToolId | 'fonts';
+  icon: IconComponent;
+  pathname: Extract<Exclude<Href, string>['pathname'], `/tools${string}`>;
+}
+
+/** The tiles of the Tools tab. Those that take a document also appear in its menu. */
+export const TOOL_CATALOG: Record<(typeof TOOL_SECTIONS)[number], CatalogEntry[]> = {
+  convert: [
+    // To and from PDF
+  ],
+  organize: [
+    // Pages and contents
+  ],
+  optimize: [
+    // Size, text and fonts
+  ],
+  pro: [
+    // The one-time purchase
+  ],
+};

@@ -1,0 +1,52 @@
+import type { ErrorCode } from '../core/errorCodes';
+
+export const englishErrorMessages: Record<ErrorCode, string> = {
+  // General
+  cancelled: 'Cancelled.',
+  invalidOptions: 'Some options are not valid. Check them and try again.',
+  unexpected: 'That did not work. Your documents are unchanged. Please try again.',
+
+  // Files and storage
+  diskFull: 'Your phone is out of storage. Free up some space and try again.',
+  documentNotFound: 'This document is no longer in your Library.',
+  emptyFile: '“{{fileName}}” is empty. Download or save it again.',
+  fileTooLarge: '“{{fileName}}” is larger than the limit of {{limit}} MB.',
+  fileUnreadable: '“{{fileName}}” could not be read. It may have been moved or deleted.',
+  newerFormatVersion:
+    'Your Library was saved by a newer version of Ownleaf. Update the app to open it. Nothing has been changed.',
+  revisionConflict: 'The document changed in the meantime. Please try again.',
+
+  // Engine
+  engineCrashed: 'The work was interrupted, possibly for lack of memory. Please try again.',
+  engineOutdated:
+    'The PDF tools need a newer system component. Update “Android System WebView” in Google Play, or update iOS, then reopen Ownleaf.',
+  engineWithoutWebAssembly:
+    'The PDF tools cannot run in Lockdown Mode. Exclude Ownleaf under Settings › Privacy & Security › Lockdown Mode › Configure Web Browsing, then reopen it.',
+  outOfMemory: 'Your phone ran out of memory. Close other apps or try a smaller file.',
+
+  // PDF
+  damagedPage: 'Page {{pageNumber}} is damaged and cannot be shown.',
+  damagedPdf: '“{{fileName}}” is too damaged to open.',
+  notPdf: '“{{fileName}}” is not a PDF.',
+  pageOutOfRange: 'There is no page {{pageNumber}}. The last page is {{pageCount}}.',
+  streamTooLarge: 'A part of this file unpacks to more than the limit of {{limit}} MB.',
+  tooManyOutputPages: 'The result would have more than the limit of {{limit, number}} pages.',
+  tooManyPages: '“{{fileName}}” has more than the limit of {{limit, number}} pages.',
+  truncatedPdf: '“{{fileName}}” is incomplete: its end is missing. Download it again.',
+
+  // Protection
+  ownerPasswordRequired: 'The author of “{{fileName}}” allows this only with the owner password.',
+  passwordLockout: 'Too many tries. Wait {{seconds}} s.',
+  passwordRequired: '“{{fileName}}” needs its password.',
+  unsupportedEncryption:
+    '“{{fileName}}” is locked with a certificate or a rights service that Ownleaf cannot open.',
+  wrongPassword: 'Wrong password. Try again.',
+
+  // Tools
+  invalidPageRange: '“{{range}}” is not a page range. Type it like 1-3, 7.',
+  jobInputTooLarge: 'This tool works on up to {{limit}} MB at a time.',
+  jobInterrupted: 'The app was closed before the work finished. Nothing was changed.',
+  proRequired: 'This tool is part of Ownleaf Pro.',
+  tooFewInputs: 'Choose at least {{limit}} documents.',
+  tooManyInputs: 'Choose at most {{limit}} documents.',
+};

@@ -1,0 +1,53 @@
+import type { ErrorCode } from '../core/errorCodes';
+
+export const spanishErrorMessages: Record<ErrorCode, string> = {
+  // General
+  cancelled: 'Cancelado.',
+  invalidOptions: 'Algunas opciones no son válidas. Revísalas y vuelve a intentarlo.',
+  unexpected: 'No ha funcionado. Tus documentos no han cambiado. Vuelve a intentarlo.',
+
+  // Files and storage
+  diskFull: 'No queda espacio en el teléfono. Libera espacio y vuelve a intentarlo.',
+  documentNotFound: 'Este documento ya no está en tu biblioteca.',
+  emptyFile: '«{{fileName}}» está vacío. Descárgalo o guárdalo de nuevo.',
+  fileTooLarge: '«{{fileName}}» supera el límite de {{limit}} MB.',
+  fileUnreadable: 'No se ha podido leer «{{fileName}}». Puede que se haya movido o eliminado.',
+  newerFormatVersion:
+    'Tu biblioteca se guardó con una versión más reciente de Ownleaf. Actualiza la app para abrirla. No se ha cambiado nada.',
+  revisionConflict: 'El documento ha cambiado mientras tanto. Vuelve a intentarlo.',
+
+  // Engine
+  engineCrashed: 'La tarea se ha interrumpido, quizá por falta de memoria. Vuelve a intentarlo.',
+  engineOutdated:
+    'Las herramientas de PDF necesitan un componente del sistema más reciente. Actualiza «WebView del sistema Android» en Google Play, o actualiza iOS, y vuelve a abrir Ownleaf.',
+  engineWithoutWebAssembly:
+    'Las herramientas de PDF no funcionan en el modo de aislamiento. Excluye Ownleaf en Ajustes › Privacidad y seguridad › Modo de aislamiento › Configurar navegación web, y vuelve a abrirla.',
+  outOfMemory: 'El teléfono se ha quedado sin memoria. Cierra otras apps o usa un archivo menor.',
+
+  // PDF
+  damagedPage: 'La página {{pageNumber}} está dañada y no se puede mostrar.',
+  damagedPdf: '«{{fileName}}» está demasiado dañado para abrirlo.',
+  notPdf: '«{{fileName}}» no es un PDF.',
+  pageOutOfRange: 'No hay página {{pageNumber}}. La última es la {{pageCount}}.',
+  streamTooLarge: 'Una parte de este archivo supera el límite de {{limit}} MB al descomprimirse.',
+  tooManyOutputPages: 'El resultado superaría el límite de {{limit, number}} páginas.',
+  tooManyPages: '«{{fileName}}» supera el límite de {{limit, number}} páginas.',
+  truncatedPdf: '«{{fileName}}» está incompleto: le falta el final. Descárgalo de nuevo.',
+
+  // Protection
+  ownerPasswordRequired:
+    'El autor de «{{fileName}}» solo lo permite con la contraseña de propietario.',
+  passwordLockout: 'Demasiados intentos. Espera {{seconds}} s.',
+  passwordRequired: '«{{fileName}}» necesita su contraseña.',
+  unsupportedEncryption:
+    '«{{fileName}}» está protegido con un certificado o un servicio de derechos que Ownleaf no puede abrir.',
+  wrongPassword: 'Contraseña incorrecta. Vuelve a intentarlo.',
+
+  // Tools
+  invalidPageRange: '«{{range}}» no es un intervalo de páginas. Escríbelo así: 1-3, 7.',
+  jobInputTooLarge: 'Esta herramienta admite hasta {{limit}} MB cada vez.',
+  jobInterrupted: 'La app se cerró antes de terminar. No se ha cambiado nada.',
+  proRequired: 'Esta herramienta forma parte de Ownleaf Pro.',
+  tooFewInputs: 'Elige al menos {{limit}} documentos.',
+  tooManyInputs: 'Elige como máximo {{limit}} documentos.',
+};
