@@ -1,0 +1,39 @@
+import carlitoRegularFont from '@expo-google-fonts/carlito/400Regular/Carlito_400Regular.ttf';
+import carlitoItalicFont from '@expo-google-fonts/carlito/400Regular_Italic/Carlito_400Regular_Italic.ttf';
+import carlitoBoldFont from '@expo-google-fonts/carlito/700Bold/Carlito_700Bold.ttf';
+import carlitoBoldItalicFont from '@expo-google-fonts/carlito/700Bold_Italic/Carlito_700Bold_Italic.ttf';
+import handwritingFont from '@expo-google-fonts/caveat/400Regular/Caveat_400Regular.ttf';
+import monospaceFont from '@expo-google-fonts/noto-sans-mono/400Regular/NotoSansMono_400Regular.ttf';
+import sansFont from '@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf';
+import serifFont from '@expo-google-fonts/noto-serif/400Regular/NotoSerif_400Regular.ttf';
+import { Asset } from 'expo-asset';
+
+import cjkFallbackFont from '../../assets/fonts/DroidSansFallback.ttf';
+import engineHtml from '../../assets/generated/engine.html';
+import type { AssetName, AssetStore } from '../core/ports/AssetStore';
+
+const ASSET_IDS: Record<AssetName, number> = {
+  carlitoBoldFont,
+  carlitoBoldItalicFont,
+  carlitoItalicFont,
+  carlitoRegularFont,
+  cjkFallbackFont,
+  handwritingFont,
+  monospaceFont,
+  sansFont,
+  serifFont,
+};
+
+/** "Downloading" a bundled asset copies it out of the APK on Android and does nothing on iOS. */
+async function loadAssetUri(assetId: number): Promise<string> {
+  const { localUri, uri } = await Asset.fromModule(assetId).downloadAsync();
+  return localUri ?? uri;
+}
+
+export function loadEngineUri(): Promise<string> {
+  return loadAssetUri(engineHtml);
+}
+
+export const bundledAssetStore: AssetStore = {
+  getAssetUri: (assetName) => loadAssetUri(ASSET_IDS[assetName]),
+};

@@ -1,0 +1,36 @@
+import { randomUUID } from 'expo-crypto';
+
+import type { Services } from '../core/ports/Services';
+import { asyncKeyValueStore } from './asyncKeyValueStore';
+import { bundledAssetStore } from './bundledAssets';
+import { createExpoFilePicker } from './createExpoFilePicker';
+import { createExpoFileStore } from './createExpoFileStore';
+import { createExpoSqlExecutor } from './createExpoSqlExecutor';
+import { expoFileSharer } from './expoFileSharer';
+import { expoPrinter } from './expoPrinter';
+import { NativePdfView } from './NativePdfView';
+import { WebViewEngineHost } from './WebViewEngineHost';
+
+export function createNativeServices(): Services {
+  const fileStore = createExpoFileStore();
+  return {
+    // Storage
+    assetStore: bundledAssetStore,
+    fileStore,
+    keyValueStore: asyncKeyValueStore,
+    sqlExecutors: {
+      persistent: createExpoSqlExecutor('library.db'),
+      inMemory: createExpoSqlExecutor(':memory:'),
+    },
+
+    // System features
+    createId: randomUUID,
+    filePicker: createExpoFilePicker(fileStore),
+    fileSharer: expoFileSharer,
+    printer: expoPrinter,
+
+    // Native views
+    EngineHost: WebViewEngineHost,
+    PdfView: NativePdfView,
+  };
+}
