@@ -1,0 +1,122 @@
+import { xor } from 'es-toolkit';
+import Files from 'lucide-react-native/icons/files';
+import FolderPlus from 'lucide-react-native/icons/folder-plus';
+import Import from 'lucide-react-native/icons/import';
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { useDocumentMessages } from '../../components/documents/useDocumentMessages';
+import { useImportFiles } from '../../components/documents/useImportFiles';
+import { EmptyState } from '../../components/EmptyState';
+import { SearchField } from '../../components/form/SearchField';
+import { TabHeader } from '../../components/Header';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import { useDialogs } from '../../components/sheets/useDialogs';
+import { filterDocuments, sortDocuments } from '../../core/libraryFilter';
+import { useDocuments, useDocumentsById } from '../../hooks/useDocuments';
+import { useFolders } from '../../hooks/useFolders';
+import { useSettings } from '../../hooks/useSettings';
+import { SPACING } from '../../theme/tokens';
+import { ActivityPill } from './components/ActivityPill';
+import { DocumentList } from './components/DocumentList';
+import { LibraryFilters } from './components/LibraryFilters';
+import { SearchResults } from './components/SearchResults';
+import { SelectionHeader, SelectionToolbar } from './components/SelectionBars';
+import { useFolderActions } from './data/useFolderActions';
+import { useLibraryFilter } from './data/useLibraryFilter';
+import { useLibraryMessages } from './useLibraryMessages';
+
+export function LibraryScreen(): ReactElement {
+  const t = useLibraryMessages();
+  const documentMessages = useDocumentMessages();
+  const dialogs = useDialogs();
+  const importFiles = useImportFiles();
+  const { addFolder } = useFolderActions();
+  const [filter, setFilter] = useLibraryFilter();
+  const [query, setQuery] = useState('');
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+
+  const allDocuments = useDocuments();
+  const isLibraryEmpty = useFolders().length === 0 && allDocuments.length === 0;
+  const { librarySortKey } = useSettings();
+  const sortedDocuments = useMemo(
+    () => sortDocuments(allDocuments, librarySortKey),
+    [allDocuments, librarySortKey],
+  );
+  const documents = filterDocuments(sortedDocuments, filter);
+  const selectedDocuments = useDocumentsById(selectedIds);
+  const isSelecting = selectedDocuments.length > 0;
+
+  const importItems = [
+    {
+      icon: Import,
+      label: documentMessages('importFromFiles'),
+      onPress: () => importFiles.mutate({ folderId: filter.folderId }),
+    },
+  ];
+  const folderItem = { icon: FolderPlus, label: documentMessages('newFolder'), onPress: addFolder };
+  const showImportMenu = (): void =>
+    dialogs.showMenu({ title: t('import'), groups: [importItems] });
+  const showAddMenu = (): void =>
+    dialogs.showMenu({ title: t('add'), groups: [importItems, [folderItem]] });
+
+  function renderContent(): ReactElement {
+    if (isLibraryEmpty) {
+      return (
+        <EmptyState icon={Files} title={t('emptyTitle')} message={t('emptyMessage')}>
+          <Button icon={Import} label={t('import')} onPress={showImportMenu} />
+        </EmptyState>
+      );
+    }
+    if (query.trim() !== '') {
+      return <SearchResults query={query} filter={filter} onClearFilter={() => setFilter({})} />;
+    }
+    return (
+      <DocumentList
+        documents={documents}
+        selectedIds={isSelecting ? selectedIds : undefined}
+        header={<LibraryFilters filter={filter} onChange={setFilter} />}
+        onToggle={(documentId) => setSelectedIds((current) => xor(current, [documentId]))}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      {isSelecting ? (
+        <SelectionHeader
+          selectedCount={selectedDocuments.length}
+          onSelectAll={() => setSelectedIds(documents.map(({ id }) => id))}
+          onClear={() => setSelectedIds([])}
+        />
+      ) : (
+        <TabHeader
+          title={t('tabTitle')}
+          actions={
+            <IconButton variant="filled" icon={Plus} label={t('add')} onPress={showAddMenu} />
+          }
+        />
+      )}
+      {!isLibraryEmpty && (
+        <View style={styles.search}>
+          <SearchField label={t('search')} value={query} onChangeText={setQuery} />
+        </View>
+      )}
+      <View style={styles.content}>
+        {renderContent()}
+        <ActivityPill isImporting={importFiles.isPending} />
+      </View>
+      {isSelecting && (
+        <SelectionToolbar documents={selectedDocuments} onDone={() => setSelectedIds([])} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
+  content: { flex: 1 },
+});

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+
+import { TabScreen } from '../../components/Screen';
+import { defineMessages } from '../../i18n/defineMessages';
+import { AppearanceSection } from './components/AppearanceSection';
+
+const useMessages = defineMessages('settings', {
+  en: { title: 'Settings' },
+  es: { title: 'Ajustes' },
+});
+
+export function SettingsScreen(): ReactElement {
+  const t = useMessages();
+  return (
+    <TabScreen title={t('title')}>
+      <AppearanceSection />
+    </TabScreen>
+  );
+}

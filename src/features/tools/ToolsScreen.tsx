@@ -1,0 +1,53 @@
+import { chunk } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Section } from '../../components/GroupedCard';
+import { TabScreen } from '../../components/Screen';
+import { TOOL_CATALOG, TOOL_SECTIONS } from '../../components/tools/toolCatalog';
+import { defineMessages } from '../../i18n/defineMessages';
+import { MAX_CONTENT_WIDTH, SPACING } from '../../theme/tokens';
+import { ToolTile } from './components/ToolTile';
+
+const MIN_TILE_WIDTH = 160;
+
+const useMessages = defineMessages('tools', {
+  en: {
+    title: 'Tools',
+    convert: 'Convert',
+    organize: 'Organize',
+    optimize: 'Optimize',
+    pro: 'Pro',
+  },
+  es: {
+    title: 'Herramientas',
+    convert: 'Convertir',
+    organize: 'Organizar',
+    optimize: 'Optimizar',
+    pro: 'Pro',
+  },
+});
+
+export function ToolsScreen(): ReactElement {
+  const t = useMessages();
+  const { width, fontScale } = useWindowDimensions();
+  const contentWidth = Math.min(width, MAX_CONTENT_WIDTH);
+  const columnCount = Math.max(1, Math.floor(contentWidth / (MIN_TILE_WIDTH * fontScale)));
+  return (
+    <TabScreen title={t('title')}>
+      {TOOL_SECTIONS.map((section) => (
+        <Section key={section} caption={t(section)}>
+          {chunk(TOOL_CATALOG[section], columnCount).map((entries) => (
+            <View key={entries[0].id} style={styles.row}>
+              {entries.map((entry) => (
+                <ToolTile key={entry.id} entry={entry} isWide={entries.length === 1} />
+              ))}
+            </View>
+          ))}
+        </Section>
+      ))}
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: SPACING.sm } });

@@ -1,0 +1,41 @@
+import Printer from 'lucide-react-native/icons/printer';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactElement, ReactNode } from 'react';
+
+import { useShareDocuments } from '../../../components/documents/useShareDocuments';
+import { Toolbar, ToolbarButton } from '../../../components/Toolbar';
+import type { Document } from '../../../core/entities/Document';
+import { useAction } from '../../../hooks/useAction';
+import { useCommonMessages } from '../../../i18n/useCommonMessages';
+import { printDocument } from '../../../use-cases/sharing/printDocument';
+import { useViewerMessages } from '../useViewerMessages';
+
+interface ViewerToolbarProps {
+  document: Document;
+  /** The page on which an editor opens. */
+  pageIndex: number;
+  accessory: ReactNode;
+}
+
+export function ViewerToolbar({ document, accessory }: ViewerToolbarProps): ReactElement {
+  const t = useViewerMessages();
+  const common = useCommonMessages();
+  const share = useShareDocuments();
+  const print = useAction(printDocument);
+  return (
+    <Toolbar accessory={accessory}>
+      <ToolbarButton
+        icon={Share}
+        label={common('share')}
+        isDisabled={share.isPending}
+        onPress={() => share.mutate([document])}
+      />
+      <ToolbarButton
+        icon={Printer}
+        label={t('print')}
+        isDisabled={print.isPending}
+        onPress={() => print.mutate(document)}
+      />
+    </Toolbar>
+  );
+}
