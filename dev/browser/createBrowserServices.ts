@@ -1,0 +1,38 @@
+import { wrap } from 'comlink';
+
+import { asyncKeyValueStore } from '../../src/adapters/asyncKeyValueStore';
+import type { Services } from '../../src/core/ports/Services';
+import type { SqlExecutors } from '../../src/core/ports/SqlExecutor';
+import { browserPrinter } from './stand-ins/browserPrinter';
+import { createBrowserAssetStore } from './stand-ins/createBrowserAssetStore';
+import { createBrowserFilePicker } from './stand-ins/createBrowserFilePicker';
+import { createBrowserFileStore } from './stand-ins/createBrowserFileStore';
+import { downloadFileSharer } from './stand-ins/downloadFileSharer';
+import { FrameEngineHost } from './stand-ins/FrameEngineHost';
+import { PdfjsView } from './stand-ins/PdfjsView';
+
+/** Stand-ins that do the job of each native adapter in a browser. */
+export async function createBrowserServices(): Promise<Services> {
+  const sqlWorker = wrap<SqlExecutors>(new Worker('/sqliteWorker.js', { type: 'module' }));
+  const fileStore = await createBrowserFileStore();
+  return {
+    // Storage
+    assetStore: createBrowserAssetStore(fileStore),
+    fileStore,
+    keyValueStore: asyncKeyValueStore,
+    sqlExecutors: {
+      persistent: (sql, parameters) => sqlWorker.persistent(sql, parameters),
+      inMemory: (sql, parameters) => sqlWorker.inMemory(sql, parameters),
+    },
+
+    // System features
+    createId: () => crypto.randomUUID(),
+    filePicker: createBrowserFilePicker(fileStore),
+    fileSharer: downloadFileSharer,
+    printer: browserPrinter,
+
+    // Native views
+    EngineHost: FrameEngineHost,
+    PdfView: PdfjsView,
+  };
+}

@@ -1,0 +1,13 @@
+import type { FileSharer } from '../../../src/core/ports/FileSharer';
+
+/** Shares a file by downloading it. */
+export const downloadFileSharer: FileSharer = {
+  async shareFile(uri) {
+    // A download does not pass through the service worker that serves `uri`.
+    const response = await fetch(uri);
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(await response.blob());
+    link.download = decodeURIComponent(uri.slice(uri.lastIndexOf('/') + 1));
+    link.click();
+  },
+};

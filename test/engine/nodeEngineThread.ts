@@ -1,0 +1,51 @@
+/** Runs the real Worker operations in a Node thread. Each port that it receives is one host mount. */
+import { readFileSync } from 'node:fs';
+import { parentPort, type MessagePort } from 'node:worker_threads';
+
+import '../../engine/webview/polyfills';
+import { encode as encodePng } from 'fast-png';
+
+import { workerHandlers } from '../../engine/operations/workerHandlers';
+import type { EnginePlatform } from '../../engine/runtime/OperationContext';
+import { OperationRunner } from '../../engine/runtime/OperationRunner';
+import {
+  appMessageSchema,
+  type EngineMessage,
+  type EngineThread,
+} from '../../src/core/engine/protocol';
+
+function rejectCanvasUse(): Promise<never> {
+  return Promise.reject(new Error('Node has no canvas: test this operation in a *.spec.ts file'));
+}
+
+const nodePlatform: EnginePlatform = {
+  async loadPdfiumBinary() {
+    return new Uint8Array(readFileSync(require.resolve('@embedpdf/pdfium/pdfium.wasm'))).buffer;
+  },
+  imageCodec: {
+    decodeImage: rejectCanvasUse,
+    encodeCanvas: rejectCanvasUse,
+    // Always PNG, because Node has no JPEG encoder.
+    encodePixels: async (image) => new Uint8Array(encodePng(image, { zlib: { level: 1 } })),
+  },
+};
+
+parentPort?.on('message', (port: MessagePort) => {
+  const runnersByThread = new Map<EngineThread, OperationRunner>();
+  const postToApp = (message: EngineMessage): void => port.postMessage(JSON.stringify(message));
+
+  port.on('message', (text: string) => {
+    const message = appMessageSchema.parse(JSON.parse(text));
+    if (message.type === 'start') {
+      postToApp({ type: 'ready' });
+    } else if (message.type === 'terminate') {
+      runnersByThread.delete(message.thread);
+    } else {
+      const runner =
+        runnersByThread.get(message.thread) ??
+        new OperationRunner(workerHandlers, nodePlatform, postToApp);
+      runnersByThread.set(message.thread, runner);
+      runner.handleMessage(message);
+    }
+  });
+});

@@ -1,0 +1,43 @@
+import { randomUUID } from 'node:crypto';
+import path from 'node:path';
+
+import type { Services } from '../../src/core/ports/Services';
+import type { TestFile } from '../engine/EngineHarness';
+import { createFakeAssetStore } from './createFakeAssetStore';
+import { createNodeSqlExecutor } from './createNodeSqlExecutor';
+import { FakeFilePicker } from './FakeFilePicker';
+import { FakePrinter } from './FakePrinter';
+import { MemoryFileStore } from './MemoryFileStore';
+import { MemoryKeyValueStore } from './MemoryKeyValueStore';
+
+export type FakeServices = ReturnType<typeof createFakeServices>;
+
+/** The services of a fresh install. Start a second runtime on them to simulate a relaunch. */
+export function createFakeServices() {
+  const fileStore = new MemoryFileStore();
+  const sharedFiles: TestFile[] = [];
+  const fileSharer = {
+    sharedFiles,
+    async shareFile(uri: string) {
+      const name = decodeURIComponent(path.basename(uri));
+      sharedFiles.push({ name, bytes: fileStore.readBytes(uri) });
+    },
+  };
+  return {
+    // Storage
+    assetStore: createFakeAssetStore(fileStore),
+    fileStore,
+    keyValueStore: new MemoryKeyValueStore(),
+    sqlExecutors: { persistent: createNodeSqlExecutor(), inMemory: createNodeSqlExecutor() },
+
+    // System features
+    createId: (): string => randomUUID(),
+    filePicker: new FakeFilePicker(fileStore),
+    fileSharer,
+    printer: new FakePrinter(fileStore),
+
+    // Native views
+    EngineHost: () => null,
+    PdfView: () => null,
+  } satisfies Services;
+}
