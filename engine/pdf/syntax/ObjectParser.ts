@@ -108,7 +108,7 @@ export class ObjectParser extends Scanner {
     return ref;
   }
 
-  private parseRef(): PDFRef | undefined {
+  protected parseRef(): PDFRef | undefined {
     const start = this.position;
     const objectNumber = this.readInteger();
     const generationNumber = this.readInteger();
