@@ -1,0 +1,22 @@
+import { zlibSync } from 'fflate';
+
+import { getBytesPerRow, type Raster } from './Raster';
+
+const UP_FILTER = 2;
+
+/** Returns data that is valid both as a PNG's IDAT and as a Flate stream with a PNG predictor. */
+export function deflateRaster(raster: Raster): Uint8Array {
+  const { samples, height } = raster;
+  const bytesPerRow = getBytesPerRow(raster);
+  // Each row starts with its filter type. The first row stays unfiltered, which is type 0.
+  const rows = new Uint8Array((bytesPerRow + 1) * height);
+  rows.set(samples.subarray(0, bytesPerRow), 1);
+  for (let rowIndex = 1; rowIndex < height; rowIndex += 1) {
+    const start = rowIndex * bytesPerRow;
+    rows[start + rowIndex] = UP_FILTER;
+    for (let offset = start; offset < start + bytesPerRow; offset += 1) {
+      rows[offset + rowIndex + 1] = samples[offset] - samples[offset - bytesPerRow];
+    }
+  }
+  return zlibSync(rows, { level: 1 });
+}

@@ -1,0 +1,96 @@
+import { PDFBool, PDFName, PDFStream, type PDFObject } from '@cantoo/pdf-lib';
+
+import type { Size } from '../../../src/core/geometry/shapes';
+import { getFilterNames } from '../decodeStream';
+import {
+  lookupArray,
+  lookupItems,
+  lookupNumber,
+  lookupNumbers,
+  lookupStream,
+  lookupValue,
+} from '../lookups';
+
+type ImageCodecName = 'jpeg' | 'jpx' | 'jbig2' | 'ccitt';
+
+const CODECS_BY_FILTER = new Map<string | undefined, ImageCodecName>([
+  ['DCTDecode', 'jpeg'],
+  ['DCT', 'jpeg'],
+  ['JPXDecode', 'jpx'],
+  ['JBIG2Decode', 'jbig2'],
+  ['CCITTFaxDecode', 'ccitt'],
+  ['CCF', 'ccitt'],
+]);
+const CHANNEL_COUNTS_BY_FAMILY = new Map([
+  ['DeviceGray', 1],
+  ['CalGray', 1],
+  ['DeviceRGB', 3],
+  ['CalRGB', 3],
+]);
+
+/** A colour space whose components are a grey level, or red, green and blue. */
+export interface DisplayColorSpace {
+  channelCount: 1 | 3;
+  iccProfile: PDFStream | undefined;
+}
+
+export interface ImageDescription extends Size {
+  /** The size that keeps all detail of both the image and its mask. */
+  fullSize: Size;
+  bitsPerComponent: number;
+  codec: ImageCodecName | undefined;
+  isStencil: boolean;
+  /** The soft mask or the explicit mask. */
+  mask: PDFStream | undefined;
+  hasColorKey: boolean;
+  hasTransparency: boolean;
+  /** Set when an image file could hold the samples as they are, which a /Decode array prevents. */
+  displayColorSpace: DisplayColorSpace | undefined;
+}
+
+/** Reads the dictionary of an image XObject (ISO 32000-2, 8.9.5). It decodes nothing. */
+export function describeImage(image: PDFStream): ImageDescription {
+  const { dict } = image;
+  const size = readSize(image);
+  const mask = lookupStream(dict, 'SMask') ?? lookupStream(dict, 'Mask');
+  const maskSize = mask ? readSize(mask) : size;
+  const isStencil = lookupValue(dict, 'ImageMask') === PDFBool.True;
+  const hasColorKey = lookupArray(dict, 'Mask') !== undefined;
+  const hasAlphaChannel = (lookupNumber(dict, 'SMaskInData') ?? 0) > 0;
+  const hasUnitRanges = lookupNumbers(dict, 'Decode').every((value, index) => value === index % 2);
+  return {
+    ...size,
+    fullSize: {
+      width: Math.max(size.width, maskSize.width),
+      height: Math.max(size.height, maskSize.height),
+    },
+    bitsPerComponent: isStencil ? 1 : (lookupNumber(dict, 'BitsPerComponent') ?? 8),
+    codec: CODECS_BY_FILTER.get(getFilterNames(image).at(-1)),
+    isStencil,
+    mask,
+    hasColorKey,
+    hasTransparency: isStencil || hasColorKey || hasAlphaChannel || mask !== undefined,
+    displayColorSpace:
+      hasUnitRanges && !isStencil
+        ? toDisplayColorSpace(lookupItems(dict, 'ColorSpace'))
+        : undefined,
+  };
+}
+
+/** Takes the resolved items of a colour space array, or a name as an array of one. */
+export function toDisplayColorSpace([family, parameter]: (PDFObject | undefined)[]):
+  | DisplayColorSpace
+  | undefined {
+  const familyName = family instanceof PDFName ? family.decodeText() : '';
+  const iccProfile =
+    familyName === 'ICCBased' && parameter instanceof PDFStream ? parameter : undefined;
+  const channelCount = iccProfile
+    ? lookupNumber(iccProfile.dict, 'N')
+    : CHANNEL_COUNTS_BY_FAMILY.get(familyName);
+  return channelCount === 1 || channelCount === 3 ? { channelCount, iccProfile } : undefined;
+}
+
+function readSize({ dict }: PDFStream): Size {
+  const readLength = (key: string): number => Math.max(0, Math.trunc(lookupNumber(dict, key) ?? 0));
+  return { width: readLength('Width'), height: readLength('Height') };
+}
