@@ -23,8 +23,11 @@ export const errorCodeSchema = z.enum([
   'outOfMemory',
 
   // PDF
+  'damagedAttachment',
+  'damagedImage',
   'damagedPage',
   'damagedPdf',
+  'embeddedImageTooLarge',
   'notPdf',
   'pageOutOfRange',
   'streamTooLarge',

@@ -25,8 +25,11 @@ export const englishErrorMessages: Record<ErrorCode, string> = {
   outOfMemory: 'Your phone ran out of memory. Close other apps or try a smaller file.',
 
   // PDF
+  damagedAttachment: 'This attachment is damaged and cannot be read.',
+  damagedImage: 'This image is damaged and cannot be read.',
   damagedPage: 'Page {{pageNumber}} is damaged and cannot be shown.',
   damagedPdf: '“{{fileName}}” is too damaged to open.',
+  embeddedImageTooLarge: 'This image has more than the limit of {{limit}} megapixels.',
   notPdf: '“{{fileName}}” is not a PDF.',
   pageOutOfRange: 'There is no page {{pageNumber}}. The last page is {{pageCount}}.',
   streamTooLarge: 'A part of this file unpacks to more than the limit of {{limit}} MB.',

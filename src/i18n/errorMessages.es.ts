@@ -25,8 +25,11 @@ export const spanishErrorMessages: Record<ErrorCode, string> = {
   outOfMemory: 'El teléfono se ha quedado sin memoria. Cierra otras apps o usa un archivo menor.',
 
   // PDF
+  damagedAttachment: 'Este adjunto está dañado y no se puede leer.',
+  damagedImage: 'Esta imagen está dañada y no se puede leer.',
   damagedPage: 'La página {{pageNumber}} está dañada y no se puede mostrar.',
   damagedPdf: '«{{fileName}}» está demasiado dañado para abrirlo.',
+  embeddedImageTooLarge: 'Esta imagen supera el límite de {{limit}} megapíxeles.',
   notPdf: '«{{fileName}}» no es un PDF.',
   pageOutOfRange: 'No hay página {{pageNumber}}. La última es la {{pageCount}}.',
   streamTooLarge: 'Una parte de este archivo supera el límite de {{limit}} MB al descomprimirse.',
