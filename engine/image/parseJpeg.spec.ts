@@ -1,0 +1,30 @@
+import { expect, test } from '@playwright/test';
+import fc from 'fast-check';
+
+import { addExif, createQuadrantImage } from '../../test/fixtures/createQuadrantImage';
+import { parseJpeg } from './parseJpeg';
+
+const { bytes } = addExif(createQuadrantImage({ width: 60, height: 80 }), 6);
+
+test('reads the stored size and the orientation', () => {
+  expect(parseJpeg(bytes)).toMatchObject({ width: 60, height: 80, orientation: 6 });
+});
+
+test('rejects a truncated file', () => {
+  expect(parseJpeg(bytes.subarray(0, -20))).toBeUndefined();
+});
+
+test('returns a valid orientation or nothing for a corrupted header', () => {
+  const mutations = fc.array(fc.tuple(fc.nat(120), fc.nat(255)), { minLength: 1, maxLength: 4 });
+
+  const property = fc.property(mutations, (changes) => {
+    const corruptedBytes = Uint8Array.from(bytes);
+    for (const [offset, value] of changes) {
+      corruptedBytes[offset] = value;
+    }
+    const orientation = parseJpeg(corruptedBytes)?.orientation ?? 1;
+    return orientation >= 1 && orientation <= 8;
+  });
+
+  fc.assert(property, { seed: 4, numRuns: 2000 });
+});

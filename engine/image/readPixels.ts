@@ -1,0 +1,23 @@
+import { MAX_CANVAS_PIXELS } from '../../src/core/limits';
+import { createCanvasContext, releaseCanvas } from '../runtime/canvas';
+import type { RgbaImage } from '../runtime/ImageCodec';
+
+/** Returns `bitmap` with its transparency on white, scaled down where it has more pixels. */
+export function readPixels(
+  bitmap: ImageBitmap,
+  maxPixelCount = MAX_CANVAS_PIXELS,
+  quality: ImageSmoothingQuality = 'medium',
+): RgbaImage {
+  const pixelCount = bitmap.width * bitmap.height;
+  const scale = Math.sqrt(Math.min(pixelCount, maxPixelCount, MAX_CANVAS_PIXELS) / pixelCount);
+  const width = Math.max(1, Math.floor(bitmap.width * scale));
+  const height = Math.max(1, Math.floor(bitmap.height * scale));
+  const context = createCanvasContext(width, height);
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, width, height);
+  context.imageSmoothingQuality = quality;
+  context.drawImage(bitmap, 0, 0, width, height);
+  const { data } = context.getImageData(0, 0, width, height);
+  releaseCanvas(context.canvas);
+  return { data, width, height };
+}

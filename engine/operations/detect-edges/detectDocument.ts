@@ -1,0 +1,43 @@
+import { mapCorners, startAtTopLeft } from '../../../src/core/geometry/quadrilateral';
+import { toCorners, type Corners } from '../../../src/core/scan/corners';
+import { downsampleWithoutPrint } from '../../image/downsampleWithoutPrint';
+import { readPixels } from '../../image/readPixels';
+import { findEdges } from './findEdges';
+import { findLines } from './findLines';
+import { findQuadrilaterals } from './findQuadrilaterals';
+import { createFrameBorders, measureSupport } from './measureSupport';
+import { refineCorners } from './refineCorners';
+import { selectOutline } from './selectOutline';
+
+/** The pixel lengths of the detection steps refer to an image of this size. */
+const WORKING_PIXEL_COUNT = 320 * 240;
+const SAMPLES_PER_WORKING_PIXEL = 4;
+const PRINT_RADIUS_PX = 2;
+const REFINEMENT_RADIUS_PX = 2.5;
+
+/** Returns null without a document. A corner that is out of view is extrapolated. */
+export function detectDocument(photo: ImageBitmap): Corners | null {
+  const samples = readPixels(photo, SAMPLES_PER_WORKING_PIXEL * WORKING_PIXEL_COUNT, 'low');
+  const workingImage = downsampleWithoutPrint(samples, WORKING_PIXEL_COUNT, PRINT_RADIUS_PX);
+  const edges = findEdges(workingImage);
+  const lines = findLines(edges).flatMap((line) => measureSupport(line, edges));
+  const candidates = findQuadrilaterals([...lines, ...createFrameBorders(edges)], edges);
+  const outline = selectOutline(candidates, workingImage);
+  if (!outline) {
+    return null;
+  }
+  const scaleX = photo.width / workingImage.width;
+  const scaleY = photo.height / workingImage.height;
+  const corners = mapCorners(outline.corners, ({ x, y }) => ({
+    x: (x + 0.5) * scaleX,
+    y: (y + 0.5) * scaleY,
+  }));
+  const [hiddenSideIndex] = outline.borderSideIndexes;
+  const refinedCorners = refineCorners(
+    photo,
+    corners,
+    REFINEMENT_RADIUS_PX * scaleX,
+    hiddenSideIndex,
+  );
+  return toCorners(startAtTopLeft(refinedCorners), photo);
+}

@@ -1,0 +1,54 @@
+import { maxBy, range } from 'es-toolkit';
+
+import { mapCorners, type Quadrilateral } from '../../../src/core/geometry/quadrilateral';
+import type { Point } from '../../../src/core/geometry/shapes';
+import { findEdgePoints, PROBE_COUNT } from './findEdgePoints';
+import {
+  createLine,
+  fitLine,
+  getDistanceToLine,
+  getIntersectionPosition,
+  getLinePoint,
+  type Line,
+} from './Line';
+
+/** An edge point belongs to a line within this fraction of the search radius. */
+const INLIER_TOLERANCE = 0.3;
+
+/**
+ * Moves each side onto the strongest straight colour step within `searchRadiusPx` of it. A side
+ * that is out of view becomes parallel to the opposite one, just beyond all that is visible.
+ */
+export function refineCorners(
+  photo: ImageBitmap,
+  corners: Quadrilateral,
+  searchRadiusPx: number,
+  hiddenSideIndex: number | undefined,
+): Quadrilateral {
+  const pointsBySide = findEdgePoints(photo, corners, Math.ceil(searchRadiusPx));
+  const sides = mapCorners(
+    corners,
+    (corner, index) =>
+      fitConsensusLine(pointsBySide[index], INLIER_TOLERANCE * searchRadiusPx) ??
+      createLine(corner, corners[(index + 1) % 4]),
+  );
+  if (hiddenSideIndex !== undefined) {
+    const opposite = sides[(hiddenSideIndex + 2) % 4];
+    const origin = maxBy(corners, (corner) => getDistanceToLine(opposite, corner));
+    sides[hiddenSideIndex] = { origin, direction: opposite.direction };
+  }
+  return mapCorners(sides, (side, index) =>
+    getLinePoint(side, getIntersectionPosition(side, sides[(index + 3) % 4])),
+  );
+}
+
+/** Ignores the outliers that fingers and print produce. Returns undefined without a majority. */
+function fitConsensusLine(points: Point[], tolerancePx: number): Line | undefined {
+  const halfCount = Math.floor(points.length / 2);
+  const consensusSets = range(halfCount).map((index) => {
+    const line = createLine(points[index], points[index + halfCount]);
+    return points.filter((point) => getDistanceToLine(line, point) <= tolerancePx);
+  });
+  const inliers = maxBy(consensusSets, (consensusSet) => consensusSet.length) ?? [];
+  return inliers.length >= PROBE_COUNT / 2 ? fitLine(inliers) : undefined;
+}
