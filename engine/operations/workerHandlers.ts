@@ -1,5 +1,7 @@
 import type { OperationHandler } from '../runtime/OperationContext';
+import { detectDocumentEdgesHandler } from './detect-edges/detectDocumentEdgesHandler';
 import { extractTextHandler } from './extract-text/extractTextHandler';
+import { createPdfFromImagesHandler } from './images-to-pdf/createPdfFromImagesHandler';
 import { inspectDocumentHandler } from './inspect/inspectDocumentHandler';
 import { readOutlineHandler } from './inspect/readOutlineHandler';
 import { mergeDocumentsHandler } from './pages/mergeDocumentsHandler';
@@ -8,7 +10,10 @@ import { splitDocumentHandler } from './pages/splitDocumentHandler';
 import { createPrintCopyHandler } from './protect/createPrintCopyHandler';
 import { decryptDocumentHandler } from './protect/decryptDocumentHandler';
 import { encryptDocumentHandler } from './protect/encryptDocumentHandler';
+import { rectifyImageHandler } from './rectify/rectifyImageHandler';
 import { renderPagesHandler } from './render/renderPagesHandler';
+import { addTextLayerHandler } from './text-layer/addTextLayerHandler';
+import { findPagesToRecognizeHandler } from './text-layer/findPagesToRecognizeHandler';
 import { createZipHandler } from './zip/createZipHandler';
 
 /** The operations that run in a Worker. */
@@ -24,4 +29,11 @@ export const workerHandlers: OperationHandler[] = [
   encryptDocumentHandler,
   readOutlineHandler,
   renderPagesHandler,
+
+  // Scanning and OCR
+  addTextLayerHandler,
+  createPdfFromImagesHandler,
+  detectDocumentEdgesHandler,
+  findPagesToRecognizeHandler,
+  rectifyImageHandler,
 ];

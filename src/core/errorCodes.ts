@@ -35,6 +35,10 @@ export const errorCodeSchema = z.enum([
   'tooManyPages',
   'truncatedPdf',
 
+  // Images
+  'imageTooLarge',
+  'unreadableImage',
+
   // Protection
   'ownerPasswordRequired',
   'passwordLockout',

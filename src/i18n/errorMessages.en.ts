@@ -37,6 +37,10 @@ export const englishErrorMessages: Record<ErrorCode, string> = {
   tooManyPages: '“{{fileName}}” has more than the limit of {{limit, number}} pages.',
   truncatedPdf: '“{{fileName}}” is incomplete: its end is missing. Download it again.',
 
+  // Images
+  imageTooLarge: '“{{fileName}}” has more than {{limit}} megapixels.',
+  unreadableImage: '“{{fileName}}” is damaged, or is not a JPEG, PNG, HEIC or WebP picture.',
+
   // Protection
   ownerPasswordRequired: 'The author of “{{fileName}}” allows this only with the owner password.',
   passwordLockout: 'Too many tries. Wait {{seconds}} s.',

@@ -37,6 +37,10 @@ export const spanishErrorMessages: Record<ErrorCode, string> = {
   tooManyPages: '«{{fileName}}» supera el límite de {{limit, number}} páginas.',
   truncatedPdf: '«{{fileName}}» está incompleto: le falta el final. Descárgalo de nuevo.',
 
+  // Images
+  imageTooLarge: '«{{fileName}}» tiene más de {{limit}} megapíxeles.',
+  unreadableImage: '«{{fileName}}» está dañado o no es una imagen JPEG, PNG, HEIC o WebP.',
+
   // Protection
   ownerPasswordRequired:
     'El autor de «{{fileName}}» solo lo permite con la contraseña de propietario.',
