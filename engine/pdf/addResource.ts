@@ -3,12 +3,10 @@ import { PDFName, type PDFDict, type PDFRef } from '@cantoo/pdf-lib';
 import { findUnusedName } from './copier/findUnusedName';
 import { lookupDict } from './lookups';
 
+export type ResourceCategory = 'ExtGState' | 'Font' | 'Properties' | 'XObject';
+
 /** Lists `ref` in a resource dictionary, once, and returns its name with the slash. */
-export function addResource(
-  resources: PDFDict,
-  category: 'ExtGState' | 'Font' | 'Properties' | 'XObject',
-  ref: PDFRef,
-): string {
+export function addResource(resources: PDFDict, category: ResourceCategory, ref: PDFRef): string {
   // Other resource dictionaries can share the category's dictionary.
   const entries = lookupDict(resources, category)?.clone() ?? resources.context.obj({});
   const name = findUnusedName(
