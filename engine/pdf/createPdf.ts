@@ -6,6 +6,6 @@ import type { EditablePdf } from './EditablePdf';
 export async function createPdf(sources: EditablePdf[] = []): Promise<EditablePdf> {
   const document = await PDFDocument.create({ updateMetadata: false });
   document.setProducer('Ownleaf');
-  const protectedSource = sources.find(({ encryption }) => encryption?.needsPassword());
+  const protectedSource = sources.find(({ encryption }) => encryption?.needsPassword);
   return { document, encryption: protectedSource?.encryption };
 }

@@ -44,6 +44,12 @@ export function lookupText(dict: PDFDict | undefined, key: string): string | und
   return decodeTextString(lookupValue(dict, key));
 }
 
+/** Returns the bytes of a string, and no bytes for any other value. */
+export function lookupBytes(dict: PDFDict | undefined, key: string): Uint8Array {
+  const value = lookupValue(dict, key);
+  return isString(value) ? value.asBytes() : new Uint8Array();
+}
+
 /** Returns the resolved items of an array. Any other value counts as an array of one. */
 export function lookupItems(dict: PDFDict | undefined, key: string): (PDFObject | undefined)[] {
   const value = lookupValue(dict, key);

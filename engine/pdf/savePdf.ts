@@ -22,7 +22,7 @@ export async function savePdf(
 export function summarizePdf({ document, encryption }: EditablePdf): PdfSummary {
   return {
     pageCount: document.catalog.Pages().Count().asNumber(),
-    encrypted: encryption?.needsPassword() ?? false,
+    encrypted: encryption?.needsPassword ?? false,
     hasDigitalSignature: hasSignedField(document.catalog),
   };
 }

@@ -1,9 +1,10 @@
-import { PDFSecurity } from '@cantoo/pdf-lib';
+import { PDFHeader, PDFName, type PDFDocument } from '@cantoo/pdf-lib';
 
 import { AppError } from '../../../src/core/AppError';
 import { encryptDocument } from '../../../src/core/operations/encryptDocument';
 import { toPdfPassword } from '../../../src/core/toPdfPassword';
-import { readEncryption } from '../../pdf/encryption/Encryption';
+import { createEncryption } from '../../pdf/encryption/createEncryption';
+import { lookupDict } from '../../pdf/lookups';
 import { loadPdfium } from '../../pdf/pdfium/loadPdfium';
 import { PdfiumDocument } from '../../pdf/pdfium/PdfiumDocument';
 import { serializePdf, summarizePdf } from '../../pdf/savePdf';
@@ -21,22 +22,13 @@ export const encryptDocumentHandler = implementOperation(
     const { document } = await loadForProtectionChange(file, context);
 
     removeConformanceClaims(document.catalog);
-    // This only adds the encryption dictionary. Strings and streams are encrypted as they are written.
-    PDFSecurity.create(document.context, {
-      algorithm: 'AES-256',
-      userPassword,
-      ownerPassword,
-      permissions: {
-        printing: permissions.print && 'highResolution',
-        copying: permissions.copy,
-        modifying: permissions.modify,
-        annotating: permissions.annotate,
-        fillingForms: permissions.fillForms,
-        documentAssembly: permissions.assemble,
-        contentAccessibility: true,
-      },
-    }).encrypt();
-    const pdf = { document, encryption: readEncryption(document.context, userPassword) };
+    declareAes256Support(document);
+    const encryption = await createEncryption(
+      document.context,
+      { userPassword, ownerPassword },
+      permissions,
+    );
+    const pdf = { document, encryption };
 
     const bytes = await serializePdf(pdf);
     const summary = summarizePdf(pdf);
@@ -47,6 +39,17 @@ export const encryptDocumentHandler = implementOperation(
     return {};
   },
 );
+
+/** Before PDF 2.0, revision 6 of the security handler is Adobe's extension level 8 to PDF 1.7. */
+function declareAes256Support({ context, catalog }: PDFDocument): void {
+  if (Number(context.header.getVersionString()) >= 2) {
+    return;
+  }
+  context.header = PDFHeader.forVersion(1, 7);
+  const extensions = lookupDict(catalog, 'Extensions') ?? context.obj({});
+  extensions.set(PDFName.of('ADBE'), context.obj({ BaseVersion: '1.7', ExtensionLevel: 8 }));
+  catalog.set(PDFName.of('Extensions'), extensions);
+}
 
 /** Uses PDFium, which shares no code with the writer. */
 async function assertOpensWithPassword(

@@ -3,6 +3,7 @@ import {
   PDFDict,
   PDFName,
   PDFNull,
+  PDFNumber,
   PDFRawStream,
   PDFRef,
   PDFStream,
@@ -110,7 +111,8 @@ export class ObjectCopier {
     if (value instanceof PDFStream) {
       return this.refsBySourceObject.get(value) ?? this.scheduleCopy(value);
     }
-    return value instanceof PDFArray ? this.copyArray(value) : value;
+    // Most arrays are rectangles and colours, which mean the same in any document.
+    return value instanceof PDFArray && !holdsOnlyNumbers(value) ? this.copyArray(value) : value;
   }
 
   copyEntry(dict: PDFDict | undefined, key: string): PDFObject | undefined {
@@ -202,4 +204,12 @@ export class ObjectCopier {
     const rewriter = this.rewritersByKey.get(key);
     return rewriter ? rewriter(dict.lookup(key), dict) : this.copyValue(dict.get(key));
   }
+}
+
+function holdsOnlyNumbers(array: PDFArray): boolean {
+  let index = 0;
+  while (index < array.size() && array.get(index) instanceof PDFNumber) {
+    index += 1;
+  }
+  return index === array.size();
 }

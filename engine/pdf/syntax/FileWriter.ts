@@ -15,6 +15,7 @@ import { ByteWriter } from './ByteWriter';
 import { ObjectSerializer, type StringEncrypter } from './ObjectSerializer';
 
 const OBJECTS_PER_OBJECT_STREAM = 500;
+const FAST_DEFLATE = { level: 1 } as const;
 const FILE_ID_BYTES = 16;
 const ENTRY_TYPE = { uncompressed: 1, compressed: 2 };
 // The type, the offset or object stream number, and the index in the object stream.
@@ -155,7 +156,7 @@ export class FileWriter {
       return;
     }
     const index = this.memberIndex.takeBytes();
-    const bytes = zlibSync(mergeUint8Arrays([index, this.memberSyntax.takeBytes()]), { level: 3 });
+    const bytes = zlibSync(mergeUint8Arrays([index, this.memberSyntax.takeBytes()]), FAST_DEFLATE);
     const stream = this.context.stream(bytes, {
       Type: 'ObjStm',
       N: memberNumbers.length,
@@ -195,7 +196,7 @@ export class FileWriter {
       }
     }
 
-    const bytes = zlibSync(new Uint8Array(entries.buffer), { level: 1 });
+    const bytes = zlibSync(new Uint8Array(entries.buffer), FAST_DEFLATE);
     this.syntax.writeText(`<</Type /XRef/Size ${size}/W ${ENTRY_WIDTHS}${trailerEntries}`);
     this.syntax.writeText(`/Filter /FlateDecode/Length ${bytes.length}>>`);
     this.writeStreamData(bytes);

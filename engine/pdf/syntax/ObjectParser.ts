@@ -37,9 +37,8 @@ export const MAX_OBJECT_NUMBER = 8_388_607;
  */
 export class ObjectParser extends Scanner {
   private readonly context: PDFContext;
-  // Both spare the string that pdf-lib's own pools need as a key.
+  // Spares the string that pdf-lib's own pool needs as a key.
   private readonly namesByHash = new Map<number, PDFName>();
-  private readonly refsByObjectNumber = new Map<number, PDFRef>();
 
   constructor(bytes: Uint8Array, context: PDFContext) {
     super(bytes);
@@ -96,25 +95,16 @@ export class ObjectParser extends Scanner {
     return name;
   }
 
-  getRef(objectNumber: number, generationNumber: number): PDFRef {
-    let ref = this.refsByObjectNumber.get(objectNumber);
-    if (ref?.generationNumber !== generationNumber) {
-      ref = PDFRef.of(objectNumber, generationNumber);
-      this.refsByObjectNumber.set(objectNumber, ref);
-      // A new object must not take the number of a dangling reference.
-      const reservedNumber = Math.min(objectNumber, MAX_OBJECT_NUMBER);
-      this.context.largestObjectNumber = Math.max(this.context.largestObjectNumber, reservedNumber);
-    }
-    return ref;
-  }
-
   protected parseRef(): PDFRef | undefined {
     const start = this.position;
     const objectNumber = this.readInteger();
     const generationNumber = this.readInteger();
     if (generationNumber !== -1 && this.peekByte() === CAPITAL_R) {
       this.position += 1;
-      return this.getRef(objectNumber, generationNumber);
+      // A new object must not take the number of a dangling reference.
+      const reservedNumber = Math.min(objectNumber, MAX_OBJECT_NUMBER);
+      this.context.largestObjectNumber = Math.max(this.context.largestObjectNumber, reservedNumber);
+      return PDFRef.of(objectNumber, generationNumber);
     }
     this.position = start;
     return undefined;

@@ -24,7 +24,7 @@ export function parseObjectHeader(parser: ObjectParser): PDFRef | undefined {
   const generationNumber = parser.readInteger();
   const isValid =
     generationNumber !== -1 && objectNumber <= MAX_OBJECT_NUMBER && parser.skipKeyword('obj');
-  return isValid ? parser.getRef(objectNumber, generationNumber) : undefined;
+  return isValid ? PDFRef.of(objectNumber, generationNumber) : undefined;
 }
 
 /** Returns `undefined` unless an object header is next. Stream data is a view, not a copy. */

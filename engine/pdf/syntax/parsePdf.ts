@@ -1,4 +1,4 @@
-import { PDFContext, PDFHeader, PDFName, PDFRawStream, type PDFRef } from '@cantoo/pdf-lib';
+import { PDFContext, PDFHeader, PDFName, PDFRawStream, PDFRef } from '@cantoo/pdf-lib';
 
 import { decodeStreamIfIntact } from '../decodeStream';
 import { decryptObjects } from '../encryption/decryptObjects';
@@ -35,7 +35,7 @@ export async function parsePdf(
   for (const { ref, value } of body.objects) {
     context.assign(ref, value);
   }
-  const encryption = readEncryption(context, password);
+  const encryption = await readEncryption(context, password);
   context.trailerInfo.Encrypt = undefined;
 
   const objects = encryption ? await decryptObjects(body.objects, encryption.cipher) : body.objects;
@@ -69,7 +69,7 @@ function unpackObjectStream(ref: PDFRef, stream: PDFRawStream, body: FileBody): 
   for (const [index, { objectNumber, offset }] of members.entries()) {
     if (body.isCurrentMember(objectNumber, ref.objectNumber)) {
       parser.setRange(offset, members.at(index + 1)?.offset);
-      context.assign(parser.getRef(objectNumber, 0), parser.parseObject());
+      context.assign(PDFRef.of(objectNumber), parser.parseObject());
     }
   }
 }

@@ -4,9 +4,11 @@ import { z } from 'zod';
 import type { PdfOnDisk } from './PdfOnDisk';
 import { runQpdf } from './qpdf';
 
+const REFERENCE_PATTERN = /\d+ \d+ R/;
+
 const outlineItemSchema = z.object({
   title: z.string(),
-  destpageposfrom1: z.int().nullable(),
+  dest: z.unknown(),
   get kids() {
     return z.array(outlineItemSchema);
   },
@@ -18,13 +20,14 @@ const qpdfJsonSchema = z.object({
   }),
   attachments: z.record(z.string(), z.unknown()),
   outlines: z.array(outlineItemSchema),
+  pages: z.array(z.object({ object: z.string() })),
 });
 
 type OutlineItem = z.infer<typeof outlineItemSchema>;
 
 /** What an edit has to keep besides the look of the pages. */
 export interface PdfFeatures {
-  /** One "name=value" per field. A signature field has no value here. */
+  /** One "name=value" per field. A signature or another indirect value is left empty. */
   fields: string[];
   bookmarks: { title: string; pageNumber: number | null }[];
   linkCount: number;
@@ -32,17 +35,26 @@ export interface PdfFeatures {
 }
 
 export function readPdfFeatures(pdf: PdfOnDisk): PdfFeatures {
-  const keys = ['acroform', 'attachments', 'outlines', 'qpdf'].map((key) => `--json-key=${key}`);
+  const keys = ['acroform', 'attachments', 'outlines', 'pages', 'qpdf'].map(
+    (key) => `--json-key=${key}`,
+  );
   const json = runQpdf(pdf, ['--json=2', ...keys]).stdout.toString();
-  const { acroform, attachments, outlines } = qpdfJsonSchema.parse(JSON.parse(json));
+  // qpdf 11.3 copies numbers such as "00.5" into its last section, which is then not valid JSON.
+  const [summaryJson, objectsJson] = json.split(',\n  "qpdf": [');
+  const { acroform, attachments, outlines, pages } = qpdfJsonSchema.parse(
+    JSON.parse(`${summaryJson}}`),
+  );
   const fields = acroform.fields.map(
     ({ fullname, fieldtype, value }) =>
-      `${fullname}=${fieldtype === '/Sig' ? '' : JSON.stringify(value)}`,
+      `${fullname}=${fieldtype === '/Sig' ? '' : JSON.stringify(value).replace(REFERENCE_PATTERN, '')}`,
   );
   return {
     fields: uniq(fields).sort(),
-    bookmarks: flattenOutline(outlines),
-    linkCount: json.split('"/Subtype": "/Link"').length - 1,
+    bookmarks: flattenOutline(
+      outlines,
+      pages.map(({ object }) => object),
+    ),
+    linkCount: objectsJson.split('"/Subtype": "/Link"').length - 1,
     attachmentCount: Object.keys(attachments).length,
   };
 }
@@ -61,9 +73,12 @@ export function findCountProblems(sources: PdfFeatures[], outputs: PdfFeatures[]
   });
 }
 
-function flattenOutline(items: OutlineItem[]): PdfFeatures['bookmarks'] {
-  return items.flatMap(({ title, destpageposfrom1, kids }) => [
-    { title, pageNumber: destpageposfrom1 },
-    ...flattenOutline(kids),
-  ]);
+function flattenOutline(items: OutlineItem[], pageRefs: string[]): PdfFeatures['bookmarks'] {
+  return items.flatMap(({ title, dest, kids }) => {
+    const pageRef = REFERENCE_PATTERN.exec(JSON.stringify(dest))?.[0] ?? '';
+    return [
+      { title, pageNumber: pageRefs.indexOf(pageRef) + 1 || null },
+      ...flattenOutline(kids, pageRefs),
+    ];
+  });
 }
