@@ -3,22 +3,29 @@
  *
  *   npm run engine:run -- <operation> <file>... --output <directory> [--options <json>]
  *   npm run engine:run -- --requests <file>
+ *
+ * For convertOfficeDocument it also prints the HTML: the first output file is the PDF.
  */
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { chromium, type Browser } from '@playwright/test';
 import { z } from 'zod';
 
 import { AppError, toAppError } from '../src/core/AppError';
 import type { Operation } from '../src/core/engine/defineOperation';
 import { toUniqueFileNames } from '../src/core/fileNames';
+import { convertOfficeDocument } from '../src/core/operations/convertOfficeDocument';
+import { convertOfficeToPdf } from '../test/engine/convertOfficeToPdf';
 import {
+  createEngineHarness,
   readTestFile,
-  startEngineHarness,
   type EngineHarness,
   type TestFile,
 } from '../test/engine/EngineHarness';
+import { hostEngineInChromium } from '../test/engine/hostEngineInChromium';
+import { getChromiumLaunchOptions } from './chromium';
 import { importDirectory } from './importDirectory';
 
 const requestSchema = z.object({
@@ -66,13 +73,20 @@ async function writeOutputFiles(files: TestFile[], outputDirectory: string): Pro
   return filePaths;
 }
 
-async function runRequest(engine: EngineHarness, request: Request): Promise<object> {
+async function runRequest(
+  engine: EngineHarness,
+  browser: Browser,
+  request: Request,
+): Promise<object> {
   const { password, ...options } = request.options;
   const operation = await findOperation(request.operation);
   const inputFiles = await Promise.all(
     request.inputFiles.map((filePath) => readTestFile(filePath, password)),
   );
-  const response = await engine.run(operation, inputFiles, options);
+  const response =
+    operation.name === convertOfficeDocument.name && inputFiles.length > 0
+      ? await convertOfficeToPdf({ engine, browser }, inputFiles[0], options)
+      : await engine.run(operation, inputFiles, options);
   return {
     durationMs: Math.round(response.durationMs),
     transferMs: Math.round(response.transferMs),
@@ -83,10 +97,11 @@ async function runRequest(engine: EngineHarness, request: Request): Promise<obje
 
 async function runRequests(): Promise<void> {
   const requests = await parseRequests();
-  const engine = await startEngineHarness();
+  const browser = await chromium.launch(getChromiumLaunchOptions());
+  const engine = createEngineHarness((connection) => hostEngineInChromium(browser, connection));
   for (const request of requests) {
     try {
-      console.log(JSON.stringify(await runRequest(engine, request)));
+      console.log(JSON.stringify(await runRequest(engine, browser, request)));
     } catch (error) {
       const { code, message } = toAppError(error);
       console.log(JSON.stringify({ error: { code, message } }));
@@ -94,6 +109,7 @@ async function runRequests(): Promise<void> {
     }
   }
   await engine.close();
+  await browser.close();
 }
 
 void runRequests();

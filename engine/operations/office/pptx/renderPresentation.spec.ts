@@ -1,0 +1,92 @@
+import { expect, findTextBox, test } from '../../../../test/engine/officeTest';
+import { createPptx } from '../../../../test/fixtures/office/createPptx';
+import {
+  CACHED_SERIES,
+  CHART_GRAPHIC,
+  createChartPart,
+  createRedPicturePart,
+  EXTENT,
+  PICTURE_FILL,
+} from '../../../../test/fixtures/office/graphics';
+import { getPixel } from '../../../../test/readers/images';
+import { readPages, renderWithPdfjs } from '../../../../test/readers/pdfjs';
+
+const POSITION = `<a:off x="0" y="0"/><a:ext ${EXTENT}/>`;
+const PICTURE = `<p:pic><p:blipFill>${PICTURE_FILL}</p:blipFill><p:spPr><a:xfrm>${POSITION}</a:xfrm></p:spPr></p:pic>`;
+
+function createTextShape(text: string) {
+  return `<p:sp><p:spPr><a:xfrm>${POSITION}</a:xfrm></p:spPr><p:txBody><a:bodyPr><a:normAutofit/></a:bodyPr>
+    <a:p><a:r><a:rPr sz="2000"/><a:t>${text}</a:t></a:r></a:p></p:txBody></p:sp>`;
+}
+
+function createFrame(graphic: string) {
+  return `<p:graphicFrame><p:xfrm>${POSITION}</p:xfrm>${graphic}</p:graphicFrame>`;
+}
+
+test('prints one page for each visible slide', async ({ convertFile }) => {
+  const file = createPptx([
+    { shapes: createTextShape('One') },
+    { shapes: createTextShape('Two'), isHidden: true },
+    { shapes: createTextShape('Three') },
+  ]);
+
+  expect((await convertFile(file)).pageTexts).toEqual(['One', 'Three']);
+});
+
+test('gives a page the size of its slide', async ({ convertFile }) => {
+  const [page] = await readPages((await convertFile(createPptx([{ shapes: '' }]))).pdf);
+
+  expect(page.view.map(Math.round)).toEqual([0, 0, 720, 405]);
+});
+
+test("draws the master's picture on every slide", { tag: '@webkit' }, async ({ convertFile }) => {
+  const file = createPptx([{ shapes: '' }, { shapes: '' }], {
+    shapes: PICTURE,
+    parts: { picture: createRedPicturePart() },
+  });
+
+  const { pdf } = await convertFile(file);
+
+  expect(getPixel(await renderWithPdfjs(pdf, 1), 100, 100)).toEqual([255, 0, 0, 255]);
+});
+
+test('does not repeat the bytes of a picture for every slide', async ({ convertFile }) => {
+  const slides = Array.from({ length: 9 }, () => ({ shapes: '' }));
+
+  const { html } = await convertFile(
+    createPptx(slides, { shapes: PICTURE, parts: { picture: createRedPicturePart() } }),
+  );
+
+  expect(html.match(/data:image\/png/g)).toHaveLength(2);
+});
+
+test(
+  'labels a chart in the number format of its data',
+  { tag: '@webkit' },
+  async ({ convertFile }) => {
+    const file = createPptx([
+      { shapes: createFrame(CHART_GRAPHIC), parts: { chart: createChartPart(CACHED_SERIES) } },
+    ]);
+
+    expect((await convertFile(file)).pageTexts[0]).toContain('€4,000');
+  },
+);
+
+test('shrinks overflowing text to no less than half its size', async ({ convertFile }) => {
+  const { pdf } = await convertFile(
+    createPptx([{ shapes: createTextShape('word '.repeat(2000)) }]),
+  );
+
+  expect((await findTextBox(pdf, 'word')).fontSize).toBeCloseTo(10, 0);
+});
+
+test('frames and reports an embedded object without a preview', async ({ convertFile }) => {
+  const object = createFrame('<a:graphic><a:graphicData><p:oleObj/></a:graphicData></a:graphic>');
+
+  const { pageTexts, omissions } = await convertFile(
+    createPptx([{ shapes: '' }, { shapes: object }]),
+  );
+
+  expect(pageTexts).toEqual(['', 'Object not converted']);
+  expect(omissions).toEqual([{ kind: 'object', pageIndex: 1 }]);
+});

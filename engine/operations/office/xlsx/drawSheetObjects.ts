@@ -1,0 +1,124 @@
+import { clamp } from 'es-toolkit';
+
+import type { Point, Rect } from '../../../../src/core/geometry/shapes';
+import { drawShape } from '../drawing/drawShape';
+import type { ReadChartCells } from '../drawing/normalizeChart';
+import { EMU_PER_PX } from '../package/units';
+import {
+  createXmlElement,
+  getBoolean,
+  getChild,
+  getDescendants,
+  getNumber,
+  getRelationshipAttributes,
+  parseNumber,
+} from '../package/xml';
+import type { Axis } from './Axis';
+import { MAX_COLUMN_INDEX, MAX_ROW_INDEX, type CellRange } from './cellRanges';
+import type { Sheet } from './Sheet';
+import type { Workbook } from './Workbook';
+
+/** A drawn picture, chart or shape. */
+export interface SheetObject {
+  element: HTMLElement;
+  rect: Rect;
+  /** The cells that it covers. */
+  range: CellRange;
+}
+
+interface AnchoredShape {
+  anchor: Element;
+  shape: Element;
+  partPath: string;
+}
+
+function readMarker(marker: Element, { rows, columns }: Sheet): Point {
+  const readCoordinate = (axis: Axis, localName: string, maxIndex: number): number => {
+    const [index, offsetEmu] = [localName, `${localName}Off`].map((name) =>
+      Math.round(parseNumber(getChild(marker, name)?.textContent) ?? 0),
+    );
+    return (
+      axis.getOffset(clamp(index, 0, maxIndex)) +
+      Math.min(offsetEmu / EMU_PER_PX, axis.getSize(index))
+    );
+  };
+  return {
+    x: readCoordinate(columns, 'col', MAX_COLUMN_INDEX),
+    y: readCoordinate(rows, 'row', MAX_ROW_INDEX),
+  };
+}
+
+function readAnchorRect(anchor: Element, sheet: Sheet): Rect {
+  const readLength = (localName: string, name: string): number =>
+    (getNumber(getChild(anchor, localName), name) ?? 0) / EMU_PER_PX;
+  const [from, to] = ['from', 'to'].map((localName) => getChild(anchor, localName));
+  const start = from
+    ? readMarker(from, sheet)
+    : { x: readLength('pos', 'x'), y: readLength('pos', 'y') };
+  const end = to
+    ? readMarker(to, sheet)
+    : { x: start.x + readLength('ext', 'cx'), y: start.y + readLength('ext', 'cy') };
+  return { ...start, width: Math.max(0, end.x - start.x), height: Math.max(0, end.y - start.y) };
+}
+
+function findDrawingShapes(sheet: Sheet, { officePackage }: Workbook): AnchoredShape[] {
+  return officePackage.findRelatedPaths(sheet.partPath, 'drawing').flatMap((partPath) => {
+    const anchors = getDescendants(
+      officePackage.readXml(partPath),
+      ':not(Fallback) > :is(twoCellAnchor, oneCellAnchor, absoluteAnchor)',
+    );
+    return anchors.flatMap((anchor) => {
+      const shape = anchor.querySelector('sp, cxnSp, pic, grpSp, graphicFrame, contentPart');
+      const isPrinted =
+        getBoolean(getChild(anchor, 'clientData'), 'fPrintsWithSheet') !== false &&
+        !getBoolean(anchor.querySelector('cNvPr'), 'hidden');
+      return shape && isPrinted ? [{ anchor, shape, partPath }] : [];
+    });
+  });
+}
+
+/** An embedded object becomes its preview picture, and a control without one a labelled frame. */
+function findEmbeddedShapes({ root, partPath }: Sheet): AnchoredShape[] {
+  const anchors = getDescendants(root, ':is(objectPr, controlPr):not([print="0"]) > anchor');
+  return anchors.map((anchor) => {
+    const previewId = getRelationshipAttributes(anchor.parentElement).at(0);
+    const shape = createXmlElement(
+      previewId ? '<pic><blipFill><blip/><stretch/></blipFill><spPr/></pic>' : '<graphicFrame/>',
+    );
+    if (previewId) {
+      shape
+        .querySelector('blip')
+        ?.setAttributeNS(previewId.namespaceURI, 'r:embed', previewId.value);
+    }
+    return { anchor, shape, partPath };
+  });
+}
+
+export async function drawSheetObjects(
+  sheet: Sheet,
+  workbook: Workbook,
+  readChartCells: ReadChartCells,
+): Promise<SheetObject[]> {
+  const { rows, columns } = sheet;
+  const objects = [];
+  for (const { anchor, shape, partPath } of [
+    ...findDrawingShapes(sheet, workbook),
+    ...findEmbeddedShapes(sheet),
+  ]) {
+    const rect = readAnchorRect(anchor, sheet);
+    // An object collapses with the hidden rows or columns under it. A straight line is flat anyway.
+    if (rect.width * rect.height === 0 && !shape.matches('cxnSp, sp')) {
+      continue;
+    }
+    const element = await drawShape(
+      { shape, size: rect, partPath, theme: workbook.theme, readChartCells },
+      workbook,
+    );
+    const firstRow = rows.findIndex(rect.y);
+    const firstColumn = columns.findIndex(rect.x);
+    const lastRow = rows.findIndex(rect.y + rect.height - 1, firstRow);
+    const lastColumn = columns.findIndex(rect.x + rect.width - 1, firstColumn);
+    objects.push({ element, rect, range: { firstRow, firstColumn, lastRow, lastColumn } });
+  }
+  return objects;
+}
