@@ -1,6 +1,6 @@
 import type { Browser } from '@playwright/test';
 
-import type { HtmlPrintJob } from '../src/core/ports/HtmlPrintJob';
+import type { HtmlPrintJob } from '../src/core/ports/Printer';
 
 const POINTS_PER_INCH = 72;
 

@@ -1,6 +1,10 @@
-import { printAsync } from 'expo-print';
+import { printAsync, printToFileAsync } from 'expo-print';
+import { Platform } from 'react-native';
 
 import type { Printer } from '../core/ports/Printer';
+
+// Android's WebView otherwise scales text with the system's font size.
+const TEXT_ZOOM_PERCENT = 100;
 
 export const expoPrinter: Printer = {
   async printPdf(uri) {
@@ -14,5 +18,18 @@ export const expoPrinter: Printer = {
         throw error;
       }
     }
+  },
+
+  async printHtmlToPdf({ html, widthPt, heightPt, marginPt }) {
+    // Android takes margins only from `@page`. iOS takes `margins`, and may add `@page` to them.
+    const pageRule = `<style>@page{margin:${marginPt}pt}</style>`;
+    const { uri } = await printToFileAsync({
+      html: Platform.OS === 'android' ? html.replace('</head>', `${pageRule}</head>`) : html,
+      margins: { top: marginPt, right: marginPt, bottom: marginPt, left: marginPt },
+      width: Math.round(widthPt),
+      height: Math.round(heightPt),
+      textZoom: TEXT_ZOOM_PERCENT,
+    });
+    return uri;
   },
 };

@@ -1,0 +1,46 @@
+import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
+import { json } from 'node:stream/consumers';
+
+import { chromium } from '@playwright/test';
+import { once } from 'es-toolkit';
+import { z } from 'zod';
+
+import { getChromiumLaunchOptions } from '../scripts/chromium';
+import { printWithChromium } from '../scripts/printWithChromium';
+import { getServerPorts } from './ports';
+
+const jobSchema = z.object({
+  html: z.string(),
+  widthPt: z.number(),
+  heightPt: z.number(),
+  marginPt: z.number(),
+});
+
+// Playwright's own signal handlers would close the browser and leave this process running.
+const launchBrowser = once(async () =>
+  chromium.launch({ ...getChromiumLaunchOptions(), handleSIGTERM: false, handleSIGHUP: false }),
+);
+
+async function respondWithPdf(request: IncomingMessage, response: ServerResponse): Promise<void> {
+  try {
+    const job = jobSchema.parse(await json(request));
+    const pdf = await printWithChromium(await launchBrowser(), job);
+    response.writeHead(200, { 'Content-Type': 'application/pdf' }).end(pdf);
+  } catch (error) {
+    response.writeHead(500, { 'Content-Type': 'text/plain' }).end(String(error));
+  }
+}
+
+/** Stands in for the phone's HTML printing: answers a posted `HtmlPrintJob` with its PDF. */
+export function startPrintServer(previewPort: number): void {
+  const previewOrigins = ['localhost', '127.0.0.1'].map((host) => `http://${host}:${previewPort}`);
+  createServer((request, response) => {
+    const { origin = '' } = request.headers;
+    if (!previewOrigins.includes(origin)) {
+      response.writeHead(403).end();
+      return;
+    }
+    response.setHeader('Access-Control-Allow-Origin', origin);
+    void respondWithPdf(request, response);
+  }).listen(getServerPorts(previewPort).printer, '127.0.0.1');
+}
