@@ -1,0 +1,49 @@
+import { uniq } from 'es-toolkit';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import Shapes from 'lucide-react-native/icons/shapes';
+import Workflow from 'lucide-react-native/icons/workflow';
+import type { ReactElement } from 'react';
+
+import { GroupedCard } from '../../../components/GroupedCard';
+import { openDocument } from '../../../components/navigation';
+import { Notice } from '../../../components/Notice';
+import { Row } from '../../../components/Row';
+import type { Omission } from '../../../core/operations/convertOfficeDocument';
+import { useOfficeMessages } from '../useOfficeMessages';
+
+interface OmissionListProps {
+  documentId: string;
+  omissions: Omission[];
+}
+
+const ICONS_BY_KIND = { picture: ImageOff, chart: ChartColumn, diagram: Workflow, object: Shapes };
+
+/** Lists the pages with objects that were not drawn. A row opens the first of its pages. */
+export function OmissionList({ documentId, omissions }: OmissionListProps): ReactElement {
+  const t = useOfficeMessages();
+  return (
+    <>
+      <Notice tone="warning" message={t('omissionCount', { count: omissions.length })} />
+      <GroupedCard>
+        {uniq(omissions.map(({ kind }) => kind)).map((kind) => {
+          const pageIndexes = uniq(
+            omissions
+              .filter((omission) => omission.kind === kind)
+              .map(({ pageIndex }) => pageIndex),
+          );
+          const pages = pageIndexes.map((pageIndex) => pageIndex + 1).join(', ');
+          return (
+            <Row
+              key={kind}
+              icon={ICONS_BY_KIND[kind]}
+              label={t(kind)}
+              description={t('omissionPages', { count: pageIndexes.length, pages })}
+              onPress={() => openDocument(documentId, pageIndexes[0])}
+            />
+          );
+        })}
+      </GroupedCard>
+    </>
+  );
+}
