@@ -12,6 +12,7 @@ import sirv from 'sirv';
 
 import { PROJECT_DIRECTORY } from '../scripts/paths';
 import { getPreviewPort } from './ports';
+import { startPrintServer } from './startPrintServer';
 
 const PREVIEW_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dev/browser');
 
@@ -36,6 +37,7 @@ function startMetro(port: number): void {
 }
 
 const previewPort = getPreviewPort();
+startPrintServer(previewPort);
 if (process.argv.includes('--export')) {
   serveExport(previewPort);
 } else {

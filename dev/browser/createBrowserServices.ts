@@ -3,10 +3,10 @@ import { wrap } from 'comlink';
 import { asyncKeyValueStore } from '../../src/adapters/asyncKeyValueStore';
 import type { Services } from '../../src/core/ports/Services';
 import type { SqlExecutors } from '../../src/core/ports/SqlExecutor';
-import { browserPrinter } from './stand-ins/browserPrinter';
 import { createBrowserAssetStore } from './stand-ins/createBrowserAssetStore';
 import { createBrowserFilePicker } from './stand-ins/createBrowserFilePicker';
 import { createBrowserFileStore } from './stand-ins/createBrowserFileStore';
+import { createBrowserPrinter } from './stand-ins/createBrowserPrinter';
 import { downloadFileSharer } from './stand-ins/downloadFileSharer';
 import { FrameEngineHost } from './stand-ins/FrameEngineHost';
 import { PdfjsView } from './stand-ins/PdfjsView';
@@ -29,7 +29,7 @@ export async function createBrowserServices(): Promise<Services> {
     createId: () => crypto.randomUUID(),
     filePicker: createBrowserFilePicker(fileStore),
     fileSharer: downloadFileSharer,
-    printer: browserPrinter,
+    printer: createBrowserPrinter(fileStore),
 
     // Native views
     EngineHost: FrameEngineHost,

@@ -38,6 +38,13 @@ export const errorCodeSchema = z.enum([
   // Images
   'imageTooLarge',
   'unreadableImage',
+  // Office
+  'damagedOfficeFile',
+  'emptyOfficeFile',
+  'encryptedOfficeFile',
+  'notOfficeFile',
+  'officeContentTooLarge',
+  'unsupportedOfficeFormat',
 
   // Protection
   'ownerPasswordRequired',

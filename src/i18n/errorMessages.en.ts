@@ -40,6 +40,15 @@ export const englishErrorMessages: Record<ErrorCode, string> = {
   // Images
   imageTooLarge: '“{{fileName}}” has more than {{limit}} megapixels.',
   unreadableImage: '“{{fileName}}” is damaged, or is not a JPEG, PNG, HEIC or WebP picture.',
+  // Office
+  damagedOfficeFile: '“{{fileName}}” is damaged or incomplete. Download or save it again.',
+  emptyOfficeFile: '“{{fileName}}” has nothing to print: its sheets or slides are empty or hidden.',
+  encryptedOfficeFile:
+    '“{{fileName}}” is protected with a password. Open it in Word, Excel or PowerPoint, remove the password under File › Info › Protect, and save a copy.',
+  notOfficeFile: '“{{fileName}}” is not a Word, Excel or PowerPoint file.',
+  officeContentTooLarge: '“{{fileName}}” unpacks to more than the limit of {{limit}} MB.',
+  unsupportedOfficeFormat:
+    '“{{fileName}}” is in the {{format}} format, which Ownleaf cannot convert. Open it in the app that made it, choose Save As, and pick {{supportedFormat}}.',
 
   // Protection
   ownerPasswordRequired: 'The author of “{{fileName}}” allows this only with the owner password.',

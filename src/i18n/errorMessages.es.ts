@@ -40,6 +40,16 @@ export const spanishErrorMessages: Record<ErrorCode, string> = {
   // Images
   imageTooLarge: '«{{fileName}}» tiene más de {{limit}} megapíxeles.',
   unreadableImage: '«{{fileName}}» está dañado o no es una imagen JPEG, PNG, HEIC o WebP.',
+  // Office
+  damagedOfficeFile: '«{{fileName}}» está dañado o incompleto. Vuelve a descargarlo o guardarlo.',
+  emptyOfficeFile:
+    '«{{fileName}}» no tiene nada que imprimir: sus hojas o diapositivas están vacías u ocultas.',
+  encryptedOfficeFile:
+    '«{{fileName}}» está protegido con contraseña. Ábrelo en Word, Excel o PowerPoint, quita la contraseña en Archivo › Información › Proteger y guarda una copia.',
+  notOfficeFile: '«{{fileName}}» no es un archivo de Word, Excel ni PowerPoint.',
+  officeContentTooLarge: '«{{fileName}}» supera el límite de {{limit}} MB al descomprimirse.',
+  unsupportedOfficeFormat:
+    '«{{fileName}}» tiene el formato {{format}}, que Ownleaf no puede convertir. Ábrelo en la app con la que se creó, elige Guardar como y selecciona {{supportedFormat}}.',
 
   // Protection
   ownerPasswordRequired:

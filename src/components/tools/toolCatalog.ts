@@ -1,4 +1,5 @@
 import type { Href } from 'expo-router';
+import FileType from 'lucide-react-native/icons/file-type';
 
 import type { ToolId } from '../../core/tools';
 import type { IconComponent } from '../Icon';
@@ -18,6 +19,7 @@ export interface CatalogEntry {
 export const TOOL_CATALOG: Record<(typeof TOOL_SECTIONS)[number], CatalogEntry[]> = {
   convert: [
     // To and from PDF
+    { id: 'officeToPdf', icon: FileType, pathname: '/tools/office-to-pdf' },
   ],
   organize: [
     // Pages and contents
