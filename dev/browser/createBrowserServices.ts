@@ -3,6 +3,7 @@ import { wrap } from 'comlink';
 import { asyncKeyValueStore } from '../../src/adapters/asyncKeyValueStore';
 import type { Services } from '../../src/core/ports/Services';
 import type { SqlExecutors } from '../../src/core/ports/SqlExecutor';
+import { FakeBilling } from '../../test/fakes/FakeBilling';
 import { createBrowserAssetStore } from './stand-ins/createBrowserAssetStore';
 import { createBrowserFilePicker } from './stand-ins/createBrowserFilePicker';
 import { createBrowserFileStore } from './stand-ins/createBrowserFileStore';
@@ -30,6 +31,9 @@ export async function createBrowserServices(): Promise<Services> {
     filePicker: createBrowserFilePicker(fileStore),
     fileSharer: downloadFileSharer,
     printer: createBrowserPrinter(fileStore),
+
+    // Purchase
+    billing: new FakeBilling(asyncKeyValueStore, () => navigator.onLine),
 
     // Native views
     EngineHost: FrameEngineHost,

@@ -1,4 +1,6 @@
+import { asyncKeyValueStore } from '../../src/adapters/asyncKeyValueStore';
 import { createNativeServices } from '../../src/adapters/createNativeServices';
 import { registerApp } from '../../src/registerApp';
+import { FakeBilling } from '../../test/fakes/FakeBilling';
 
-registerApp(createNativeServices());
+registerApp({ ...createNativeServices(), billing: new FakeBilling(asyncKeyValueStore) });

@@ -6,6 +6,7 @@ import { bundledAssetStore } from './bundledAssets';
 import { createExpoFilePicker } from './createExpoFilePicker';
 import { createExpoFileStore } from './createExpoFileStore';
 import { createExpoSqlExecutor } from './createExpoSqlExecutor';
+import { createStoreBilling } from './createStoreBilling';
 import { expoFileSharer } from './expoFileSharer';
 import { expoPrinter } from './expoPrinter';
 import { NativePdfView } from './NativePdfView';
@@ -28,6 +29,9 @@ export function createNativeServices(): Services {
     filePicker: createExpoFilePicker(fileStore),
     fileSharer: expoFileSharer,
     printer: expoPrinter,
+
+    // Purchase
+    billing: createStoreBilling(),
 
     // Native views
     EngineHost: WebViewEngineHost,

@@ -53,6 +53,10 @@ export const errorCodeSchema = z.enum([
   'unsupportedEncryption',
   'wrongPassword',
 
+  // Purchase
+  'storeFailed',
+  'storeUnreachable',
+
   // Tools
   'invalidPageRange',
   'jobInputTooLarge',

@@ -58,6 +58,10 @@ export const englishErrorMessages: Record<ErrorCode, string> = {
     '“{{fileName}}” is locked with a certificate or a rights service that Ownleaf cannot open.',
   wrongPassword: 'Wrong password. Try again.',
 
+  // Purchase
+  storeFailed: 'The store could not complete this. Check your store account and try again.',
+  storeUnreachable: 'The store cannot be reached. Check your connection and try again.',
+
   // Tools
   invalidPageRange: '“{{range}}” is not a page range. Type it like 1-3, 7.',
   jobInputTooLarge: 'This tool works on up to {{limit}} MB at a time.',

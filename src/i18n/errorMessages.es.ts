@@ -60,6 +60,10 @@ export const spanishErrorMessages: Record<ErrorCode, string> = {
     '«{{fileName}}» está protegido con un certificado o un servicio de derechos que Ownleaf no puede abrir.',
   wrongPassword: 'Contraseña incorrecta. Vuelve a intentarlo.',
 
+  // Purchase
+  storeFailed: 'La tienda no ha podido completarlo. Revisa tu cuenta y vuelve a intentarlo.',
+  storeUnreachable: 'No se puede conectar con la tienda. Revisa tu conexión y vuelve a intentarlo.',
+
   // Tools
   invalidPageRange: '«{{range}}» no es un intervalo de páginas. Escríbelo así: 1-3, 7.',
   jobInputTooLarge: 'Esta herramienta admite hasta {{limit}} MB cada vez.',

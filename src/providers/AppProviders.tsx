@@ -11,6 +11,7 @@ import { SheetProvider } from '../components/sheets/SheetProvider';
 import { ToastHost } from '../components/Toasts';
 import { AppearanceProvider } from './AppearanceProvider';
 import { BackgroundWork } from './BackgroundWork';
+import { EntitlementWatcher } from './EntitlementWatcher';
 import { RuntimeProvider } from './RuntimeProvider';
 
 function createQueryClient(): QueryClient {
@@ -43,6 +44,7 @@ export function AppProviders({ children }: { children: ReactNode }): ReactElemen
               </SheetProvider>
               <ToastHost />
               <BackgroundWork />
+              <EntitlementWatcher />
             </AppearanceProvider>
           )}
         </RuntimeProvider>

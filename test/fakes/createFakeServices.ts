@@ -5,6 +5,7 @@ import type { Services } from '../../src/core/ports/Services';
 import type { TestFile } from '../engine/EngineHarness';
 import { createFakeAssetStore } from './createFakeAssetStore';
 import { createNodeSqlExecutor } from './createNodeSqlExecutor';
+import { FakeBilling } from './FakeBilling';
 import { FakeFilePicker } from './FakeFilePicker';
 import { FakePrinter } from './FakePrinter';
 import { MemoryFileStore } from './MemoryFileStore';
@@ -35,6 +36,9 @@ export function createFakeServices() {
     filePicker: new FakeFilePicker(fileStore),
     fileSharer,
     printer: new FakePrinter(fileStore),
+
+    // Purchase
+    billing: new FakeBilling(new MemoryKeyValueStore()),
 
     // Native views
     EngineHost: () => null,

@@ -13,6 +13,7 @@ import type { Tool, ToolResult } from '../../use-cases/tools/Tool';
 import { Button } from '../Button';
 import { playSuccessHaptic } from '../haptics';
 import { Notice } from '../Notice';
+import { ProGate } from '../pro/ProGate';
 import { ProgressCard } from '../ProgressCard';
 import { ScrollScreen } from '../Screen';
 import { ToolResultScreen } from './ToolResultScreen';
@@ -35,7 +36,17 @@ interface ToolScreenProps<Options, Details> {
 }
 
 /** The scaffold of every tool: source, options, Run, progress with Cancel, and the result. */
-export function ToolScreen<Options, Details>({
+export function ToolScreen<Options, Details>(
+  props: ToolScreenProps<Options, Details>,
+): ReactElement {
+  return (
+    <ProGate toolId={props.tool.id}>
+      <UnlockedToolScreen {...props} />
+    </ProGate>
+  );
+}
+
+function UnlockedToolScreen<Options, Details>({
   tool,
   title,
   source,

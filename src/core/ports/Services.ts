@@ -1,4 +1,5 @@
 import type { AssetStore } from './AssetStore';
+import type { Billing } from './Billing';
 import type { EngineHost } from './EngineHost';
 import type { FilePicker } from './FilePicker';
 import type { FileSharer } from './FileSharer';
@@ -22,6 +23,9 @@ export interface Services {
   filePicker: FilePicker;
   fileSharer: FileSharer;
   printer: Printer;
+
+  // Purchase
+  billing: Billing;
 
   // Native views
   EngineHost: EngineHost;

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { TabScreen } from '../../components/Screen';
 import { defineMessages } from '../../i18n/defineMessages';
 import { AppearanceSection } from './components/AppearanceSection';
+import { ProSection } from './components/ProSection';
 
 const useMessages = defineMessages('settings', {
   en: { title: 'Settings' },
@@ -13,6 +14,7 @@ export function SettingsScreen(): ReactElement {
   const t = useMessages();
   return (
     <TabScreen title={t('title')}>
+      <ProSection />
       <AppearanceSection />
     </TabScreen>
   );
