@@ -1,0 +1,36 @@
+import { getDocumentAsync } from 'expo-document-picker';
+
+import { MemoryFileStore } from '../../test/fakes/MemoryFileStore';
+import { createExpoFilePicker } from './createExpoFilePicker';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+
+const OPTIONS = { mimeTypes: ['application/pdf'], allowsMultiple: true };
+
+beforeEach(() => {
+  getDocumentAsync.mockReset().mockResolvedValue({ canceled: true, assets: null });
+});
+
+it('returns no files when the user cancels', async () => {
+  expect(await createExpoFilePicker(new MemoryFileStore()).pickFiles(OPTIONS)).toEqual([]);
+});
+
+it('measures a file whose provider reports no size', async () => {
+  const fileStore = new MemoryFileStore();
+  await fileStore.writeText('file:///cache/copy', '12345');
+  getDocumentAsync.mockResolvedValue({
+    assets: [{ uri: 'file:///cache/copy', name: 'Lease.pdf' }],
+  });
+
+  const files = await createExpoFilePicker(fileStore).pickFiles(OPTIONS);
+
+  expect(files).toEqual([{ uri: 'file:///cache/copy', name: 'Lease.pdf', sizeBytes: 5 }]);
+});
+
+it('opens one picker on a double tap', async () => {
+  const picker = createExpoFilePicker(new MemoryFileStore());
+
+  await Promise.all([picker.pickFiles(OPTIONS), picker.pickFiles(OPTIONS)]);
+
+  expect(getDocumentAsync).toHaveBeenCalledTimes(1);
+});

@@ -1,0 +1,49 @@
+import { Paths } from 'expo-file-system';
+
+import { createExpoFileStore } from './createExpoFileStore';
+
+jest.mock('expo-file-system', () => ({ Paths: {} }));
+jest.mock('expo-file-system/legacy', () => require('../../test/native/fakeLegacyFileSystem'));
+
+const fileStore = createExpoFileStore();
+
+beforeEach(() => {
+  Paths.availableDiskSpace = 1_000_000_000;
+});
+
+it('appends chunks to a file in a new directory', async () => {
+  await fileStore.appendBase64('file:///cache/a/b/output', btoa('one'));
+  await fileStore.appendBase64('file:///cache/a/b/output', btoa('two'));
+
+  expect(await fileStore.readText('file:///cache/a/b/output')).toBe('onetwo');
+});
+
+it('reads only the requested range', async () => {
+  await fileStore.writeText('file:///cache/range', 'abcdef');
+
+  expect(await fileStore.readBase64('file:///cache/range', 0, 3)).toBe('YWJj');
+});
+
+it('moves a file into a new directory', async () => {
+  await fileStore.writeText('file:///cache/source', 'content');
+
+  await fileStore.moveFile('file:///cache/source', 'file:///data/documents/1/revision.pdf');
+
+  expect(await fileStore.listDirectory('file:///data/documents/1/')).toEqual(['revision.pdf']);
+});
+
+it('lists a missing directory as empty', async () => {
+  expect(await fileStore.listDirectory('file:///data/missing/')).toEqual([]);
+});
+
+it('deletes a missing entry without an error', async () => {
+  await expect(fileStore.deleteEntry('file:///data/missing')).resolves.toBeUndefined();
+});
+
+it('refuses to append when the disk is nearly full', async () => {
+  Paths.availableDiskSpace = 1000;
+
+  await expect(fileStore.appendBase64('file:///cache/output', 'AAAA')).rejects.toMatchObject({
+    code: 'diskFull',
+  });
+});

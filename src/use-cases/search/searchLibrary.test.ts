@@ -1,0 +1,100 @@
+import { createProtectedPdf, createTextPdf } from '../../../test/fixtures/createTextPdf';
+import { importTestFile, startTestRuntime } from '../../../test/testRuntime';
+import { unlockDocument } from '../passwords/unlockDocument';
+import { searchLibrary } from './searchLibrary';
+
+const PAGE_TEXTS = [
+  'Early termination needs written notice.',
+  'The Café on Große Straße has an ofﬁce.',
+  'A self-\nemployed person pays the de-\nposit.',
+  '国有土地使用权',
+  'Use "AND" or 2*3 in a formula.',
+  'Give notice. The period is a month.',
+  'The notice period is a month, as the landlord and the tenant have agreed in this contract.',
+];
+
+/** Adds page texts directly, because the standard fonts cannot write all of them. */
+async function createLibrary() {
+  const runtime = await startTestRuntime();
+  const document = await importTestFile(
+    runtime,
+    await createTextPdf([''], { name: 'Rental Agreement.pdf' }),
+  );
+  const pages = PAGE_TEXTS.map((text, pageIndex) => ({ pageIndex, text, fromOcr: false }));
+  await runtime.storage.pageTexts.addPages(document, pages);
+  return { runtime, document };
+}
+
+async function findPageIndexes(runtime, query, options) {
+  const { pages } = await searchLibrary(runtime, query, options);
+  return pages.matches.map(({ pageIndex }) => pageIndex);
+}
+
+it.each([
+  ['TERMINATION', [0]],
+  ['termnation', [0]],
+  ['termniation', [0]],
+  ['cafe', [1]],
+  ['grosse strasse', [1]],
+  ['office', [1]],
+  ['deposit', [2]],
+  ['self-employed', [2]],
+  ['土地', [3]],
+  ['使用权', [3]],
+  ['formula AND', [4]],
+  ['2*3', [4]],
+  ['*', [4]],
+  ['"', [4]],
+  ['“written notice”', [0]],
+  ['NEAR(a b) OR', []],
+  ['termination cafe', []],
+  ['zebra', []],
+])('finds %j on the pages %j', async (query, expectedPageIndexes) => {
+  const { runtime } = await createLibrary();
+
+  expect(await findPageIndexes(runtime, query)).toEqual(expectedPageIndexes);
+});
+
+it('ranks the page with the whole phrase first', async () => {
+  const { runtime } = await createLibrary();
+
+  expect(await findPageIndexes(runtime, 'notice period')).toEqual([6, 5]);
+});
+
+it.each(['rental', 'agrement', 'agreement rental', 'home'])(
+  'finds the title or tag for %j',
+  async (query) => {
+    const { runtime, document } = await createLibrary();
+    await runtime.storage.documents.updateDocument(document.id, { tags: ['Home'] });
+
+    const { titleMatches } = await searchLibrary(runtime, query);
+
+    expect(titleMatches).toMatchObject([{ title: 'Rental Agreement' }]);
+  },
+);
+
+it('searches only the documents that pass the filter', async () => {
+  const { runtime } = await createLibrary();
+
+  expect(await findPageIndexes(runtime, 'termination', { filter: { tag: 'work' } })).toEqual([]);
+});
+
+describe('an unlocked protected document', () => {
+  async function createUnlockedLibrary() {
+    const runtime = await startTestRuntime();
+    const { id } = await importTestFile(runtime, await createProtectedPdf(['Confidential']));
+    await unlockDocument(runtime, id, 'user');
+    await runtime.indexer.waitUntilIndexed(id);
+    return runtime;
+  }
+
+  it('is searchable', async () => {
+    expect(await findPageIndexes(await createUnlockedLibrary(), 'confidential')).toEqual([0]);
+  });
+
+  it('puts no text in the persistent database', async () => {
+    const { services } = await createUnlockedLibrary();
+
+    expect(await services.sqlExecutors.persistent('SELECT * FROM page_texts', [])).toEqual([]);
+  });
+});
