@@ -1,0 +1,1 @@
+export { ProvidersScreen as default } from '../../src/features/ai-providers/ProvidersScreen';

@@ -1,0 +1,83 @@
+import { defineMessages } from '../../i18n/defineMessages';
+
+export const useAiMessages = defineMessages('ai', {
+  en: {
+    allow: 'Allow',
+    chooseProvider: 'AI provider: {{label}}',
+    connectMessage:
+      'Use your own key, or a model on your computer. Text goes straight to the provider you choose, never through us.',
+    connectTitle: 'Connect an AI provider',
+    consentChat: 'Chat',
+    consentChatDetail: 'Your questions, earlier answers and up to six passages of the document',
+    consentDescription:
+      'When you use an AI feature, Ownleaf sends the following straight to {{host}}, whose own privacy terms apply. Your PDF files are never uploaded.',
+    consentMatch: 'AI autofill',
+    consentMatchDetail: 'The names of form fields and of profile entries, never their values',
+    consentSummary: 'Summary and Translate',
+    consentSummaryDetail: 'The text of every page',
+    consentTags: 'Auto-tag',
+    consentTagsDetail: 'The title, a few passages and the tags in your Library',
+    consentTitle: 'Send text to {{host}}?',
+    copied: 'Copied',
+    copy: 'Copy',
+    editProvider: 'Edit provider',
+    manageProviders: 'Manage providers',
+    missingText_one:
+      'Page {{pages}} has no readable text and will be left out. Run OCR first to include it.',
+    missingText_other:
+      'Pages {{pages}} have no readable text and will be left out. Run OCR first to include them.',
+    noMatches: 'Nothing matches your search.',
+    noTextMessage: 'The pages are pictures. OCR reads their text on your phone.',
+    noTextTitle: 'No readable text; run OCR first',
+    ocrFoundNothing: 'OCR found no more text.',
+    provider: 'AI provider',
+    providers: 'AI Providers',
+    rateLimit: 'The provider asked for a pause. Continuing in {{seconds}} s.',
+    recognizingText: 'Recognizing text…',
+    runOcr: 'Run OCR',
+    saveAsPdf: 'Save as PDF',
+    saveAsText: 'Save as text',
+    savedToLibrary: 'Saved in your Library',
+    search: 'Search',
+  },
+  es: {
+    allow: 'Permitir',
+    chooseProvider: 'Proveedor de IA: {{label}}',
+    connectMessage:
+      'Usa tu propia clave o un modelo en tu ordenador. El texto va directo al proveedor que elijas, sin pasar por nosotros.',
+    connectTitle: 'Conecta un proveedor de IA',
+    consentChat: 'Chat',
+    consentChatDetail:
+      'Tus preguntas, las respuestas anteriores y hasta seis pasajes del documento',
+    consentDescription:
+      'Cuando usas una función de IA, Ownleaf envía lo siguiente directamente a {{host}}, que aplica sus propias condiciones de privacidad. Tus archivos PDF nunca se suben.',
+    consentMatch: 'Rellenar con IA',
+    consentMatchDetail: 'Los nombres de los campos y de los datos del perfil, nunca sus valores',
+    consentSummary: 'Resumen y traducción',
+    consentSummaryDetail: 'El texto de todas las páginas',
+    consentTags: 'Etiquetar con IA',
+    consentTagsDetail: 'El título, algunos pasajes y las etiquetas de tu biblioteca',
+    consentTitle: '¿Enviar texto a {{host}}?',
+    copied: 'Copiado',
+    copy: 'Copiar',
+    editProvider: 'Editar proveedor',
+    manageProviders: 'Gestionar proveedores',
+    missingText_one:
+      'La página {{pages}} no tiene texto legible y se omitirá. Ejecuta antes el OCR para incluirla.',
+    missingText_other:
+      'Las páginas {{pages}} no tienen texto legible y se omitirán. Ejecuta antes el OCR para incluirlas.',
+    noMatches: 'Nada coincide con tu búsqueda.',
+    noTextMessage: 'Las páginas son imágenes. El OCR lee su texto en tu teléfono.',
+    noTextTitle: 'No hay texto legible; ejecuta antes el OCR',
+    ocrFoundNothing: 'El OCR no ha encontrado más texto.',
+    provider: 'Proveedor de IA',
+    providers: 'Proveedores de IA',
+    rateLimit: 'El proveedor ha pedido una pausa. Se continuará en {{seconds}} s.',
+    recognizingText: 'Reconociendo el texto…',
+    runOcr: 'Ejecutar OCR',
+    saveAsPdf: 'Guardar como PDF',
+    saveAsText: 'Guardar como texto',
+    savedToLibrary: 'Guardado en tu biblioteca',
+    search: 'Buscar',
+  },
+});
