@@ -11,7 +11,8 @@ import path from 'node:path';
 import sirv from 'sirv';
 
 import { PROJECT_DIRECTORY } from '../scripts/paths';
-import { getPreviewPort } from './ports';
+import { startFakeProvider } from './fakeProvider';
+import { getPreviewPort, getServerPorts } from './ports';
 import { startPrintServer } from './startPrintServer';
 
 const PREVIEW_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dev/browser');
@@ -38,6 +39,9 @@ function startMetro(port: number): void {
 
 const previewPort = getPreviewPort();
 startPrintServer(previewPort);
+void startFakeProvider(getServerPorts(previewPort).fakeProvider).then(({ baseUrl }) =>
+  console.log(`Fake AI provider: ${baseUrl}`),
+);
 if (process.argv.includes('--export')) {
   serveExport(previewPort);
 } else {

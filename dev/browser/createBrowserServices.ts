@@ -1,9 +1,11 @@
 import { wrap } from 'comlink';
 
 import { asyncKeyValueStore } from '../../src/adapters/asyncKeyValueStore';
+import { axiosChatProvider } from '../../src/adapters/chat-provider/axiosChatProvider';
 import type { Services } from '../../src/core/ports/Services';
 import type { SqlExecutors } from '../../src/core/ports/SqlExecutor';
 import { FakeBilling } from '../../test/fakes/FakeBilling';
+import { cacheSecretStore } from './stand-ins/cacheSecretStore';
 import { createBrowserAssetStore } from './stand-ins/createBrowserAssetStore';
 import { createBrowserFilePicker } from './stand-ins/createBrowserFilePicker';
 import { createBrowserFileStore } from './stand-ins/createBrowserFileStore';
@@ -25,6 +27,10 @@ export async function createBrowserServices(): Promise<Services> {
       persistent: (sql, parameters) => sqlWorker.persistent(sql, parameters),
       inMemory: (sql, parameters) => sqlWorker.inMemory(sql, parameters),
     },
+
+    // AI
+    chatProvider: axiosChatProvider,
+    secretStore: cacheSecretStore,
 
     // System features
     createId: () => crypto.randomUUID(),

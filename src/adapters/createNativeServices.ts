@@ -3,12 +3,14 @@ import { randomUUID } from 'expo-crypto';
 import type { Services } from '../core/ports/Services';
 import { asyncKeyValueStore } from './asyncKeyValueStore';
 import { bundledAssetStore } from './bundledAssets';
+import { axiosChatProvider } from './chat-provider/axiosChatProvider';
 import { createExpoFilePicker } from './createExpoFilePicker';
 import { createExpoFileStore } from './createExpoFileStore';
 import { createExpoSqlExecutor } from './createExpoSqlExecutor';
 import { createStoreBilling } from './createStoreBilling';
 import { expoFileSharer } from './expoFileSharer';
 import { expoPrinter } from './expoPrinter';
+import { expoSecretStore } from './expoSecretStore';
 import { NativePdfView } from './NativePdfView';
 import { WebViewEngineHost } from './WebViewEngineHost';
 
@@ -23,6 +25,10 @@ export function createNativeServices(): Services {
       persistent: createExpoSqlExecutor('library.db'),
       inMemory: createExpoSqlExecutor(':memory:'),
     },
+
+    // AI
+    chatProvider: axiosChatProvider,
+    secretStore: expoSecretStore,
 
     // System features
     createId: randomUUID,

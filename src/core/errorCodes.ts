@@ -7,6 +7,24 @@ export const errorCodeSchema = z.enum([
   'invalidOptions',
   'unexpected',
 
+  // AI
+  'consentRequired',
+  'contextOverflow',
+  'noConnection',
+  'noReadableText',
+  'providerDataPolicy',
+  'providerIncompatible',
+  'providerMissing',
+  'providerRedirected',
+  'providerRefused',
+  'providerTimeout',
+  'replyBlocked',
+  'replyCutOff',
+  'replyEmpty',
+  'replyInterrupted',
+  'replyNotJson',
+  'serverUnreachable',
+
   // Files and storage
   'diskFull',
   'documentNotFound',

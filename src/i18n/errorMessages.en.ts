@@ -6,6 +6,27 @@ export const englishErrorMessages: Record<ErrorCode, string> = {
   invalidOptions: 'Some options are not valid. Check them and try again.',
   unexpected: 'That did not work. Your documents are unchanged. Please try again.',
 
+  // AI
+  consentRequired: 'Sending stopped because this provider no longer has your permission.',
+  contextOverflow:
+    'This is too much text for the model. Shorten your question, or use a model with a larger context.',
+  noConnection: 'No connection',
+  noReadableText: 'No readable text; run OCR first',
+  providerDataPolicy:
+    'Error {{status}}: this model is only offered by hosts that may train on your text. Choose another, or turn on “Allow training on my text” for this provider.',
+  providerIncompatible: 'The server answered, but not as an AI provider does. Check the base URL.',
+  providerMissing: 'Connect an AI provider',
+  providerRedirected:
+    'The server pointed to another address, and nothing was sent there. Check the base URL.',
+  providerRefused: 'The provider answered with error {{status}}. {{reason}}',
+  providerTimeout: 'The provider did not answer within {{seconds}} s.',
+  replyBlocked: 'The model declined to answer, or the provider’s filter blocked its reply.',
+  replyCutOff: 'The model’s reply was cut off. Try again, or use another model.',
+  replyEmpty: 'The model sent an empty reply. Try again, or use another model.',
+  replyInterrupted: 'The provider failed in the middle of its reply.',
+  replyNotJson: 'The model did not answer in the expected form. Nothing was changed.',
+  serverUnreachable: 'Server at {{baseUrl}} not reachable',
+
   // Files and storage
   diskFull: 'Your phone is out of storage. Free up some space and try again.',
   documentNotFound: 'This document is no longer in your Library.',

@@ -6,6 +6,29 @@ export const spanishErrorMessages: Record<ErrorCode, string> = {
   invalidOptions: 'Algunas opciones no son válidas. Revísalas y vuelve a intentarlo.',
   unexpected: 'No ha funcionado. Tus documentos no han cambiado. Vuelve a intentarlo.',
 
+  // AI
+  consentRequired: 'El envío se ha detenido porque este proveedor ya no tiene tu permiso.',
+  contextOverflow:
+    'Es demasiado texto para el modelo. Acorta tu pregunta o usa un modelo con más contexto.',
+  noConnection: 'Sin conexión',
+  noReadableText: 'No hay texto legible; ejecuta antes el OCR',
+  providerDataPolicy:
+    'Error {{status}}: este modelo solo lo ofrecen servicios que pueden entrenar con tu texto. Elige otro o activa «Permitir entrenar con mi texto» en este proveedor.',
+  providerIncompatible:
+    'El servidor ha respondido, pero no como un proveedor de IA. Revisa la URL base.',
+  providerMissing: 'Conecta un proveedor de IA',
+  providerRedirected:
+    'El servidor remite a otra dirección, y no se ha enviado nada allí. Revisa la URL base.',
+  providerRefused: 'El proveedor ha respondido con el error {{status}}. {{reason}}',
+  providerTimeout: 'El proveedor no ha respondido en {{seconds}} s.',
+  replyBlocked:
+    'El modelo se ha negado a responder, o el filtro del proveedor ha bloqueado su respuesta.',
+  replyCutOff: 'La respuesta del modelo se ha cortado. Vuelve a intentarlo o usa otro modelo.',
+  replyEmpty: 'El modelo ha enviado una respuesta vacía. Vuelve a intentarlo o usa otro modelo.',
+  replyInterrupted: 'El proveedor ha fallado a mitad de la respuesta.',
+  replyNotJson: 'El modelo no ha respondido con el formato esperado. No se ha cambiado nada.',
+  serverUnreachable: 'No se puede acceder al servidor {{baseUrl}}',
+
   // Files and storage
   diskFull: 'No queda espacio en el teléfono. Libera espacio y vuelve a intentarlo.',
   documentNotFound: 'Este documento ya no está en tu biblioteca.',

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { aiProviderSchema, type AIProvider } from '../core/entities/AIProvider';
 import { documentSchema } from '../core/entities/Document';
 import { entitlementSchema, type Entitlement } from '../core/entities/Entitlement';
 import { folderSchema, type Folder } from '../core/entities/Folder';
@@ -27,6 +28,9 @@ export interface Storage {
   pageTexts: PageTextRepository;
   recovery: DocumentRecovery;
   toolJobs: ToolJobRepository;
+
+  // AI
+  aiProviders: RecordStore<AIProvider>;
 
   // Other records
   entitlement: ValueStore<Entitlement | null>;
@@ -62,6 +66,8 @@ export async function openStorage(services: Services): Promise<Storage> {
     pageTexts: new PageTextRepository(databases, documents),
     recovery: new DocumentRecovery({ fileStore, files, documentStore, documents, eraser }),
     toolJobs: new ToolJobRepository(databases.persistent),
+
+    aiProviders: await RecordStore.open(keyValues, 'aiProvider', aiProviderSchema),
 
     entitlement: await ValueStore.open(
       keyValues,

@@ -8,6 +8,8 @@ import type { PasswordVault } from './passwords/PasswordVault';
 
 /** The long-lived objects of one launch. Every use case takes it as its first parameter. */
 export interface Runtime {
+  /** What AI providers have reported since the launch, in tokens. */
+  contextLengthsByModel: Map<string, number | undefined>;
   engine: EngineClient;
   indexer: DocumentIndexer;
   /** Held from reading a job's inputs to committing its outputs, so that jobs never conflict. */

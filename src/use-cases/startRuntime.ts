@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex';
 import type { Services } from '../core/ports/Services';
 import { EngineClient } from '../engine-client/EngineClient';
 import { openStorage } from '../storage/Storage';
+import { deleteOrphanedKeys } from './ai/providers';
 import { DocumentIndexer } from './indexing/DocumentIndexer';
 import { PasswordVault } from './passwords/PasswordVault';
 import type { Runtime } from './Runtime';
@@ -28,6 +29,7 @@ export async function startRuntime(services: Services): Promise<Runtime> {
 
   return {
     ...documentRuntime,
+    contextLengthsByModel: new Map(),
     indexer: new DocumentIndexer(documentRuntime, await storage.pageTexts.listIndexedRevisionIds()),
     jobQueue: new Mutex(),
   };
@@ -38,6 +40,7 @@ export async function startBackgroundWork(runtime: Runtime, recoveredTitle: stri
   runtime.indexer.start();
   await Promise.allSettled([
     // A failed task runs again at the next launch.
+    deleteOrphanedKeys(runtime),
     runtime.storage.recovery.reconcileFiles(recoveredTitle),
   ]);
 }

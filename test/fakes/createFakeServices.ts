@@ -6,10 +6,12 @@ import type { TestFile } from '../engine/EngineHarness';
 import { createFakeAssetStore } from './createFakeAssetStore';
 import { createNodeSqlExecutor } from './createNodeSqlExecutor';
 import { FakeBilling } from './FakeBilling';
+import { FakeChatProvider } from './FakeChatProvider';
 import { FakeFilePicker } from './FakeFilePicker';
 import { FakePrinter } from './FakePrinter';
 import { MemoryFileStore } from './MemoryFileStore';
 import { MemoryKeyValueStore } from './MemoryKeyValueStore';
+import { MemorySecretStore } from './MemorySecretStore';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
 
@@ -30,6 +32,10 @@ export function createFakeServices() {
     fileStore,
     keyValueStore: new MemoryKeyValueStore(),
     sqlExecutors: { persistent: createNodeSqlExecutor(), inMemory: createNodeSqlExecutor() },
+
+    // AI
+    chatProvider: new FakeChatProvider(),
+    secretStore: new MemorySecretStore(),
 
     // System features
     createId: (): string => randomUUID(),

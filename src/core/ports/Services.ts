@@ -1,5 +1,6 @@
 import type { AssetStore } from './AssetStore';
 import type { Billing } from './Billing';
+import type { ChatProvider } from './ChatProvider';
 import type { EngineHost } from './EngineHost';
 import type { FilePicker } from './FilePicker';
 import type { FileSharer } from './FileSharer';
@@ -7,6 +8,7 @@ import type { FileStore } from './FileStore';
 import type { KeyValueStore } from './KeyValueStore';
 import type { PdfView } from './PdfView';
 import type { Printer } from './Printer';
+import type { SecretStore } from './SecretStore';
 import type { SqlExecutors } from './SqlExecutor';
 
 /** Everything that the app needs from its platform. An entry point passes it in. */
@@ -16,6 +18,10 @@ export interface Services {
   fileStore: FileStore;
   keyValueStore: KeyValueStore;
   sqlExecutors: SqlExecutors;
+
+  // AI
+  chatProvider: ChatProvider;
+  secretStore: SecretStore;
 
   // System features
   /** Returns a random UUID. */

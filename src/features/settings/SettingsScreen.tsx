@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { TabScreen } from '../../components/Screen';
 import { defineMessages } from '../../i18n/defineMessages';
+import { AiSection } from './components/AiSection';
 import { AppearanceSection } from './components/AppearanceSection';
 import { ProSection } from './components/ProSection';
 
@@ -16,6 +17,7 @@ export function SettingsScreen(): ReactElement {
     <TabScreen title={t('title')}>
       <ProSection />
       <AppearanceSection />
+      <AiSection />
     </TabScreen>
   );
 }
