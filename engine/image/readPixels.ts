@@ -1,3 +1,4 @@
+import { limitPixelCount } from '../../src/core/imageScaling';
 import { MAX_CANVAS_PIXELS } from '../../src/core/limits';
 import { createCanvasContext, releaseCanvas } from '../runtime/canvas';
 import type { RgbaImage } from '../runtime/ImageCodec';
@@ -8,10 +9,7 @@ export function readPixels(
   maxPixelCount = MAX_CANVAS_PIXELS,
   quality: ImageSmoothingQuality = 'medium',
 ): RgbaImage {
-  const pixelCount = bitmap.width * bitmap.height;
-  const scale = Math.sqrt(Math.min(pixelCount, maxPixelCount, MAX_CANVAS_PIXELS) / pixelCount);
-  const width = Math.max(1, Math.floor(bitmap.width * scale));
-  const height = Math.max(1, Math.floor(bitmap.height * scale));
+  const { width, height } = limitPixelCount(bitmap, Math.min(maxPixelCount, MAX_CANVAS_PIXELS));
   const context = createCanvasContext(width, height);
   context.fillStyle = 'white';
   context.fillRect(0, 0, width, height);

@@ -1,0 +1,19 @@
+import { AppError, toAppError } from '../core/AppError';
+import type { FileStore } from '../core/ports/FileStore';
+import type { ImageScaler } from '../core/ports/ImageScaler';
+import { saveScaledImage } from './saveScaledImage';
+
+export function createExpoImageScaler(fileStore: FileStore): ImageScaler {
+  return {
+    async scaleImage({ uri, name }, maxPixelCount) {
+      try {
+        return await saveScaledImage(fileStore, uri, name, maxPixelCount);
+      } catch (error) {
+        const { code, message } = toAppError(error);
+        throw new AppError(code === 'unexpected' ? 'unreadableImage' : code, message, {
+          fileName: name,
+        });
+      }
+    },
+  };
+}
