@@ -19,6 +19,11 @@ const COPIED_FILES = {
   'pdfjs/standard_fonts': 'pdfjs-dist/standard_fonts',
   'pdfjs/wasm': 'pdfjs-dist/wasm',
   'sqlite3.wasm': '@sqlite.org/sqlite-wasm/sqlite-wasm/jswasm/sqlite3.wasm',
+  'tesseract/eng.traineddata.gz': '@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz',
+  'tesseract/spa.traineddata.gz': '@tesseract.js-data/spa/4.0.0_best_int/spa.traineddata.gz',
+  'tesseract/tesseract-core-simd-lstm.wasm.js':
+    'tesseract.js-core/tesseract-core-simd-lstm.wasm.js',
+  'tesseract/worker.min.js': 'tesseract.js/dist/worker.min.js',
 };
 
 buildSync({

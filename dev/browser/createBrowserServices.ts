@@ -5,14 +5,19 @@ import { axiosChatProvider } from '../../src/adapters/chat-provider/axiosChatPro
 import type { Services } from '../../src/core/ports/Services';
 import type { SqlExecutors } from '../../src/core/ports/SqlExecutor';
 import { FakeBilling } from '../../test/fakes/FakeBilling';
+import { browserSystemSettings } from './stand-ins/browserSystemSettings';
 import { cacheSecretStore } from './stand-ins/cacheSecretStore';
 import { createBrowserAssetStore } from './stand-ins/createBrowserAssetStore';
+import { createBrowserCamera } from './stand-ins/createBrowserCamera';
 import { createBrowserFilePicker } from './stand-ins/createBrowserFilePicker';
 import { createBrowserFileStore } from './stand-ins/createBrowserFileStore';
+import { createBrowserImageScaler } from './stand-ins/createBrowserImageScaler';
+import { createBrowserPhotoPicker } from './stand-ins/createBrowserPhotoPicker';
 import { createBrowserPrinter } from './stand-ins/createBrowserPrinter';
 import { downloadFileSharer } from './stand-ins/downloadFileSharer';
 import { FrameEngineHost } from './stand-ins/FrameEngineHost';
 import { PdfjsView } from './stand-ins/PdfjsView';
+import { tesseractTextRecognizer } from './stand-ins/tesseractTextRecognizer';
 
 /** Stand-ins that do the job of each native adapter in a browser. */
 export async function createBrowserServices(): Promise<Services> {
@@ -31,6 +36,12 @@ export async function createBrowserServices(): Promise<Services> {
     // AI
     chatProvider: axiosChatProvider,
     secretStore: cacheSecretStore,
+    // Photos and OCR
+    camera: createBrowserCamera(fileStore),
+    imageScaler: createBrowserImageScaler(fileStore),
+    photoPicker: createBrowserPhotoPicker(fileStore),
+    systemSettings: browserSystemSettings,
+    textRecognizer: tesseractTextRecognizer,
 
     // System features
     createId: () => crypto.randomUUID(),

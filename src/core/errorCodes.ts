@@ -31,6 +31,7 @@ export const errorCodeSchema = z.enum([
   'emptyFile',
   'fileTooLarge',
   'fileUnreadable',
+  'filesDenied',
   'newerFormatVersion',
   'revisionConflict',
 
@@ -54,7 +55,10 @@ export const errorCodeSchema = z.enum([
   'truncatedPdf',
 
   // Images
+  'captureFailed',
   'imageTooLarge',
+  'ocrFailed',
+  'photosDenied',
   'unreadableImage',
   // Office
   'damagedOfficeFile',

@@ -33,6 +33,7 @@ export const englishErrorMessages: Record<ErrorCode, string> = {
   emptyFile: '“{{fileName}}” is empty. Download or save it again.',
   fileTooLarge: '“{{fileName}}” is larger than the limit of {{limit}} MB.',
   fileUnreadable: '“{{fileName}}” could not be read. It may have been moved or deleted.',
+  filesDenied: 'Ownleaf needs access to the files that you choose. Allow it in Settings.',
   newerFormatVersion:
     'Your Library was saved by a newer version of Ownleaf. Update the app to open it. Nothing has been changed.',
   revisionConflict: 'The document changed in the meantime. Please try again.',
@@ -59,7 +60,10 @@ export const englishErrorMessages: Record<ErrorCode, string> = {
   truncatedPdf: '“{{fileName}}” is incomplete: its end is missing. Download it again.',
 
   // Images
+  captureFailed: 'The camera couldn’t take the picture. Try again.',
   imageTooLarge: '“{{fileName}}” has more than {{limit}} megapixels.',
+  ocrFailed: 'The text of page {{pageNumber}} couldn’t be recognized. The PDF is still usable.',
+  photosDenied: 'Ownleaf needs access to the photos that you choose. Allow it in Settings.',
   unreadableImage: '“{{fileName}}” is damaged, or is not a JPEG, PNG, HEIC or WebP picture.',
   // Office
   damagedOfficeFile: '“{{fileName}}” is damaged or incomplete. Download or save it again.',

@@ -35,6 +35,7 @@ export const spanishErrorMessages: Record<ErrorCode, string> = {
   emptyFile: '«{{fileName}}» está vacío. Descárgalo o guárdalo de nuevo.',
   fileTooLarge: '«{{fileName}}» supera el límite de {{limit}} MB.',
   fileUnreadable: 'No se ha podido leer «{{fileName}}». Puede que se haya movido o eliminado.',
+  filesDenied: 'Ownleaf necesita acceder a los archivos que elijas. Permítelo en Ajustes.',
   newerFormatVersion:
     'Tu biblioteca se guardó con una versión más reciente de Ownleaf. Actualiza la app para abrirla. No se ha cambiado nada.',
   revisionConflict: 'El documento ha cambiado mientras tanto. Vuelve a intentarlo.',
@@ -61,7 +62,11 @@ export const spanishErrorMessages: Record<ErrorCode, string> = {
   truncatedPdf: '«{{fileName}}» está incompleto: le falta el final. Descárgalo de nuevo.',
 
   // Images
+  captureFailed: 'La cámara no pudo hacer la foto. Inténtalo de nuevo.',
   imageTooLarge: '«{{fileName}}» tiene más de {{limit}} megapíxeles.',
+  ocrFailed:
+    'No se pudo reconocer el texto de la página {{pageNumber}}. El PDF se puede seguir usando.',
+  photosDenied: 'Ownleaf necesita acceder a las fotos que elijas. Permítelo en Ajustes.',
   unreadableImage: '«{{fileName}}» está dañado o no es una imagen JPEG, PNG, HEIC o WebP.',
   // Office
   damagedOfficeFile: '«{{fileName}}» está dañado o incompleto. Vuelve a descargarlo o guardarlo.',

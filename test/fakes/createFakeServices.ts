@@ -4,6 +4,7 @@ import path from 'node:path';
 import type { Services } from '../../src/core/ports/Services';
 import type { TestFile } from '../engine/EngineHarness';
 import { createFakeAssetStore } from './createFakeAssetStore';
+import { createFakeImageServices } from './createFakeImageServices';
 import { createNodeSqlExecutor } from './createNodeSqlExecutor';
 import { FakeBilling } from './FakeBilling';
 import { FakeChatProvider } from './FakeChatProvider';
@@ -36,6 +37,8 @@ export function createFakeServices() {
     // AI
     chatProvider: new FakeChatProvider(),
     secretStore: new MemorySecretStore(),
+    // Photos and OCR
+    ...createFakeImageServices(fileStore),
 
     // System features
     createId: (): string => randomUUID(),
