@@ -1,8 +1,9 @@
-import { range, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 
 import { splitFileName } from '../../../src/core/fileNames';
+import { listSplitParts } from '../../../src/core/listSplitParts';
 import { splitDocument } from '../../../src/core/operations/splitDocument';
-import { parsePageRanges } from '../../../src/core/pageRanges';
+import { truncateUtf8 } from '../../../src/core/truncateUtf8';
 import { copyPages } from '../../pdf/copier/copyPages';
 import { SourceDocument } from '../../pdf/copier/SourceDocument';
 import { createPdf } from '../../pdf/createPdf';
@@ -11,6 +12,9 @@ import { savePdf } from '../../pdf/savePdf';
 import { implementOperation } from '../../runtime/implementOperation';
 import { assertOutputPageCount } from './loadInputs';
 
+// Leaves room for the page numbers within the limits of titles and file names.
+const MAX_STEM_BYTES = 180;
+
 export const splitDocumentHandler = implementOperation(
   splitDocument,
   async ({ pageRanges }, context) => {
@@ -18,10 +22,7 @@ export const splitDocumentHandler = implementOperation(
     const input = await loadPdf(file, context, 'assemble');
     const source = new SourceDocument(input.document);
     const pageCount = source.pages.length;
-    const parts =
-      pageRanges === undefined
-        ? range(pageCount).map((pageIndex) => [pageIndex])
-        : parsePageRanges(pageRanges, pageCount);
+    const parts = listSplitParts(pageRanges, pageCount);
     assertOutputPageCount(sumBy(parts, (pageIndexes) => pageIndexes.length));
 
     for (const [partIndex, pageIndexes] of parts.entries()) {
@@ -46,5 +47,5 @@ function getPartName(fileName: string, pageIndexes: number[], pageCount: number)
   const pageNumbers = [...boundaryIndexes].map((index) =>
     String(index + 1).padStart(String(pageCount).length, '0'),
   );
-  return `${splitFileName(fileName).stem} (${pageNumbers.join('-')}).pdf`;
+  return `${truncateUtf8(splitFileName(fileName).stem, MAX_STEM_BYTES)} (${pageNumbers.join('-')}).pdf`;
 }

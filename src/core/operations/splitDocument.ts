@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { defineOperation } from '../engine/defineOperation';
+import { MAX_PAGE_RANGES_LENGTH } from '../listSplitParts';
 
 /** Writes one PDF per page, or per page range. */
 export const splitDocument = defineOperation({
@@ -8,7 +9,7 @@ export const splitDocument = defineOperation({
   thread: 'job',
   optionsSchema: z.object({
     /** As people type them: "1-3, 7, 9-". */
-    pageRanges: z.string().optional(),
+    pageRanges: z.string().max(MAX_PAGE_RANGES_LENGTH).optional(),
   }),
   resultSchema: z.object({
     /** One per output file. */

@@ -1,12 +1,31 @@
 import type { Document } from '../../core/entities/Document';
+import { createPrintCopy } from '../../core/operations/createPrintCopy';
+import { inspectDocument } from '../../core/operations/inspectDocument';
+import { runOnDocuments } from '../documents/runOnDocuments';
 import type { DocumentRuntime } from '../Runtime';
 
-export async function printDocument(
-  { services, storage }: DocumentRuntime,
-  document: Document,
-): Promise<void> {
-  // Android reads the file after the dialog has opened, when a save may have replaced the revision.
-  const exportUri = storage.files.createExportUri(`${document.title}.pdf`);
-  await services.fileStore.copyFile(storage.files.getRevisionUri(document), exportUri);
-  await services.printer.printPdf(exportUri);
+/** Print services cannot open an encrypted file, so they get a copy that lasts for the dialog. */
+export async function printDocument(runtime: DocumentRuntime, document: Document): Promise<void> {
+  const { fileStore, printer } = runtime.services;
+  const { files } = runtime.storage;
+  const request = { documents: [document], options: {} };
+  const { result } = await runOnDocuments(runtime, inspectDocument, request);
+  // The print job is named after the file.
+  const printUri = files.createExportUri(`${document.title}.pdf`);
+  try {
+    if (result.hasEncryption) {
+      await files.withTempDirectory(async (outputDirectoryUri) => {
+        const { outputFiles } = await runOnDocuments(runtime, createPrintCopy, {
+          ...request,
+          outputDirectoryUri,
+        });
+        await fileStore.moveFile(outputFiles[0].uri, printUri);
+      });
+    } else {
+      await fileStore.copyFile(files.getRevisionUri(document), printUri);
+    }
+    await printer.printPdf(printUri);
+  } finally {
+    await fileStore.deleteEntry(printUri);
+  }
 }

@@ -2,6 +2,7 @@ import { useIsFocused } from 'expo-router';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Merge from 'lucide-react-native/icons/merge';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
@@ -15,7 +16,8 @@ import { useShareDocuments } from '../../../components/documents/useShareDocumen
 import { HeaderBar } from '../../../components/Header';
 import { IconButton } from '../../../components/IconButton';
 import { Toolbar, ToolbarButton } from '../../../components/Toolbar';
-import { useToolMenu } from '../../../components/tools/useToolMenu';
+import { openTool, useToolMenu } from '../../../components/tools/useToolMenu';
+import { useToolNames } from '../../../components/tools/useToolNames';
 import type { Document } from '../../../core/entities/Document';
 import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { useCommonMessages } from '../../../i18n/useCommonMessages';
@@ -53,6 +55,7 @@ interface SelectionToolbarProps {
 export function SelectionToolbar({ documents, onDone }: SelectionToolbarProps): ReactElement {
   const t = useLibraryMessages();
   const common = useCommonMessages();
+  const toolNames = useToolNames();
   const showToolMenu = useToolMenu();
   const moveDocuments = useMoveDocuments();
   const shareDocuments = useShareDocuments();
@@ -66,6 +69,14 @@ export function SelectionToolbar({ documents, onDone }: SelectionToolbarProps): 
         onPress={() =>
           moveDocuments.mutate(documents, { onSuccess: (isMoved) => isMoved && onDone() })
         }
+      />
+      <ToolbarButton
+        icon={Merge}
+        label={toolNames('merge')}
+        onPress={() => {
+          openTool('/tools/merge', documentIds);
+          onDone();
+        }}
       />
       <ToolbarButton
         icon={LayoutGrid}

@@ -1,0 +1,1 @@
+export { ProtectScreen as default } from '../../src/features/protect/ProtectScreen';
