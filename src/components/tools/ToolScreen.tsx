@@ -29,8 +29,8 @@ interface ToolScreenProps<Options, Details> {
   options: Options | undefined;
   /** The options form and preview. Shown once the source is complete and unlocked. */
   children?: ReactNode;
-  /** Asks before the job starts. */
-  confirmRun?: () => Promise<boolean>;
+  /** Asks before the job starts. Resolves with the options to run, or with undefined to stop. */
+  confirmRun?: (options: Options) => Promise<Options | undefined>;
   /** The tool's own figures on the result screen. */
   renderResult?: (result: ToolResult<Details>) => ReactNode;
 }
@@ -99,8 +99,9 @@ function UnlockedToolScreen<Options, Details>({
 
   async function startJob(): Promise<void> {
     Keyboard.dismiss();
-    if (options !== undefined && (!confirmRun || (await confirmRun()))) {
-      job.start(options);
+    const jobOptions = options !== undefined && confirmRun ? await confirmRun(options) : options;
+    if (jobOptions !== undefined) {
+      job.start(jobOptions);
     }
   }
 

@@ -1,5 +1,8 @@
 import type { Href } from 'expo-router';
 import FileType from 'lucide-react-native/icons/file-type';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import Merge from 'lucide-react-native/icons/merge';
+import Scissors from 'lucide-react-native/icons/scissors';
 
 import type { ToolId } from '../../core/tools';
 import type { IconComponent } from '../Icon';
@@ -23,11 +26,14 @@ export const TOOL_CATALOG: Record<(typeof TOOL_SECTIONS)[number], CatalogEntry[]
   ],
   organize: [
     // Pages and contents
+    { id: 'merge', icon: Merge, pathname: '/tools/merge' },
+    { id: 'split', icon: Scissors, pathname: '/tools/split' },
   ],
   optimize: [
     // Size, text and fonts
   ],
   pro: [
     // The one-time purchase
+    { id: 'protect', icon: LockKeyhole, pathname: '/tools/protect' },
   ],
 };

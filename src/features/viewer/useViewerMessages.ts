@@ -12,6 +12,7 @@ export const useViewerMessages = defineMessages('viewer', {
     noMatches: 'No matches',
     pageField: 'Page number',
     pagePosition: 'Page {{pageNumber}} of {{pageCount}}',
+    organize: 'Organize',
     print: 'Print',
   },
   es: {
@@ -25,6 +26,7 @@ export const useViewerMessages = defineMessages('viewer', {
     noMatches: 'Sin coincidencias',
     pageField: 'Número de página',
     pagePosition: 'Página {{pageNumber}} de {{pageCount}}',
+    organize: 'Organizar',
     print: 'Imprimir',
   },
 });

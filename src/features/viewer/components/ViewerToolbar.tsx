@@ -1,3 +1,5 @@
+import { router } from 'expo-router';
+import Grid2x2 from 'lucide-react-native/icons/grid-2x2';
 import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement, ReactNode } from 'react';
@@ -17,13 +19,22 @@ interface ViewerToolbarProps {
   accessory: ReactNode;
 }
 
-export function ViewerToolbar({ document, accessory }: ViewerToolbarProps): ReactElement {
+export function ViewerToolbar({
+  document,
+  pageIndex,
+  accessory,
+}: ViewerToolbarProps): ReactElement {
   const t = useViewerMessages();
   const common = useCommonMessages();
   const share = useShareDocuments();
   const print = useAction(printDocument);
   return (
     <Toolbar accessory={accessory}>
+      <ToolbarButton
+        icon={Grid2x2}
+        label={t('organize')}
+        onPress={() => router.push(`/documents/${document.id}/organize?page=${pageIndex + 1}`)}
+      />
       <ToolbarButton
         icon={Share}
         label={common('share')}
