@@ -1,0 +1,106 @@
+import type { PDFDict, PDFDocument, PDFRef } from '@cantoo/pdf-lib';
+
+import { AppError } from '../../../src/core/AppError';
+import { parseHexColor } from '../../../src/core/colors';
+import type { Size } from '../../../src/core/geometry/shapes';
+import type { WatermarkContent } from '../../../src/core/operations/addWatermark';
+import { withImageBitmap } from '../../image/withImageBitmap';
+import { addResource } from '../../pdf/addResource';
+import { createJpegStream, encodeImageStream } from '../../pdf/images/encodeImageStream';
+import { splitJpeg } from '../../pdf/images/jpegSegments';
+import { FontEmbedder } from '../../pdf/text/FontEmbedder';
+import { createCanvasContext, releaseCanvas } from '../../runtime/canvas';
+import type { RgbaImage } from '../../runtime/ImageCodec';
+import type { InputFile, OperationContext } from '../../runtime/OperationContext';
+
+const FONT_SIZE = 100;
+/** Room for glyphs that reach beyond their advance width. */
+const TEXT_PADDING = 10;
+const MAX_IMAGE_LENGTH_PX = 2000;
+const JPEG_ENCODING = { format: 'jpeg', quality: 0.9 } as const;
+
+/** A form XObject with its origin at the bottom-left corner. */
+export interface Mark {
+  ref: PDFRef;
+  size: Size;
+}
+
+/** Embeds the text of `content` or, without one, `imageFile`. */
+export function embedMark(
+  document: PDFDocument,
+  { text, color }: WatermarkContent,
+  imageFile: InputFile | undefined,
+  context: OperationContext,
+): Promise<Mark> {
+  if (text !== undefined) {
+    return embedTextMark(document, text, color, context);
+  }
+  if (!imageFile) {
+    throw new AppError('invalidOptions', 'options has no text and inputFiles has no image');
+  }
+  return embedImageMark(document, imageFile, context);
+}
+
+async function embedTextMark(
+  document: PDFDocument,
+  text: string,
+  color: string,
+  context: OperationContext,
+): Promise<Mark> {
+  const typeface = await new FontEmbedder(document, context).loadTypeface(text);
+  const lines = text.split(/\r\n?|\n/).map((line) => line.trim());
+  const lineWidths = lines.map((line) => typeface.measureLine(line, FONT_SIZE));
+  const lineHeight = (typeface.ascent + typeface.descent) * FONT_SIZE;
+  const width = Math.max(...lineWidths) + 2 * TEXT_PADDING;
+  const height = lines.length * lineHeight;
+  const resources = document.context.obj({});
+  let operators = '';
+  for (const [index, line] of lines.entries()) {
+    const x = (width - lineWidths[index]) / 2;
+    const y = height - index * lineHeight - typeface.ascent * FONT_SIZE;
+    const style = { x, y, fontSize: FONT_SIZE, color: parseHexColor(color) };
+    operators += await typeface.drawLine(line, style, resources);
+  }
+  return createMark(operators, resources, { width, height });
+}
+
+async function embedImageMark(
+  document: PDFDocument,
+  file: InputFile,
+  context: OperationContext,
+): Promise<Mark> {
+  const image = await withImageBitmap(file, context, readScaledPixels);
+  const { width, height } = image;
+  const isJpeg = splitJpeg(await file.readBytes()) !== undefined;
+  const jpeg = isJpeg ? await context.imageCodec.encodePixels(image, JPEG_ENCODING) : undefined;
+  const stream = jpeg
+    ? createJpegStream(jpeg, image, document.context)
+    : encodeImageStream(image, document.context);
+  const resources = document.context.obj({});
+  const name = addResource(resources, 'XObject', document.context.register(stream));
+  return createMark(`${width} 0 0 ${height} 0 0 cm ${name} Do`, resources, { width, height });
+}
+
+/** Keeps transparency, which `readPixels` fills with white. */
+function readScaledPixels(bitmap: ImageBitmap): RgbaImage {
+  const scale = Math.min(1, MAX_IMAGE_LENGTH_PX / Math.max(bitmap.width, bitmap.height));
+  const width = Math.ceil(bitmap.width * scale);
+  const height = Math.ceil(bitmap.height * scale);
+  const context = createCanvasContext(width, height);
+  context.imageSmoothingQuality = 'high';
+  context.drawImage(bitmap, 0, 0, width, height);
+  const { data } = context.getImageData(0, 0, width, height);
+  releaseCanvas(context.canvas);
+  return { data, width, height };
+}
+
+function createMark(operators: string, resources: PDFDict, size: Size): Mark {
+  const { context } = resources;
+  const form = context.flateStream(operators, {
+    Type: 'XObject',
+    Subtype: 'Form',
+    BBox: [0, 0, size.width, size.height],
+    Resources: resources,
+  });
+  return { ref: context.register(form), size };
+}

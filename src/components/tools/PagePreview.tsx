@@ -1,0 +1,129 @@
+import { Image } from 'expo-image';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { Document } from '../../core/entities/Document';
+import type { Size } from '../../core/geometry/shapes';
+import { usePageImage } from '../../hooks/usePageImage';
+import { defineMessages } from '../../i18n/defineMessages';
+import { createStyles } from '../../theme/createStyles';
+import { RADIUS, SPACING } from '../../theme/tokens';
+import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
+import { QueryView } from '../QueryView';
+
+const IMAGE_WIDTH_PX = 900;
+const STAGE_PADDING = SPACING.lg;
+
+const useMessages = defineMessages('pagePreview', {
+  en: {
+    nextPage: 'Next page',
+    position: 'Page {{pageNumber}} of {{pageCount}}',
+    previousPage: 'Previous page',
+  },
+  es: {
+    nextPage: 'Página siguiente',
+    position: 'Página {{pageNumber}} de {{pageCount}}',
+    previousPage: 'Página anterior',
+  },
+});
+
+export interface PreviewedPage {
+  /** Fills its parent. */
+  image: ReactElement;
+  imageSize: Size;
+  /** The space that is available for the page. */
+  bounds: Size;
+}
+
+interface PagePreviewProps {
+  document: Document;
+  pageIndex: number;
+  onChangePage: (pageIndex: number) => void;
+  /** The share of the window's height that the page may take. */
+  heightRatio: number;
+  children: (page: PreviewedPage) => ReactNode;
+}
+
+/** The frame of a tool's live preview, with buttons that turn the page. */
+export function PagePreview({
+  document,
+  pageIndex,
+  onChangePage,
+  heightRatio,
+  children,
+}: PagePreviewProps): ReactElement {
+  const t = useMessages();
+  const styles = useStyles();
+  const height = Math.round(useWindowDimensions().height * heightRatio);
+  const [width, setWidth] = useState(0);
+  const pageImage = usePageImage(document, { pageIndex, widthPx: IMAGE_WIDTH_PX });
+  const { pageCount } = document;
+  return (
+    <View style={styles.frame}>
+      <View
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width - 2 * STAGE_PADDING)}
+        style={[styles.stage, { minHeight: height + 2 * STAGE_PADDING }]}
+      >
+        <QueryView query={pageImage}>
+          {({ uri, widthPx, heightPx }) =>
+            width > 0 &&
+            children({
+              image: (
+                <Image
+                  source={{ uri }}
+                  cachePolicy="memory"
+                  contentFit="fill"
+                  style={StyleSheet.absoluteFill}
+                />
+              ),
+              imageSize: { width: widthPx, height: heightPx },
+              bounds: { width, height },
+            })
+          }
+        </QueryView>
+      </View>
+      {pageCount > 1 && (
+        <View style={styles.pager}>
+          <IconButton
+            variant="plain"
+            icon={ChevronLeft}
+            label={t('previousPage')}
+            isDisabled={pageIndex === 0}
+            onPress={() => onChangePage(pageIndex - 1)}
+          />
+          <AppText variant="captionStrong" aria-live="polite" isCentered style={styles.position}>
+            {t('position', { pageNumber: pageIndex + 1, pageCount })}
+          </AppText>
+          <IconButton
+            variant="plain"
+            icon={ChevronRight}
+            label={t('nextPage')}
+            isDisabled={pageIndex === pageCount - 1}
+            onPress={() => onChangePage(pageIndex + 1)}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  frame: {
+    overflow: 'hidden',
+    borderRadius: RADIUS.card,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  stage: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: STAGE_PADDING,
+    backgroundColor: colors.border,
+  },
+  pager: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.xs },
+  position: { flex: 1 },
+}));

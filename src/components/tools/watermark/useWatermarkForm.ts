@@ -1,0 +1,75 @@
+import { attempt } from 'es-toolkit';
+import { useState } from 'react';
+
+import {
+  watermarkContentSchema,
+  watermarkStyleSchema,
+  type WatermarkStyle,
+} from '../../../core/operations/addWatermark';
+import { parsePageRanges } from '../../../core/pageRanges';
+import type { LocalFile } from '../../../core/ports/FileStore';
+import type { WatermarkOptions, WatermarkSource } from '../../../use-cases/tools/watermarkTool';
+import { useWatermarkMessages } from './useWatermarkMessages';
+
+const DEFAULT_STYLES = {
+  text: watermarkStyleSchema.parse({}),
+  image: watermarkStyleSchema.parse({ rotationDeg: 0, scale: 0.6 }),
+};
+
+interface WatermarkFields {
+  kind: keyof typeof DEFAULT_STYLES;
+  text: string;
+  color: string;
+  imageFile?: LocalFile;
+  pageRangeText: string;
+}
+
+export interface WatermarkFormState {
+  fields: WatermarkFields;
+  style: WatermarkStyle;
+  /** Undefined until there is a text or an image. */
+  source: WatermarkSource | undefined;
+  pageRangeError: Error | null;
+  /** Undefined while the form is incomplete or invalid. */
+  options: Omit<WatermarkOptions, 'replacesOriginal'> | undefined;
+  updateFields: (changes: Partial<WatermarkFields>) => void;
+  updateStyle: (changes: Partial<WatermarkStyle>) => void;
+}
+
+/** The state of `WatermarkForm`. The screen holds it, so that it outlasts the job. */
+export function useWatermarkForm(pageCount: number): WatermarkFormState {
+  const t = useWatermarkMessages();
+  const [styles, setStyles] = useState(DEFAULT_STYLES);
+  const [fields, setFields] = useState<WatermarkFields>(() => ({
+    kind: 'text',
+    text: t('defaultText'),
+    color: watermarkContentSchema.parse({}).color,
+    pageRangeText: '',
+  }));
+  const { kind, pageRangeText } = fields;
+  const style = styles[kind];
+  const source = getSource(fields);
+  const [pageRangeError, pageIndexes] = attempt<number[] | undefined, Error>(() =>
+    pageRangeText.trim() === '' ? undefined : parsePageRanges(pageRangeText, pageCount).flat(),
+  );
+  return {
+    fields,
+    style,
+    source,
+    pageRangeError,
+    options:
+      source && pageIndexes !== null
+        ? { ...source, ...style, pageIndexes, copySuffix: t('copySuffix') }
+        : undefined,
+    updateFields: (changes) => setFields((current) => ({ ...current, ...changes })),
+    updateStyle: (changes) =>
+      setStyles((current) => ({ ...current, [kind]: { ...current[kind], ...changes } })),
+  };
+}
+
+function getSource({ kind, text, color, imageFile }: WatermarkFields): WatermarkSource | undefined {
+  if (kind === 'image') {
+    return imageFile && { imageFile, color };
+  }
+  return text.trim() === '' ? undefined : { text, color };
+}
