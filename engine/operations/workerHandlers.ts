@@ -14,6 +14,8 @@ import { rectifyImageHandler } from './rectify/rectifyImageHandler';
 import { renderPagesHandler } from './render/renderPagesHandler';
 import { addTextLayerHandler } from './text-layer/addTextLayerHandler';
 import { findPagesToRecognizeHandler } from './text-layer/findPagesToRecognizeHandler';
+import { addWatermarkHandler } from './watermark/addWatermarkHandler';
+import { renderWatermarkHandler } from './watermark/renderWatermarkHandler';
 import { createZipHandler } from './zip/createZipHandler';
 
 /** The operations that run in a Worker. */
@@ -29,6 +31,10 @@ export const workerHandlers: OperationHandler[] = [
   encryptDocumentHandler,
   readOutlineHandler,
   renderPagesHandler,
+
+  // Watermark, Crop and Sanitize
+  addWatermarkHandler,
+  renderWatermarkHandler,
 
   // Scanning and OCR
   addTextLayerHandler,

@@ -7,7 +7,8 @@ import { isFallbackFontLoaded, loadFallbackFontIfRequested } from './fallbackFon
 import type { PdfiumDocument, PdfiumPage } from './PdfiumDocument';
 
 // FPDF_ANNOT and FPDF_REVERSE_BYTE_ORDER (RGBA instead of BGRA) in fpdfview.h.
-const RENDER_FLAGS = 0x01 | 0x10;
+const ANNOTATIONS_FLAG = 0x01;
+const RGBA_FLAG = 0x10;
 const OPAQUE_WHITE = 0xff_ff_ff_ff;
 const BYTES_PER_PIXEL = 4;
 const WHOLE_PAGE: Rect = { x: 0, y: 0, width: 1, height: 1 };
@@ -17,6 +18,10 @@ export interface RenderOptions {
   widthPx: number;
   /** The part of the displayed page to render, in fractions of its width and height. */
   region?: Rect;
+  /** Leaves the background transparent instead of white. */
+  isTransparent?: boolean;
+  /** Leaves out annotations and form fields. */
+  isContentOnly?: boolean;
 }
 
 /** Renders a page on white as a reader displays it, with its annotations and field values. */
@@ -42,7 +47,7 @@ export async function renderPage(
 
 function rasterizePage(
   { pdfium, handle, formHandle }: PdfiumPage,
-  { widthPx, region = WHOLE_PAGE }: RenderOptions,
+  { widthPx, region = WHOLE_PAGE, isTransparent, isContentOnly }: RenderOptions,
 ): RgbaImage {
   const regionWidth = pdfium.FPDF_GetPageWidthF(handle) * region.width;
   const regionHeight = pdfium.FPDF_GetPageHeightF(handle) * region.height;
@@ -60,19 +65,12 @@ function rasterizePage(
   if (bitmap === 0) {
     throw new AppError('outOfMemory', `cannot allocate a ${width}x${height} bitmap`);
   }
-  pdfium.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, OPAQUE_WHITE);
-  pdfium.FPDF_RenderPageBitmap(bitmap, handle, left, top, pageWidth, pageHeight, 0, RENDER_FLAGS);
-  pdfium.FPDF_FFLDraw(
-    formHandle,
-    bitmap,
-    handle,
-    left,
-    top,
-    pageWidth,
-    pageHeight,
-    0,
-    RENDER_FLAGS,
-  );
+  pdfium.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, isTransparent ? 0 : OPAQUE_WHITE);
+  const flags = isContentOnly ? RGBA_FLAG : RGBA_FLAG | ANNOTATIONS_FLAG;
+  pdfium.FPDF_RenderPageBitmap(bitmap, handle, left, top, pageWidth, pageHeight, 0, flags);
+  if (!isContentOnly) {
+    pdfium.FPDF_FFLDraw(formHandle, bitmap, handle, left, top, pageWidth, pageHeight, 0, flags);
+  }
   const pointer = pdfium.FPDFBitmap_GetBuffer(bitmap);
   const pixels = pdfium.pdfium.HEAPU8.slice(pointer, pointer + width * height * BYTES_PER_PIXEL);
   pdfium.FPDFBitmap_Destroy(bitmap);

@@ -3,6 +3,7 @@ import FileType from 'lucide-react-native/icons/file-type';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Merge from 'lucide-react-native/icons/merge';
 import Scissors from 'lucide-react-native/icons/scissors';
+import Stamp from 'lucide-react-native/icons/stamp';
 
 import type { ToolId } from '../../core/tools';
 import type { IconComponent } from '../Icon';
@@ -35,5 +36,6 @@ export const TOOL_CATALOG: Record<(typeof TOOL_SECTIONS)[number], CatalogEntry[]
   pro: [
     // The one-time purchase
     { id: 'protect', icon: LockKeyhole, pathname: '/tools/protect' },
+    { id: 'watermark', icon: Stamp, pathname: '/tools/watermark' },
   ],
 };
