@@ -3,6 +3,7 @@ import {
   PDFName,
   PDFObjectCopier,
   PDFRawStream,
+  type PDFContext,
   type PDFObject,
   type PDFStream,
 } from '@cantoo/pdf-lib';
@@ -13,15 +14,18 @@ import { MAX_DECODED_IMAGE_PIXELS } from '../../../src/core/limits';
 import type { RgbaImage } from '../../runtime/ImageCodec';
 import type { EnginePlatform } from '../../runtime/OperationContext';
 import { createPdf } from '../createPdf';
+import { decodeStreamIfIntact } from '../decodeStream';
 import { formatNumbers } from '../formatNumbers';
+import { lookupDicts, lookupItems, lookupNumber } from '../lookups';
 import { loadPdfium } from '../pdfium/loadPdfium';
 import { PdfiumDocument, type PdfiumPage } from '../pdfium/PdfiumDocument';
 import { serializePdf } from '../savePdf';
-import { describeImage, type ImageDescription } from './describeImage';
+import { describeImage, hasCustomCalibration, type ImageDescription } from './describeImage';
 
 // FPDF_REVERSE_BYTE_ORDER (RGBA instead of BGRA) in fpdfview.h.
 const RENDER_FLAGS = 0x10;
 const TRANSPARENT = 0;
+const TIFF_PREDICTOR = 2;
 const BYTES_PER_PIXEL = 4;
 const PIXELS_PER_MEGAPIXEL = 1_000_000;
 const SAMPLE_KEYS = [
@@ -37,6 +41,8 @@ const SAMPLE_KEYS = [
   'SMaskInData',
 ];
 const MASK_KEYS = ['Mask', 'SMask'];
+// PDFium applies the gamma and matrix of CalRGB only to an image whose /Decode is not the default.
+const ALMOST_DEFAULT_DECODE = [0, 0.9999, 0, 0.9999, 0, 0.9999];
 
 export interface FillColor {
   colorSpace: PDFObject;
@@ -68,13 +74,17 @@ export async function decodeImageStream(
   if (sizeError) {
     throw sizeError;
   }
+  const { dict } = image;
+  if (hasCustomCalibration(lookupItems(dict, 'ColorSpace')) && description.hasDefaultDecode) {
+    dict.set(PDFName.of('Decode'), dict.context.obj(ALMOST_DEFAULT_DECODE));
+  }
   const outputSize = size ?? description.fullSize;
   const bytes = await createImagePage(image, outputSize, fillColor);
   const document = new PdfiumDocument(await loadPdfium(platform), bytes);
   try {
     const pixels = document.withPage(0, (page) => rasterizeImagePage(page, outputSize));
     if (!pixels) {
-      throw new AppError('damagedImage', `PDFium cannot decode the image ${image.dict.toString()}`);
+      throw new AppError('damagedImage', `PDFium cannot decode the image ${dict.toString()}`);
     }
     return pixels;
   } finally {
@@ -112,14 +122,32 @@ async function createImagePage(
   const { context } = pdf.document;
   const copier = PDFObjectCopier.for(image.dict.context, context);
   const resources = context.obj({
-    XObject: { Image: copier.copy(image) },
+    XObject: { Image: context.register(copier.copy(image)) },
     ColorSpace: { Fill: copier.copy(fillColor.colorSpace) },
   });
+  reverseTiffPredictors(context);
   const content = `/Fill cs ${formatNumbers(...fillColor.components)} scn ${width} 0 0 ${height} 0 0 cm /Image Do`;
   const { node } = pdf.document.addPage([width, height]);
   node.set(PDFName.Resources, resources);
   node.set(PDFName.Contents, context.stream(content));
   return serializePdf(pdf);
+}
+
+/** PDFium's own TIFF predictor is wrong below 8 bits per component. */
+function reverseTiffPredictors(context: PDFContext): void {
+  for (const [ref, stream] of context.enumerateIndirectObjects()) {
+    if (stream instanceof PDFRawStream && hasTiffPredictor(stream)) {
+      const bytes = decodeStreamIfIntact(stream) ?? new Uint8Array();
+      stream.dict.delete(PDFName.of('Filter'));
+      stream.dict.delete(PDFName.of('DecodeParms'));
+      context.assign(ref, PDFRawStream.of(stream.dict, bytes));
+    }
+  }
+}
+
+function hasTiffPredictor(stream: PDFStream): boolean {
+  const parameters = lookupDicts(stream.dict, 'DecodeParms').at(-1);
+  return lookupNumber(parameters, 'Predictor') === TIFF_PREDICTOR && !describeImage(stream).codec;
 }
 
 /** Returns `undefined` when the image cannot be decoded. */

@@ -1,4 +1,4 @@
-import { PDFBool, PDFName, PDFStream, type PDFObject } from '@cantoo/pdf-lib';
+import { PDFBool, PDFDict, PDFName, PDFStream, type PDFObject } from '@cantoo/pdf-lib';
 
 import type { Size } from '../../../src/core/geometry/shapes';
 import { getFilterNames } from '../decodeStream';
@@ -28,6 +28,10 @@ const CHANNEL_COUNTS_BY_FAMILY = new Map([
   ['CalRGB', 3],
 ]);
 
+// X of sRGB's red and Y of its green, between their values for the D50 and D65 white points.
+const SRGB_CALIBRATION = { redX: 0.42, greenY: 0.72, gamma: 2.2 };
+const MAX_CALIBRATION_DIFFERENCE = 0.05;
+
 /** A colour space whose components are a grey level, or red, green and blue. */
 export interface DisplayColorSpace {
   channelCount: 1 | 3;
@@ -44,6 +48,8 @@ export interface ImageDescription extends Size {
   mask: PDFStream | undefined;
   hasColorKey: boolean;
   hasTransparency: boolean;
+  /** Whether /Decode is absent or maps every component to the range 0 to 1. */
+  hasDefaultDecode: boolean;
   /** Set when an image file could hold the samples as they are, which a /Decode array prevents. */
   displayColorSpace: DisplayColorSpace | undefined;
 }
@@ -57,7 +63,9 @@ export function describeImage(image: PDFStream): ImageDescription {
   const isStencil = lookupValue(dict, 'ImageMask') === PDFBool.True;
   const hasColorKey = lookupArray(dict, 'Mask') !== undefined;
   const hasAlphaChannel = (lookupNumber(dict, 'SMaskInData') ?? 0) > 0;
-  const hasUnitRanges = lookupNumbers(dict, 'Decode').every((value, index) => value === index % 2);
+  const hasDefaultDecode = lookupNumbers(dict, 'Decode').every(
+    (value, index) => value === index % 2,
+  );
   return {
     ...size,
     fullSize: {
@@ -69,18 +77,23 @@ export function describeImage(image: PDFStream): ImageDescription {
     isStencil,
     mask,
     hasColorKey,
+    hasDefaultDecode,
     hasTransparency: isStencil || hasColorKey || hasAlphaChannel || mask !== undefined,
     displayColorSpace:
-      hasUnitRanges && !isStencil
+      hasDefaultDecode && !isStencil
         ? toDisplayColorSpace(lookupItems(dict, 'ColorSpace'))
         : undefined,
   };
 }
 
 /** Takes the resolved items of a colour space array, or a name as an array of one. */
-export function toDisplayColorSpace([family, parameter]: (PDFObject | undefined)[]):
-  | DisplayColorSpace
-  | undefined {
+export function toDisplayColorSpace(
+  items: (PDFObject | undefined)[],
+): DisplayColorSpace | undefined {
+  if (hasCustomCalibration(items)) {
+    return undefined;
+  }
+  const [family, parameter] = items;
   const familyName = family instanceof PDFName ? family.decodeText() : '';
   const iccProfile =
     familyName === 'ICCBased' && parameter instanceof PDFStream ? parameter : undefined;
@@ -88,6 +101,25 @@ export function toDisplayColorSpace([family, parameter]: (PDFObject | undefined)
     ? lookupNumber(iccProfile.dict, 'N')
     : CHANNEL_COUNTS_BY_FAMILY.get(familyName);
   return channelCount === 1 || channelCount === 3 ? { channelCount, iccProfile } : undefined;
+}
+
+/** Whether the items are those of a CalRGB colour space that visibly differs from sRGB. */
+export function hasCustomCalibration([family, parameters]: (PDFObject | undefined)[]): boolean {
+  if (family !== PDFName.of('CalRGB') || !(parameters instanceof PDFDict)) {
+    return false;
+  }
+  const { redX, greenY, gamma } = SRGB_CALIBRATION;
+  const matrix = lookupNumbers(parameters, 'Matrix');
+  const differences = [
+    matrix[0] - redX,
+    matrix[4] - greenY,
+    (lookupNumbers(parameters, 'Gamma').at(0) ?? 1) - gamma,
+  ];
+  // Producers that give no matrix mean the screen's RGB, not the standard's default of XYZ.
+  return (
+    matrix.length > 0 &&
+    differences.some((difference) => Math.abs(difference) > MAX_CALIBRATION_DIFFERENCE)
+  );
 }
 
 function readSize({ dict }: PDFStream): Size {

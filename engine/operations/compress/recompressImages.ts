@@ -1,0 +1,69 @@
+import type { PDFContext, PDFRef, PDFStream } from '@cantoo/pdf-lib';
+import { Semaphore } from 'async-mutex';
+
+import { hasErrorCode } from '../../../src/core/AppError';
+import type { ImageQuality } from '../../../src/core/compressionLevels';
+import { MAX_DECODED_IMAGE_PIXELS } from '../../../src/core/limits';
+import { findReachableStreams } from '../../pdf/findReachableObjects';
+import { findSizeError } from '../../pdf/images/decodeImageStream';
+import { describeImage } from '../../pdf/images/describeImage';
+import { lookupName, lookupNumbers } from '../../pdf/lookups';
+import type { OperationContext } from '../../runtime/OperationContext';
+import { recompressImage } from './recompressImage';
+
+// The browser decodes JPEGs on other threads, so several at a time use several cores.
+const MAX_CONCURRENT_IMAGE_COUNT = 4;
+const MIN_IMAGE_BYTES = 4096;
+const RGB_CHANNEL_COUNT = 3;
+
+/** Replaces each photo that gets smaller. An image that cannot be decoded stays as it is. */
+export async function recompressImages(
+  pdfContext: PDFContext,
+  imageQuality: ImageQuality,
+  context: OperationContext,
+): Promise<void> {
+  const images = findReachableStreams(pdfContext).filter(
+    ([, { dict }]) => lookupName(dict, 'Subtype') === 'Image',
+  );
+  const masks = new Set(images.map(([, image]) => describeImage(image).mask));
+  const candidates = images.filter(([, image]) => !masks.has(image) && toleratesJpeg(image));
+  // The images in progress together take no more memory than one of the largest size.
+  const pixelBudget = new Semaphore(MAX_DECODED_IMAGE_PIXELS);
+  let finishedCount = 0;
+
+  async function replaceImage(ref: PDFRef, image: PDFStream): Promise<void> {
+    try {
+      pdfContext.assign(ref, (await recompressImage(image, imageQuality, context)) ?? image);
+    } catch (error) {
+      if (!hasErrorCode(error, 'damagedImage')) {
+        throw error;
+      }
+    }
+    finishedCount += 1;
+    context.reportProgress(finishedCount / candidates.length);
+  }
+
+  const tasks = candidates.map(([ref, image]) => {
+    const { width, height } = describeImage(image);
+    const weight = Math.max(width * height, MAX_DECODED_IMAGE_PIXELS / MAX_CONCURRENT_IMAGE_COUNT);
+    return pixelBudget.runExclusive(() => replaceImage(ref, image), weight);
+  });
+  // After a failure, the queued images must not start.
+  await Promise.all(tasks).finally(() => pixelBudget.cancel());
+}
+
+function toleratesJpeg(image: PDFStream): boolean {
+  const description = describeImage(image);
+  const { bitsPerComponent, codec, hasColorKey, mask, displayColorSpace } = description;
+  const isContinuousTone = bitsPerComponent >= 8 && codec !== 'ccitt' && codec !== 'jbig2';
+  // A colour key needs the exact samples, and /Matte needs their colour space.
+  const hasMatte = lookupNumbers(mask?.dict, 'Matte').length > 0;
+  const keepsTransparency =
+    !hasColorKey && (!hasMatte || displayColorSpace?.channelCount === RGB_CHANNEL_COUNT);
+  return (
+    isContinuousTone &&
+    keepsTransparency &&
+    image.getContentsSize() >= MIN_IMAGE_BYTES &&
+    !findSizeError(description)
+  );
+}

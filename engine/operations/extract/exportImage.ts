@@ -1,0 +1,65 @@
+import { isEqual } from 'es-toolkit';
+
+import type { EmbeddedImage } from '../../../src/core/operations/listEmbeddedResources';
+import { decodeImageStream, findSizeError } from '../../pdf/images/decodeImageStream';
+import { deflateRaster } from '../../pdf/images/deflateRaster';
+import { describeImage } from '../../pdf/images/describeImage';
+import { joinJpeg, JPEG_MARKER, type JpegParts } from '../../pdf/images/jpegSegments';
+import { CHANNEL, findColorChannels, isOpaque, packPixels } from '../../pdf/images/packPixels';
+import { readPlainJpeg, replaceIccProfile } from '../../pdf/images/plainJpeg';
+import type { EnginePlatform } from '../../runtime/OperationContext';
+import { copySamplesToPng } from './copySamplesToPng';
+import { createPngFile } from './createPngFile';
+import type { PaintedImage } from './findImages';
+import { readIccProfile } from './readIccProfile';
+
+interface ImageFile {
+  format: EmbeddedImage['format'];
+  bytes: Uint8Array;
+}
+
+/** Returns an image at full resolution, by the first way that loses nothing. */
+export async function exportImage(
+  image: PaintedImage,
+  platform: EnginePlatform,
+): Promise<ImageFile> {
+  const jpeg = copyJpeg(image);
+  if (jpeg) {
+    return { format: 'jpeg', bytes: jpeg };
+  }
+  const sizeError = findSizeError(describeImage(image.stream));
+  if (sizeError) {
+    throw sizeError;
+  }
+  const png = (await copySamplesToPng(image.stream)) ?? (await renderToPng(image, platform));
+  return { format: 'png', bytes: png };
+}
+
+/** Changes no byte, unless the JPEG lacks the colour profile that the page shows it with. */
+function copyJpeg({ stream }: PaintedImage): Uint8Array | undefined {
+  const { hasTransparency, displayColorSpace } = describeImage(stream);
+  const jpeg = hasTransparency ? undefined : readPlainJpeg(stream);
+  const profile = jpeg && readIccProfile(displayColorSpace);
+  if (!jpeg || !profile) {
+    return jpeg?.bytes;
+  }
+  const taggedJpeg = replaceIccProfile(jpeg, profile);
+  return haveEqualProfiles(jpeg, taggedJpeg) ? jpeg.bytes : joinJpeg(taggedJpeg);
+}
+
+function haveEqualProfiles(first: JpegParts, second: JpegParts): boolean {
+  const [firstProfile, secondProfile] = [first, second].map(({ segments }) =>
+    segments.filter(({ marker }) => marker === JPEG_MARKER.iccProfile),
+  );
+  return isEqual(firstProfile, secondProfile);
+}
+
+async function renderToPng(
+  { stream, fillColor }: PaintedImage,
+  platform: EnginePlatform,
+): Promise<Uint8Array> {
+  const pixels = await decodeImageStream(stream, platform, { fillColor });
+  const alphaChannels = isOpaque(pixels) ? [] : [CHANNEL.alpha];
+  const raster = packPixels(pixels, [...findColorChannels(pixels), ...alphaChannels]);
+  return createPngFile(raster, deflateRaster(raster));
+}

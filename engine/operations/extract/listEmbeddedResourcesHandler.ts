@@ -1,0 +1,36 @@
+import {
+  listEmbeddedResources,
+  type EmbeddedImage,
+} from '../../../src/core/operations/listEmbeddedResources';
+import { findSizeError } from '../../pdf/images/decodeImageStream';
+import { describeImage } from '../../pdf/images/describeImage';
+import { implementOperation } from '../../runtime/implementOperation';
+import { getImageFileName, loadResources, type NamedImage } from './loadResources';
+
+export const listEmbeddedResourcesHandler = implementOperation(
+  listEmbeddedResources,
+  async (_options, context) => {
+    const { images, embeddedFiles } = await loadResources(context, 'read');
+    return {
+      images: images.map(summarizeImage),
+      attachments: embeddedFiles.map(({ attachment }) => attachment),
+    };
+  },
+);
+
+function summarizeImage(image: NamedImage): EmbeddedImage {
+  const description = describeImage(image.stream);
+  const { codec, displayColorSpace, hasTransparency, fullSize, mask } = description;
+  const format = codec === 'jpeg' && displayColorSpace && !hasTransparency ? 'jpeg' : 'png';
+  // A JPEG is only copied, so its size has no limit.
+  const error = format === 'png' ? findSizeError(description) : undefined;
+  return {
+    ...fullSize,
+    fileName: getImageFileName(image, format),
+    pageIndexes: image.pageIndexes,
+    format,
+    hasTransparency,
+    sizeBytes: image.stream.getContentsSize() + (mask?.getContentsSize() ?? 0),
+    error: error && { code: error.code, details: error.details },
+  };
+}

@@ -1,0 +1,56 @@
+import { isEqual } from 'es-toolkit';
+
+import { hasErrorCode } from '../../../../src/core/AppError';
+import { compressDocument } from '../../../../src/core/operations/compressDocument';
+import type { PdfCheck, PdfCheckInput } from '../PdfCheck';
+import { writeToDisk } from '../PdfOnDisk';
+import { findRenderProblems, readTextWithPoppler, renderWithPoppler } from '../poppler';
+import { findProtectionProblems, findQpdfProblems } from '../qpdf';
+import { readPdfFeatures } from '../readPdfFeatures';
+
+const MAX_PAGE_COUNT = 12;
+// Resampling moves the edges inside an image by a fraction of a pixel.
+const MAX_DIFFERENCE_RATIO = 0.02;
+
+export const check: PdfCheck = {
+  target: 1,
+  countAssertions: () => 1,
+  async findProblems(input) {
+    try {
+      return await checkCompression(input);
+    } catch (error) {
+      if (hasErrorCode(error, 'ownerPasswordRequired') && !input.entry.passwords?.owner) {
+        return [];
+      }
+      throw error;
+    }
+  },
+};
+
+async function checkCompression({
+  engine,
+  entry,
+  file,
+  filePath,
+  tempDirectory,
+}: PdfCheckInput): Promise<string[]> {
+  const outputFile = (await engine.run(compressDocument, [file], {})).outputFiles.at(0);
+  if (!outputFile) {
+    return [];
+  }
+  const source = { filePath, password: file.password };
+  const output = writeToDisk(outputFile, tempDirectory, file.password);
+  const [expected, actual] = [source, output].map((pdf) => ({
+    texts: readTextWithPoppler(pdf, ['-l', String(MAX_PAGE_COUNT)]),
+    pages: renderWithPoppler(pdf, { pageCount: MAX_PAGE_COUNT }),
+    features: readPdfFeatures(pdf),
+  }));
+  return [
+    ...(outputFile.bytes.length < file.bytes.length ? [] : ['the output is not smaller']),
+    ...(isEqual(actual.texts, expected.texts) ? [] : ['text changed']),
+    ...(isEqual(actual.features, expected.features) ? [] : ['features changed']),
+    ...findRenderProblems(expected.pages, actual.pages, MAX_DIFFERENCE_RATIO),
+    ...findQpdfProblems(output, entry.expected.qpdfCheckExitStatus),
+    ...(entry.passwords ? findProtectionProblems(source, output) : []),
+  ];
+}
