@@ -1,6 +1,11 @@
 import type { OperationHandler } from '../runtime/OperationContext';
+import { compressDocumentHandler } from './compress/compressDocumentHandler';
+import { previewCompressionHandler } from './compress/previewCompressionHandler';
 import { detectDocumentEdgesHandler } from './detect-edges/detectDocumentEdgesHandler';
 import { extractTextHandler } from './extract-text/extractTextHandler';
+import { extractEmbeddedResourcesHandler } from './extract/extractEmbeddedResourcesHandler';
+import { listEmbeddedResourcesHandler } from './extract/listEmbeddedResourcesHandler';
+import { renderEmbeddedImageHandler } from './extract/renderEmbeddedImageHandler';
 import { createPdfFromImagesHandler } from './images-to-pdf/createPdfFromImagesHandler';
 import { inspectDocumentHandler } from './inspect/inspectDocumentHandler';
 import { readOutlineHandler } from './inspect/readOutlineHandler';
@@ -35,6 +40,12 @@ export const workerHandlers: OperationHandler[] = [
   // Watermark, Crop and Sanitize
   addWatermarkHandler,
   renderWatermarkHandler,
+  // Extract and Compress
+  compressDocumentHandler,
+  extractEmbeddedResourcesHandler,
+  listEmbeddedResourcesHandler,
+  previewCompressionHandler,
+  renderEmbeddedImageHandler,
 
   // Scanning and OCR
   addTextLayerHandler,
