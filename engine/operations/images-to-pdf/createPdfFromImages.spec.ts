@@ -111,7 +111,9 @@ test('keeps every pixel of a black and white image', async ({ engine }) => {
 test('prints both sides of a card on one page at true size', async ({ engine }) => {
   const side = createQuadrantImage({ width: 127, colors: ['black', 'black', 'black', 'black'] });
 
-  const { outputFiles } = await engine.run(createPdfFromImages, [side, side], { idFormat: 'card' });
+  const { outputFiles } = await engine.run(createPdfFromImages, [side, side], {
+    idFormats: ['card', 'card'],
+  });
 
   const page = await renderWithPdfjs(outputFiles[0], 0, (4 * 25.4) / 72);
   const areaSquareMm = countDarkPixels(page) / 4 ** 2;

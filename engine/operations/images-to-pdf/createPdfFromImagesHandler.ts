@@ -11,7 +11,7 @@ import { AppError } from '../../../src/core/AppError';
 import { multiplyMatrices, type Matrix } from '../../../src/core/geometry/matrix';
 import type { Rect } from '../../../src/core/geometry/shapes';
 import { createPdfFromImages } from '../../../src/core/operations/createPdfFromImages';
-import { layOutIdPages, layOutImagePage } from '../../../src/core/scan/pageLayout';
+import { layOutPages } from '../../../src/core/scan/pageLayout';
 import { createPdf } from '../../pdf/createPdf';
 import { embedImageFile, type EmbeddedImage } from '../../pdf/embedImageFile';
 import { savePdf } from '../../pdf/savePdf';
@@ -19,7 +19,7 @@ import { implementOperation } from '../../runtime/implementOperation';
 
 export const createPdfFromImagesHandler = implementOperation(
   createPdfFromImages,
-  async ({ pageSize, idFormat }, context) => {
+  async ({ pageSize, idFormats }, context) => {
     if (context.inputFiles.length === 0) {
       throw new AppError('invalidOptions', 'inputFiles is empty');
     }
@@ -30,9 +30,7 @@ export const createPdfFromImagesHandler = implementOperation(
       context.reportProgress(images.length / context.inputFiles.length);
     }
 
-    const layouts = idFormat
-      ? layOutIdPages(images, pageSize, idFormat)
-      : images.map((image) => layOutImagePage(image, pageSize));
+    const layouts = layOutPages(images, pageSize, idFormats);
     for (const { size, imageRects } of layouts) {
       const page = pdf.document.addPage([size.width, size.height]);
       // Unpainted padding would be transparent where a reader composites the page.

@@ -18,3 +18,5 @@ export const addTextLayer = defineOperation({
   }),
   resultSchema: z.object({ addedWordCount: z.int() }),
 });
+
+export type RecognizedPage = z.output<typeof addTextLayer.optionsSchema>['pages'][number];

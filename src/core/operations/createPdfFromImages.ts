@@ -9,8 +9,8 @@ export const createPdfFromImages = defineOperation({
   thread: 'job',
   optionsSchema: z.object({
     pageSize: pageSizeSchema.default('a4'),
-    /** Prints the images at the true size of this kind of ID instead of filling the page. */
-    idFormat: idFormatSchema.optional(),
+    /** For each input file, the kind of ID at whose true size to print it. */
+    idFormats: z.array(idFormatSchema.nullable()).default([]),
   }),
   resultSchema: z.object({ pageCount: z.int() }),
 });

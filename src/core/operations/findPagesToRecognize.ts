@@ -12,3 +12,5 @@ export const findPagesToRecognize = defineOperation({
     pages: z.array(z.object({ pageIndex: z.int(), aspectRatio: z.number() })),
   }),
 });
+
+export type PageToRecognize = z.infer<typeof findPagesToRecognize.resultSchema>['pages'][number];

@@ -1,4 +1,3 @@
-import { chunk } from 'es-toolkit';
 import { z } from 'zod';
 
 import { fitSize, type Rect, type Size } from '../geometry/shapes';
@@ -55,18 +54,35 @@ export function layOutImagePage(imageSize: Size, pageSize: PageSize): PageLayout
   return { size, imageRects: [rect] };
 }
 
-/** Places both sides of a card, or one passport page, on each page at true size. */
-export function layOutIdPages(
+/**
+ * Gives each image a page, except that two consecutive sides of a card share one. An image with an
+ * entry in `idFormats` is printed at that ID's true size.
+ */
+export function layOutPages(
   imageSizes: Size[],
   pageSize: PageSize,
-  idFormat: IdFormat,
+  idFormats: (IdFormat | null)[],
 ): PageLayout[] {
+  const layouts: PageLayout[] = [];
+  let index = 0;
+  while (index < imageSizes.length) {
+    const idFormat = idFormats.at(index);
+    const imageCount = idFormat === 'card' && idFormats.at(index + 1) === 'card' ? 2 : 1;
+    const sizes = imageSizes.slice(index, index + imageCount);
+    if (idFormat) {
+      const trueSizes = sizes.map((size) => orientLike(getTrueSize(idFormat), size));
+      layouts.push(stackOnPage(trueSizes, pageSize));
+    } else {
+      layouts.push(layOutImagePage(sizes[0], pageSize));
+    }
+    index += imageCount;
+  }
+  return layouts;
+}
+
+function getTrueSize(idFormat: IdFormat): Size {
   const { width, height } = ID_SIZES_MILLIMETERS[idFormat];
-  const trueSize = { width: width * POINTS_PER_MILLIMETER, height: height * POINTS_PER_MILLIMETER };
-  const printedSizes = imageSizes.map((imageSize) => orientLike(trueSize, imageSize));
-  return chunk(printedSizes, idFormat === 'card' ? 2 : 1).map((sizes) =>
-    stackOnPage(sizes, pageSize),
-  );
+  return { width: width * POINTS_PER_MILLIMETER, height: height * POINTS_PER_MILLIMETER };
 }
 
 function stackOnPage(sizes: Size[], pageSize: PageSize): PageLayout {
@@ -84,8 +100,12 @@ function stackOnPage(sizes: Size[], pageSize: PageSize): PageLayout {
   return { size, imageRects };
 }
 
-function orientLike(size: Size, reference: Size): Size {
-  const isLandscape = ({ width, height }: Size): boolean => width > height;
+export function isLandscape({ width, height }: Size): boolean {
+  return width > height;
+}
+
+/** Returns `size`, turned where `reference` has the other orientation. */
+export function orientLike(size: Size, reference: Size): Size {
   return isLandscape(size) === isLandscape(reference)
     ? size
     : { width: size.height, height: size.width };

@@ -1,8 +1,11 @@
 import { xor } from 'es-toolkit';
+import { router } from 'expo-router';
 import Files from 'lucide-react-native/icons/files';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
+import Images from 'lucide-react-native/icons/images';
 import Import from 'lucide-react-native/icons/import';
 import Plus from 'lucide-react-native/icons/plus';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -23,6 +26,7 @@ import { SPACING } from '../../theme/tokens';
 import { ActivityPill } from './components/ActivityPill';
 import { DocumentList } from './components/DocumentList';
 import { LibraryFilters } from './components/LibraryFilters';
+import { OcrFailureNotice } from './components/OcrStatus';
 import { SearchResults } from './components/SearchResults';
 import { SelectionHeader, SelectionToolbar } from './components/SelectionBars';
 import { useFolderActions } from './data/useFolderActions';
@@ -56,18 +60,29 @@ export function LibraryScreen(): ReactElement {
       label: documentMessages('importFromFiles'),
       onPress: () => importFiles.mutate({ folderId: filter.folderId }),
     },
+    {
+      icon: Images,
+      label: t('importFromPhotos'),
+      onPress: () =>
+        router.push({
+          pathname: '/tools/image-to-pdf',
+          params: { start: 'picker', folderId: filter.folderId },
+        }),
+    },
   ];
+  const scanItem = { icon: ScanLine, label: t('scan'), onPress: () => router.navigate('/scan') };
   const folderItem = { icon: FolderPlus, label: documentMessages('newFolder'), onPress: addFolder };
   const showImportMenu = (): void =>
     dialogs.showMenu({ title: t('import'), groups: [importItems] });
   const showAddMenu = (): void =>
-    dialogs.showMenu({ title: t('add'), groups: [importItems, [folderItem]] });
+    dialogs.showMenu({ title: t('add'), groups: [[scanItem, ...importItems], [folderItem]] });
 
   function renderContent(): ReactElement {
     if (isLibraryEmpty) {
       return (
         <EmptyState icon={Files} title={t('emptyTitle')} message={t('emptyMessage')}>
-          <Button icon={Import} label={t('import')} onPress={showImportMenu} />
+          <Button {...scanItem} />
+          <Button variant="outlined" icon={Import} label={t('import')} onPress={showImportMenu} />
         </EmptyState>
       );
     }
@@ -78,7 +93,12 @@ export function LibraryScreen(): ReactElement {
       <DocumentList
         documents={documents}
         selectedIds={isSelecting ? selectedIds : undefined}
-        header={<LibraryFilters filter={filter} onChange={setFilter} />}
+        header={
+          <>
+            <OcrFailureNotice documents={documents} />
+            <LibraryFilters filter={filter} onChange={setFilter} />
+          </>
+        }
         onToggle={(documentId) => setSelectedIds((current) => xor(current, [documentId]))}
       />
     );

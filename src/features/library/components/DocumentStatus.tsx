@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '../../../components/AppText';
 import type { Document } from '../../../core/entities/Document';
+import { OcrStatus } from './OcrStatus';
 
 /** The lines below a document's summary in the Library. */
 export function DocumentStatus({ document }: { document: Document }): ReactElement {
@@ -12,6 +13,7 @@ export function DocumentStatus({ document }: { document: Document }): ReactEleme
           {document.tags.map((tag) => `#${tag}`).join('  ')}
         </AppText>
       )}
+      <OcrStatus document={document} />
     </>
   );
 }

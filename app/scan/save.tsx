@@ -1,0 +1,1 @@
+export { SaveScanScreen as default } from '../../src/features/scanner/SaveScanScreen';

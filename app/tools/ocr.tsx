@@ -1,0 +1,1 @@
+export { OcrScreen as default } from '../../src/features/ocr/OcrScreen';

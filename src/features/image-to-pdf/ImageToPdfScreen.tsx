@@ -1,0 +1,90 @@
+import Images from 'lucide-react-native/icons/images';
+import { useEffect, useState, type ReactElement } from 'react';
+
+import { Button } from '../../components/Button';
+import { useDocumentMessages } from '../../components/documents/useDocumentMessages';
+import { EmptyState } from '../../components/EmptyState';
+import { TextField } from '../../components/form/TextField';
+import { GroupedCard } from '../../components/GroupedCard';
+import { PageSizeRow } from '../../components/scanning/PageSizeRow';
+import { useDatedTitle } from '../../components/scanning/useDatedTitle';
+import { ToolScreen } from '../../components/tools/ToolScreen';
+import { useToolNames } from '../../components/tools/useToolNames';
+import { useToolSource } from '../../components/tools/useToolSource';
+import { MAX_TITLE_LENGTH } from '../../core/entities/Document';
+import { useDefaultPageSize } from '../../hooks/useDefaultPageSize';
+import { useFolders } from '../../hooks/useFolders';
+import { imageToPdfTool } from '../../use-cases/tools/imageToPdfTool';
+import { PhotoArranger } from './components/PhotoArranger';
+import { usePickedPhotos } from './data/usePickedPhotos';
+import { useImageToPdfMessages } from './useImageToPdfMessages';
+
+interface ImageToPdfScreenProps {
+  /** Where the PDF goes. */
+  folderId: string | undefined;
+  startsWithPicker: boolean;
+}
+
+export function ImageToPdfScreen({
+  folderId,
+  startsWithPicker,
+}: ImageToPdfScreenProps): ReactElement {
+  const t = useImageToPdfMessages();
+  const documentMessages = useDocumentMessages();
+  const toolNames = useToolNames();
+  const source = useToolSource();
+  const folder = useFolders().find(({ id }) => id === folderId);
+  const defaultTitle = useDatedTitle(t('titlePrefix'));
+  const [title, setTitle] = useState(defaultTitle);
+  const [pageSize, setPageSize] = useState(useDefaultPageSize());
+  const pickedPhotos = usePickedPhotos();
+  const { photos, isPicking, addPhotos } = pickedPhotos;
+
+  useEffect(() => {
+    if (startsWithPicker) {
+      addPhotos();
+    }
+  }, [startsWithPicker, addPhotos]);
+
+  const options = {
+    photos,
+    pageSize,
+    title: title.trim() || defaultTitle,
+    folderId: folder?.id ?? null,
+  };
+  return (
+    <ToolScreen
+      tool={imageToPdfTool}
+      title={toolNames('imageToPdf')}
+      source={source}
+      options={photos.length > 0 ? options : undefined}
+    >
+      {photos.length === 0 ? (
+        <EmptyState icon={Images} title={t('emptyTitle')} message={t('emptyMessage')}>
+          <Button
+            variant="outlined"
+            label={t('choosePhotos')}
+            isBusy={isPicking}
+            onPress={addPhotos}
+          />
+        </EmptyState>
+      ) : (
+        <>
+          <PhotoArranger {...pickedPhotos} pageSize={pageSize} />
+          <GroupedCard footnote={t('privacyNote')}>
+            <PageSizeRow value={pageSize} onChange={setPageSize} />
+          </GroupedCard>
+          <TextField
+            label={documentMessages('title')}
+            value={title}
+            placeholder={defaultTitle}
+            maxLength={MAX_TITLE_LENGTH}
+            selectTextOnFocus
+            returnKeyType="done"
+            onChangeText={setTitle}
+          />
+        </>
+      )}
+    </ToolScreen>
+  );
+}

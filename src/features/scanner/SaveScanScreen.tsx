@@ -1,0 +1,106 @@
+import FolderIcon from 'lucide-react-native/icons/folder';
+import { useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { useDocumentMessages } from '../../components/documents/useDocumentMessages';
+import { SelectRow } from '../../components/form/SelectRow';
+import { TextField } from '../../components/form/TextField';
+import { GroupedCard } from '../../components/GroupedCard';
+import { playSuccessHaptic } from '../../components/haptics';
+import { Notice } from '../../components/Notice';
+import { ProgressCard } from '../../components/ProgressCard';
+import { PageSizeRow } from '../../components/scanning/PageSizeRow';
+import { useDatedTitle } from '../../components/scanning/useDatedTitle';
+import { ScrollScreen } from '../../components/Screen';
+import { MAX_TITLE_LENGTH } from '../../core/entities/Document';
+import { useCancellableTask } from '../../hooks/useCancellableTask';
+import { useFolders } from '../../hooks/useFolders';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useCommonMessages } from '../../i18n/useCommonMessages';
+import { useErrorMessage } from '../../i18n/useErrorMessage';
+import { saveScan, type ScanDetails } from '../../use-cases/scanning/saveScan';
+import { RecognitionProgress } from './components/RecognitionProgress';
+import { ScanPageStrip } from './components/ScanPageStrip';
+import { useScanDraft } from './data/useScanDraft';
+import { openReview } from './openReview';
+import { useScannerMessages } from './useScannerMessages';
+
+export function SaveScanScreen(): ReactElement {
+  const t = useScannerMessages();
+  const common = useCommonMessages();
+  const documentMessages = useDocumentMessages();
+  const getErrorMessage = useErrorMessage();
+  const runtime = useRuntime();
+  const folders = useFolders();
+  const { pages, pageSize, updateDetails, ...draft } = useScanDraft();
+  const defaultTitle = useDatedTitle(t('titlePrefix'));
+  const [title, setTitle] = useState(draft.title ?? defaultTitle);
+  const folderId = folders.find(({ id }) => id === draft.folderId)?.id ?? null;
+
+  const job = useCancellableTask(async (details: ScanDetails, controls) => {
+    const document = await saveScan(runtime, details, controls);
+    playSuccessHaptic();
+    return document;
+  });
+
+  if (job.data) {
+    return (
+      <ScrollScreen title={t('saveScan')}>
+        <RecognitionProgress documentId={job.data.id} />
+      </ScrollScreen>
+    );
+  }
+  if (job.isPending) {
+    return (
+      <ScrollScreen title={t('saveScan')}>
+        <ProgressCard label={t('creatingPdf')} fraction={job.progress} />
+        <Button variant="outlined" label={common('cancel')} onPress={job.cancel} />
+      </ScrollScreen>
+    );
+  }
+
+  function changeTitle(text: string): void {
+    setTitle(text);
+    updateDetails({ title: text });
+  }
+
+  function startSaving(): void {
+    Keyboard.dismiss();
+    job.start({ title: title.trim() || defaultTitle, folderId, pageSize });
+  }
+
+  const footer = (
+    <>
+      {job.error && <Notice tone="error" message={getErrorMessage(job.error)} />}
+      <Button label={t('savePdf')} isDisabled={pages.length === 0} onPress={startSaving} />
+    </>
+  );
+  return (
+    <ScrollScreen title={t('saveScan')} footer={footer}>
+      <ScanPageStrip onSelect={openReview} />
+      <TextField
+        label={documentMessages('title')}
+        value={title}
+        placeholder={defaultTitle}
+        maxLength={MAX_TITLE_LENGTH}
+        selectTextOnFocus
+        returnKeyType="done"
+        onChangeText={changeTitle}
+      />
+      <GroupedCard footnote={pages.some((page) => page.idFormat) ? t('trueSizeNote') : undefined}>
+        <SelectRow
+          icon={FolderIcon}
+          label={t('folder')}
+          options={[
+            { value: null, label: documentMessages('noFolder') },
+            ...folders.map(({ id, name }) => ({ value: id, label: name })),
+          ]}
+          value={folderId}
+          onChange={(value) => updateDetails({ folderId: value })}
+        />
+        <PageSizeRow value={pageSize} onChange={(value) => updateDetails({ pageSize: value })} />
+      </GroupedCard>
+    </ScrollScreen>
+  );
+}
