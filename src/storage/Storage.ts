@@ -16,6 +16,7 @@ import { DraftStore } from './DraftStore';
 import { checkFormatVersion } from './formatVersion';
 import { PageTextRepository } from './PageTextRepository';
 import { RecordStore } from './RecordStore';
+import { ScanDraftStore } from './ScanDraftStore';
 import { ToolJobRepository } from './ToolJobRepository';
 import { ValueStore } from './ValueStore';
 
@@ -27,6 +28,7 @@ export interface Storage {
   files: AppFiles;
   pageTexts: PageTextRepository;
   recovery: DocumentRecovery;
+  scanDraft: ScanDraftStore;
   toolJobs: ToolJobRepository;
 
   // AI
@@ -65,6 +67,7 @@ export async function openStorage(services: Services): Promise<Storage> {
     files,
     pageTexts: new PageTextRepository(databases, documents),
     recovery: new DocumentRecovery({ fileStore, files, documentStore, documents, eraser }),
+    scanDraft: await ScanDraftStore.open(services, files),
     toolJobs: new ToolJobRepository(databases.persistent),
 
     aiProviders: await RecordStore.open(keyValues, 'aiProvider', aiProviderSchema),

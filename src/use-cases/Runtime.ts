@@ -4,6 +4,7 @@ import type { Services } from '../core/ports/Services';
 import type { EngineClient } from '../engine-client/EngineClient';
 import type { Storage } from '../storage/Storage';
 import type { DocumentIndexer } from './indexing/DocumentIndexer';
+import type { OcrQueue } from './ocr/OcrQueue';
 import type { PasswordVault } from './passwords/PasswordVault';
 
 /** The long-lived objects of one launch. Every use case takes it as its first parameter. */
@@ -14,6 +15,7 @@ export interface Runtime {
   indexer: DocumentIndexer;
   /** Held from reading a job's inputs to committing its outputs, so that jobs never conflict. */
   jobQueue: Mutex;
+  ocrQueue: OcrQueue;
   passwords: PasswordVault;
   services: Services;
   storage: Storage;

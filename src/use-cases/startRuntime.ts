@@ -5,6 +5,7 @@ import { EngineClient } from '../engine-client/EngineClient';
 import { openStorage } from '../storage/Storage';
 import { deleteOrphanedKeys } from './ai/providers';
 import { DocumentIndexer } from './indexing/DocumentIndexer';
+import { OcrQueue } from './ocr/OcrQueue';
 import { PasswordVault } from './passwords/PasswordVault';
 import type { Runtime } from './Runtime';
 import { rollBackInterruptedJobs } from './tools/rollBackJobs';
@@ -27,17 +28,20 @@ export async function startRuntime(services: Services): Promise<Runtime> {
     rollBackInterruptedJobs(storage),
   ]);
 
+  const jobQueue = new Mutex();
   return {
     ...documentRuntime,
     contextLengthsByModel: new Map(),
     indexer: new DocumentIndexer(documentRuntime, await storage.pageTexts.listIndexedRevisionIds()),
-    jobQueue: new Mutex(),
+    jobQueue,
+    ocrQueue: new OcrQueue(documentRuntime, jobQueue),
   };
 }
 
 /** Starts the work that the first screen does not wait for. */
 export async function startBackgroundWork(runtime: Runtime, recoveredTitle: string): Promise<void> {
   runtime.indexer.start();
+  runtime.ocrQueue.start();
   await Promise.allSettled([
     // A failed task runs again at the next launch.
     deleteOrphanedKeys(runtime),

@@ -2,6 +2,7 @@ import FolderInput from 'lucide-react-native/icons/folder-input';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import ScanText from 'lucide-react-native/icons/scan-text';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -11,7 +12,8 @@ import { useAction } from '../../hooks/useAction';
 import { useCommonMessages } from '../../i18n/useCommonMessages';
 import { useDialogs, type MenuItem } from '../sheets/useDialogs';
 import { showToast } from '../Toasts';
-import { useToolMenu } from '../tools/useToolMenu';
+import { openTool, useToolMenu } from '../tools/useToolMenu';
+import { useToolNames } from '../tools/useToolNames';
 import { TagEditor } from './TagEditor';
 import { useDeleteDocuments } from './useDeleteDocuments';
 import { useDocumentMessages } from './useDocumentMessages';
@@ -43,6 +45,7 @@ export function useDocumentMenu(
 ): (document: Document, screenItems: MenuItem[]) => void {
   const t = useDocumentMessages();
   const common = useCommonMessages();
+  const toolNames = useToolNames();
   const dialogs = useDialogs();
   const showToolMenu = useToolMenu();
   const moveDocuments = useMoveDocuments();
@@ -85,6 +88,11 @@ export function useDocumentMenu(
       groups: [
         [
           ...screenItems,
+          {
+            icon: ScanText,
+            label: toolNames('ocr'),
+            onPress: () => openTool('/tools/ocr', [document.id]),
+          },
           { icon: LayoutGrid, label: t('tools'), onPress: () => showToolMenu([document.id]) },
         ],
         [

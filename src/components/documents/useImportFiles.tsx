@@ -11,6 +11,7 @@ import { Button } from '../Button';
 import { GroupedCard } from '../GroupedCard';
 import { Row } from '../Row';
 import { useOpenSheet } from '../sheets/SheetProvider';
+import { usePickers } from '../usePickers';
 import { useDocumentMessages } from './useDocumentMessages';
 
 interface ImportRequest {
@@ -24,6 +25,7 @@ export function useImportFiles(): UseMutationResult<Document[], Error, ImportReq
   const t = useDocumentMessages();
   const common = useCommonMessages();
   const getErrorMessage = useErrorMessage();
+  const pickers = usePickers();
   const openSheet = useOpenSheet();
 
   function showFailures(failures: ImportFailure[]): void {
@@ -44,7 +46,7 @@ export function useImportFiles(): UseMutationResult<Document[], Error, ImportReq
 
   return useAction(async (runtime, request: ImportRequest) => {
     const pickerOptions = { mimeTypes: [PDF_MIME_TYPE], allowsMultiple: true };
-    const files = request.files ?? (await runtime.services.filePicker.pickFiles(pickerOptions));
+    const files = request.files ?? (await pickers.pickFiles(pickerOptions));
     const { documents, failures } = await importDocuments(runtime, files, request.folderId);
     if (failures.length > 0) {
       showFailures(failures);

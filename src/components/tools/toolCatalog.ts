@@ -1,7 +1,9 @@
 import type { Href } from 'expo-router';
 import FileType from 'lucide-react-native/icons/file-type';
+import Images from 'lucide-react-native/icons/images';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Merge from 'lucide-react-native/icons/merge';
+import ScanText from 'lucide-react-native/icons/scan-text';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Stamp from 'lucide-react-native/icons/stamp';
 
@@ -23,6 +25,7 @@ export interface CatalogEntry {
 export const TOOL_CATALOG: Record<(typeof TOOL_SECTIONS)[number], CatalogEntry[]> = {
   convert: [
     // To and from PDF
+    { id: 'imageToPdf', icon: Images, pathname: '/tools/image-to-pdf' },
     { id: 'officeToPdf', icon: FileType, pathname: '/tools/office-to-pdf' },
   ],
   organize: [
@@ -32,6 +35,7 @@ export const TOOL_CATALOG: Record<(typeof TOOL_SECTIONS)[number], CatalogEntry[]
   ],
   optimize: [
     // Size, text and fonts
+    { id: 'ocr', icon: ScanText, pathname: '/tools/ocr' },
   ],
   pro: [
     // The one-time purchase

@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+import { ocrLanguageSchema } from '../ocr/ocrLanguages';
+import { pageSizeSchema } from '../scan/pageLayout';
+
 export const LIBRARY_SORT_KEYS = ['updatedAt', 'createdAt', 'title', 'sizeBytes'] as const;
 
 export const settingsSchema = z.object({
@@ -7,6 +10,11 @@ export const settingsSchema = z.object({
   language: z.enum(['system', 'en', 'es']).default('system'),
   libraryLayout: z.enum(['grid', 'list']).default('grid'),
   librarySortKey: z.enum(LIBRARY_SORT_KEYS).default('updatedAt'),
+
+  // Scanning. Null follows the system's locale.
+  defaultPageSize: pageSizeSchema.nullable().default(null),
+  ocrLanguage: ocrLanguageSchema.nullable().default(null),
+  showsLiveEdges: z.boolean().default(true),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

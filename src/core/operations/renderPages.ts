@@ -14,6 +14,8 @@ export const renderPages = defineOperation({
     widthPx: z.int().positive().default(1000),
     /** The part of the displayed page to render, in fractions of its width and height. */
     region: rectSchema.default({ x: 0, y: 0, width: 1, height: 1 }),
+    /** Leaves out annotations and form fields. */
+    isContentOnly: z.boolean().default(false),
     format: z.enum(['jpeg', 'png']).default('jpeg'),
   }),
   resultSchema: z.object({

@@ -5,6 +5,7 @@ import { defineMessages } from '../../i18n/defineMessages';
 import { AiSection } from './components/AiSection';
 import { AppearanceSection } from './components/AppearanceSection';
 import { ProSection } from './components/ProSection';
+import { ScanningSection } from './components/ScanningSection';
 
 const useMessages = defineMessages('settings', {
   en: { title: 'Settings' },
@@ -17,6 +18,7 @@ export function SettingsScreen(): ReactElement {
     <TabScreen title={t('title')}>
       <ProSection />
       <AppearanceSection />
+      <ScanningSection />
       <AiSection />
     </TabScreen>
   );

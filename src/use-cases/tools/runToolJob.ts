@@ -1,7 +1,6 @@
 import { isPlainObject, noop, sumBy } from 'es-toolkit';
 
 import { AppError, throwIfCancelled, toAppError } from '../../core/AppError';
-import type { Document } from '../../core/entities/Document';
 import type { ToolJob } from '../../core/entities/ToolJob';
 import { MAX_JOB_INPUT_BYTES, toMegabytes } from '../../core/limits';
 import { getToolRules, type ToolId } from '../../core/tools';
@@ -98,8 +97,8 @@ function assertInputCount(toolId: ToolId, inputCount: number): void {
   }
 }
 
-function assertInputSize(documents: Document[]): void {
-  const inputBytes = sumBy(documents, (document) => document.sizeBytes);
+export function assertInputSize(files: { sizeBytes: number }[]): void {
+  const inputBytes = sumBy(files, (file) => file.sizeBytes);
   if (inputBytes > MAX_JOB_INPUT_BYTES) {
     const message = `inputBytes ${inputBytes} exceeds ${MAX_JOB_INPUT_BYTES}`;
     throw new AppError('jobInputTooLarge', message, { limit: toMegabytes(MAX_JOB_INPUT_BYTES) });
