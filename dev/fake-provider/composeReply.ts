@@ -1,5 +1,7 @@
 import { intersection, maxBy } from 'es-toolkit';
 
+import { matchFormFields } from './matchFormFields';
+
 const QUOTATION_PATTERN = /(?:^\[(.+)\]\n)?<document>\n([\s\S]*?)\n<\/document>/gm;
 const SENTENCE_END_PATTERN = /(?<=[.!?])\s+|(?<=。)/;
 const MAX_SUMMARY_POINT_COUNT = 6;
@@ -33,6 +35,9 @@ export function composeReply(prompt: string): string {
   if (instructions.includes('"tags"')) {
     const longWords = listWords(quotations.at(-1)?.text ?? '').filter((word) => word.length > 5);
     return `\`\`\`json\n${JSON.stringify({ tags: longWords.slice(0, 3) })}\n\`\`\``;
+  }
+  if (instructions.startsWith('Match form fields')) {
+    return matchFormFields(prompt);
   }
   return 'OK';
 }

@@ -1,0 +1,1 @@
+export { AiMatchToolScreen as default } from '../../src/features/form-fill/AiMatchToolScreen';

@@ -1,0 +1,41 @@
+import { defineMessages } from '../../i18n/defineMessages';
+
+export const useProfileMessages = defineMessages('profile', {
+  en: {
+    addEntry: 'Add another detail',
+    addressHint: 'Street on the first line; city and postal code on the next.',
+    contact: 'Contact',
+    custom: 'More details',
+    customFootnote: 'Name a detail as forms do, like “Passport number” or “Spouse’s name”.',
+    day: 'Day',
+    duplicateKey: 'Your profile already has this detail.',
+    entryName: 'Name of the detail',
+    introduction: 'Autofill puts these details into forms for you. They stay on this phone.',
+    invalidDate: 'Enter a real date in the past, with four digits for the year.',
+    month: 'Month',
+    nameHint: 'First and last name come from your full name. Type them only to correct them.',
+    personal: 'About you',
+    removeEntry: 'Remove {{name}}',
+    title: 'Profile',
+    year: 'Year',
+  },
+  es: {
+    addEntry: 'Añadir otro dato',
+    addressHint: 'La calle en la primera línea; el código postal y la ciudad en la siguiente.',
+    contact: 'Contacto',
+    custom: 'Más datos',
+    customFootnote: 'Llama a cada dato como los formularios: «DNI» o «Nombre del cónyuge».',
+    day: 'Día',
+    duplicateKey: 'Tu perfil ya tiene este dato.',
+    entryName: 'Nombre del dato',
+    introduction: 'Con estos datos se rellenan tus formularios. No salen de este teléfono.',
+    invalidDate: 'Escribe una fecha real y pasada, con cuatro cifras para el año.',
+    month: 'Mes',
+    nameHint:
+      'El nombre y los apellidos salen del nombre completo. Escríbelos solo para corregirlos.',
+    personal: 'Sobre ti',
+    removeEntry: 'Quitar {{name}}',
+    title: 'Perfil',
+    year: 'Año',
+  },
+});
