@@ -6,6 +6,9 @@ import { extractTextHandler } from './extract-text/extractTextHandler';
 import { extractEmbeddedResourcesHandler } from './extract/extractEmbeddedResourcesHandler';
 import { listEmbeddedResourcesHandler } from './extract/listEmbeddedResourcesHandler';
 import { renderEmbeddedImageHandler } from './extract/renderEmbeddedImageHandler';
+import { createReadOnlyCopyHandler } from './forms/createReadOnlyCopyHandler';
+import { fillFormHandler } from './forms/fillFormHandler';
+import { listFormFieldsHandler } from './forms/listFormFieldsHandler';
 import { createPdfFromImagesHandler } from './images-to-pdf/createPdfFromImagesHandler';
 import { inspectDocumentHandler } from './inspect/inspectDocumentHandler';
 import { readOutlineHandler } from './inspect/readOutlineHandler';
@@ -27,6 +30,9 @@ import { createZipHandler } from './zip/createZipHandler';
 export const workerHandlers: OperationHandler[] = [
   createZipHandler,
   extractTextHandler,
+  createReadOnlyCopyHandler,
+  fillFormHandler,
+  listFormFieldsHandler,
   inspectDocumentHandler,
   mergeDocumentsHandler,
   organizePagesHandler,

@@ -3,13 +3,22 @@ export interface EditHistory<State> {
   past: State[];
   present: State;
   future: State[];
+  /** The `mergeKey` of the edit that made `present`. */
+  mergeKey?: string;
 }
 
-export function pushState<State>(history: EditHistory<State>, state: State): EditHistory<State> {
+export function pushState<State>(
+  history: EditHistory<State>,
+  state: State,
+  mergeKey?: string,
+): EditHistory<State> {
   if (state === history.present) {
     return history;
   }
-  return { past: [...history.past, history.present], present: state, future: [] };
+  if (mergeKey !== undefined && mergeKey === history.mergeKey) {
+    return { ...history, present: state };
+  }
+  return { past: [...history.past, history.present], present: state, future: [], mergeKey };
 }
 
 export function undoEdit<State>(history: EditHistory<State>): EditHistory<State> {

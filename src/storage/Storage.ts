@@ -4,6 +4,7 @@ import { aiProviderSchema, type AIProvider } from '../core/entities/AIProvider';
 import { documentSchema } from '../core/entities/Document';
 import { entitlementSchema, type Entitlement } from '../core/entities/Entitlement';
 import { folderSchema, type Folder } from '../core/entities/Folder';
+import { profileSchema, type Profile } from '../core/entities/Profile';
 import { settingsSchema, type Settings } from '../core/entities/Settings';
 import { passwordAttemptsSchema, type PasswordAttempts } from '../core/passwordLockout';
 import type { Services } from '../core/ports/Services';
@@ -38,6 +39,7 @@ export interface Storage {
   entitlement: ValueStore<Entitlement | null>;
   folders: RecordStore<Folder>;
   passwordAttempts: RecordStore<PasswordAttempts>;
+  profile: ValueStore<Profile>;
   settings: ValueStore<Settings>;
 }
 
@@ -80,6 +82,7 @@ export async function openStorage(services: Services): Promise<Storage> {
     ),
     folders: await RecordStore.open(keyValues, 'folder', folderSchema),
     passwordAttempts: await RecordStore.open(keyValues, 'passwordAttempts', passwordAttemptsSchema),
+    profile: await ValueStore.open(keyValues, 'profile', profileSchema, { fields: {} }),
     settings: await ValueStore.open(
       keyValues,
       'settings',

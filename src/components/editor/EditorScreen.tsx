@@ -21,9 +21,9 @@ import { IconButton } from '../IconButton';
 import { navigateBack } from '../navigation';
 import { Notice } from '../Notice';
 import { Screen } from '../Screen';
-import { useDialogs } from '../sheets/useDialogs';
 import { showToast } from '../Toasts';
 import { useToolMessages } from '../tools/useToolMessages';
+import { useConfirmDiscard } from './useConfirmDiscard';
 import type { Editor } from './useEditor';
 import { useEditorMessages } from './useEditorMessages';
 
@@ -52,7 +52,7 @@ export function EditorScreen<State>({
   const toolMessages = useToolMessages();
   const getErrorMessage = useErrorMessage();
   const runtime = useRuntime();
-  const dialogs = useDialogs();
+  const confirmDiscard = useConfirmDiscard();
   const isSavedRef = useRef(false);
 
   const save = useCancellableTask(async (options: State, controls) => {
@@ -73,15 +73,7 @@ export function EditorScreen<State>({
   });
 
   useLeaveGuard(editor.hasChanges, async () => {
-    const canLeave =
-      isSavedRef.current ||
-      (await dialogs.confirm({
-        title: t('discardTitle'),
-        description: t('discardDescription'),
-        confirmLabel: common('discard'),
-        cancelLabel: t('keepEditing'),
-        isDestructive: true,
-      }));
+    const canLeave = isSavedRef.current || (await confirmDiscard());
     if (canLeave) {
       void editor.deleteDraft();
     }

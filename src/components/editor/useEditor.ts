@@ -23,8 +23,8 @@ interface EditorOptions<State> {
 export interface Editor<State> {
   document: Document;
   state: State;
-  /** Each call is one undo step. */
-  updateState: (update: (state: State) => State) => void;
+  /** Each call is one undo step, except that consecutive calls with one `mergeKey` share a step. */
+  updateState: (update: (state: State) => State, mergeKey?: string) => void;
   hasChanges: boolean;
   canUndo: boolean;
   canRedo: boolean;
@@ -72,8 +72,8 @@ export function useEditor<State>(options: EditorOptions<State>): Editor<State> {
     }
   }, [writeDraft, history.present, canUndo, canRedo]);
 
-  const updateState = useCallback((update: (state: State) => State) => {
-    setHistory((current) => pushState(current, update(current.present)));
+  const updateState = useCallback((update: (state: State) => State, mergeKey?: string) => {
+    setHistory((current) => pushState(current, update(current.present), mergeKey));
   }, []);
 
   return {

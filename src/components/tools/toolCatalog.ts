@@ -6,6 +6,7 @@ import Merge from 'lucide-react-native/icons/merge';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Stamp from 'lucide-react-native/icons/stamp';
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 
 import type { ToolId } from '../../core/tools';
 import type { IconComponent } from '../Icon';
@@ -41,5 +42,6 @@ export const TOOL_CATALOG: Record<(typeof TOOL_SECTIONS)[number], CatalogEntry[]
     // The one-time purchase
     { id: 'protect', icon: LockKeyhole, pathname: '/tools/protect' },
     { id: 'watermark', icon: Stamp, pathname: '/tools/watermark' },
+    { id: 'aiMatch', icon: WandSparkles, pathname: '/tools/ai-match' },
   ],
 };

@@ -3,6 +3,7 @@ import { defineMessages } from '../../i18n/defineMessages';
 export const useViewerMessages = defineMessages('viewer', {
   en: {
     contents: 'Table of contents',
+    fill: 'Fill',
     find: 'Find in document',
     go: 'Go',
     goToPage: 'Go to page',
@@ -17,6 +18,7 @@ export const useViewerMessages = defineMessages('viewer', {
   },
   es: {
     contents: 'Índice',
+    fill: 'Rellenar',
     find: 'Buscar en el documento',
     go: 'Ir',
     goToPage: 'Ir a la página',

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Grid2x2 from 'lucide-react-native/icons/grid-2x2';
 import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
+import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import type { ReactElement, ReactNode } from 'react';
 
 import { useShareDocuments } from '../../../components/documents/useShareDocuments';
@@ -30,6 +31,11 @@ export function ViewerToolbar({
   const print = useAction(printDocument);
   return (
     <Toolbar accessory={accessory}>
+      <ToolbarButton
+        icon={TextCursorInput}
+        label={t('fill')}
+        onPress={() => router.push(`/documents/${document.id}/fill?page=${pageIndex + 1}`)}
+      />
       <ToolbarButton
         icon={Grid2x2}
         label={t('organize')}
