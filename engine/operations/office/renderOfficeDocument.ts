@@ -5,9 +5,9 @@ import type {
 import { createFileError } from '../../runtime/createFileError';
 import type { OperationContext } from '../../runtime/OperationContext';
 import { renderWordDocument } from './docx/renderWordDocument';
-import { loadCarlito } from './html/carlito';
 import { PageWriter } from './html/PageWriter';
 import { PictureStore } from './html/PictureStore';
+import { loadSubstituteFonts } from './html/substituteFonts';
 import { openOfficePackage } from './package/openOfficePackage';
 import { renderPresentation } from './pptx/renderPresentation';
 import type { RenderContext } from './RenderContext';
@@ -34,7 +34,7 @@ export async function renderOfficeDocument(
     throw createFileError('notOfficeFile', file, `unknown root element "${root.localName}"`);
   }
 
-  await loadCarlito(context);
+  await loadSubstituteFonts(context);
   const layoutRoot = document.body.appendChild(document.createElement('div'));
   const pictureStore = new PictureStore(officePackage, context.imageCodec);
   try {

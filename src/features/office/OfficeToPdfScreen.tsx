@@ -29,6 +29,8 @@ export function OfficeToPdfScreen({ sharedFile }: OfficeToPdfScreenProps): React
   };
   return (
     <ToolScreen
+      // Another file clears the error of the one before.
+      key={file?.uri}
       tool={officeToPdfTool}
       title={getToolName('officeToPdf')}
       source={source}

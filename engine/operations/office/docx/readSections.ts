@@ -12,6 +12,7 @@ import {
   parseNumber,
   type OptionalElement,
 } from '../package/xml';
+import { readPageBorder, type PageBorder } from './readPageBorder';
 import { flattenMarkup } from './simplify/flattenMarkup';
 import { isEnabled, parseLengthPx, readProperties, type Attributes } from './simplify/properties';
 import type { DocumentContext } from './simplify/StoryContext';
@@ -30,6 +31,7 @@ export interface Section {
   startType: string;
   /** Rendered stories by keys such as "header/first" and "footer/default". */
   headersAndFooters: Map<string, HTMLElement>;
+  pageBorder: PageBorder | undefined;
   hasTitlePage: boolean;
   isRightToLeft: boolean;
   verticalAlignment: string | undefined;
@@ -129,6 +131,7 @@ function readSection(
     columnWidths: readColumnWidths(getChild(element, 'cols'), getTextWidth({ pageSize, margins })),
     startType: type.val ?? 'nextPage',
     headersAndFooters: queueHeadersAndFooters(element, previous, context),
+    pageBorder: readPageBorder(getChild(element, 'pgBorders'), margins),
     hasTitlePage: isEnabled(titlePg),
     isRightToLeft: isEnabled(bidi),
     verticalAlignment: vAlign.val,

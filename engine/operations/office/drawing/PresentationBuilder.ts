@@ -3,6 +3,7 @@ import { buildPresentation, type PptxFiles, type PresentationData } from '@aiden
 import type { OmissionKind } from '../../../../src/core/operations/convertOfficeDocument';
 import { getOmissionUrl } from '../html/omissions';
 import { getRelationshipsPath, type Relationship } from '../package/OfficePackage';
+import { readVmlShapes } from '../package/vml';
 import {
   createXmlElement,
   getChild,
@@ -14,6 +15,7 @@ import {
   serializeXml,
 } from '../package/xml';
 import type { RenderContext } from '../RenderContext';
+import { createTextShape } from './createTextShape';
 import { insertChartAnnotations } from './insertChartAnnotations';
 import { normalizeChart, type ReadChartCells } from './normalizeChart';
 import { normalizeShapes } from './normalizeShapes';
@@ -22,9 +24,12 @@ import {
   RELATIONSHIPS_NAMESPACE,
   serializeRelationships,
 } from './relationships';
+import { readShapeRect, writeShapeRect } from './shapeTransform';
 
 type SlideKind = 'slide' | 'slideLayout' | 'slideMaster';
 
+const DIAGRAM_TEXT_SIZE_PT = 16;
+const FULL_SCALE = 100_000;
 // The renderer finds these by type, not through an attribute.
 const IMPLICIT_RELATIONSHIP_TYPES = ['slideLayout', 'slideMaster', 'theme', 'diagramDrawing'];
 
@@ -174,18 +179,28 @@ export class PresentationBuilder {
   private async addDiagram(reference: Element, partPath: string): Promise<boolean> {
     const { officePackage } = this.context;
     const dataPath = officePackage.findTargetPath(partPath, getRelationshipId(reference, 'dm'));
-    const extension = dataPath
-      ? officePackage.readXml(dataPath).querySelector('dataModelExt')
-      : undefined;
-    const drawingPath = officePackage.findTargetPath(partPath, getString(extension, 'relId'));
-    if (!drawingPath) {
+    const data = dataPath ? officePackage.readXml(dataPath) : undefined;
+    const drawingPath = officePackage.findTargetPath(
+      partPath,
+      getString(data?.querySelector('dataModelExt'), 'relId'),
+    );
+    const drawing = drawingPath ? officePackage.readXml(drawingPath) : undefined;
+    if (!drawingPath || !drawing?.querySelector('sp')) {
+      // The diagram's text is still listed inside its frame.
+      const frame = reference.closest('graphicFrame') ?? reference;
+      const lines = getDescendants(data, 'pt > t > p').map(({ textContent }) => textContent);
+      const list = createTextShape(
+        lines.filter(Boolean).map((line) => `• ${line}`),
+        DIAGRAM_TEXT_SIZE_PT,
+      );
+      writeShapeRect(list, readShapeRect(frame));
+      frame.after(list);
       return false;
     }
-    const drawing = officePackage.readXml(drawingPath);
     normalizeShapes(drawing);
     await this.linkPictures(drawing, drawingPath);
     this.files.diagramDrawings.set(drawingPath, serializeXml(drawing));
-    return drawing.querySelector('sp') !== null;
+    return true;
   }
 
   /** PowerPoint 2007 keeps the preview of an embedded object in a VML part. */
@@ -194,17 +209,10 @@ export class PresentationBuilder {
     partPath: string,
   ): Promise<string | undefined> {
     const { officePackage, pictureStore } = this.context;
-    const vmlPath = officePackage.findRelatedPaths(partPath, 'vmlDrawing').at(0);
-    if (!vmlPath || !shapeId) {
-      return undefined;
-    }
-    // VML parts are often not well-formed XML.
-    const shapeMarkup = officePackage
-      .readText(vmlPath)
-      .split('<v:shape ')
-      .find((markup) => markup.includes(`"${shapeId}"`));
-    const relationshipId = shapeMarkup?.match(/o:relid="([^"]+)"/)?.[1];
-    return relationshipId && pictureStore.getUrl(vmlPath, relationshipId);
+    const shape = readVmlShapes(officePackage, partPath).find(
+      ({ element }) => shapeId && [element.id, getString(element, 'o:spid')].includes(shapeId),
+    );
+    return shape?.pictureId && pictureStore.getUrl(shape.partPath, shape.pictureId);
   }
 
   private replaceWithPicture(frame: Element, url: string): void {
@@ -224,7 +232,12 @@ export class PresentationBuilder {
         getRelationshipId(blip, 'embed') ??
         getRelationshipId(blip.querySelector('svgBlip'), 'embed');
       if (relationshipId || getRelationshipId(blip, 'link')) {
-        this.linkPicture(blip, await this.context.pictureStore.getUrl(partPath, relationshipId));
+        const { pictureStore } = this.context;
+        const url = await pictureStore.getUrl(partPath, relationshipId);
+        // The renderer stretches the picture fill of a shape even where it is tiled.
+        const tile = getChild(blip.closest('spPr > blipFill'), 'tile');
+        const tileScale = (getNumber(tile, 'sx') ?? FULL_SCALE) / FULL_SCALE;
+        this.linkPicture(blip, tile ? await pictureStore.createTiledUrl(url, tileScale) : url);
       }
     }
   }

@@ -1,9 +1,9 @@
 import { renderSlide, type PresentationData, type SlideData } from '@aiden0z/pptx-renderer';
 import type { EChartsType } from 'echarts/core';
 
-import { cloneElement, createElement, findElements } from '../html/elements';
+import { cloneElement, createStretchedPicture, findElements } from '../html/elements';
 import { fitText } from '../html/fitText';
-import { getFallbackFamily } from '../html/fonts';
+import { toFontFamily } from '../html/fonts';
 import { getOmissionUrl } from '../html/omissions';
 import { configureCharts } from './configureCharts';
 import { fitChartText } from './fitChartText';
@@ -29,7 +29,7 @@ function refineCharts(charts: EChartsType[], chartXmls: Element[]): void {
 function addFontFallbacks(slide: HTMLElement): void {
   for (const { style } of findElements(slide, '[style*="font-family"]')) {
     const [firstFamily] = style.fontFamily.split(',');
-    style.fontFamily = `${firstFamily}, ${getFallbackFamily(firstFamily)}`;
+    style.fontFamily = toFontFamily(firstFamily.replaceAll('"', ''));
   }
 }
 
@@ -59,9 +59,9 @@ function markFailedNodes(slide: HTMLElement): void {
   for (const element of findElements(slide, 'div')) {
     const isFailedChart = element.firstChild?.nodeValue === FAILED_CHART_TEXT;
     if (isFailedChart || element.matches(FAILED_NODE_SELECTOR)) {
-      const picture = createElement('img');
-      picture.src = getOmissionUrl(isFailedChart ? 'chart' : 'object');
-      element.replaceChildren(picture);
+      element.replaceChildren(
+        createStretchedPicture(getOmissionUrl(isFailedChart ? 'chart' : 'object')),
+      );
     }
   }
 }

@@ -9,11 +9,11 @@ import type {
 import { assertPageCountWithinLimit } from '../../../pdf/fileChecks';
 import type { OperationContext } from '../../../runtime/OperationContext';
 import { PX_PER_POINT } from '../package/units';
-import { createCarlitoCss } from './carlito';
 import { createElement, toSizeStyle } from './elements';
 import { frameOmissions } from './omissions';
 import { PrintJob } from './PrintJob';
 import { sanitizePage } from './sanitizePage';
+import { createSubstituteFontCss } from './substituteFonts';
 
 const CONTENT_SECURITY_POLICY =
   "default-src 'none'; style-src 'unsafe-inline'; img-src data:; font-src data:; base-uri 'none'";
@@ -105,7 +105,7 @@ export class PageWriter {
     this.printJob = undefined;
     // A font name in a rule must not be able to close the style element.
     const css = this.styleElement.textContent.replaceAll('<', '\\3c ');
-    const fontCss = await createCarlitoCss(css + pagesHtml, this.context);
+    const fontCss = await createSubstituteFontCss(css + pagesHtml, this.context);
     const title = splitFileName(this.context.getInputFile().name).stem;
     const html = `<!doctype html><html><head><meta charset="utf-8"><title>${escape(title)}</title>
 <meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">

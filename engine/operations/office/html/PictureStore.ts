@@ -4,6 +4,7 @@ import { createCanvasContext } from '../../../runtime/canvas';
 import type { ImageCodec } from '../../../runtime/ImageCodec';
 import type { OfficePackage } from '../package/OfficePackage';
 import { getOmissionUrl } from './omissions';
+import { readDataUrl } from './readDataUrl';
 
 const METAFILE_PATTERN = /\.[ew]m[fz]$/i;
 const METAFILE_TIMEOUT_MS = 10_000;
@@ -66,6 +67,19 @@ export class PictureStore {
       (await this.loadPicture(picturePath, bytes).catch(() => getOmissionUrl('picture')));
     this.urlsByPath.set(picturePath, url);
     return url;
+  }
+
+  /** Returns a picture without a size of its own, which repeats the one at `url` to fill its box. */
+  async createTiledUrl(url: string, scale: number): Promise<string> {
+    if (url === getOmissionUrl('picture')) {
+      return url;
+    }
+    const { width, height } = await loadImage(url);
+    const size = `width="${width * scale}" height="${height * scale}"`;
+    const svg = `<svg xmlns="http://www.w3.org/2000/svg">
+      <pattern id="tile" patternUnits="userSpaceOnUse" ${size}><image ${size} href="${await readDataUrl(url)}"/></pattern>
+      <rect width="100%" height="100%" fill="url(#tile)"/></svg>`;
+    return this.createUrl(new Blob([svg], { type: SVG_TYPE }));
   }
 
   revokeUrls(): void {

@@ -1,9 +1,5 @@
 import { findPictures } from './findPictures';
-
-async function readDataUrl(blobUrl: string): Promise<string> {
-  const blob = await (await fetch(blobUrl)).blob();
-  return `data:${blob.type};base64,${new Uint8Array(await blob.arrayBuffer()).toBase64()}`;
-}
+import { readDataUrl } from './readDataUrl';
 
 /** The HTML of consecutive pages of one size, with their pictures as `data:` URLs. */
 export class PrintJob {

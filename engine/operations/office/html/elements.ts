@@ -16,6 +16,18 @@ export function createElement<TagName extends keyof HTMLElementTagNameMap>(
   return element;
 }
 
+/** Returns a picture that fills its positioned parent. */
+export function createStretchedPicture(url: string): HTMLImageElement {
+  const picture = createElement('img', {
+    position: 'absolute',
+    inset: '0',
+    width: '100%',
+    height: '100%',
+  });
+  picture.src = url;
+  return picture;
+}
+
 export function applyStyle(element: ElementCSSInlineStyle, style: Style): void {
   Object.assign(element.style, style);
 }

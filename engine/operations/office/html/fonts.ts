@@ -8,7 +8,7 @@ const FALLBACK_FAMILIES: [RegExp, string][] = [
   [/sans|gothic/i, 'Arial, sans-serif'],
   [
     /times|roman|serif|cambria|georgia|garamond|palatino|book|century|baskerville|constantia|bodoni|didot|minion|caslon|rockwell|mincho|明朝|sun|song|宋|ming|batang/i,
-    '"Times New Roman", serif',
+    'Tinos, serif',
   ],
 ];
 const DEFAULT_FALLBACK_FAMILY = 'Arial, sans-serif';
@@ -27,15 +27,12 @@ const SYMBOL_FONT_PATTERN = /^(symbol|webdings|wingdings( [23])?)$/i;
 // Office stores a symbol font's characters either as bytes or offset into the Private Use Area.
 const SYMBOL_CODE_OFFSET = 0xf000;
 
-export function getFallbackFamily(fontName: string): string {
-  return (
-    FALLBACK_FAMILIES.find(([pattern]) => pattern.test(fontName))?.[1] ?? DEFAULT_FALLBACK_FAMILY
-  );
-}
-
 /** Returns the CSS `font-family` value for a font that the device may lack. */
 export function toFontFamily(fontName: string): string {
-  return `"${CSS.escape(fontName)}", ${getFallbackFamily(fontName)}`;
+  const fallbackFamily =
+    FALLBACK_FAMILIES.find(([pattern]) => pattern.test(fontName))?.[1] ?? DEFAULT_FALLBACK_FAMILY;
+  // Android answers to the name of Times with a much wider font.
+  return /^times/i.test(fontName) ? fallbackFamily : `"${CSS.escape(fontName)}", ${fallbackFamily}`;
 }
 
 /** Returns the height of a single-spaced line as a multiple of the font size. */

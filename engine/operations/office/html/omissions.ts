@@ -14,7 +14,7 @@ const FRAME_STYLE: Style = {
   position: 'absolute',
   inset: '0',
   display: 'flex',
-  alignItems: 'center',
+
   justifyContent: 'center',
   border: '1px dashed #6b7280',
   background: '#f9fafb',
@@ -37,6 +37,8 @@ export function frameOmissions(
   for (const { element, url } of findPictures(page, URL_PREFIX)) {
     const kind = omissionKindSchema.parse(url.slice(URL_PREFIX.length));
     const frame = createElement('span', FRAME_STYLE, [labels[kind]]);
+    // The text of a diagram takes the middle of its frame.
+    frame.style.alignItems = kind === 'diagram' ? 'flex-end' : 'center';
     if (element.matches('img')) {
       element.replaceWith(frame);
     } else if (element.matches('image')) {

@@ -6,6 +6,12 @@ export const PX_PER_POINT = PX_PER_INCH / 72;
 export const PX_PER_MILLIMETER = PX_PER_INCH / 25.4;
 export const TWIPS_PER_PX = 15;
 export const EMU_PER_PX = 9525;
+export const PX_PER_UNIT: Partial<Record<string, number>> = {
+  pt: PX_PER_POINT,
+  in: PX_PER_INCH,
+  mm: PX_PER_MILLIMETER,
+  cm: 10 * PX_PER_MILLIMETER,
+};
 
 function toSizePx(width: number, height: number, pxPerUnit: number): Size {
   return { width: width * pxPerUnit, height: height * pxPerUnit };

@@ -15,6 +15,8 @@ export interface Cell {
   runs?: TextRun[];
   /** The colour that the number format asks for. */
   color?: string;
+  /** Set for a picture that is placed in the cell. It is printed as a labelled frame. */
+  isPicture?: boolean;
 }
 
 export interface Sheet {

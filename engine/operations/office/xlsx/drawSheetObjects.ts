@@ -1,16 +1,19 @@
-import { clamp } from 'es-toolkit';
+import { chunk, clamp, escape } from 'es-toolkit';
 
 import type { Point, Rect } from '../../../../src/core/geometry/shapes';
+import { createTextShape } from '../drawing/createTextShape';
 import { drawShape } from '../drawing/drawShape';
 import type { ReadChartCells } from '../drawing/normalizeChart';
+import { RELATIONSHIPS_NAMESPACE } from '../drawing/relationships';
 import { EMU_PER_PX } from '../package/units';
+import { readVmlShapes, readVmlStyle, type VmlShape } from '../package/vml';
 import {
   createXmlElement,
   getBoolean,
   getChild,
   getDescendants,
   getNumber,
-  getRelationshipAttributes,
+  getString,
   parseNumber,
 } from '../package/xml';
 import type { Axis } from './Axis';
@@ -31,6 +34,15 @@ interface AnchoredShape {
   shape: Element;
   partPath: string;
 }
+
+/** The unchecked and checked marks of the form controls that are printed as their caption. */
+const CONTROL_MARKS: Partial<Record<string, string>> = {
+  Checkbox: '☐☒',
+  Radio: '○●',
+  Button: '',
+  Label: '',
+};
+const CONTROL_TEXT_SIZE_PT = 8;
 
 function readMarker(marker: Element, { rows, columns }: Sheet): Point {
   const readCoordinate = (axis: Axis, localName: string, maxIndex: number): number => {
@@ -77,20 +89,42 @@ function findDrawingShapes(sheet: Sheet, { officePackage }: Workbook): AnchoredS
   });
 }
 
-/** An embedded object becomes its preview picture, and a control without one a labelled frame. */
-function findEmbeddedShapes({ root, partPath }: Sheet): AnchoredShape[] {
-  const anchors = getDescendants(root, ':is(objectPr, controlPr):not([print="0"]) > anchor');
-  return anchors.map((anchor) => {
-    const previewId = getRelationshipAttributes(anchor.parentElement).at(0);
-    const shape = createXmlElement(
-      previewId ? '<pic><blipFill><blip/><stretch/></blipFill><spPr/></pic>' : '<graphicFrame/>',
+function createControlShape({ element, pictureId }: VmlShape): Element {
+  if (pictureId) {
+    return createXmlElement(
+      `<pic xmlns:r="${RELATIONSHIPS_NAMESPACE}"><blipFill><blip r:embed="${escape(pictureId)}"/><stretch/></blipFill><spPr/></pic>`,
     );
-    if (previewId) {
-      shape
-        .querySelector('blip')
-        ?.setAttributeNS(previewId.namespaceURI, 'r:embed', previewId.value);
+  }
+  const marks = CONTROL_MARKS[getString(getChild(element, 'ClientData'), 'ObjectType') ?? ''];
+  const isChecked = getChild(element, 'ClientData', 'Checked')?.textContent === '1';
+  const caption = getChild(element, 'textbox')?.textContent.replace(/\s+/g, ' ') ?? '';
+  // A frame without content is reported as an omission.
+  return marks === undefined
+    ? createXmlElement('<graphicFrame/>')
+    : createTextShape(
+        [`${marks.charAt(Number(isChecked))} ${caption.trim()}`],
+        CONTROL_TEXT_SIZE_PT,
+      );
+}
+
+/** Finds form controls and embedded objects. */
+function findLegacyShapes(sheet: Sheet, { officePackage }: Workbook): AnchoredShape[] {
+  return readVmlShapes(officePackage, sheet.partPath).flatMap((vmlShape) => {
+    const data = getChild(vmlShape.element, 'ClientData');
+    // The column, its offset in pixels, the row and its offset, for two corners.
+    const numbers = getChild(data, 'Anchor')?.textContent.split(',').map(Number);
+    const isHidden =
+      readVmlStyle(vmlShape.element).visibility === 'hidden' ||
+      getChild(data, 'PrintObject')?.textContent === 'False';
+    if (!numbers || isHidden || getString(data, 'ObjectType') === 'Note') {
+      return [];
     }
-    return { anchor, shape, partPath };
+    const [from, to] = chunk(numbers, 4).map(
+      ([column, x, row, y]) =>
+        `<col>${column}</col><colOff>${x * EMU_PER_PX}</colOff><row>${row}</row><rowOff>${y * EMU_PER_PX}</rowOff>`,
+    );
+    const anchor = createXmlElement(`<anchor><from>${from}</from><to>${to}</to></anchor>`);
+    return [{ anchor, shape: createControlShape(vmlShape), partPath: vmlShape.partPath }];
   });
 }
 
@@ -103,7 +137,7 @@ export async function drawSheetObjects(
   const objects = [];
   for (const { anchor, shape, partPath } of [
     ...findDrawingShapes(sheet, workbook),
-    ...findEmbeddedShapes(sheet),
+    ...findLegacyShapes(sheet, workbook),
   ]) {
     const rect = readAnchorRect(anchor, sheet);
     // An object collapses with the hidden rows or columns under it. A straight line is flat anyway.

@@ -94,6 +94,8 @@ export function readCell(
     format,
     value: undefined,
     text,
+    // Such a cell holds an error for older versions, and the index of its real value.
+    isPicture: getString(element, 't') === 'e' && element.hasAttribute('vm'),
     runs: content.some((run) => run.style) ? content : undefined,
   };
 }

@@ -15,6 +15,7 @@ import type { RenderContext } from '../RenderContext';
 import { parseQualifiedRanges, type CellRange } from './cellRanges';
 import { drawSheetObjects } from './drawSheetObjects';
 import { CELL_CSS } from './pages/drawCellText';
+import { drawHeaderPictures } from './pages/drawHeaderPictures';
 import { drawSheetPage } from './pages/drawSheetPage';
 import { planPages } from './pages/planPages';
 import type { PrintedSheet } from './pages/PrintedSheet';
@@ -83,6 +84,7 @@ async function prepareSheet(
     styleClasses: workbook.styleClasses,
     setup: readPageSetup(sheet, workbook),
     objects: await drawSheetObjects(sheet, workbook, readChartCells),
+    headerPictures: await drawHeaderPictures(sheet.partPath, workbook),
     tableLayers: readTableLayers(sheet.partPath, workbook),
     conditionalLayers: readConditionalLayers(sheet, workbook),
     isRightToLeft:

@@ -1,8 +1,15 @@
 /** VML: the shapes of Word 2007 and earlier, watermarks, and the previews of embedded objects. */
 import type { Rect } from '../../../../../src/core/geometry/shapes';
 import { mapFromGroup } from '../../drawing/shapeTransform';
-import { createElement, toPx, toRectStyle, type Style } from '../../html/elements';
+import {
+  createElement,
+  createStretchedPicture,
+  toPx,
+  toRectStyle,
+  type Style,
+} from '../../html/elements';
 import { getOmissionUrl } from '../../html/omissions';
+import { parseVmlLength, readVmlStyle } from '../../package/vml';
 import {
   getBoolean,
   getChild,
@@ -13,8 +20,8 @@ import {
 } from '../../package/xml';
 import type { StoryContext } from '../simplify/StoryContext';
 import { setAnchor } from './Anchor';
-import { createDrawingBox, createStretchedPicture, createTextBox } from './drawingBox';
-import { parseVmlLength, readVmlAnchor, readVmlPair, readVmlRect, readVmlStyle } from './vmlStyle';
+import { createDrawingBox, createTextBox } from './drawingBox';
+import { readVmlAnchor, readVmlPair, readVmlRect } from './vmlGeometry';
 
 const SHAPE_SELECTOR = 'shape, group, rect, roundrect, oval, line, image, polyline, curve, arc';
 const PICTURE_FRAME_TYPE = '#_x0000_t75';

@@ -1,5 +1,11 @@
 import type { Rect, Size } from '../../../../../src/core/geometry/shapes';
-import { createElement, toRectStyle, toSizeStyle, type Style } from '../../html/elements';
+import {
+  createElement,
+  createStretchedPicture,
+  toRectStyle,
+  toSizeStyle,
+  type Style,
+} from '../../html/elements';
 import { getOmissionUrl } from '../../html/omissions';
 import { getChildren } from '../../package/xml';
 import type { StoryContext } from '../simplify/StoryContext';
@@ -9,17 +15,6 @@ export function createDrawingBox(size: Size): HTMLElement {
   const box = createElement('span', toSizeStyle(size));
   box.className = 'drawing';
   return box;
-}
-
-export function createStretchedPicture(url: string): HTMLImageElement {
-  const picture = createElement('img', {
-    position: 'absolute',
-    inset: '0',
-    width: '100%',
-    height: '100%',
-  });
-  picture.src = url;
-  return picture;
 }
 
 export function createOmittedObject(size: Size): HTMLElement {

@@ -52,7 +52,7 @@ export class Page {
     this.section = section;
     this.pageNumber = pageNumber;
     this.settings = settings;
-    const { pageSize, margins } = section;
+    const { pageSize, margins, pageBorder } = section;
     this.element = createElement('div', {
       ...toSizeStyle(pageSize),
       position: 'relative',
@@ -64,6 +64,9 @@ export class Page {
       toPx(Math.max(0, margins.right - MIN_EDGE_DISTANCE_PX)),
     );
     settings.layoutRoot.append(this.element);
+    if (pageBorder && pageBorder.display !== (isSectionStart ? 'notFirstPage' : 'firstPage')) {
+      this.element.append(createElement('div', pageBorder.style));
+    }
 
     const parity = settings.hasEvenPageHeaders && pageNumber % 2 === 0 ? 'even' : 'default';
     const variant = isSectionStart && section.hasTitlePage ? 'first' : parity;

@@ -1,6 +1,6 @@
 import { escape } from 'es-toolkit';
 
-import { PX_PER_INCH, PX_PER_MILLIMETER, PX_PER_POINT, TWIPS_PER_PX } from '../../package/units';
+import { PX_PER_UNIT, TWIPS_PER_PX } from '../../package/units';
 import { getChildren, parseBoolean, parseNumber, type OptionalElement } from '../../package/xml';
 
 export type Attributes = Partial<Record<string, string>>;
@@ -20,12 +20,6 @@ const GROUP_NAMES = new Set([
 // These inherit attribute by attribute. Every other property is replaced as a whole.
 const PARTIAL_PROPERTY_NAMES = ['ind', 'rFonts', 'spacing', 'framePr'];
 const TRANSITIONAL_NAMES: Attributes = { start: 'left', end: 'right' };
-const PX_PER_UNIT: Partial<Record<string, number>> = {
-  pt: PX_PER_POINT,
-  in: PX_PER_INCH,
-  mm: PX_PER_MILLIMETER,
-  cm: 10 * PX_PER_MILLIMETER,
-};
 
 function readAttributes(element: Element): Attributes {
   const attributes: Attributes = {};

@@ -8,6 +8,8 @@ import type { PageSetup } from './readPageSetup';
 export interface PrintedSheet extends Sheet {
   setup: PageSetup;
   objects: SheetObject[];
+  /** By position, such as "LH" (left header) or "CFFIRST" (centre footer of the first page). */
+  headerPictures: Map<string, HTMLElement>;
   tableLayers: StyleLayer[];
   conditionalLayers: StyleLayer[];
   isRightToLeft: boolean;

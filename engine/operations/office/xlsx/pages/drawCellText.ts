@@ -1,5 +1,12 @@
 import type { Rect } from '../../../../../src/core/geometry/shapes';
-import { createElement, toPx, toSizeStyle, type Style } from '../../html/elements';
+import {
+  createElement,
+  createStretchedPicture,
+  toPx,
+  toSizeStyle,
+  type Style,
+} from '../../html/elements';
+import { getOmissionUrl } from '../../html/omissions';
 import {
   CELL_PADDING_PX,
   getInnerWidth,
@@ -96,6 +103,11 @@ export function drawCellText(
   style: Style,
   { isRightToLeft: isSheetRightToLeft, styleClasses }: PrintedSheet,
 ): HTMLElement {
+  if (cell.isPicture) {
+    return createElement('div', toSheetRectStyle(rect), [
+      createStretchedPicture(getOmissionUrl('picture')),
+    ]);
+  }
   const { format } = cell;
   const isWrapped = format.isWrapped && cell.value === undefined;
   const fittingScale = format.rotation === 0 ? findFittingScale(cell, rect, isWrapped) : 1;

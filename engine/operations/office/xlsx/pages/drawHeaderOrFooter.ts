@@ -1,4 +1,4 @@
-import { createElement, type Style } from '../../html/elements';
+import { cloneElement, createElement, type Style } from '../../html/elements';
 
 /** The text of the codes `&P` (page), `&N` (page count), `&A` (sheet) and `&F` (file). */
 type HeaderValues = Record<'P' | 'N' | 'A' | 'F', string>;
@@ -25,7 +25,11 @@ function applyStyleCode(style: Style, code: string): Style {
 }
 
 /** Draws the left, centre and right parts of a header or footer definition over each other. */
-export function drawHeaderOrFooter(definition: string, values: HeaderValues): HTMLElement {
+export function drawHeaderOrFooter(
+  definition: string,
+  values: HeaderValues,
+  findPicture: (partCode: string) => HTMLElement | undefined,
+): HTMLElement {
   const now = new Date();
   const textsByCode: Partial<Record<string, string>> = {
     ...values,
@@ -37,6 +41,7 @@ export function drawHeaderOrFooter(definition: string, values: HeaderValues): HT
   const addPart = (textAlign: string): HTMLElement =>
     container.appendChild(createElement('div', { gridArea: '1 / 1', textAlign }));
   let part = addPart('center');
+  let partCode = 'C';
   let style: Style = {};
   for (const token of definition.match(TOKEN_PATTERN) ?? []) {
     const code = token.startsWith('&') ? token.slice(1) : '';
@@ -44,7 +49,11 @@ export function drawHeaderOrFooter(definition: string, values: HeaderValues): HT
     const alignment = TEXT_ALIGNMENTS[code];
     if (alignment) {
       part = addPart(alignment);
+      partCode = code;
       style = {};
+    } else if (code === 'G') {
+      const picture = findPicture(partCode);
+      part.append(picture ? cloneElement(picture) : '');
     } else if (text === undefined) {
       style = applyStyleCode(style, code);
     } else {

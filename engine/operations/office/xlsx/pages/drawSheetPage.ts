@@ -75,6 +75,10 @@ function drawMarginText(
   const element = drawHeaderOrFooter(
     getChild(definitions, variant + kind)?.textContent ?? '',
     values,
+    (partCode) =>
+      sheet.headerPictures.get(
+        partCode + kind[0] + (variant === 'odd' ? '' : variant.toUpperCase()),
+      ),
   );
   const { header, footer } = sheet.setup.margins;
   applyStyle(element, {

@@ -95,11 +95,9 @@ function readThresholds(scale: Element, sortedValues: number[], sheet: Sheet): n
 /** Returns the function that gives a value its background in a colour scale or data bar. */
 function createScale(
   scale: Element,
-  sortedValues: number[],
-  sheet: Sheet,
+  thresholds: number[],
   palette: Palette,
 ): (value: number) => string {
-  const thresholds = readThresholds(scale, sortedValues, sheet);
   const colors = getChildren(scale, 'color').map((color) => palette.readColor(color));
   return (value) => {
     const index = thresholds.length > 2 && value > thresholds[1] ? 1 : 0;
@@ -124,8 +122,9 @@ function createRule(
     .flatMap((cell) => cell.value ?? [])
     .sort((first, second) => first - second);
   const scale = rule.querySelector('colorScale, dataBar');
-  if (scale) {
-    const getBackground = createScale(scale, sortedValues, sheet, workbook.palette);
+  const thresholds = scale ? readThresholds(scale, sortedValues, sheet) : [];
+  if (scale && thresholds.every(Number.isFinite)) {
+    const getBackground = createScale(scale, thresholds, workbook.palette);
     const text = getBoolean(scale, 'showValue') === false ? { display: 'none' } : {};
     return ({ value }) =>
       value === undefined ? [] : [{ text, box: { background: getBackground(value) } }];

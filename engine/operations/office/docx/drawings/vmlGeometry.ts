@@ -1,6 +1,7 @@
 import type { Rect } from '../../../../../src/core/geometry/shapes';
-import { getChild, getString, parseNumber } from '../../package/xml';
-import { parseLengthPx, type Attributes } from '../simplify/properties';
+import { parseVmlLength, readVmlStyle } from '../../package/vml';
+import { getChild, getString } from '../../package/xml';
+import type { Attributes } from '../simplify/properties';
 import type { Anchor, AxisPosition } from './Anchor';
 
 const RELATIVE_FROM_NAMES: Attributes = {
@@ -9,19 +10,6 @@ const RELATIVE_FROM_NAMES: Attributes = {
   'top-margin-area': 'topMargin',
   'bottom-margin-area': 'bottomMargin',
 };
-
-/** Parses the CSS-like `style` attribute of a VML element. */
-export function readVmlStyle(element: Element): Attributes {
-  const declarations = (getString(element, 'style') ?? '').split(';');
-  return Object.fromEntries(
-    declarations.map((declaration) => declaration.split(':').map((part) => part.trim())),
-  );
-}
-
-/** A length without a unit is in pixels or, inside a group, in the group's coordinates. */
-export function parseVmlLength(length = ''): number {
-  return (/\d$/.test(length) ? parseNumber(length) : parseLengthPx(length)) ?? 0;
-}
 
 export function readVmlPair(
   element: Element,
