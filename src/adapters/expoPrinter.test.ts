@@ -1,5 +1,5 @@
 import { printAsync, printToFileAsync } from 'expo-print';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { expoPrinter } from './expoPrinter';
 
@@ -15,6 +15,21 @@ it('treats a cancelled print dialog as success', async () => {
   jest.mocked(printAsync).mockRejectedValueOnce(cancellation);
 
   await expect(expoPrinter.printPdf('file:///a.pdf')).resolves.toBeUndefined();
+});
+
+it('waits for the app to return from the print dialog only on Android', async () => {
+  const events: string[] = [];
+  jest.mocked(AppState.addEventListener).mockImplementation((_type, onChange) => {
+    setTimeout(() => {
+      events.push('returned');
+      onChange('active');
+    });
+    return { remove: jest.fn() };
+  });
+
+  await expoPrinter.printPdf('file:///a.pdf');
+
+  expect(events).toEqual(Platform.select({ android: ['returned'], ios: [] }));
 });
 
 it('passes on any other failure of the print dialog', async () => {

@@ -1,15 +1,30 @@
 import { printAsync, printToFileAsync } from 'expo-print';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import type { Printer } from '../core/ports/Printer';
 
 // Android's WebView otherwise scales text with the system's font size.
 const TEXT_ZOOM_PERCENT = 100;
 
+function waitUntilActive(): Promise<void> {
+  return new Promise((resolve) => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') {
+        subscription.remove();
+        resolve();
+      }
+    });
+  });
+}
+
 export const expoPrinter: Printer = {
   async printPdf(uri) {
     try {
       await printAsync({ uri });
+      // Android resolves at once and reads the file while its dialog, another activity, is open.
+      if (Platform.OS === 'android') {
+        await waitUntilActive();
+      }
     } catch (error) {
       // iOS reports a cancelled dialog as an error.
       const isCancelled =

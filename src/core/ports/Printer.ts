@@ -8,7 +8,7 @@ export interface HtmlPrintJob {
 }
 
 export interface Printer {
-  /** Opens the print dialog. Resolves on cancel too, and Android reads the file after that. */
+  /** Opens the print dialog. Resolves once it has closed, on cancel too, and the file is free. */
   printPdf(uri: string): Promise<void>;
   /**
    * Returns the URI of a PDF in the cache directory, which the caller moves or deletes. It cannot

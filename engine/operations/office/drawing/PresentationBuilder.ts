@@ -9,6 +9,7 @@ import {
   getChild,
   getChildren,
   getDescendants,
+  getNumber,
   getRelationshipAttributes,
   getRelationshipId,
   getString,

@@ -151,6 +151,16 @@ test('draws a chart without saved values from the cells that it refers to', asyn
   expect(pageTexts).toEqual([expect.stringContaining('Pears')]);
 });
 
+test('prints a check box with its state', async ({ convertFile }) => {
+  const content = `<xml><shape><textbox>Paid<br>in full</textbox>
+    <ClientData ObjectType="Checkbox"><Anchor>0, 0, 0, 0, 3, 0, 1, 0</Anchor><Checked>1</Checked></ClientData></shape></xml>`;
+  const controls = { type: 'vmlDrawing', path: 'xl/drawings/vmlDrawing1.vml', content };
+
+  const { pageTexts } = await convertFile(createXlsx([{ rows: [], parts: { controls } }]));
+
+  expect(pageTexts).toEqual(['☒ Paid in full']);
+});
+
 test('refuses a workbook with nothing to print', async ({ convertFile }) => {
   await expect(convertFile(createXlsx([{ rows: [] }]))).rejects.toMatchObject({
     code: 'emptyOfficeFile',

@@ -1,6 +1,7 @@
 import { noop } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 
+import { usePickers } from '../../../components/usePickers';
 import { getMimeType } from '../../../core/getMimeType';
 import type { LocalFile } from '../../../core/ports/FileStore';
 import { useAction } from '../../../hooks/useAction';
@@ -26,10 +27,11 @@ const MIME_TYPES = [...SUPPORTED_EXTENSIONS, ...EXPLAINED_EXTENSIONS].map((exten
 
 /** Holds the picker's copy of a file, and deletes it when it is replaced or the screen closes. */
 export function usePickedOfficeFile(): { pickedFile: LocalFile | undefined; pickFile: () => void } {
-  const { fileStore, filePicker } = useRuntime().services;
+  const { fileStore } = useRuntime().services;
+  const { pickFiles } = usePickers();
   const [pickedFile, setPickedFile] = useState<LocalFile>();
   const pick = useAction(async () => {
-    const files = await filePicker.pickFiles({ mimeTypes: MIME_TYPES, allowsMultiple: false });
+    const files = await pickFiles({ mimeTypes: MIME_TYPES, allowsMultiple: false });
     setPickedFile((previousFile) => files.at(0) ?? previousFile);
   });
 
