@@ -28,10 +28,10 @@ const MIME_TYPES = [...SUPPORTED_EXTENSIONS, ...EXPLAINED_EXTENSIONS].map((exten
 /** Holds the picker's copy of a file, and deletes it when it is replaced or the screen closes. */
 export function usePickedOfficeFile(): { pickedFile: LocalFile | undefined; pickFile: () => void } {
   const { fileStore } = useRuntime().services;
-  const { pickFiles } = usePickers();
+  const pickers = usePickers();
   const [pickedFile, setPickedFile] = useState<LocalFile>();
   const pick = useAction(async () => {
-    const files = await pickFiles({ mimeTypes: MIME_TYPES, allowsMultiple: false });
+    const files = await pickers.pickFiles({ mimeTypes: MIME_TYPES, allowsMultiple: false });
     setPickedFile((previousFile) => files.at(0) ?? previousFile);
   });
 

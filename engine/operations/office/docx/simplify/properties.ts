@@ -19,6 +19,8 @@ const GROUP_NAMES = new Set([
 ]);
 // These inherit attribute by attribute. Every other property is replaced as a whole.
 const PARTIAL_PROPERTY_NAMES = ['ind', 'rFonts', 'spacing', 'framePr'];
+// One CSS pixel. A phone's screen would measure a thinner border than its printer draws.
+const MIN_BORDER_EIGHTHS_OF_POINT = 6;
 const TRANSITIONAL_NAMES: Attributes = { start: 'left', end: 'right' };
 
 function readAttributes(element: Element): Attributes {
@@ -92,7 +94,8 @@ export function writeProperties(properties: Properties, names: string[]): string
 }
 
 export function writeBorder(side: string, border: Attributes | undefined): string {
-  return writeProperty(side, border && { color: 'auto', sz: '4', ...border });
+  const sz = String(Math.max(MIN_BORDER_EIGHTHS_OF_POINT, parseNumber(border?.sz) ?? 0));
+  return writeProperty(side, border && { color: 'auto', ...border, sz });
 }
 
 /** Returns the RRGGBB colour that a `shd` property paints, blending a percentage pattern. */

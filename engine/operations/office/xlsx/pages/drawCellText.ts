@@ -46,18 +46,26 @@ export function toSheetRectStyle(rect: Rect): Style {
 
 /** Returns where the text sits, relative to the sheet's direction. */
 export function getTextAlignment(
-  { text, value, format }: Cell,
-  isSheetRightToLeft: boolean,
+  { text, value, format, columnIndex }: Cell,
+  sheet: PrintedSheet,
 ): Alignment {
   const { horizontalAlignment } = format;
   if (['center', 'centerContinuous', 'distributed'].includes(horizontalAlignment)) {
     return 'center';
   }
-  const isRight =
-    horizontalAlignment === 'general'
-      ? value !== undefined || RIGHT_TO_LEFT_PATTERN.test(text)
-      : horizontalAlignment === 'right';
-  return isRight === isSheetRightToLeft ? 'start' : 'end';
+  const isGeneralText = horizontalAlignment === 'general' && value === undefined;
+  const isRight = isGeneralText
+    ? RIGHT_TO_LEFT_PATTERN.test(text)
+    : ['general', 'right'].includes(horizontalAlignment);
+  if (isRight === sheet.isRightToLeft) {
+    return 'start';
+  }
+  // Long text that reads against the sheet's direction would run off the sheet's edge.
+  const overflows =
+    isGeneralText &&
+    !format.isWrapped &&
+    measureTextWidth(text, format) > sheet.columns.getSize(columnIndex);
+  return overflows ? 'start' : 'end';
 }
 
 /** Returns the scale at which the text fits, or undefined where it would become too small. */
@@ -101,7 +109,7 @@ export function drawCellText(
   cell: Cell,
   rect: Rect,
   style: Style,
-  { isRightToLeft: isSheetRightToLeft, styleClasses }: PrintedSheet,
+  sheet: PrintedSheet,
 ): HTMLElement {
   if (cell.isPicture) {
     return createElement('div', toSheetRectStyle(rect), [
@@ -112,10 +120,10 @@ export function drawCellText(
   const isWrapped = format.isWrapped && cell.value === undefined;
   const fittingScale = format.rotation === 0 ? findFittingScale(cell, rect, isWrapped) : 1;
   const scale = fittingScale ?? MIN_TEXT_SCALE;
-  const alignment = getTextAlignment(cell, isSheetRightToLeft);
+  const alignment = getTextAlignment(cell, sheet);
   const verticalAlignment =
     isWrapped && !fittingScale ? 'start' : (VERTICAL_ALIGNMENTS[format.verticalAlignment] ?? 'end');
-  const originX = Math.abs(ORIGIN_PERCENTAGES[alignment] - (isSheetRightToLeft ? 100 : 0));
+  const originX = Math.abs(ORIGIN_PERCENTAGES[alignment] - (sheet.isRightToLeft ? 100 : 0));
   const contentStyle: Style = {
     ...(isWrapped &&
       format.rotation === 0 && {
@@ -136,7 +144,7 @@ export function drawCellText(
     return run.style ? createElement('span', run.style, [text]) : text;
   });
   const needsWrapper =
-    isSheetRightToLeft || nodes.length > 1 || Object.keys(contentStyle).length > 0;
+    sheet.isRightToLeft || nodes.length > 1 || Object.keys(contentStyle).length > 0;
   const boxStyle: Style = {
     font: format.cssFont,
     fontVariantLigatures: 'inherit',
@@ -156,6 +164,6 @@ export function drawCellText(
     toSheetRectStyle(rect),
     needsWrapper ? [createElement('div', contentStyle, nodes)] : nodes,
   );
-  element.className = `text ${styleClasses.getClassName(boxStyle)}`;
+  element.className = `text ${sheet.styleClasses.getClassName(boxStyle)}`;
   return element;
 }

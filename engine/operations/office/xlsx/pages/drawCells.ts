@@ -110,7 +110,7 @@ function getTextRect(sheet: PrintedSheet, cell: Cell): Rect {
     0,
     Math.ceil(measureTextWidth(cell.text, format) - getInnerWidth(rect.width, format)),
   );
-  const alignment = getTextAlignment(cell, sheet.isRightToLeft);
+  const alignment = getTextAlignment(cell, sheet);
   const beforeShare = { start: 0, center: 0.5, end: 1 }[alignment];
   const widthBefore = measureFreeWidth(sheet, cell, -1, excessWidth * beforeShare);
   const widthAfter = measureFreeWidth(

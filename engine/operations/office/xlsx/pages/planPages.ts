@@ -34,6 +34,8 @@ const MIN_PORTRAIT_SCALE = 0.8;
 const MIN_SINGLE_PAGE_RATIO = 0.9;
 // Excel's own minimum.
 const MIN_FITTED_SCALE = 0.1;
+// A column of small objects, such as check boxes, would otherwise leave no row to break at.
+const MIN_UNBREAKABLE_SIZE_PX = 60;
 // Empty cells with borders or fills are printed only this far beyond the last value.
 const MAX_EMPTY_ROW_COUNT = 100;
 const MAX_EMPTY_COLUMN_COUNT = 35;
@@ -160,17 +162,20 @@ function planArea(
     height: pageSize.height - margins.top - margins.bottom,
   };
   const scale = getScale(setup, content, printableRect);
+  const largeObjects = objects.filter(
+    ({ rect }) => Math.min(rect.width, rect.height) >= MIN_UNBREAKABLE_SIZE_PX,
+  );
   const rowBands = splitIntoBands(sheet.rows, toRowInterval(area), {
     pageExtent: printableRect.height / scale,
     manualBreaks: fitToPages?.down ? new Set() : setup.rowBreaks,
     titles: titleRows && toRowInterval(titleRows),
-    unbreakableIntervals: objects.map(({ range }) => toRowInterval(range)),
+    unbreakableIntervals: largeObjects.map(({ range }) => toRowInterval(range)),
   });
   const columnBands = splitIntoBands(sheet.columns, toColumnInterval(area), {
     pageExtent: printableRect.width / scale,
     manualBreaks: fitToPages?.across ? new Set() : setup.columnBreaks,
     titles: titleColumns && toColumnInterval(titleColumns),
-    unbreakableIntervals: objects.map(({ range }) => toColumnInterval(range)),
+    unbreakableIntervals: largeObjects.map(({ range }) => toColumnInterval(range)),
   });
 
   // Only pages with something on them are printed, so one far-off cell adds one page.
