@@ -6,6 +6,10 @@ import handwritingFont from '@expo-google-fonts/caveat/400Regular/Caveat_400Regu
 import monospaceFont from '@expo-google-fonts/noto-sans-mono/400Regular/NotoSansMono_400Regular.ttf';
 import sansFont from '@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf';
 import serifFont from '@expo-google-fonts/noto-serif/400Regular/NotoSerif_400Regular.ttf';
+import tinosRegularFont from '@expo-google-fonts/tinos/400Regular/Tinos_400Regular.ttf';
+import tinosItalicFont from '@expo-google-fonts/tinos/400Regular_Italic/Tinos_400Regular_Italic.ttf';
+import tinosBoldFont from '@expo-google-fonts/tinos/700Bold/Tinos_700Bold.ttf';
+import tinosBoldItalicFont from '@expo-google-fonts/tinos/700Bold_Italic/Tinos_700Bold_Italic.ttf';
 import { Asset } from 'expo-asset';
 
 import cjkFallbackFont from '../../assets/fonts/DroidSansFallback.ttf';
@@ -17,6 +21,10 @@ const ASSET_IDS: Record<AssetName, number> = {
   carlitoBoldItalicFont,
   carlitoItalicFont,
   carlitoRegularFont,
+  tinosBoldFont,
+  tinosBoldItalicFont,
+  tinosItalicFont,
+  tinosRegularFont,
   cjkFallbackFont,
   handwritingFont,
   monospaceFont,

@@ -13,6 +13,10 @@ const MODULE_PATH_BY_ASSET_NAME: Record<AssetName, string> = {
   carlitoBoldFont: '@expo-google-fonts/carlito/700Bold/Carlito_700Bold.ttf',
   carlitoItalicFont: '@expo-google-fonts/carlito/400Regular_Italic/Carlito_400Regular_Italic.ttf',
   carlitoBoldItalicFont: '@expo-google-fonts/carlito/700Bold_Italic/Carlito_700Bold_Italic.ttf',
+  tinosRegularFont: '@expo-google-fonts/tinos/400Regular/Tinos_400Regular.ttf',
+  tinosBoldFont: '@expo-google-fonts/tinos/700Bold/Tinos_700Bold.ttf',
+  tinosItalicFont: '@expo-google-fonts/tinos/400Regular_Italic/Tinos_400Regular_Italic.ttf',
+  tinosBoldItalicFont: '@expo-google-fonts/tinos/700Bold_Italic/Tinos_700Bold_Italic.ttf',
 };
 
 /** Serves the real bundled files from `fileStore`. */

@@ -10,6 +10,10 @@ export const assetNameSchema = z.enum([
   'carlitoBoldFont',
   'carlitoItalicFont',
   'carlitoBoldItalicFont',
+  'tinosRegularFont',
+  'tinosBoldFont',
+  'tinosItalicFont',
+  'tinosBoldItalicFont',
 ]);
 
 export type AssetName = z.infer<typeof assetNameSchema>;
