@@ -1,7 +1,9 @@
 import { PDFDict, PDFName, PDFStream, type PDFObject, type PDFPage } from '@cantoo/pdf-lib';
 
 import { decodeStreamIfIntact } from '../decodeStream';
-import { lookupDict, lookupDicts, lookupItems, lookupStream, lookupValue } from '../lookups';
+import { listAppearanceStreams } from '../listAppearanceStreams';
+import { lookupDict, lookupItems, lookupStream, lookupValue } from '../lookups';
+import { lookupValues } from '../lookupValues';
 import { ObjectParser } from '../syntax/ObjectParser';
 import { SLASH } from '../syntax/Scanner';
 
@@ -59,7 +61,10 @@ export class ResourcePruner {
     const categories = getCategoryDicts(resources);
     const usedNames = new Set<PDFName>();
     // Viewers look up in `resources` what nested content names but does not define.
-    const owners = new Set([owner, ...getAppearanceStreams(owner)]);
+    const owners = new Set([
+      owner,
+      ...(owner instanceof PDFDict ? listAppearanceStreams(owner) : []),
+    ]);
     for (const currentOwner of owners) {
       const ownResources = getResources(currentOwner);
       const ownCategories = currentOwner === owner ? [] : getCategoryDicts(ownResources);
@@ -128,20 +133,9 @@ function getContentStreams(owner: ContentOwner): PDFStream[] {
   }
   const contents = [
     ...lookupItems(owner, 'Contents'),
-    ...getValues(lookupDict(owner, 'CharProcs')),
+    ...lookupValues(lookupDict(owner, 'CharProcs')),
   ];
   return contents.filter((content) => content instanceof PDFStream);
-}
-
-function getAppearanceStreams(owner: ContentOwner): PDFStream[] {
-  return (owner instanceof PDFDict ? lookupDicts(owner, 'Annots') : [])
-    .flatMap((annotation) => getValues(lookupDict(annotation, 'AP')))
-    .flatMap((appearance) => (appearance instanceof PDFDict ? getValues(appearance) : [appearance]))
-    .filter((appearance) => appearance instanceof PDFStream);
-}
-
-function getValues(dict: PDFDict | undefined): (PDFObject | undefined)[] {
-  return dict?.keys().map((key) => dict.lookup(key)) ?? [];
 }
 
 function pickEntries(dict: PDFDict, keys: Set<PDFName>): PDFDict {

@@ -35,8 +35,6 @@ export class SourceDocument {
   readonly destinationNamesByPage: string[][];
   readonly outline: PageAnchoredTree<PDFDict>;
   readonly fields: PageAnchoredTree<PDFDict>;
-  /** The root fields that the form lists. A widget can also lead to a root that it does not. */
-  readonly listedFields: Set<PDFDict>;
   readonly structure: PageAnchoredTree<PDFObject>;
   readonly structureParents: Map<number, PDFObject>;
   readonly pageLabels: (PageLabel | undefined)[];
@@ -62,10 +60,7 @@ export class SourceDocument {
     const form = lookupDict(catalog, 'AcroForm');
     this.destinationNamesByPage = this.indexDestinations();
     this.outline = this.indexOutline(outlineRoot);
-    this.listedFields = new Set(
-      lookupDicts(form, 'Fields').flatMap((field) => followLinks(field, 'Parent').slice(-1)),
-    );
-    this.fields = this.indexFields();
+    this.fields = this.indexFields(form);
     this.structure = this.indexStructure(structureRoot);
     this.structureParents = readNumberTree(lookupDict(structureRoot, 'ParentTree'));
     this.pageLabels = readPageLabels(catalog, this.pages.length);
@@ -143,7 +138,7 @@ export class SourceDocument {
     });
   }
 
-  private indexFields(): PageAnchoredTree<PDFDict> {
+  private indexFields(form: PDFDict | undefined): PageAnchoredTree<PDFDict> {
     const [subtypeKey, widgetSubtype] = [PDFName.of('Subtype'), PDFName.of('Widget')];
     const fields = new Set(
       this.annotationsByPage
@@ -158,7 +153,10 @@ export class SourceDocument {
       fields.add(parent ?? field);
     }
     return new PageAnchoredTree({
-      roots: [...this.listedFields, ...(kidsByParent.get(undefined) ?? [])],
+      roots: [
+        ...lookupDicts(form, 'Fields').flatMap((field) => followLinks(field, 'Parent').slice(-1)),
+        ...(kidsByParent.get(undefined) ?? []),
+      ],
       getChildren: (field) => [...lookupDicts(field, 'Kids'), ...(kidsByParent.get(field) ?? [])],
       getPageIndex: ({ value, childCount }) =>
         this.pageIndexesByObject.get(value) ??

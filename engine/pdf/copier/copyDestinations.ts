@@ -11,7 +11,7 @@ import { isGoToAction } from './SourceDocument';
  */
 export function copyDestinations(copiers: ObjectCopier[]): Map<string, PDFObject> {
   const destinationsByName = new Map<string, PDFObject>();
-  for (const copier of copiers) {
+  for (const [sourceIndex, copier] of copiers.entries()) {
     const { source } = copier;
     const newNames = new Map<string | undefined, PDFObject>();
     for (const name of [...copier.pageIndexes].flatMap(
@@ -19,7 +19,11 @@ export function copyDestinations(copiers: ObjectCopier[]): Map<string, PDFObject
     )) {
       const destination = copyExplicitDestination(copier, source.getNamedDestination(name));
       if (destination) {
-        const newName = findUnusedName(name, (candidate) => destinationsByName.has(candidate));
+        const newName = findUnusedName(
+          name,
+          (candidate) => destinationsByName.has(candidate),
+          sourceIndex,
+        );
         destinationsByName.set(newName, destination);
         newNames.set(name, fromByteString(newName));
       }

@@ -37,9 +37,7 @@ export function copyForms(catalog: PDFDict, copiers: ObjectCopier[]): void {
     mergeFonts(copier, lookupDict(lookupDict(sourceForm, 'DR'), 'Font'), fonts, baseFontsByName);
     const defaults = copier.copyEntries(sourceForm, INHERITED_FORM_KEYS);
     const rootNodes = copyFields(copier, nodes, renameFields(copier, nodes, usedNames), defaults);
-    for (const { value } of rootNodes.filter((node) =>
-      copier.source.listedFields.has(node.value),
-    )) {
+    for (const { value } of sourceForm ? rootNodes : []) {
       fields.push(copier.reserveRef(value));
     }
     calculationOrder.push(copier.copyItems(sourceForm, 'CO'));

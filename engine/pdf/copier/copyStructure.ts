@@ -20,9 +20,9 @@ export function copyStructure(catalog: PDFDict, copiers: ObjectCopier[]): void {
   const rootRef = context.nextRef();
   const parentEntries = context.obj([]);
   const elementsById = new Map<string, PDFObject>();
-  const kids = copiers.flatMap((copier) => {
+  const kids = copiers.flatMap((copier, sourceIndex) => {
     renumberStructureParents(copier, parentEntries);
-    return copyElements(copier, rootRef, elementsById);
+    return copyElements(copier, sourceIndex, rootRef, elementsById);
   });
   if (kids.length === 0) {
     return;
@@ -42,6 +42,7 @@ export function copyStructure(catalog: PDFDict, copiers: ObjectCopier[]): void {
 /** Returns the copies of the top-level elements. */
 function copyElements(
   copier: ObjectCopier,
+  sourceIndex: number,
   rootRef: PDFRef,
   elementsById: Map<string, PDFObject>,
 ): PDFObject[] {
@@ -66,7 +67,7 @@ function copyElements(
     }
     const id = toByteString(lookupValue(element, 'ID'));
     if (id !== undefined) {
-      const newId = findUnusedName(id, (candidate) => elementsById.has(candidate));
+      const newId = findUnusedName(id, (candidate) => elementsById.has(candidate), sourceIndex);
       elementsById.set(newId, copier.reserveRef(element));
       overrides.ID = fromByteString(newId);
     }

@@ -20,6 +20,7 @@ export interface GridLayout {
   pageBounds: Size;
   viewportHeight: number;
   contentHeight: number;
+  maxScrollOffset: number;
 }
 
 export function computeGridLayout(viewport: Size, cellCount: number): GridLayout {
@@ -28,6 +29,7 @@ export function computeGridLayout(viewport: Size, cellCount: number): GridLayout
   const columnCount = Math.max(1, Math.floor(contentWidth / minCellWidth));
   const width = contentWidth / columnCount;
   const height = Math.round(width * CELL_ASPECT_RATIO);
+  const contentHeight = Math.ceil(cellCount / columnCount) * height + GRID_PADDING;
   return {
     cellCount,
     columnCount,
@@ -37,7 +39,8 @@ export function computeGridLayout(viewport: Size, cellCount: number): GridLayout
       height: height - 2 * CELL_PADDING - LABEL_HEIGHT,
     },
     viewportHeight: viewport.height,
-    contentHeight: Math.ceil(cellCount / columnCount) * height + GRID_PADDING,
+    contentHeight,
+    maxScrollOffset: Math.max(0, contentHeight - viewport.height),
   };
 }
 

@@ -6,6 +6,7 @@ import { grantPro, importTestFile, startTestRuntime } from '../../../test/testRu
 
 it('does not run while the repeated password differs', async () => {
   const runtime = await startTestRuntime();
+  await runtime.services.billing.buy();
   await grantPro(runtime);
   const { id } = await importTestFile(runtime, await createTextPdf(['One']));
   await renderApp(runtime.services, `/tools/protect?documentIds=${id}`);

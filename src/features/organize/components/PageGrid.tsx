@@ -82,6 +82,13 @@ function MeasuredPageGrid({
     const frameId = requestAnimationFrame(() => scrollToIndex(scrollRequest?.index ?? 0));
     return () => cancelAnimationFrame(frameId);
   }, [scrollRequest]);
+  // Deleting many pages can leave the viewport below the last row.
+  useEffect(() => {
+    if (scrollOffset.get() > layout.maxScrollOffset) {
+      scrollOffset.set(layout.maxScrollOffset);
+      scrollRef.current?.scrollTo({ y: layout.maxScrollOffset, animated: false });
+    }
+  }, [layout.maxScrollOffset, scrollOffset, scrollRef]);
 
   const endRowIndex = topRowIndex + Math.ceil(viewport.height / rowHeight) + 1 + OVERSCAN_ROW_COUNT;
   const visibleIndexes = range(

@@ -5,7 +5,6 @@ import {
   clamp,
   scrollTo,
   useAnimatedScrollHandler,
-  useFrameCallback,
   useSharedValue,
   type AnimatedRef,
   type ScrollHandlerProcessed,
@@ -46,7 +45,7 @@ export function usePageDrag(
   const sourceIndex = useSharedValue<number | null>(null);
   const targetIndex = useSharedValue(0);
   const fingerPosition = useSharedValue({ x: 0, y: 0 });
-  const isAutoScrollEnabled = useSharedValue(false);
+  const isAutoScrolling = useSharedValue(false);
   const scrollOffset = useSharedValue(0);
 
   // During a drag the offset is set here, and scroll events only report it late.
@@ -67,18 +66,26 @@ export function usePageDrag(
     return index;
   };
 
-  const { setActive: setAutoScrollActive } = useFrameCallback(({ timeSincePreviousFrame }) => {
-    const speed = getAutoScrollSpeed(layout, fingerPosition.get().y);
-    if (speed === 0 || sourceIndex.get() === null || !isAutoScrollEnabled.get()) {
-      return;
-    }
-    const distance = speed * Math.min(timeSincePreviousFrame ?? 0, MAX_FRAME_DURATION_MS);
-    const maxOffset = Math.max(0, layout.contentHeight - layout.viewportHeight);
-    scrollOffset.set(clamp(scrollOffset.get() + distance, 0, maxOffset));
-    scrollTo(scrollRef, 0, scrollOffset.get(), false);
-    trackFinger(fingerPosition.get());
-  }, false);
-  useEffect(() => setAutoScrollActive(draggedIndex !== null), [setAutoScrollActive, draggedIndex]);
+  const scrollUntilDrop = (): void => {
+    'worklet';
+    let previousFrameMs: number | undefined;
+    const scrollOneFrame = (frameMs: number): void => {
+      if (!isAutoScrolling.get()) {
+        return;
+      }
+      const speed = getAutoScrollSpeed(layout, fingerPosition.get().y);
+      if (speed !== 0) {
+        const durationMs = Math.min(frameMs - (previousFrameMs ?? frameMs), MAX_FRAME_DURATION_MS);
+        scrollOffset.set(clamp(scrollOffset.get() + speed * durationMs, 0, layout.maxScrollOffset));
+        scrollTo(scrollRef, 0, scrollOffset.get(), false);
+        trackFinger(fingerPosition.get());
+      }
+      previousFrameMs = frameMs;
+      requestAnimationFrame(scrollOneFrame);
+    };
+    requestAnimationFrame(scrollOneFrame);
+  };
+  useEffect(() => () => isAutoScrolling.set(false), [isAutoScrolling]);
 
   function startDrag(index: number): void {
     playImpactHaptic();
@@ -101,19 +108,21 @@ export function usePageDrag(
       const index = trackFinger(event);
       if (index < layout.cellCount) {
         sourceIndex.set(index);
-        isAutoScrollEnabled.set(false);
         scheduleOnRN(startDrag, index);
       }
     })
     .onUpdate((event) => {
       trackFinger(event);
-      if (Math.abs(event.translationY) > MIN_AUTO_SCROLL_TRANSLATION) {
-        isAutoScrollEnabled.set(true);
+      const hasMoved = Math.abs(event.translationY) > MIN_AUTO_SCROLL_TRANSLATION;
+      if (hasMoved && sourceIndex.get() !== null && !isAutoScrolling.get()) {
+        isAutoScrolling.set(true);
+        scrollUntilDrop();
       }
     })
     .onEnd((_event, isCompleted) => {
       const fromIndex = sourceIndex.get();
       sourceIndex.set(null);
+      isAutoScrolling.set(false);
       if (fromIndex !== null) {
         scheduleOnRN(finishDrag, fromIndex, isCompleted ? targetIndex.get() : fromIndex);
       }
