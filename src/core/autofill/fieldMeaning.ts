@@ -1,3 +1,5 @@
+import { uniq } from 'es-toolkit';
+
 import type { FormField } from '../entities/FormField';
 import { findKeyBySynonym, listFoldedWords } from './synonyms';
 
@@ -12,6 +14,8 @@ const QUALIFIER_PATTERN = toWordPattern(`previous former prior maiden other diff
   school pet anterior banco`);
 const ORGANIZATION_PATTERN = toWordPattern('business company organization organisation empresa');
 
+/** No synonym or custom key is longer, even with filler words. */
+const MAX_TITLE_LENGTH = 80;
 // A closing sentence that advises rather than names: ". If you have a P.O. box, see instructions".
 const ADVICE_PATTERN = /\. (If|See|Do not|Include|For example|Si|\d+ (characters|digits))\b.*$/;
 const LONG_PARENTHESIS_PATTERN = /\([^()]{30,}\)/g;
@@ -35,10 +39,12 @@ export function listFieldTitles(field: FormField): string[] {
     text.trim().split(SEGMENT_SEPARATOR_PATTERN).at(-1) ?? '',
   ]);
   // A field called "name" can hold any name, so only its label decides.
-  const nameTitles = [field.name, field.name.split('.').at(-1) ?? ''].filter(
-    (name) => findKeyBySynonym(name) !== 'name',
-  );
-  return CONTINUATION_LINE_PATTERN.test(field.name) ? nameTitles : [...labelTitles, ...nameTitles];
+  const partialName = field.name.split('.').at(-1) ?? '';
+  const nameTitles = findKeyBySynonym(partialName) === 'name' ? [] : [field.name, partialName];
+  const titles = CONTINUATION_LINE_PATTERN.test(field.name)
+    ? nameTitles
+    : [...labelTitles, ...nameTitles];
+  return uniq(titles).filter((title) => title.length <= MAX_TITLE_LENGTH);
 }
 
 /** Returns the key in synonyms.ts that a field asks for, whoever it asks about. */

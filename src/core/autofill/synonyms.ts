@@ -6,6 +6,7 @@ const SYNONYMS_BY_KEY = {
   // Depending on the form's other fields, this is the full name or a part of it.
   name: 'name, nombre, nom',
   fullName: `full name, complete name, first and last name, name and surname, name first last,
+    first name last name, first name mi last name, first name middle initial last name,
     name first middle last, nombre completo, nombre y apellidos, nombre y apellido,
     nombres y apellidos, nom complet, nom et prénom, vor- und nachname, vollständiger name`,
   invertedName: `name last first, name last first middle, name last first mi, last name first name,

@@ -4,7 +4,7 @@ export const useFillMessages = defineMessages('formFill', {
   en: {
     accept: 'Accept',
     aiMatch: 'AI match',
-    aiMatchEmptyMessage: 'None of the remaining fields fits a detail of your profile.',
+    aiMatchEmptyMessage: 'The AI found nothing beyond what Autofill recognizes by itself.',
     aiMatchEmptyTitle: 'No more matches',
     aiMatchIntroduction:
       'Your AI provider suggests a profile detail for each field that Autofill does not recognize. It sees the names of the fields and details, never what you entered.',
@@ -54,7 +54,7 @@ export const useFillMessages = defineMessages('formFill', {
   es: {
     accept: 'Aceptar',
     aiMatch: 'Asociar con IA',
-    aiMatchEmptyMessage: 'Ninguno de los campos restantes corresponde a un dato de tu perfil.',
+    aiMatchEmptyMessage: 'La IA no ha encontrado nada más que lo que ya se rellena con tu perfil.',
     aiMatchEmptyTitle: 'No hay más coincidencias',
     aiMatchIntroduction:
       'Tu proveedor de IA sugiere un dato del perfil para cada campo que no se reconoce. Ve los nombres de los campos y de los datos, nunca lo que has escrito.',

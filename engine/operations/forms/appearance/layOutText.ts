@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp, memoize, sumBy } from 'es-toolkit';
 
 import type { Point, Rect } from '../../../../src/core/geometry/shapes';
 import { wrapText } from '../../../../src/core/wrapText';
@@ -48,13 +48,15 @@ export function layOutComb(text: string, cellCount: number, input: LayoutInput):
 
 export function layOutParagraphs(text: string, input: LayoutInput): TextLayout {
   const box = getContentBox(input.frame);
+  const measureWordEm = memoize((word: string) => input.typeface.measureLine(word, 1));
+  const measureLineEm = (line: string): number => sumBy(line.split(/(?= )/), measureWordEm);
   const wrapAtSize = (size: number): string[] =>
-    wrapText(text.trimEnd(), box.width, (line) => input.typeface.measureLine(line, size));
+    wrapText(text.trimEnd(), box.width / size, measureLineEm);
 
   let fontSize = fitFontSize([], box.width, input);
   let texts = wrapAtSize(fontSize);
   while (texts.length > countRows(box, fontSize) && fontSize > MIN_WRAPPED_FONT_SIZE_PT) {
-    // The area of wrapped text grows with the square of its size; half of that step never overshoots.
+    // Wrapped text covers an area of fontSize squared. Take half of the step that this predicts.
     const areaRatio = countRows(box, fontSize) / texts.length;
     fontSize *= Math.min(SHRINK_FACTOR, (1 + Math.sqrt(areaRatio)) / 2);
     texts = wrapAtSize(fontSize);
@@ -104,7 +106,7 @@ function fitFontSize(texts: string[], maxWidth: number, input: LayoutInput): num
   const { frame, style, typeface } = input;
   return Math.min(
     style.fontSize || AUTOMATIC_FONT_SIZE_PT,
-    getContentBox(frame).height / LINE_HEIGHT_EM,
+    frame.height / LINE_HEIGHT_EM,
     ...texts.map((text) => maxWidth / typeface.measureLine(text, 1)),
   );
 }

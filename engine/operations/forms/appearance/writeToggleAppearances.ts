@@ -1,4 +1,4 @@
-import { PDFName, PDFStream } from '@cantoo/pdf-lib';
+import { PDFName, PDFStream, type PDFDict } from '@cantoo/pdf-lib';
 
 import { formatNumbers } from '../../../pdf/formatNumbers';
 import { lookupDict } from '../../../pdf/lookups';
@@ -18,19 +18,24 @@ export function writeToggleAppearances(field: Field): void {
   for (const [index, widget] of field.widgets.entries()) {
     const onState = onStates[index];
     widget.set(PDFName.of('AS'), onState.decodeText() === value ? onState : OFF_STATE);
-    if (lookupDict(lookupDict(widget, 'AP'), 'N')?.lookup(onState) instanceof PDFStream) {
-      continue;
+    const appearances = lookupDict(widget, 'AP');
+    const states = lookupDict(appearances, 'N');
+    if (appearances && states?.lookup(onState) instanceof PDFStream) {
+      // Poppler draws nothing when the dictionary of states is an indirect object.
+      appearances.set(PDFName.of('N'), states);
+    } else {
+      widget.set(PDFName.of('AP'), widget.context.obj({ N: drawStates(field, widget, onState) }));
     }
-    const frame = new WidgetFrame(widget);
-    const size = Math.min(frame.width, frame.height);
-    const transform = formatNumbers(size, 0, 0, size, frame.width / 2, frame.height / 2);
-    const color = formatNumbers(...readTextStyle(field, widget).color);
-    const path = getFieldType(field) === 'radio' ? DOT_PATH : CHECK_MARK_PATH;
-    const states = widget.context.obj({ Off: frame.createAppearance('') });
-    states.set(
-      onState,
-      frame.createAppearance(`q ${transform} cm ${color} RG 1 J 1 j ${path} S Q`),
-    );
-    widget.set(PDFName.of('AP'), widget.context.obj({ N: states }));
   }
+}
+
+function drawStates(field: Field, widget: PDFDict, onState: PDFName): PDFDict {
+  const frame = new WidgetFrame(widget);
+  const size = Math.min(frame.width, frame.height);
+  const transform = formatNumbers(size, 0, 0, size, frame.width / 2, frame.height / 2);
+  const color = formatNumbers(...readTextStyle(field, widget).color);
+  const path = getFieldType(field) === 'radio' ? DOT_PATH : CHECK_MARK_PATH;
+  const states = widget.context.obj({ Off: frame.createAppearance('') });
+  states.set(onState, frame.createAppearance(`q ${transform} cm ${color} RG 1 J 1 j ${path} S Q`));
+  return states;
 }

@@ -6,15 +6,19 @@ import type { PageWord } from '../../../pdf/pdfium/readPageWords';
 import { groupIntoPhrases, type Phrase } from './groupIntoPhrases';
 import { getAboveCost, getBelowCost, getLeftCost, getRightCost, MAX_LEFT_COST } from './labelCosts';
 
+/** The search is quadratic in the widgets of a page. */
+const MAX_TARGET_COUNT = 3000;
 const MAX_LABEL_COST = 24;
 const MISSING_COLON_PENALTY = 2;
 const MAX_ADJACENT_COST = MAX_LEFT_COST + MISSING_COLON_PENALTY;
 /** For text on a side where this page, or this kind of widget, does not have its labels. */
 const UNUSUAL_SIDE_PENALTY = 12;
+/** Larger text is a title. */
+const MAX_CAPTION_FONT_SIZE_PT = 15;
 const MAX_CELL_OFFSET_PT = 3;
 const MAX_HEADING_GAP_PT = 160;
 const MAX_HEADING_OUTDENT_PT = 48;
-const HEADING_PATTERN = /^(\S+ ){0,5}\S*[^.]$/;
+const HEADING_PATTERN = /^(\S+ ){0,5}\S*[^.?]$/;
 const ANSWER_PATTERN = /^(yes|no|s[ií]|oui|non|ja|nein|n\/a)$/i;
 
 interface LabelTarget {
@@ -39,6 +43,9 @@ export interface PrintedText {
 
 /** Returns the printed text that belongs to each widget of a page. */
 export function findPrintedTexts(words: PageWord[], targets: LabelTarget[]): PrintedText[] {
+  if (targets.length > MAX_TARGET_COUNT) {
+    return [];
+  }
   const phrases = groupIntoPhrases(words);
   const page = { phrases, targets, hasCaptionsBelow: hasCaptionsBelow(phrases, targets) };
   const labels = targets.map((target) => findLabel(target, page));
@@ -77,9 +84,11 @@ function findLabel(
 ): Phrase | undefined {
   const { rowStart, columnStart } = findNeighbourEdges(rect, page.targets);
   const maxCost = hasReadableName && !isToggle ? MAX_ADJACENT_COST : MAX_LABEL_COST;
-  return findCheapest(page.phrases, maxCost, ({ text, box }) => {
+  return findCheapest(page.phrases, maxCost, ({ text, box, fontSize }) => {
+    const isTitle = hasReadableName && fontSize > MAX_CAPTION_FONT_SIZE_PT;
     const leftCost = box.x < rowStart ? Infinity : getLeftCost(box, rect);
-    const aboveCost = box.y + box.height < columnStart ? Infinity : getAboveCost(box, rect);
+    const aboveCost =
+      isTitle || box.y + box.height < columnStart ? Infinity : getAboveCost(box, rect);
     const isPrompt = text.endsWith(':') || text.endsWith('?');
     const cost = Math.min(
       isPrompt ? leftCost / MAX_LEFT_COST : leftCost + MISSING_COLON_PENALTY,

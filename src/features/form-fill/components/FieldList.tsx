@@ -116,6 +116,7 @@ export function FieldList({
       keyExtractor={(field) => field.name}
       initialScrollIndex={initialIndex}
       drawDistance={600}
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
