@@ -1,0 +1,1 @@
+export { AutoTagScreen as default } from '../../src/features/auto-tag/AutoTagScreen';

@@ -1,0 +1,86 @@
+import { router } from 'expo-router';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { getHost } from '../../core/ai/hostnames';
+import type { AIProvider } from '../../core/entities/AIProvider';
+import { useAiProviders } from '../../hooks/useAiProviders';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
+import { AppText } from '../AppText';
+import { OptionList } from '../form/OptionList';
+import { GlassSurface } from '../GlassSurface';
+import { GroupedCard } from '../GroupedCard';
+import { MAX_BAR_FONT_SCALE } from '../Header';
+import { Icon } from '../Icon';
+import { Row } from '../Row';
+import { useDialogs } from '../sheets/useDialogs';
+import { Touchable } from '../Touchable';
+import { useAiMessages } from './useAiMessages';
+
+export interface ProviderSelection {
+  provider: AIProvider;
+  onSelectProvider: (providerId: string) => void;
+}
+
+/** The header pill that names the provider in use and offers the others. */
+export function ProviderPicker({ provider, onSelectProvider }: ProviderSelection): ReactElement {
+  const t = useAiMessages();
+  const dialogs = useDialogs();
+  const options = useAiProviders().map(({ id, label, model, baseUrl }) => ({
+    value: id,
+    label,
+    description: `${model} · ${getHost(baseUrl)}`,
+  }));
+
+  async function chooseProvider(): Promise<void> {
+    const providerId = await dialogs.openSheet<string>({
+      title: t('provider'),
+      render: (close) => (
+        <>
+          <OptionList options={options} value={provider.id} onChange={close} />
+          <GroupedCard>
+            <Row
+              icon={Settings}
+              label={t('manageProviders')}
+              onPress={() => {
+                close();
+                router.push('/ai-providers');
+              }}
+            />
+          </GroupedCard>
+        </>
+      ),
+    });
+    if (providerId !== undefined) {
+      onSelectProvider(providerId);
+    }
+  }
+
+  return (
+    <Touchable
+      aria-label={t('chooseProvider', { label: provider.label })}
+      onPress={() => void chooseProvider()}
+      style={styles.target}
+    >
+      <GlassSurface style={styles.pill}>
+        <AppText
+          variant="captionStrong"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.label}
+        >
+          {provider.label}
+        </AppText>
+        <Icon icon={ChevronDown} color="textSecondary" size={16} />
+      </GlassSurface>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: MIN_TOUCH_SIZE, maxWidth: '40%', justifyContent: 'center' },
+  pill: { flexDirection: 'row', gap: SPACING.xs, paddingHorizontal: 12 },
+  label: { flexShrink: 1 },
+});

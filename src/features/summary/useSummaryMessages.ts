@@ -1,0 +1,38 @@
+import { defineMessages } from '../../i18n/defineMessages';
+
+export const useSummaryMessages = defineMessages('summary', {
+  en: {
+    documentChanged: 'The document has changed since this summary was written.',
+    documentLanguage: 'Original',
+    language: 'Language',
+    length: 'Length',
+    long: 'Detailed',
+    medium: 'Medium',
+    omittedPages_one: 'Page {{pages}} had no readable text and is not covered.',
+    omittedPages_other: 'Pages {{pages}} had no readable text and are not covered.',
+    resultTitle: '{{title}} – Summary',
+    sendsEveryPage: 'The text of every page goes to {{host}}.',
+    short: 'Short',
+    summarize: 'Summarize',
+    summarizeAgain: 'Summarize again',
+    summarizing: 'Summarizing…',
+    title: 'Summary',
+  },
+  es: {
+    documentChanged: 'El documento ha cambiado desde que se escribió este resumen.',
+    documentLanguage: 'Original',
+    language: 'Idioma',
+    length: 'Extensión',
+    long: 'Detallado',
+    medium: 'Medio',
+    omittedPages_one: 'La página {{pages}} no tenía texto legible y no está incluida.',
+    omittedPages_other: 'Las páginas {{pages}} no tenían texto legible y no están incluidas.',
+    resultTitle: '{{title}} – Resumen',
+    sendsEveryPage: 'El texto de todas las páginas se envía a {{host}}.',
+    short: 'Breve',
+    summarize: 'Resumir',
+    summarizeAgain: 'Resumir de nuevo',
+    summarizing: 'Resumiendo…',
+    title: 'Resumen',
+  },
+});

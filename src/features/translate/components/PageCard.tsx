@@ -1,0 +1,75 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/GroupedCard';
+import { Icon } from '../../../components/Icon';
+import { useCommonMessages } from '../../../i18n/useCommonMessages';
+import { useErrorMessage } from '../../../i18n/useErrorMessage';
+import { SPACING } from '../../../theme/tokens';
+import { useTheme } from '../../../theme/useTheme';
+import type { PageTranslation } from '../../../use-cases/ai/translateDocument';
+import { useTranslateMessages } from '../useTranslateMessages';
+
+const ICON_PROPS_BY_STATUS = {
+  noText: { icon: TriangleAlert, color: 'warning' },
+  waiting: { icon: CircleDashed, color: 'textSecondary' },
+  done: { icon: CircleCheck, color: 'success' },
+  failed: { icon: CircleAlert, color: 'danger' },
+} as const;
+
+interface PageCardProps {
+  page: PageTranslation;
+  isRetryDisabled: boolean;
+  onRetry: () => void;
+}
+
+export function PageCard({ page, isRetryDisabled, onRetry }: PageCardProps): ReactElement {
+  const t = useTranslateMessages();
+  const common = useCommonMessages();
+  const getErrorMessage = useErrorMessage();
+  const { colors } = useTheme();
+  const { state } = page;
+  const pageNumber = page.pageIndex + 1;
+  return (
+    <Card style={styles.card}>
+      <View accessible style={styles.header}>
+        <AppText variant="bodyStrong" style={styles.title}>
+          {common('pageNumber', { pageNumber })}
+        </AppText>
+        <AppText variant="caption" color="textSecondary" style={styles.status}>
+          {t(state.status)}
+        </AppText>
+        {state.status === 'translating' ? (
+          <ActivityIndicator aria-hidden color={colors.accent} />
+        ) : (
+          <Icon {...ICON_PROPS_BY_STATUS[state.status]} />
+        )}
+      </View>
+      {state.status === 'done' && <AppText selectable>{state.text}</AppText>}
+      {state.status === 'failed' && (
+        <>
+          <AppText color="danger">{getErrorMessage(state.error)}</AppText>
+          <Button
+            variant="outlined"
+            label={t('retryPage', { pageNumber })}
+            isDisabled={isRetryDisabled}
+            onPress={onRetry}
+          />
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm, marginBottom: SPACING.sm },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  title: { flexGrow: 1 },
+  status: { flexShrink: 1 },
+});

@@ -1,0 +1,52 @@
+import { eq } from 'drizzle-orm';
+
+import type { ChatMessage, ChatThread } from '../core/entities/ChatThread';
+import type { Databases } from './database/Databases';
+import { chatMessages, chatThreads } from './database/schema/chats';
+import type { DocumentRepository } from './DocumentRepository';
+
+export class ChatRepository {
+  private readonly databases: Databases;
+  private readonly documents: DocumentRepository;
+
+  constructor(databases: Databases, documents: DocumentRepository) {
+    this.databases = databases;
+    this.documents = documents;
+  }
+
+  async findThread(documentId: string): Promise<ChatThread | null> {
+    const rows = await this.databases
+      .getDatabase(this.documents.getDocument(documentId))
+      .select({ thread: chatThreads, message: chatMessages })
+      .from(chatThreads)
+      .innerJoin(chatMessages, eq(chatMessages.threadId, chatThreads.id))
+      .where(eq(chatThreads.documentId, documentId))
+      .orderBy(chatMessages.id);
+    const messages = rows.map(({ message }) => message);
+    return rows.length > 0 ? { ...rows[0].thread, messages } : null;
+  }
+
+  /** Creates the thread or updates its provider. */
+  async addMessage(
+    { id, documentId, providerId }: Omit<ChatThread, 'messages'>,
+    message: Omit<ChatMessage, 'id' | 'at'>,
+  ): Promise<void> {
+    const at = new Date().toISOString();
+    await this.documents.writeDerivedData(documentId, (_document, database) =>
+      database.batch([
+        database
+          .insert(chatThreads)
+          .values({ id, documentId, providerId })
+          .onConflictDoUpdate({ target: chatThreads.documentId, set: { providerId } }),
+        database.insert(chatMessages).values({ ...message, threadId: id, at }),
+      ]),
+    );
+  }
+
+  async deleteThread(documentId: string): Promise<void> {
+    await this.documents.writeDerivedData(documentId, (_document, database) =>
+      database.delete(chatThreads).where(eq(chatThreads.documentId, documentId)),
+    );
+    await this.databases.eraseDeletedContent();
+  }
+}

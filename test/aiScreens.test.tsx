@@ -1,0 +1,70 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { Image } from 'react-native';
+
+import { createFakeServices } from './fakes/createFakeServices';
+import { renderApp } from './renderApp';
+import { askQuestion, startAiRuntime } from './startAiRuntime';
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function openDocumentScreen(screenName) {
+  const { runtime, documentId } = await startAiRuntime(['Cover', 'The rent is 950 euros.']);
+  await renderApp(runtime.services, `/documents/${documentId}/${screenName}`);
+}
+
+it('shows the errors of an incomplete provider form', async () => {
+  await renderApp(createFakeServices(), '/ai-providers');
+
+  await pressButton(/OpenRouter/);
+  await pressButton('Save');
+
+  expect(await screen.findByText('Enter the key for this address.')).toBeOnTheScreen();
+});
+
+it('answers a question with a page chip', async () => {
+  await openDocumentScreen('chat');
+
+  fireEvent.changeText(await screen.findByLabelText('Ask about this document'), 'What rent?');
+  await pressButton('Send');
+
+  expect(await screen.findByRole('button', { name: 'Page 2' })).toBeOnTheScreen();
+});
+
+it('shows an image in an answer as its description', async () => {
+  const context = await startAiRuntime(['Rent']);
+  context.chatProvider.createReply = () => '![Chart](http://127.0.0.1:9/chart.png)';
+  await askQuestion(context, 'Rent?');
+
+  await renderApp(context.runtime.services, `/documents/${context.documentId}/chat`);
+
+  expect(await screen.findByText('Chart')).toBeOnTheScreen();
+  expect(screen.UNSAFE_queryAllByType(Image)).toEqual([]);
+});
+
+it('shows a summary', async () => {
+  await openDocumentScreen('summary');
+
+  await pressButton('Summarize');
+
+  expect(await screen.findByRole('button', { name: 'Save as PDF' })).toBeOnTheScreen();
+});
+
+it('shows the translation of each page', async () => {
+  await openDocumentScreen('translate');
+
+  await pressButton('Translate 2 pages');
+
+  expect(await screen.findByText('(English) The rent is 950 euros.')).toBeOnTheScreen();
+});
+
+it('shows suggested tags', async () => {
+  const { runtime, documentId } = await startAiRuntime(['A residential lease']);
+  await runtime.services.billing.buy();
+  await renderApp(runtime.services, `/tools/auto-tag?documentIds=${documentId}`);
+
+  await pressButton('Suggest tags');
+
+  expect(await screen.findByRole('checkbox', { name: 'residential' })).toBeChecked();
+});
