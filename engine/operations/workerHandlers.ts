@@ -1,6 +1,7 @@
 import type { OperationHandler } from '../runtime/OperationContext';
 import { compressDocumentHandler } from './compress/compressDocumentHandler';
 import { previewCompressionHandler } from './compress/previewCompressionHandler';
+import { copyProtectionHandler } from './copy-protection/copyProtectionHandler';
 import { detectDocumentEdgesHandler } from './detect-edges/detectDocumentEdgesHandler';
 import { extractTextHandler } from './extract-text/extractTextHandler';
 import { extractEmbeddedResourcesHandler } from './extract/extractEmbeddedResourcesHandler';
@@ -37,6 +38,7 @@ export const workerHandlers: OperationHandler[] = [
   mergeDocumentsHandler,
   organizePagesHandler,
   splitDocumentHandler,
+  copyProtectionHandler,
   createPrintCopyHandler,
   decryptDocumentHandler,
   encryptDocumentHandler,

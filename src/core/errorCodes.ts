@@ -23,6 +23,7 @@ export const errorCodeSchema = z.enum([
   'replyEmpty',
   'replyInterrupted',
   'replyNotJson',
+  'replyTooLong',
   'serverUnreachable',
 
   // Files and storage

@@ -25,6 +25,7 @@ export const englishErrorMessages: Record<ErrorCode, string> = {
   replyEmpty: 'The model sent an empty reply. Try again, or use another model.',
   replyInterrupted: 'The provider failed in the middle of its reply.',
   replyNotJson: 'The model did not answer in the expected form. Nothing was changed.',
+  replyTooLong: 'The model repeats the text instead of shortening it. Use another model.',
   serverUnreachable: 'Server at {{baseUrl}} not reachable',
 
   // Files and storage

@@ -27,6 +27,7 @@ export const spanishErrorMessages: Record<ErrorCode, string> = {
   replyEmpty: 'El modelo ha enviado una respuesta vacía. Vuelve a intentarlo o usa otro modelo.',
   replyInterrupted: 'El proveedor ha fallado a mitad de la respuesta.',
   replyNotJson: 'El modelo no ha respondido con el formato esperado. No se ha cambiado nada.',
+  replyTooLong: 'El modelo repite el texto en vez de acortarlo. Usa otro modelo.',
   serverUnreachable: 'No se puede acceder al servidor {{baseUrl}}',
 
   // Files and storage

@@ -8,7 +8,9 @@ import { profileSchema, type Profile } from '../core/entities/Profile';
 import { settingsSchema, type Settings } from '../core/entities/Settings';
 import { passwordAttemptsSchema, type PasswordAttempts } from '../core/passwordLockout';
 import type { Services } from '../core/ports/Services';
+import { AiResultRepository } from './AiResultRepository';
 import { AppFiles } from './AppFiles';
+import { ChatRepository } from './ChatRepository';
 import { Databases } from './database/Databases';
 import { DocumentEraser } from './DocumentEraser';
 import { DocumentRecovery } from './DocumentRecovery';
@@ -34,6 +36,8 @@ export interface Storage {
 
   // AI
   aiProviders: RecordStore<AIProvider>;
+  aiResults: AiResultRepository;
+  chats: ChatRepository;
 
   // Other records
   entitlement: ValueStore<Entitlement | null>;
@@ -73,6 +77,8 @@ export async function openStorage(services: Services): Promise<Storage> {
     toolJobs: new ToolJobRepository(databases.persistent),
 
     aiProviders: await RecordStore.open(keyValues, 'aiProvider', aiProviderSchema),
+    aiResults: new AiResultRepository(databases, documents),
+    chats: new ChatRepository(databases, documents),
 
     entitlement: await ValueStore.open(
       keyValues,

@@ -6,6 +6,7 @@ import Merge from 'lucide-react-native/icons/merge';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Stamp from 'lucide-react-native/icons/stamp';
+import Tags from 'lucide-react-native/icons/tags';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 
 import type { ToolId } from '../../core/tools';
@@ -40,6 +41,7 @@ export const TOOL_CATALOG: Record<(typeof TOOL_SECTIONS)[number], CatalogEntry[]
   ],
   pro: [
     // The one-time purchase
+    { id: 'autoTag', icon: Tags, pathname: '/tools/auto-tag' },
     { id: 'protect', icon: LockKeyhole, pathname: '/tools/protect' },
     { id: 'watermark', icon: Stamp, pathname: '/tools/watermark' },
     { id: 'aiMatch', icon: WandSparkles, pathname: '/tools/ai-match' },

@@ -12,6 +12,7 @@ import { useAction } from '../../../hooks/useAction';
 import { useCommonMessages } from '../../../i18n/useCommonMessages';
 import { printDocument } from '../../../use-cases/sharing/printDocument';
 import { useViewerMessages } from '../useViewerMessages';
+import { AiToolbarButton } from './AiToolbarButton';
 
 interface ViewerToolbarProps {
   document: Document;
@@ -41,6 +42,7 @@ export function ViewerToolbar({
         label={t('organize')}
         onPress={() => router.push(`/documents/${document.id}/organize?page=${pageIndex + 1}`)}
       />
+      <AiToolbarButton document={document} />
       <ToolbarButton
         icon={Share}
         label={common('share')}
