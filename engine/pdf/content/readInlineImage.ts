@@ -1,15 +1,14 @@
 import {
   PDFArray,
-  PDFBool,
   PDFName,
   PDFRawStream,
-  PDFStream,
   type PDFContext,
   type PDFDict,
   type PDFObject,
 } from '@cantoo/pdf-lib';
 
-import { lookupDict, lookupItems, lookupNumber, lookupValue } from '../lookups';
+import { getBitsPerPixel } from '../images/getBitsPerPixel';
+import { lookupDict, lookupItems, lookupNumber } from '../lookups';
 import { CARRIAGE_RETURN, isRegular, isWhitespace, LINE_FEED, SPACE } from '../syntax/Scanner';
 import type { ContentParser } from './ContentParser';
 
@@ -42,12 +41,6 @@ const VALUES = createNameMap({
   CCF: 'CCITTFaxDecode',
   DCT: 'DCTDecode',
 });
-const COMPONENT_COUNTS = new Map([
-  ['DeviceRGB', 3],
-  ['CalRGB', 3],
-  ['Lab', 3],
-  ['DeviceCMYK', 4],
-]);
 
 /** Reads from after `BI` to after `EI`, and returns the image as an XObject. */
 export function readInlineImage(
@@ -107,23 +100,8 @@ function findDataRange(parser: ContentParser, dict: PDFDict): [start: number, en
 }
 
 function getSampleByteCount(dict: PDFDict): number {
-  const isMask = lookupValue(dict, 'ImageMask') === PDFBool.True;
-  const bitsPerComponent = lookupNumber(dict, 'BitsPerComponent') ?? 1;
-  const bitsPerPixel = isMask ? 1 : bitsPerComponent * getComponentCount(dict);
-  const bytesPerRow = Math.ceil(((lookupNumber(dict, 'Width') ?? 0) * bitsPerPixel) / 8);
+  const bytesPerRow = Math.ceil(((lookupNumber(dict, 'Width') ?? 0) * getBitsPerPixel(dict)) / 8);
   return bytesPerRow * (lookupNumber(dict, 'Height') ?? 0);
-}
-
-function getComponentCount(dict: PDFDict): number {
-  const [family, parameter] = lookupItems(dict, 'ColorSpace');
-  const familyName = family instanceof PDFName ? family.decodeText() : '';
-  if (familyName === 'ICCBased' && parameter instanceof PDFStream) {
-    return lookupNumber(parameter.dict, 'N') ?? 1;
-  }
-  if (familyName === 'DeviceN' && parameter instanceof PDFArray) {
-    return parameter.size();
-  }
-  return COMPONENT_COUNTS.get(familyName) ?? 1;
 }
 
 /** Compressed data can contain "EI" too, but only the keyword is followed by text. */

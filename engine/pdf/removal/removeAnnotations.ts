@@ -1,0 +1,106 @@
+import {
+  PDFDict,
+  PDFName,
+  PDFNumber,
+  type PDFObject,
+  type PDFPage,
+  type PDFStream,
+} from '@cantoo/pdf-lib';
+
+import { deleteEntries, deleteItems } from '../deleteEntries';
+import {
+  lookupDict,
+  lookupDicts,
+  lookupName,
+  lookupNumber,
+  lookupStream,
+  lookupValue,
+} from '../lookups';
+import type { RemovalLog } from './RemovalLog';
+
+const READ_ONLY_FLAG = 1 << 6;
+const STAMP_KEYS = ['Type', 'Rect', 'OC', 'CA', 'BM'];
+
+/** Removes the matching annotations of a page, with their pop-ups, replies and form fields. */
+export function removeAnnotations(
+  page: PDFPage,
+  isMatch: (annotation: PDFDict) => boolean,
+  log: RemovalLog,
+): void {
+  const annotations = lookupDicts(page.node, 'Annots');
+  const removedAnnotations = new Set(annotations.filter(isMatch));
+  if (removedAnnotations.size === 0) {
+    return;
+  }
+  const dependents = new Map<PDFObject | undefined, Set<PDFDict>>();
+  for (const annotation of annotations) {
+    const owner = lookupValue(annotation, isPopup(annotation) ? 'Parent' : 'IRT');
+    dependents.set(owner, (dependents.get(owner) ?? new Set<PDFDict>()).add(annotation));
+  }
+  for (const annotation of removedAnnotations) {
+    dependents.get(annotation)?.forEach((dependent) => removedAnnotations.add(dependent));
+    log.addObject(annotation);
+    if (lookupName(annotation, 'Subtype') === 'Widget') {
+      detachWidget(annotation, page);
+      keepEntries(annotation, []);
+    }
+  }
+  const isRemoved = (item: PDFObject | undefined): boolean =>
+    item instanceof PDFDict && removedAnnotations.has(item);
+  deleteItems(page.node, 'Annots', isRemoved);
+}
+
+/** Reduces an annotation to what it shows now, without its value, target, media or geometry. */
+export function convertToStamp(annotation: PDFDict, page: PDFPage): void {
+  if (lookupName(annotation, 'Subtype') === 'Widget') {
+    detachWidget(annotation, page);
+  }
+  const flags = (lookupNumber(annotation, 'F') ?? 0) | READ_ONLY_FLAG;
+  const { context } = annotation;
+  // Readers draw a default picture for a stamp without an appearance.
+  const appearance = lookupAppearance(annotation) ?? context.formXObject([]);
+  keepEntries(annotation, STAMP_KEYS);
+  annotation.set(PDFName.of('Subtype'), PDFName.of('Stamp'));
+  annotation.set(PDFName.of('F'), PDFNumber.of(flags));
+  annotation.set(PDFName.of('AP'), context.obj({ N: appearance }));
+}
+
+/** Returns the normal appearance for the annotation's current state. */
+export function lookupAppearance(annotation: PDFDict): PDFStream | undefined {
+  const appearances = lookupDict(annotation, 'AP');
+  const stateName = lookupName(annotation, 'AS') ?? 'Off';
+  return lookupStream(appearances, 'N') ?? lookupStream(lookupDict(appearances, 'N'), stateName);
+}
+
+export function isPopup(annotation: PDFDict): boolean {
+  return lookupName(annotation, 'Subtype') === 'Popup';
+}
+
+/** Takes a widget out of the form, and with it each field that has no other widget. */
+function detachWidget(widget: PDFDict, { doc }: PDFPage): void {
+  const form = lookupDict(doc.catalog, 'AcroForm');
+  // XFA holds a second copy of every value.
+  deleteEntries(form, ['XFA']);
+  const detachedFields = new Set([widget]);
+  for (const field of detachedFields) {
+    const isField = (item: PDFObject | undefined): boolean => item === field;
+    const parent = lookupDict(field, 'Parent');
+    deleteItems(parent ?? form, parent ? 'Kids' : 'Fields', isField);
+    deleteItems(form, 'CO', isField);
+    if (parent && lookupDicts(parent, 'Kids').length === 0) {
+      detachedFields.add(parent);
+    }
+    if (field !== widget) {
+      // An action can still refer to the field.
+      keepEntries(field, []);
+    }
+  }
+}
+
+function keepEntries(dict: PDFDict, keys: string[]): void {
+  for (const key of dict.keys()) {
+    if (!keys.includes(key.decodeText())) {
+      dict.delete(key);
+    }
+  }
+}
