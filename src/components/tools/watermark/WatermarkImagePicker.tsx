@@ -1,13 +1,16 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Images from 'lucide-react-native/icons/images';
 import type { ReactElement } from 'react';
 
 import type { LocalFile } from '../../../core/ports/FileStore';
 import { useAction } from '../../../hooks/useAction';
+import { prepareWatermarkImage } from '../../../use-cases/tools/prepareWatermarkImage';
 import { GroupedCard } from '../../GroupedCard';
 import { Row } from '../../Row';
+import { usePickers } from '../../usePickers';
 import { useWatermarkMessages } from './useWatermarkMessages';
 
-const FILE_OPTIONS = { mimeTypes: ['image/png', 'image/jpeg'], allowsMultiple: false };
+const PICKER_OPTIONS = { mimeTypes: ['image/*'], allowsMultiple: false };
 
 interface WatermarkImagePickerProps {
   imageFile: LocalFile | undefined;
@@ -19,13 +22,21 @@ export function WatermarkImagePicker({
   onChange,
 }: WatermarkImagePickerProps): ReactElement {
   const t = useWatermarkMessages();
-  const pickFile = useAction(async ({ services }) => {
-    const files = await services.filePicker.pickFiles(FILE_OPTIONS);
-    files.forEach(onChange);
+  const pickers = usePickers();
+  const pickImage = useAction(async (runtime, pickerName: keyof typeof pickers) => {
+    const pickedFile = (await pickers[pickerName](PICKER_OPTIONS)).at(0);
+    if (pickedFile) {
+      onChange(await prepareWatermarkImage(runtime, pickedFile));
+    }
   });
   return (
     <GroupedCard footnote={imageFile?.name ?? t('imageHint')}>
-      <Row icon={FolderOpen} label={t('chooseFile')} onPress={pickFile.mutate} />
+      <Row icon={Images} label={t('choosePhoto')} onPress={() => pickImage.mutate('pickPhotos')} />
+      <Row
+        icon={FolderOpen}
+        label={t('chooseFile')}
+        onPress={() => pickImage.mutate('pickFiles')}
+      />
     </GroupedCard>
   );
 }

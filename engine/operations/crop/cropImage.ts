@@ -1,0 +1,143 @@
+import { PDFName, type PDFRawStream, type PDFStream } from '@cantoo/pdf-lib';
+import { zlibSync } from 'fflate';
+
+import { AppError } from '../../../src/core/AppError';
+import type { Matrix } from '../../../src/core/geometry/matrix';
+import type { Rect } from '../../../src/core/geometry/shapes';
+import { MAX_CANVAS_PIXELS } from '../../../src/core/limits';
+import { decodeStream } from '../../pdf/decodeStream';
+import { decodeImageStream, findSizeError } from '../../pdf/images/decodeImageStream';
+import { deflateRaster } from '../../pdf/images/deflateRaster';
+import { describeImage } from '../../pdf/images/describeImage';
+import { createJpegStream, encodeImageStream } from '../../pdf/images/encodeImageStream';
+import { getBitsPerPixel } from '../../pdf/images/getBitsPerPixel';
+import { CHANNEL, isOpaque, packPixels } from '../../pdf/images/packPixels';
+import { getBytesPerRow } from '../../pdf/images/Raster';
+import { lookupNumber, lookupStream } from '../../pdf/lookups';
+import type { OperationContext } from '../../runtime/OperationContext';
+import { blankRaster, findKeptSpans, findMostFrequentByte, type Span } from './blankRaster';
+
+const JPEG_ENCODING = { format: 'jpeg', quality: 0.9 } as const;
+// ISO 32000-2, table 10.
+const PNG_OPTIMUM_PREDICTOR = 15;
+const OPAQUE_WHITE = 0xff;
+const TRANSPARENT = 0;
+const APPEARANCE_KEYS = ['Interpolate', 'Intent', 'OC'];
+const SAMPLE_KEYS = ['ColorSpace', 'Decode', 'ImageMask', 'Mask', 'Matte'];
+
+/**
+ * Returns a copy of an image, and of its mask, in which the pixels outside `box` are blank. Returns
+ * `undefined` when there are none. `ctm` maps the unit square to the space of `box`.
+ */
+export async function cropImage(
+  image: PDFStream,
+  ctm: Matrix,
+  box: Rect,
+  context: OperationContext,
+): Promise<PDFRawStream | undefined> {
+  const description = describeImage(image);
+  const sizeError = findSizeError(description);
+  if (sizeError) {
+    throw sizeError;
+  }
+  const { fullSize, mask } = description;
+  const isWholeRow = ({ start, end }: Span): boolean => end - start === fullSize.width;
+  if (findKeptSpans(fullSize, ctm, box).every(isWholeRow)) {
+    return undefined;
+  }
+
+  async function blankStream(stream: PDFStream): Promise<PDFRawStream> {
+    const streamDescription = describeImage(stream);
+    const spans = findKeptSpans(streamDescription, ctm, box);
+    const result = streamDescription.codec
+      ? await blankDecodedPixels(stream, spans, stream === mask, context)
+      : blankSamples(stream, spans);
+    copyEntries(stream, result, APPEARANCE_KEYS);
+    return result;
+  }
+
+  const result = await blankStream(image);
+  if (mask) {
+    const key = lookupStream(image.dict, 'SMask') ? 'SMask' : 'Mask';
+    result.dict.set(PDFName.of(key), image.dict.context.register(await blankStream(mask)));
+    if (key === 'SMask') {
+      // A soft mask overrides the other kind.
+      result.dict.delete(PDFName.of('Mask'));
+    }
+  }
+  return result;
+}
+
+/** Loses nothing, whatever the colour space and the bit depth. */
+function blankSamples(image: PDFStream, spans: Span[]): PDFRawStream {
+  const { dict } = image;
+  const { width, height, isStencil } = describeImage(image);
+  const bitsPerComponent = isStencil ? 1 : (lookupNumber(dict, 'BitsPerComponent') ?? 1);
+  const channelCount = getBitsPerPixel(dict) / bitsPerComponent;
+  const layout = { width, height, channelCount, bitsPerComponent };
+  const byteCount = getBytesPerRow(layout) * height;
+  const samples = decodeStream(image).slice(0, byteCount);
+  if (samples.length !== byteCount) {
+    throw new AppError('damagedImage', `image has ${samples.length} of ${byteCount} bytes`);
+  }
+  const raster = { ...layout, samples };
+  // The paper's colour, so that scaling blends no dark line into the edge.
+  blankRaster(raster, spans, findMostFrequentByte(samples));
+  const result = dict.context.stream(deflateRaster(raster), {
+    Type: 'XObject',
+    Subtype: 'Image',
+    Width: width,
+    Height: height,
+    BitsPerComponent: bitsPerComponent,
+    Filter: 'FlateDecode',
+    DecodeParms: {
+      Predictor: PNG_OPTIMUM_PREDICTOR,
+      Colors: channelCount,
+      BitsPerComponent: bitsPerComponent,
+      Columns: width,
+    },
+  });
+  copyEntries(image, result, SAMPLE_KEYS);
+  return result;
+}
+
+/** A photograph becomes a JPEG. Masks and black-and-white scans stay lossless. */
+async function blankDecodedPixels(
+  image: PDFStream,
+  spans: Span[],
+  isMask: boolean,
+  context: OperationContext,
+): Promise<PDFRawStream> {
+  const pdfContext = image.dict.context;
+  const { codec, isStencil, mask } = describeImage(image);
+  const pixels = await decodeImageStream(image, context, { ignoresMasks: mask !== undefined });
+  const { width, height } = pixels;
+  const samples = new Uint8Array(pixels.data.buffer);
+  const raster = { width, height, channelCount: 4, bitsPerComponent: 8, samples };
+  blankRaster(raster, spans, isStencil ? TRANSPARENT : OPAQUE_WHITE);
+  if (isStencil) {
+    return pdfContext.stream(zlibSync(packPixels(pixels, [CHANNEL.alpha]).samples), {
+      Type: 'XObject',
+      Subtype: 'Image',
+      Width: width,
+      Height: height,
+      ImageMask: true,
+      Decode: [1, 0],
+      Filter: 'FlateDecode',
+    });
+  }
+  const isPhotograph = !isMask && (codec === 'jpeg' || codec === 'jpx');
+  if (isPhotograph && width * height <= MAX_CANVAS_PIXELS && isOpaque(pixels)) {
+    const jpeg = await context.imageCodec.encodePixels(pixels, JPEG_ENCODING);
+    return createJpegStream(jpeg, pixels, pdfContext);
+  }
+  return encodeImageStream(pixels, pdfContext);
+}
+
+function copyEntries(source: PDFStream, target: PDFStream, keys: string[]): void {
+  for (const [key, value] of source.dict.entries()) {
+    if (keys.includes(key.decodeText())) {
+      target.dict.set(key, value);
+    }
+  }
+}

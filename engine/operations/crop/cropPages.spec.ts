@@ -1,0 +1,238 @@
+import { PDFDocument } from '@cantoo/pdf-lib';
+import { createCanvas } from '@napi-rs/canvas';
+
+import { cropPages } from '../../../src/core/operations/cropPages';
+import type { EngineHarness, TestFile } from '../../../test/engine/EngineHarness';
+import { expect, test } from '../../../test/engine/engineTest';
+import {
+  createContentPdf,
+  toFormSyntax,
+  toTextSyntax,
+} from '../../../test/fixtures/createContentPdf';
+import { toStreamSyntax } from '../../../test/fixtures/createRawPdf';
+import { createTextPdf } from '../../../test/fixtures/createTextPdf';
+import { dumpObjects } from '../../../test/readers/dumpObjects';
+import { countDarkPixels, getPixel } from '../../../test/readers/images';
+import { readPages, readPageTexts, renderWithPdfjs } from '../../../test/readers/pdfjs';
+
+const KEPT_AND_SECRET = toTextSyntax('Kept', 10, 100) + toTextSyntax('Secret', 120, 100);
+const GRAY_ROW = '/Subtype /Image /Width 12 /Height 1 /ColorSpace /DeviceGray /BitsPerComponent 8';
+const JAPANESE_FONT = `<</Type /Font /Subtype /Type0 /BaseFont /HeiseiMin-W3 /Encoding /UniJIS-UCS2-H
+  /DescendantFonts [<</Type /Font /Subtype /CIDFontType0 /BaseFont /HeiseiMin-W3 /W [1 95 500]
+  /FontDescriptor <</Type /FontDescriptor /FontName /HeiseiMin-W3 /Flags 6 /Ascent 880 /Descent -120>>
+  /CIDSystemInfo <</Registry (Adobe) /Ordering (Japan1) /Supplement 2>>>>]>>`;
+
+async function keepLeftHalf(engine: EngineHarness, file: TestFile) {
+  const { outputFiles, result } = await engine.run(cropPages, [file], { margins: { right: 100 } });
+  return { ...outputFiles[0], ...result };
+}
+
+/** What someone does to see whether the cropped-away content is still there. */
+async function restoreMediaBox(file: TestFile): Promise<TestFile> {
+  const document = await PDFDocument.load(file.bytes);
+  document.getPage(0).setMediaBox(0, 0, 200, 200);
+  return { name: file.name, bytes: await document.save() };
+}
+
+async function readPageSizes(file: TestFile) {
+  const viewports = (await readPages(file)).map((page) => page.getViewport({ scale: 1 }));
+  return viewports.map(({ width, height }) => [width, height]);
+}
+
+test('crops only the chosen pages', async ({ engine }) => {
+  const file = await createTextPdf(['One', 'Two']);
+
+  const options = { margins: { left: 12, top: 92 }, pageIndexes: [1] };
+  const { outputFiles } = await engine.run(cropPages, [file], options);
+
+  expect(await readPageSizes(outputFiles[0])).toEqual([
+    [612, 792],
+    [600, 700],
+  ]);
+});
+
+test('measures margins on the page as it is displayed', async ({ engine }) => {
+  const file = createContentPdf(KEPT_AND_SECRET, { page: '/Rotate 90 /UserUnit 2' });
+
+  const { outputFiles } = await engine.run(cropPages, [file], { margins: { bottom: 200 } });
+
+  expect(await readPageTexts(outputFiles[0])).toEqual(['Kept']);
+});
+
+test('pads to a larger page size without revealing what lay beyond the edge', async ({
+  engine,
+}) => {
+  const file = createContentPdf('-100 -100 400 400 re f');
+
+  const options = { pageSize: { width: 300, height: 100 } };
+  const { outputFiles } = await engine.run(cropPages, [file], options);
+
+  const image = await renderWithPdfjs(outputFiles[0]);
+  expect([image.width, image.height, countDarkPixels(image)]).toEqual([300, 100, 20_000]);
+});
+
+test('rejects margins that leave nothing', async ({ engine }) => {
+  const options = { margins: { left: 100, right: 100 } };
+
+  const response = engine.run(cropPages, [createContentPdf('')], options);
+
+  await expect(response).rejects.toMatchObject({ code: 'cropAreaTooSmall' });
+});
+
+const FILES_WITH_SECRET = {
+  'a line of text': createContentPdf(KEPT_AND_SECRET),
+  'the end of a line': createContentPdf(toTextSyntax('Kept Secret', 73, 100)),
+  'a form': createContentPdf('/X Do', {
+    resources: '/XObject <</X 5 0 R>>',
+    objects: { 5: toFormSyntax(KEPT_AND_SECRET) },
+  }),
+  'an image': createContentPdf('200 0 0 200 0 0 cm /X Do', {
+    resources: '/XObject <</X 5 0 R>>',
+    objects: { 5: toStreamSyntax('Kept  Secret', GRAY_ROW) },
+  }),
+  'the soft mask of an image': createContentPdf('200 0 0 200 0 0 cm /X Do', {
+    resources: '/XObject <</X 5 0 R>>',
+    objects: {
+      5: toStreamSyntax('............', `${GRAY_ROW} /SMask 6 0 R`),
+      6: toStreamSyntax('Kept  Secret', GRAY_ROW),
+    },
+  }),
+  'a mirrored inline image': createContentPdf(
+    '-200 0 0 200 200 0 cm BI /W 12 /H 1 /CS /G /BPC 8 ID Secret  Kept EI',
+  ),
+  'a pattern': createContentPdf('/Pattern cs /P scn 0 0 200 200 re f', {
+    resources: '/Pattern <</P 5 0 R>>',
+    objects: { 5: toStreamSyntax(KEPT_AND_SECRET, '/BBox [0 0 200 200] /XStep 200 /YStep 200') },
+  }),
+  'a soft mask': createContentPdf('/G gs 0 0 200 200 re f', {
+    resources: '/ExtGState <</G <</SMask <</S /Alpha /G 5 0 R>>>>>>',
+    objects: { 5: toFormSyntax(KEPT_AND_SECRET) },
+  }),
+  'replacement text': createContentPdf(`/Span <</ActualText (Secret)>> BDC ${KEPT_AND_SECRET} EMC`),
+  'a tag': createContentPdf(`/P <</MCID 0>> BDC ${KEPT_AND_SECRET} EMC`, {
+    catalog: '/StructTreeRoot <</K <</S /P /Pg 3 0 R /K 0 /Alt (Secret)>>>>',
+  }),
+  'the page thumbnail': createContentPdf(KEPT_AND_SECRET, {
+    page: '/Thumb 5 0 R',
+    objects: { 5: toStreamSyntax('Kept  Secret', GRAY_ROW) },
+  }),
+  'a note and its reply': createContentPdf('', {
+    page: '/Annots [5 0 R 6 0 R 7 0 R]',
+    objects: {
+      5: '<</Subtype /Text /Rect [10 10 30 30] /Contents (Kept)>>',
+      6: '<</Subtype /Text /Rect [150 10 170 30] /Contents (Secret)>>',
+      7: '<</Subtype /Text /Rect [10 10 30 30] /IRT 6 0 R /Contents (Secret)>>',
+    },
+  }),
+  'a form field': createContentPdf('', {
+    catalog: '/AcroForm <</Fields [5 0 R 6 0 R] /CO [6 0 R] /XFA [(Secret)]>>',
+    page: '/Annots [5 0 R 7 0 R]',
+    objects: {
+      5: '<</Subtype /Widget /FT /Tx /T (a) /Rect [10 10 30 30] /V (Kept)>>',
+      6: '<</FT /Tx /T (b) /V (Secret) /Kids [7 0 R]>>',
+      7: '<</Subtype /Widget /Rect [150 10 170 30] /Parent 6 0 R>>',
+    },
+  }),
+  'a text box that the edge cuts': createContentPdf('', {
+    page: '/Annots [<</Subtype /FreeText /Rect [0 0 200 200] /Contents (Secret) /AP <</N 5 0 R>>>>]',
+    objects: {
+      5: toFormSyntax(KEPT_AND_SECRET, '/Resources <</Font <</F1 <</BaseFont /Helvetica>>>>>>'),
+    },
+  }),
+};
+
+for (const [description, file] of Object.entries(FILES_WITH_SECRET)) {
+  test(`removes the outside part of ${description} from the file`, async ({ engine }) => {
+    const output = await keepLeftHalf(engine, file);
+
+    expect((await dumpObjects(output)).match(/Kept|Secret/g)).toEqual(['Kept']);
+  });
+}
+
+test('removes an image that an uncropped page only lists', async ({ engine }) => {
+  const resources = '/XObject <</X 5 0 R>>';
+  const file = createContentPdf('50 0 0 50 150 0 cm /X Do', {
+    resources,
+    objects: {
+      2: '<</Type /Pages /Kids [3 0 R 6 0 R] /Count 2>>',
+      5: toStreamSyntax('      Secret', GRAY_ROW),
+      6: `<</Type /Page /Parent 2 0 R /MediaBox [0 0 200 200] /Resources <<${resources}>>>>`,
+    },
+  });
+
+  const options = { margins: { right: 100 }, pageIndexes: [0] };
+  const { outputFiles } = await engine.run(cropPages, [file], options);
+
+  expect(await dumpObjects(outputFiles[0])).not.toContain('Secret');
+});
+
+test('removes the outside points of a drawing', async ({ engine }) => {
+  const file = createContentPdf('10 10 m 120 20 l 177 77 l 120 40 l 10 50 l 188 88 9 9 re S');
+
+  const output = await keepLeftHalf(engine, file);
+
+  expect(await dumpObjects(output)).not.toMatch(/177 77|188 88/);
+});
+
+test('leaves kept glyphs where they were', async ({ engine }) => {
+  const content = `BT /F1 12 Tf 90 Tz 20 TL 10 150 Td [(Gone) -9000 (Kept)] TJ
+    90 1 (Gone Kept) " (, too) Tj (Gone ) ' (Kept) Tj ET`;
+
+  const options = { margins: { left: 100 } };
+  const { outputFiles } = await engine.run(cropPages, [createContentPdf(content)], options);
+
+  const expected = await renderWithPdfjs(
+    createContentPdf(content, { page: '/CropBox [100 0 200 200]' }),
+  );
+  const actual = await renderWithPdfjs(outputFiles[0]);
+  expect(Buffer.compare(Buffer.from(actual.data), Buffer.from(expected.data))).toBe(0);
+});
+
+test('shows the sliver of a cut line without keeping its text', async ({ engine }) => {
+  const file = createContentPdf('BT /F1 60 Tf 0 100 Td (gypsy) Tj ET');
+
+  const { outputFiles } = await engine.run(cropPages, [file], { margins: { top: 102 } });
+
+  expect(await readPageTexts(outputFiles[0])).toEqual(['']);
+  expect(countDarkPixels(await renderWithPdfjs(outputFiles[0]))).toBeGreaterThan(200);
+});
+
+test('blanks the outside pixels of a JPEG scan', { tag: '@webkit' }, async ({ engine }) => {
+  const blackJpeg = createCanvas(200, 200).toBuffer('image/jpeg').toString('latin1');
+  const entries = `/Subtype /Image /Width 200 /Height 200 /ColorSpace /DeviceRGB
+    /BitsPerComponent 8 /Filter /DCTDecode`;
+  const file = createContentPdf('0 200 -200 0 200 0 cm /X Do', {
+    resources: '/XObject <</X 5 0 R>>',
+    objects: { 5: toStreamSyntax(blackJpeg, entries) },
+  });
+
+  const output = await keepLeftHalf(engine, file);
+
+  const image = await renderWithPdfjs(await restoreMediaBox(output));
+  expect([countDarkPixels(image), getPixel(image, 50, 50)]).toEqual([20_000, [0, 0, 0, 255]]);
+});
+
+test('rasterizes a page whose cut text has no widths, with a text layer', async ({ engine }) => {
+  const content = 'BT /F1 20 Tf 60 100 Td <516c958b79d85bc6> Tj ET';
+
+  const output = await keepLeftHalf(engine, createContentPdf(content, { font: JAPANESE_FONT }));
+
+  expect([output.rasterizedPageCount, await readPageTexts(output)]).toEqual([1, ['公開']]);
+});
+
+test('keeps text without widths that ends before the edge', async ({ engine }) => {
+  const content = 'BT /F1 20 Tf 50 100 Td <004b006500700074> Tj ET';
+
+  const output = await keepLeftHalf(engine, createContentPdf(content, { font: JAPANESE_FONT }));
+
+  expect([output.rasterizedPageCount, await readPageTexts(output)]).toEqual([0, ['Kept']]);
+});
+
+test('finishes on a form that paints itself', async ({ engine }) => {
+  const file = createContentPdf(`${KEPT_AND_SECRET} /X Do`, {
+    resources: '/XObject <</X 5 0 R>>',
+    objects: { 5: toFormSyntax('/X Do') },
+  });
+
+  expect(await readPageTexts(await keepLeftHalf(engine, file))).toEqual(['Kept']);
+});

@@ -1,0 +1,18 @@
+import { z } from 'zod';
+
+import { cropAreaSchema } from '../cropArea';
+import { defineOperation } from '../engine/defineOperation';
+
+/** Crops pages of one PDF, and removes from the file what lies outside. */
+export const cropPages = defineOperation({
+  name: 'cropPages',
+  thread: 'job',
+  optionsSchema: cropAreaSchema.extend({
+    /** Defaults to every page. */
+    pageIndexes: z.array(z.int().nonnegative()).optional(),
+  }),
+  resultSchema: z.object({
+    /** The pages that became an image, because their content could not be split at the edge. */
+    rasterizedPageCount: z.int(),
+  }),
+});
