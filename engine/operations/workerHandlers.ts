@@ -2,6 +2,7 @@ import type { OperationHandler } from '../runtime/OperationContext';
 import { compressDocumentHandler } from './compress/compressDocumentHandler';
 import { previewCompressionHandler } from './compress/previewCompressionHandler';
 import { copyProtectionHandler } from './copy-protection/copyProtectionHandler';
+import { cropPagesHandler } from './crop/cropPagesHandler';
 import { detectDocumentEdgesHandler } from './detect-edges/detectDocumentEdgesHandler';
 import { extractTextHandler } from './extract-text/extractTextHandler';
 import { extractEmbeddedResourcesHandler } from './extract/extractEmbeddedResourcesHandler';
@@ -13,6 +14,7 @@ import { listFormFieldsHandler } from './forms/listFormFieldsHandler';
 import { createPdfFromImagesHandler } from './images-to-pdf/createPdfFromImagesHandler';
 import { inspectDocumentHandler } from './inspect/inspectDocumentHandler';
 import { readOutlineHandler } from './inspect/readOutlineHandler';
+import { readPageSizesHandler } from './inspect/readPageSizesHandler';
 import { mergeDocumentsHandler } from './pages/mergeDocumentsHandler';
 import { organizePagesHandler } from './pages/organizePagesHandler';
 import { splitDocumentHandler } from './pages/splitDocumentHandler';
@@ -21,6 +23,7 @@ import { decryptDocumentHandler } from './protect/decryptDocumentHandler';
 import { encryptDocumentHandler } from './protect/encryptDocumentHandler';
 import { rectifyImageHandler } from './rectify/rectifyImageHandler';
 import { renderPagesHandler } from './render/renderPagesHandler';
+import { findHiddenDataHandler, sanitizeDocumentHandler } from './sanitize/sanitizeHandlers';
 import { addTextLayerHandler } from './text-layer/addTextLayerHandler';
 import { findPagesToRecognizeHandler } from './text-layer/findPagesToRecognizeHandler';
 import { addWatermarkHandler } from './watermark/addWatermarkHandler';
@@ -47,6 +50,9 @@ export const workerHandlers: OperationHandler[] = [
 
   // Watermark, Crop and Sanitize
   addWatermarkHandler,
+  cropPagesHandler,
+  findHiddenDataHandler,
+  readPageSizesHandler,
   renderWatermarkHandler,
   // Extract and Compress
   compressDocumentHandler,
@@ -54,6 +60,7 @@ export const workerHandlers: OperationHandler[] = [
   listEmbeddedResourcesHandler,
   previewCompressionHandler,
   renderEmbeddedImageHandler,
+  sanitizeDocumentHandler,
 
   // Scanning and OCR
   addTextLayerHandler,

@@ -3,7 +3,7 @@ import { PDFName, type PDFDict, type PDFRef } from '@cantoo/pdf-lib';
 import { findUnusedName } from './copier/findUnusedName';
 import { lookupDict } from './lookups';
 
-export type ResourceCategory = 'ExtGState' | 'Font' | 'Properties' | 'XObject';
+export type ResourceCategory = 'ExtGState' | 'Font' | 'Pattern' | 'Properties' | 'XObject';
 
 /** Lists `ref` in a resource dictionary, once, and returns its name with the slash. */
 export function addResource(resources: PDFDict, category: ResourceCategory, ref: PDFRef): string {

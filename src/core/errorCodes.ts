@@ -81,6 +81,7 @@ export const errorCodeSchema = z.enum([
   'storeUnreachable',
 
   // Tools
+  'cropAreaTooSmall',
   'invalidPageRange',
   'jobInputTooLarge',
   'jobInterrupted',

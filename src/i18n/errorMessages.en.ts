@@ -89,6 +89,7 @@ export const englishErrorMessages: Record<ErrorCode, string> = {
   storeUnreachable: 'The store cannot be reached. Check your connection and try again.',
 
   // Tools
+  cropAreaTooSmall: 'These margins leave nothing of page {{pageNumber}}. Make them smaller.',
   invalidPageRange: '“{{range}}” is not a page range. Type it like 1-3, 7.',
   jobInputTooLarge: 'This tool works on up to {{limit}} MB at a time.',
   jobInterrupted: 'The app was closed before the work finished. Nothing was changed.',

@@ -94,6 +94,7 @@ export const spanishErrorMessages: Record<ErrorCode, string> = {
   storeUnreachable: 'No se puede conectar con la tienda. Revisa tu conexión y vuelve a intentarlo.',
 
   // Tools
+  cropAreaTooSmall: 'Con estos márgenes no queda nada de la página {{pageNumber}}. Redúcelos.',
   invalidPageRange: '«{{range}}» no es un intervalo de páginas. Escríbelo así: 1-3, 7.',
   jobInputTooLarge: 'Esta herramienta admite hasta {{limit}} MB cada vez.',
   jobInterrupted: 'La app se cerró antes de terminar. No se ha cambiado nada.',

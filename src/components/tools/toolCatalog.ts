@@ -1,4 +1,6 @@
 import type { Href } from 'expo-router';
+import Crop from 'lucide-react-native/icons/crop';
+import Eraser from 'lucide-react-native/icons/eraser';
 import FileType from 'lucide-react-native/icons/file-type';
 import Images from 'lucide-react-native/icons/images';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
@@ -44,6 +46,8 @@ export const TOOL_CATALOG: Record<(typeof TOOL_SECTIONS)[number], CatalogEntry[]
     { id: 'autoTag', icon: Tags, pathname: '/tools/auto-tag' },
     { id: 'protect', icon: LockKeyhole, pathname: '/tools/protect' },
     { id: 'watermark', icon: Stamp, pathname: '/tools/watermark' },
+    { id: 'crop', icon: Crop, pathname: '/tools/crop' },
+    { id: 'sanitize', icon: Eraser, pathname: '/tools/sanitize' },
     { id: 'aiMatch', icon: WandSparkles, pathname: '/tools/ai-match' },
   ],
 };
