@@ -1,4 +1,4 @@
-const DECIMAL_PLACES = 5;
+const DECIMAL_PLACES = 6;
 
 /** Formats operands for a content stream, which allows no exponent notation. */
 export function formatNumbers(...values: number[]): string {

@@ -10,3 +10,13 @@ export function parseHexColor(hexColor: string): RgbColor {
   const value = Number.parseInt(hexColor.slice(1), 16);
   return [(value >> 16) / 255, ((value >> 8) & 0xff) / 255, (value & 0xff) / 255];
 }
+
+/** The inverse of `parseHexColor`. */
+export function formatHexColor(components: number[]): string {
+  const digits = components.map((value) =>
+    Math.round(value * 255)
+      .toString(16)
+      .padStart(2, '0'),
+  );
+  return `#${digits.join('')}`;
+}

@@ -22,6 +22,10 @@ const RIGHT_TO_LEFT_PATTERN = /^\P{L}*(?=\p{L})[\u0590-\u08ff\ufb1d-\ufdff\ufe70
 const familiesByBytes = new WeakMap<Uint8Array, string>();
 let familyCount = 0;
 
+export function isRightToLeft(text: string): boolean {
+  return RIGHT_TO_LEFT_PATTERN.test(text);
+}
+
 /** Draws text as an image with the browser's shaping, bidirectional layout and font fallback. */
 export class CanvasFont {
   private readonly family: string;
@@ -87,7 +91,7 @@ export class CanvasFont {
   ): OffscreenCanvasRenderingContext2D {
     const canvasContext = createCanvasContext(width, height);
     canvasContext.font = `${sizePx}px ${this.family}, sans-serif`;
-    canvasContext.direction = RIGHT_TO_LEFT_PATTERN.test(line) ? 'rtl' : 'ltr';
+    canvasContext.direction = isRightToLeft(line) ? 'rtl' : 'ltr';
     canvasContext.textAlign = 'left';
     return canvasContext;
   }

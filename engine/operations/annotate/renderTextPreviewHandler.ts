@@ -1,0 +1,71 @@
+import { PDFObjectCopier, type PDFDocument } from '@cantoo/pdf-lib';
+
+import type { TextContent } from '../../../src/core/annotations/textContent';
+import { renderTextPreview } from '../../../src/core/operations/renderTextPreview';
+import type { ContentForm } from '../../pdf/annotations/createForm';
+import {
+  createTextForm,
+  findFontSource,
+  findSavedTextForm,
+  TEXT_FORM_FONT_SIZE,
+} from '../../pdf/annotations/createTextForm';
+import { readOwnAnnotations } from '../../pdf/annotations/readOwnAnnotations';
+import { addPageResource, appendPageContent } from '../../pdf/appendPageContent';
+import { createPdf } from '../../pdf/createPdf';
+import { loadPdf } from '../../pdf/loadPdf';
+import { loadPdfium } from '../../pdf/pdfium/loadPdfium';
+import { PdfiumDocument } from '../../pdf/pdfium/PdfiumDocument';
+import { renderPage } from '../../pdf/pdfium/renderPage';
+import { serializePdf } from '../../pdf/savePdf';
+import { FontEmbedder } from '../../pdf/text/FontEmbedder';
+import { implementOperation } from '../../runtime/implementOperation';
+import type { OperationContext } from '../../runtime/OperationContext';
+
+const PIXELS_PER_EM = 144;
+const MAX_PIXEL_COUNT = 3_000_000;
+// The largest texture that every phone can draw.
+const MAX_EDGE_PX = 4096;
+
+export const renderTextPreviewHandler = implementOperation(
+  renderTextPreview,
+  async ({ annotationId, content }, context) => {
+    const pdf = await createPdf();
+    const { ref, width, height } = await addTextForm(pdf.document, annotationId, content, context);
+    const page = pdf.document.addPage([width, height]);
+    appendPageContent(page, `${addPageResource(page, 'XObject', ref)} Do`);
+
+    const scale = Math.min(
+      PIXELS_PER_EM / TEXT_FORM_FONT_SIZE,
+      Math.sqrt(MAX_PIXEL_COUNT / (width * height)),
+      MAX_EDGE_PX / Math.max(width, height),
+    );
+    const document = new PdfiumDocument(await loadPdfium(context), await serializePdf(pdf));
+    try {
+      const options = { widthPx: Math.ceil(width * scale), isTransparent: true };
+      const image = await renderPage(document, 0, options, context);
+      const bytes = await context.imageCodec.encodePixels(image, { format: 'png' });
+      await context.writeFile('text.png', bytes);
+    } finally {
+      document.close();
+    }
+    return { widthEm: width / TEXT_FORM_FONT_SIZE, heightEm: height / TEXT_FORM_FONT_SIZE };
+  },
+);
+
+async function addTextForm(
+  target: PDFDocument,
+  annotationId: string,
+  content: TextContent,
+  context: OperationContext,
+): Promise<ContentForm> {
+  const fontSource = await findFontSource(content.fontId, context);
+  if (!fontSource) {
+    const { document } = await loadPdf(context.getInputFile(), context, 'read');
+    const form = findSavedTextForm(readOwnAnnotations(document).get(annotationId), content);
+    if (form) {
+      return { ...form, ref: PDFObjectCopier.for(document.context, target.context).copy(form.ref) };
+    }
+  }
+  const typeface = await new FontEmbedder(target, context).loadTypeface(content.text, fontSource);
+  return createTextForm(target.context, typeface, content);
+}

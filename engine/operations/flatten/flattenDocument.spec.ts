@@ -1,0 +1,97 @@
+import { PDFName, type PDFDocument } from '@cantoo/pdf-lib';
+
+import type { Annotation } from '../../../src/core/entities/Annotation';
+import { flattenDocument, type FlattenScope } from '../../../src/core/operations/flattenDocument';
+import { writeAnnotations } from '../../../src/core/operations/writeAnnotations';
+import type { EngineHarness, TestFile } from '../../../test/engine/EngineHarness';
+import { expect, test } from '../../../test/engine/engineTest';
+import { createPlacement, createStroke, createText } from '../../../test/fixtures/annotations';
+import { createTextPdf } from '../../../test/fixtures/createTextPdf';
+import { readPages, readPageTexts, renderWithPdfjs } from '../../../test/readers/pdfjs';
+
+async function createAnnotatedPdf(
+  engine: EngineHarness,
+  annotations: Annotation[],
+  customize?: (document: PDFDocument) => void,
+) {
+  const file = await createTextPdf(['Lease'], { customize });
+  return (await engine.run(writeAnnotations, [file], { annotations })).outputFiles[0];
+}
+
+async function flatten(engine: EngineHarness, file: TestFile, scope: FlattenScope) {
+  return (await engine.run(flattenDocument, [file], { scope })).outputFiles[0];
+}
+
+async function readSubtypes(file: TestFile) {
+  const annotations = await (await readPages(file))[0].getAnnotations();
+  return annotations.map(({ subtype }) => subtype);
+}
+
+async function countChangedSamples(firstFile: TestFile, secondFile: TestFile) {
+  const { data: first } = await renderWithPdfjs(firstFile);
+  const { data: second } = await renderWithPdfjs(secondFile);
+  return first.filter((sample, offset) => Math.abs(sample - second[offset]) > 64).length;
+}
+
+function addTextField(document: PDFDocument, y: number) {
+  const field = document.getForm().createTextField('tenant.name');
+  field.setText('Ada');
+  field.addToPage(document.getPage(0), { x: 180, y, width: 250, height: 60 });
+}
+
+test('turns only signatures into page content', { tag: '@webkit' }, async ({ engine }) => {
+  const annotations = [createStroke(), createPlacement({ rotationDeg: 30 })];
+  const file = await createAnnotatedPdf(engine, annotations, (document) =>
+    addTextField(document, 20),
+  );
+
+  const output = await flatten(engine, file, 'signatures');
+
+  expect(await readSubtypes(output)).toEqual(['Ink', 'Widget']);
+  expect(await countChangedSamples(file, output)).toBe(0);
+});
+
+test('writes no file when there is no signature', async ({ engine }) => {
+  const file = await createAnnotatedPdf(engine, [createStroke()]);
+
+  expect(await flatten(engine, file, 'signatures')).toBeUndefined();
+});
+
+test('flattens an opaque field that would cover a signature', async ({ engine }) => {
+  const addCoveringField = (document: PDFDocument) => addTextField(document, 230);
+  const file = await createAnnotatedPdf(engine, [createPlacement()], addCoveringField);
+
+  expect(await readSubtypes(await flatten(engine, file, 'signatures'))).toEqual([]);
+});
+
+for (const content of ['2 0 0 2 0 0 cm q 0 0 1 1 re W n q', 'Q Q 2 0 0 2 0 0 cm']) {
+  test(`ignores the graphics state that "${content}" leaves`, async ({ engine }) => {
+    const file = await createAnnotatedPdf(engine, [createPlacement()], (document) => {
+      const { context } = document;
+      document.getPage(0).node.set(PDFName.Contents, context.register(context.stream(content)));
+    });
+
+    expect(await countChangedSamples(file, await flatten(engine, file, 'signatures'))).toBe(0);
+  });
+}
+
+test('turns fields and texts into searchable page content', async ({ engine }) => {
+  const annotations = [createText({ text: 'Łukasz 山田' })];
+  const file = await createAnnotatedPdf(engine, annotations, (document) =>
+    addTextField(document, 20),
+  );
+
+  const output = await flatten(engine, file, 'all');
+
+  expect(await readPageTexts(output)).toEqual(['Lease Ada Łukasz 山田']);
+  expect(await readSubtypes(output)).toEqual([]);
+});
+
+test('keeps links when it flattens everything', async ({ engine }) => {
+  const file = await createAnnotatedPdf(engine, [createStroke()], (document) => {
+    const link = document.context.obj({ Subtype: 'Link', Rect: [0, 0, 20, 20] });
+    document.getPage(0).node.addAnnot(document.context.register(link));
+  });
+
+  expect(await readSubtypes(await flatten(engine, file, 'all'))).toEqual(['Link']);
+});

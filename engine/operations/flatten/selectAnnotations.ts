@@ -1,0 +1,79 @@
+import type { PDFDict } from '@cantoo/pdf-lib';
+
+import { uniteRects } from '../../../src/core/geometry/uniteRects';
+import { ANNOTATION_FLAGS, PRIVATE_DATA_KEY } from '../../pdf/annotations/pageAnnotations';
+import { lookupRect } from '../../pdf/getPageGeometry';
+import { lookupDict, lookupName, lookupNumbers, lookupText, lookupValue } from '../../pdf/lookups';
+import { findAppearance, hasFlag } from './drawAppearance';
+
+// The appearance of any other subtype, such as a link, a note or an attachment, is not its content.
+const DRAWN_SUBTYPES = new Set<string | undefined>([
+  'Caret',
+  'Circle',
+  'FreeText',
+  'Highlight',
+  'Ink',
+  'Line',
+  'Polygon',
+  'PolyLine',
+  'Square',
+  'Squiggly',
+  'Stamp',
+  'StrikeOut',
+  'Underline',
+  'Watermark',
+]);
+
+/** Whether page content can take the annotation's place without losing what a reader shows. */
+export function canFlatten(annotation: PDFDict): boolean {
+  if (isWidget(annotation)) {
+    return lookupDict(annotation, 'AP') !== undefined || !hasValue(annotation);
+  }
+  return (
+    DRAWN_SUBTYPES.has(lookupName(annotation, 'Subtype')) &&
+    findAppearance(annotation) !== undefined &&
+    !hasFlag(annotation, ANNOTATION_FLAGS.hidden | ANNOTATION_FLAGS.noView)
+  );
+}
+
+/**
+ * Returns a page's signatures in painting order, with the annotations beneath them, which would
+ * cover a signature that has become page content.
+ */
+export function selectSignatures(annotations: PDFDict[]): PDFDict[] {
+  const selection: PDFDict[] = [];
+  for (const annotation of [...annotations].reverse()) {
+    const isSignature =
+      lookupName(lookupDict(annotation, PRIVATE_DATA_KEY), 'Kind') === 'signature';
+    const isBeneath = selection.some((selected) => overlaps(selected, annotation));
+    if (canFlatten(annotation) && (isSignature || (isBeneath && canCover(annotation)))) {
+      selection.unshift(annotation);
+    }
+  }
+  return selection;
+}
+
+export function isWidget(annotation: PDFDict): boolean {
+  return lookupName(annotation, 'Subtype') === 'Widget';
+}
+
+function hasValue(widget: PDFDict): boolean {
+  return [widget, lookupDict(widget, 'Parent')].some(
+    (field) =>
+      lookupValue(field, 'V') && lookupText(field, 'V') !== '' && lookupName(field, 'V') !== 'Off',
+  );
+}
+
+function canCover(annotation: PDFDict): boolean {
+  return !isWidget(annotation) || lookupNumbers(lookupDict(annotation, 'MK'), 'BG').length > 0;
+}
+
+function overlaps(firstAnnotation: PDFDict, secondAnnotation: PDFDict): boolean {
+  const first = lookupRect(firstAnnotation, 'Rect');
+  const second = lookupRect(secondAnnotation, 'Rect');
+  if (!first || !second) {
+    return false;
+  }
+  const { width, height } = uniteRects([first, second]);
+  return width < first.width + second.width && height < first.height + second.height;
+}
