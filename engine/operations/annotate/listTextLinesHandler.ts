@@ -12,6 +12,10 @@ export const listTextLinesHandler = implementOperation(
     const words = document.withPage(pageIndex, (page) =>
       readPageWords(page, pageWidth && pageWidth / page.pdfium.FPDF_GetPageWidthF(page.handle)),
     );
-    return { lines: groupIntoLines(words ?? []).map((line) => line.map(({ box }) => box)) };
+    return {
+      lines: groupIntoLines(words ?? []).map((line) =>
+        line.map(({ text, box }) => ({ text, box })),
+      ),
+    };
   },
 );

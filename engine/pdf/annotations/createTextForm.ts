@@ -1,6 +1,11 @@
 import { PDFName, PDFRef, type PDFContext } from '@cantoo/pdf-lib';
 
 import {
+  MIN_LINE_HEIGHT_EM,
+  SIDE_PADDING_EM,
+  TOP_PADDING_EM,
+} from '../../../src/core/annotations/textBox';
+import {
   getTextContent,
   isSameTextContent,
   type TextContent,
@@ -20,11 +25,6 @@ import type { OwnAnnotation } from './readOwnAnnotations';
 
 /** Every text is drawn at this size and then scaled, so that resizing needs no font. */
 export const TEXT_FORM_FONT_SIZE = 24;
-
-// Room for the swashes of script fonts, which reach past their advance widths.
-const SIDE_PADDING_EM = 0.4;
-const MIN_LINE_HEIGHT_EM = 1.3;
-const TOP_PADDING_EM = 0.15;
 
 export async function createTextForm(
   context: PDFContext,

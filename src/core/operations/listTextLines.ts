@@ -3,7 +3,11 @@ import { z } from 'zod';
 import { defineOperation } from '../engine/defineOperation';
 import { rectSchema } from '../geometry/shapes';
 
-/** Returns the boxes of the words in each line of one page, in view space. */
+const textLineSchema = z.array(z.object({ text: z.string(), box: rectSchema }));
+
+export type TextLine = z.infer<typeof textLineSchema>;
+
+/** Returns the words in each line of one page, with their boxes in view space. */
 export const listTextLines = defineOperation({
   name: 'listTextLines',
   thread: 'render',
@@ -12,5 +16,5 @@ export const listTextLines = defineOperation({
     /** The page's width in view space. Without it, a page with /UserUnit is not scaled. */
     pageWidth: z.number().positive().optional(),
   }),
-  resultSchema: z.object({ lines: z.array(z.array(rectSchema)) }),
+  resultSchema: z.object({ lines: z.array(textLineSchema) }),
 });

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { FontsScreen } from '../../src/features/fonts/FontsScreen';
+
+export default function FontsRoute(): ReactElement {
+  return <FontsScreen />;
+}

@@ -1,0 +1,97 @@
+import { pick } from 'es-toolkit';
+import { useState } from 'react';
+
+import { getPageScale } from '../../core/annotations/boxEdits';
+import { createTextBox, getWrapWidthEm, resizeTextBox } from '../../core/annotations/textBox';
+import type { TextAnnotation } from '../../core/entities/Annotation';
+import { DEFAULT_FONT_ID } from '../../core/entities/FontAsset';
+import type { Point } from '../../core/geometry/shapes';
+import { useAction } from '../../hooks/useAction';
+import { renderTextImage } from '../../use-cases/documents/renderTextImage';
+import { useOpenSheet } from '../sheets/SheetProvider';
+import { INK_PALETTE } from './palettes';
+import { TextForm, type TextFields } from './TextForm';
+import type { CanvasEditor } from './useCanvasEditor';
+import { useCanvasMessages } from './useCanvasMessages';
+
+const DEFAULT_FIELDS: TextFields = {
+  text: '',
+  fontId: DEFAULT_FONT_ID,
+  fontSize: 12,
+  color: INK_PALETTE[0].color,
+};
+
+interface TextEditing {
+  /** Puts `text` on the page, starting at `point`. */
+  insertText: (point: Point, text: string) => void;
+  /** Asks for a text that starts at `point`. */
+  promptText: (point: Point) => void;
+  editText: (annotation: TextAnnotation) => void;
+}
+
+export function useTextEditing(editor: CanvasEditor): TextEditing {
+  const t = useCanvasMessages();
+  const openSheet = useOpenSheet();
+  const [lastFields, setLastFields] = useState(DEFAULT_FIELDS);
+  const { document, pageSize } = editor;
+  const pageScale = getPageScale(pageSize);
+
+  const layOutText = useAction(async (runtime, annotation: TextAnnotation) => {
+    const maxWidthEm = getWrapWidthEm(annotation, pageSize);
+    const content = { ...pick(annotation, ['text', 'fontId', 'color']), maxWidthEm };
+    const size = await renderTextImage(runtime, document, annotation.id, content);
+    editor.putAnnotation(resizeTextBox(annotation, size, pageSize));
+    editor.selectAnnotation(annotation.id);
+  });
+
+  function createText(point: Point, fields: TextFields): TextAnnotation {
+    const fontSize = fields.fontSize * pageScale;
+    const box = createTextBox(point, fontSize);
+    return { ...editor.createIdentity(), kind: 'text', ...fields, ...box, fontSize };
+  }
+
+  /** Done waits for the layout, so that a failure leaves the form open. Dismissing applies too. */
+  async function showForm(title: string, annotation: TextAnnotation): Promise<void> {
+    const initialFields = {
+      ...pick(annotation, ['text', 'fontId', 'color']),
+      fontSize: annotation.fontSize / pageScale,
+    };
+    let fields = initialFields;
+    const storeFields = (changedFields: TextFields): void => {
+      fields = changedFields;
+    };
+    const applyFields = (onSuccess?: () => void): void => {
+      const text = fields.text.trimEnd();
+      setLastFields({ ...fields, text: '' });
+      if (text !== '' && fields !== initialFields) {
+        const fontSize = fields.fontSize * pageScale;
+        layOutText.mutate({ ...annotation, ...fields, text, fontSize }, { onSuccess });
+        return;
+      }
+      if (text === '' && annotation.text !== '') {
+        editor.removeAnnotations([annotation.id]);
+      }
+      onSuccess?.();
+    };
+
+    const isApplied = await openSheet<boolean>({
+      title,
+      render: (close) => (
+        <TextForm
+          initialFields={initialFields}
+          onChange={storeFields}
+          onDone={() => applyFields(() => close(true))}
+        />
+      ),
+    });
+    if (!isApplied) {
+      applyFields();
+    }
+  }
+
+  return {
+    insertText: (point, text) => layOutText.mutate(createText(point, { ...DEFAULT_FIELDS, text })),
+    promptText: (point) => void showForm(t('addText'), createText(point, lastFields)),
+    editText: (annotation) => void showForm(t('editText'), annotation),
+  };
+}

@@ -1,0 +1,42 @@
+import { screen, userEvent } from 'expo-router/testing-library';
+
+import { createFakeServices } from '../../../test/fakes/createFakeServices';
+import { SIGNATURE_PATH } from '../../../test/fixtures/annotations';
+import { renderApp } from '../../../test/renderApp';
+import { renderCanvasEditor } from '../../../test/renderCanvasEditor';
+import { startTestRuntime } from '../../../test/testRuntime';
+import { saveSignature } from '../../use-cases/saveSignature';
+
+const SIGNATURE = { name: 'Ada', svgPath: SIGNATURE_PATH, color: '#000000' };
+
+it('places a saved signature on the page', async () => {
+  const runtime = await startTestRuntime();
+  await saveSignature(runtime, SIGNATURE);
+  await renderCanvasEditor(runtime, 'sign');
+
+  await userEvent.press(screen.getByRole('button', { name: 'Signature' }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Ada' }));
+
+  expect(await screen.findByRole('button', { name: 'Placed signature' })).toBeOnTheScreen();
+});
+
+it('opens an empty pad from the list of signatures', async () => {
+  await renderApp(createFakeServices(), '/settings/signatures');
+
+  await userEvent.press(screen.getByRole('button', { name: 'New signature' }));
+
+  expect(await screen.findByRole('button', { name: 'Save signature' })).toBeDisabled();
+});
+
+it('deletes a saved signature after a confirmation', async () => {
+  const runtime = await startTestRuntime();
+  await saveSignature(runtime, SIGNATURE);
+  await renderApp(runtime.services, '/settings/signatures');
+
+  await userEvent.press(screen.getByRole('button', { name: 'More for Ada' }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Delete' }));
+  await screen.findByText('Delete “Ada”?');
+  await userEvent.press(screen.getByRole('button', { name: 'Delete' }));
+
+  expect(await screen.findByText('No signatures yet')).toBeOnTheScreen();
+});

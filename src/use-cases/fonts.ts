@@ -1,0 +1,52 @@
+import { noop } from 'es-toolkit';
+
+import { AppError } from '../core/AppError';
+import type { FontAsset } from '../core/entities/FontAsset';
+import { inspectFont } from '../core/operations/inspectFont';
+import type { LocalFile } from '../core/ports/FileStore';
+import type { DocumentRuntime } from './Runtime';
+
+const FONT_NAME_PATTERN = /\.(ttf|otf)$/i;
+
+/** Adds a picked font unless it is there already. The picked copy is moved or deleted. */
+export async function importFont(runtime: DocumentRuntime, file: LocalFile): Promise<FontAsset> {
+  const { engine, services, storage } = runtime;
+  const { name: fileName, sizeBytes } = file;
+  try {
+    if (!FONT_NAME_PATTERN.test(fileName)) {
+      throw new AppError('invalidFont', 'fileName ends with neither .ttf nor .otf', { fileName });
+    }
+    const { result } = await engine.run(inspectFont, { inputFiles: [file], options: {} });
+    const existingFont = storage.fonts
+      .listRecords()
+      .find((font) => font.family === result.family && font.sizeBytes === sizeBytes);
+    if (existingFont) {
+      return existingFont;
+    }
+    const id = services.createId();
+    const font = { ...result, id, sizeBytes, filePath: `fonts/${id}.${result.format}` };
+    await services.fileStore.moveFile(file.uri, getFontUri(runtime, font));
+    await storage.fonts.putRecord(font);
+    return font;
+  } finally {
+    await services.fileStore.deleteEntry(file.uri).catch(noop);
+  }
+}
+
+/** Saved documents keep their own subsets of the font. */
+export async function deleteFont(runtime: DocumentRuntime, font: FontAsset): Promise<void> {
+  await runtime.storage.fonts.deleteRecord(font.id);
+  await runtime.services.fileStore.deleteEntry(getFontUri(runtime, font));
+}
+
+/** Returns the imported fonts among `fontIds` as engine inputs, each named by its id. */
+export function listFontFiles(runtime: DocumentRuntime, fontIds: string[]): LocalFile[] {
+  return runtime.storage.fonts
+    .listRecords()
+    .filter((font) => fontIds.includes(font.id))
+    .map((font) => ({ uri: getFontUri(runtime, font), name: font.id, sizeBytes: font.sizeBytes }));
+}
+
+function getFontUri({ services }: DocumentRuntime, { filePath }: FontAsset): string {
+  return services.fileStore.documentDirectoryUri + filePath;
+}
