@@ -1,4 +1,9 @@
 import type { OperationHandler } from '../runtime/OperationContext';
+import { inspectFontHandler } from './annotate/inspectFontHandler';
+import { listAnnotationsHandler } from './annotate/listAnnotationsHandler';
+import { listTextLinesHandler } from './annotate/listTextLinesHandler';
+import { renderTextPreviewHandler } from './annotate/renderTextPreviewHandler';
+import { writeAnnotationsHandler } from './annotate/writeAnnotationsHandler';
 import { compressDocumentHandler } from './compress/compressDocumentHandler';
 import { previewCompressionHandler } from './compress/previewCompressionHandler';
 import { copyProtectionHandler } from './copy-protection/copyProtectionHandler';
@@ -8,6 +13,7 @@ import { extractTextHandler } from './extract-text/extractTextHandler';
 import { extractEmbeddedResourcesHandler } from './extract/extractEmbeddedResourcesHandler';
 import { listEmbeddedResourcesHandler } from './extract/listEmbeddedResourcesHandler';
 import { renderEmbeddedImageHandler } from './extract/renderEmbeddedImageHandler';
+import { flattenDocumentHandler } from './flatten/flattenDocumentHandler';
 import { createReadOnlyCopyHandler } from './forms/createReadOnlyCopyHandler';
 import { fillFormHandler } from './forms/fillFormHandler';
 import { listFormFieldsHandler } from './forms/listFormFieldsHandler';
@@ -61,6 +67,13 @@ export const workerHandlers: OperationHandler[] = [
   previewCompressionHandler,
   renderEmbeddedImageHandler,
   sanitizeDocumentHandler,
+  // Annotations, signatures and fonts
+  flattenDocumentHandler,
+  inspectFontHandler,
+  listAnnotationsHandler,
+  listTextLinesHandler,
+  renderTextPreviewHandler,
+  writeAnnotationsHandler,
 
   // Scanning and OCR
   addTextLayerHandler,

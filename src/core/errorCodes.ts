@@ -33,6 +33,7 @@ export const errorCodeSchema = z.enum([
   'fileTooLarge',
   'fileUnreadable',
   'filesDenied',
+  'invalidFont',
   'newerFormatVersion',
   'revisionConflict',
 

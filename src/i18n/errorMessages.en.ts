@@ -35,6 +35,7 @@ export const englishErrorMessages: Record<ErrorCode, string> = {
   fileTooLarge: '“{{fileName}}” is larger than the limit of {{limit}} MB.',
   fileUnreadable: '“{{fileName}}” could not be read. It may have been moved or deleted.',
   filesDenied: 'Ownleaf needs access to the files that you choose. Allow it in Settings.',
+  invalidFont: '“{{fileName}}” is not a usable font. Choose an undamaged .ttf or .otf file.',
   newerFormatVersion:
     'Your Library was saved by a newer version of Ownleaf. Update the app to open it. Nothing has been changed.',
   revisionConflict: 'The document changed in the meantime. Please try again.',

@@ -37,6 +37,7 @@ export const spanishErrorMessages: Record<ErrorCode, string> = {
   fileTooLarge: '«{{fileName}}» supera el límite de {{limit}} MB.',
   fileUnreadable: 'No se ha podido leer «{{fileName}}». Puede que se haya movido o eliminado.',
   filesDenied: 'Ownleaf necesita acceder a los archivos que elijas. Permítelo en Ajustes.',
+  invalidFont: '«{{fileName}}» no es una fuente válida. Elige un archivo .ttf u .otf sin daños.',
   newerFormatVersion:
     'Tu biblioteca se guardó con una versión más reciente de Ownleaf. Actualiza la app para abrirla. No se ha cambiado nada.',
   revisionConflict: 'El documento ha cambiado mientras tanto. Vuelve a intentarlo.',

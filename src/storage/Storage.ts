@@ -4,8 +4,10 @@ import { aiProviderSchema, type AIProvider } from '../core/entities/AIProvider';
 import { documentSchema } from '../core/entities/Document';
 import { entitlementSchema, type Entitlement } from '../core/entities/Entitlement';
 import { folderSchema, type Folder } from '../core/entities/Folder';
+import { fontAssetSchema, type FontAsset } from '../core/entities/FontAsset';
 import { profileSchema, type Profile } from '../core/entities/Profile';
 import { settingsSchema, type Settings } from '../core/entities/Settings';
+import { signatureSchema, type Signature } from '../core/entities/Signature';
 import { passwordAttemptsSchema, type PasswordAttempts } from '../core/passwordLockout';
 import type { Services } from '../core/ports/Services';
 import { AiResultRepository } from './AiResultRepository';
@@ -42,9 +44,11 @@ export interface Storage {
   // Other records
   entitlement: ValueStore<Entitlement | null>;
   folders: RecordStore<Folder>;
+  fonts: RecordStore<FontAsset>;
   passwordAttempts: RecordStore<PasswordAttempts>;
   profile: ValueStore<Profile>;
   settings: ValueStore<Settings>;
+  signatures: RecordStore<Signature>;
 }
 
 export async function openStorage(services: Services): Promise<Storage> {
@@ -87,6 +91,7 @@ export async function openStorage(services: Services): Promise<Storage> {
       null,
     ),
     folders: await RecordStore.open(keyValues, 'folder', folderSchema),
+    fonts: await RecordStore.open(keyValues, 'font', fontAssetSchema),
     passwordAttempts: await RecordStore.open(keyValues, 'passwordAttempts', passwordAttemptsSchema),
     profile: await ValueStore.open(keyValues, 'profile', profileSchema, { fields: {} }),
     settings: await ValueStore.open(
@@ -95,5 +100,6 @@ export async function openStorage(services: Services): Promise<Storage> {
       settingsSchema,
       settingsSchema.parse({}),
     ),
+    signatures: await RecordStore.open(keyValues, 'signature', signatureSchema),
   };
 }

@@ -5,6 +5,7 @@ import type { RgbaImage } from '../../runtime/ImageCodec';
 import type { OperationContext } from '../../runtime/OperationContext';
 import { isFallbackFontLoaded, loadFallbackFontIfRequested } from './fallbackFont';
 import type { PdfiumDocument, PdfiumPage } from './PdfiumDocument';
+import { withAnnotationsHidden } from './withAnnotationsHidden';
 
 // FPDF_ANNOT and FPDF_REVERSE_BYTE_ORDER (RGBA instead of BGRA) in fpdfview.h.
 const ANNOTATIONS_FLAG = 0x01;
@@ -22,6 +23,8 @@ export interface RenderOptions {
   isTransparent?: boolean;
   /** Leaves out annotations and form fields. */
   isContentOnly?: boolean;
+  /** The /NM values of annotations to leave out. */
+  hiddenAnnotationIds?: string[];
 }
 
 /** Renders a page on white as a reader displays it, with its annotations and field values. */
@@ -31,7 +34,11 @@ export async function renderPage(
   options: RenderOptions,
   context: OperationContext,
 ): Promise<RgbaImage> {
-  const image = document.withPage(pageIndex, (page) => rasterizePage(page, options));
+  const image = document.withPage(pageIndex, (page) =>
+    withAnnotationsHidden(page, options.hiddenAnnotationIds ?? [], () =>
+      rasterizePage(page, options),
+    ),
+  );
   if (!image) {
     throw new AppError('damagedPage', `PDFium cannot load pageIndex ${pageIndex}`, {
       pageNumber: pageIndex + 1,

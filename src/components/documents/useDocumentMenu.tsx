@@ -1,4 +1,5 @@
 import FolderInput from 'lucide-react-native/icons/folder-input';
+import Layers from 'lucide-react-native/icons/layers';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -18,6 +19,7 @@ import { TagEditor } from './TagEditor';
 import { useDeleteDocuments } from './useDeleteDocuments';
 import { useDocumentMessages } from './useDocumentMessages';
 import { useMoveDocuments } from './useMoveDocuments';
+import { useShareDocuments } from './useShareDocuments';
 
 const REVISION_ACTIONS = [
   {
@@ -49,6 +51,7 @@ export function useDocumentMenu(
   const dialogs = useDialogs();
   const showToolMenu = useToolMenu();
   const moveDocuments = useMoveDocuments();
+  const shareFlattened = useShareDocuments('all');
   const deleteDocuments = useDeleteDocuments(onDelete);
 
   const renameDocument = useAction(async ({ storage }, document: Document) => {
@@ -88,6 +91,12 @@ export function useDocumentMenu(
       groups: [
         [
           ...screenItems,
+          {
+            icon: Layers,
+            label: t('shareFlattened'),
+            description: t('shareFlattenedDescription'),
+            onPress: () => shareFlattened.mutate([document]),
+          },
           {
             icon: ScanText,
             label: toolNames('ocr'),

@@ -9,6 +9,7 @@ import ScanText from 'lucide-react-native/icons/scan-text';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Stamp from 'lucide-react-native/icons/stamp';
 import Tags from 'lucide-react-native/icons/tags';
+import Type from 'lucide-react-native/icons/type';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 
 import type { ToolId } from '../../core/tools';
@@ -40,6 +41,7 @@ export const TOOL_CATALOG: Record<(typeof TOOL_SECTIONS)[number], CatalogEntry[]
   optimize: [
     // Size, text and fonts
     { id: 'ocr', icon: ScanText, pathname: '/tools/ocr' },
+    { id: 'fonts', icon: Type, pathname: '/tools/fonts' },
   ],
   pro: [
     // The one-time purchase

@@ -16,6 +16,8 @@ export const renderPages = defineOperation({
     region: rectSchema.default({ x: 0, y: 0, width: 1, height: 1 }),
     /** Leaves out annotations and form fields. */
     isContentOnly: z.boolean().default(false),
+    /** The /NM values of annotations to leave out, because an editor draws them itself. */
+    hiddenAnnotationIds: z.array(z.string()).optional(),
     format: z.enum(['jpeg', 'png']).default('jpeg'),
   }),
   resultSchema: z.object({

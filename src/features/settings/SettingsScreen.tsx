@@ -6,6 +6,7 @@ import { AiSection } from './components/AiSection';
 import { AppearanceSection } from './components/AppearanceSection';
 import { ProSection } from './components/ProSection';
 import { ScanningSection } from './components/ScanningSection';
+import { SigningSection } from './components/SigningSection';
 
 const useMessages = defineMessages('settings', {
   en: { title: 'Settings' },
@@ -19,6 +20,7 @@ export function SettingsScreen(): ReactElement {
       <ProSection />
       <AppearanceSection />
       <ScanningSection />
+      <SigningSection />
       <AiSection />
     </TabScreen>
   );

@@ -2,6 +2,7 @@ import { defineMessages } from '../../i18n/defineMessages';
 
 export const useViewerMessages = defineMessages('viewer', {
   en: {
+    annotate: 'Annotate',
     contents: 'Table of contents',
     fill: 'Fill',
     find: 'Find in document',
@@ -15,8 +16,10 @@ export const useViewerMessages = defineMessages('viewer', {
     pagePosition: 'Page {{pageNumber}} of {{pageCount}}',
     organize: 'Organize',
     print: 'Print',
+    sign: 'Sign',
   },
   es: {
+    annotate: 'Anotar',
     contents: 'Índice',
     fill: 'Rellenar',
     find: 'Buscar en el documento',
@@ -30,5 +33,6 @@ export const useViewerMessages = defineMessages('viewer', {
     pagePosition: 'Página {{pageNumber}} de {{pageCount}}',
     organize: 'Organizar',
     print: 'Imprimir',
+    sign: 'Firmar',
   },
 });

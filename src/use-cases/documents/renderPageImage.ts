@@ -9,6 +9,7 @@ export interface PageImageRequest {
   widthPx: number;
   /** The part of the page to render, in fractions of its width and height. */
   region?: Rect;
+  hiddenAnnotationIds?: string[];
 }
 
 export interface PageImage {
@@ -22,12 +23,12 @@ export interface PageImage {
 export async function renderPageImage(
   runtime: DocumentRuntime,
   document: Document,
-  { pageIndex, widthPx, region }: PageImageRequest,
+  { pageIndex, ...options }: PageImageRequest,
   signal?: AbortSignal,
 ): Promise<PageImage> {
   const { result, outputFiles } = await runtime.engine.run(renderPages, {
     inputFiles: [toEngineInput(runtime, document)],
-    options: { pageIndexes: [pageIndex], widthPx, region },
+    options: { pageIndexes: [pageIndex], ...options },
     signal,
   });
   return { ...result.pages[0], uri: outputFiles[0].uri };

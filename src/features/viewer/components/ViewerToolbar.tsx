@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 import Grid2x2 from 'lucide-react-native/icons/grid-2x2';
+import PenLine from 'lucide-react-native/icons/pen-line';
 import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
+import Signature from 'lucide-react-native/icons/signature';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import type { ReactElement, ReactNode } from 'react';
 
@@ -32,6 +34,16 @@ export function ViewerToolbar({
   const print = useAction(printDocument);
   return (
     <Toolbar accessory={accessory}>
+      <ToolbarButton
+        icon={PenLine}
+        label={t('annotate')}
+        onPress={() => router.push(`/documents/${document.id}/annotate?page=${pageIndex + 1}`)}
+      />
+      <ToolbarButton
+        icon={Signature}
+        label={t('sign')}
+        onPress={() => router.push(`/documents/${document.id}/sign?page=${pageIndex + 1}`)}
+      />
       <ToolbarButton
         icon={TextCursorInput}
         label={t('fill')}
