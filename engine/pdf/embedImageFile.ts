@@ -1,4 +1,10 @@
-import type { PDFContext, PDFDocument, PDFObject, PDFRef } from '@cantoo/pdf-lib';
+import {
+  PDFName,
+  type PDFContext,
+  type PDFDocument,
+  type PDFObject,
+  type PDFRef,
+} from '@cantoo/pdf-lib';
 
 import type { Matrix } from '../../src/core/geometry/matrix';
 import type { Size } from '../../src/core/geometry/shapes';
@@ -8,6 +14,7 @@ import { withImageBitmap } from '../image/withImageBitmap';
 import { createFileError } from '../runtime/createFileError';
 import type { RgbaImage } from '../runtime/ImageCodec';
 import type { InputFile, OperationContext } from '../runtime/OperationContext';
+import { createJpegStream, encodeImageStream } from './images/encodeImageStream';
 
 const JPEG_ENCODING = { format: 'jpeg', quality: 0.92 } as const;
 
@@ -42,7 +49,8 @@ export async function embedImageFile(
   }
   const image = await withImageBitmap(file, context, readPixels);
   if (isBilevel(image)) {
-    return embedBilevelImage(document.context, image);
+    const ref = document.context.register(encodeImageStream(image, document.context));
+    return { width: image.width, height: image.height, ref, uprightMatrix: UPRIGHT_MATRICES[0] };
   }
   const jpeg = parseJpeg(await context.imageCodec.encodePixels(image, JPEG_ENCODING));
   if (!jpeg) {
@@ -54,15 +62,8 @@ export async function embedImageFile(
 
 function embedJpeg(context: PDFContext, jpeg: ParsedJpeg): EmbeddedImage {
   const { width, height, orientation } = jpeg;
-  const stream = context.stream(jpeg.bytesWithoutMetadata, {
-    Type: 'XObject',
-    Subtype: 'Image',
-    Width: width,
-    Height: height,
-    BitsPerComponent: 8,
-    ColorSpace: createColorSpace(context, jpeg),
-    Filter: 'DCTDecode',
-  });
+  const stream = createJpegStream(jpeg.bytesWithoutMetadata, jpeg, context);
+  stream.dict.set(PDFName.of('ColorSpace'), createColorSpace(context, jpeg));
   const size = orientation > 4 ? { width: height, height: width } : { width, height };
   const uprightMatrix = UPRIGHT_MATRICES[orientation - 1];
   return { ...size, ref: context.register(stream), uprightMatrix };
@@ -80,23 +81,4 @@ function isBilevel({ data }: RgbaImage): boolean {
   return new Uint32Array(data.buffer).every(
     (pixel) => pixel === 0xff_ff_ff_ff || pixel === 0xff_00_00_00,
   );
-}
-
-function embedBilevelImage(context: PDFContext, { data, width, height }: RgbaImage): EmbeddedImage {
-  const rowByteCount = Math.ceil(width / 8);
-  const bits = new Uint8Array(rowByteCount * height);
-  for (let y = 0; y < height; y += 1) {
-    for (let x = 0; x < width; x += 1) {
-      bits[y * rowByteCount + (x >> 3)] |= data[4 * (y * width + x)] & (0x80 >> (x & 7));
-    }
-  }
-  const stream = context.flateStream(bits, {
-    Type: 'XObject',
-    Subtype: 'Image',
-    Width: width,
-    Height: height,
-    BitsPerComponent: 1,
-    ColorSpace: 'DeviceGray',
-  });
-  return { width, height, ref: context.register(stream), uprightMatrix: UPRIGHT_MATRICES[0] };
 }

@@ -1,4 +1,4 @@
-import { PDFHexString, PDFString, type PDFContext, type PDFRef } from '@cantoo/pdf-lib';
+import { PDFString, type PDFContext, type PDFRef } from '@cantoo/pdf-lib';
 import { chunk } from 'es-toolkit';
 
 import {
@@ -25,13 +25,14 @@ export class GlyphlessFont {
     this.ref = context.nextRef();
   }
 
-  encodeCharacters(characters: string[]): PDFHexString {
+  /** Returns the string operand that shows `characters`. */
+  encodeCharacters(characters: string[]): string {
     const codes = characters.map((character) => {
       const code = this.codesByCharacter.get(character) ?? toHex(this.codesByCharacter.size + 1);
       this.codesByCharacter.set(character, code);
       return code;
     });
-    return PDFHexString.of(codes.join(''));
+    return `<${codes.join('')}>`;
   }
 
   /** Writes the font with the characters that have been encoded so far. */

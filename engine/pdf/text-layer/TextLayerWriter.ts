@@ -1,27 +1,12 @@
-import {
-  beginText,
-  endText,
-  moveText,
-  PDFName,
-  popGraphicsState,
-  pushGraphicsState,
-  setCharacterSqueeze,
-  setFontAndSize,
-  setTextMatrix,
-  setTextRenderingMode,
-  showText,
-  TextRenderingMode,
-  type PDFDocument,
-  type PDFOperator,
-  type PDFPage,
-} from '@cantoo/pdf-lib';
-import { round } from 'es-toolkit';
+import { PDFName, type PDFDocument, type PDFPage } from '@cantoo/pdf-lib';
 
 import { multiplyMatrices, type Matrix } from '../../../src/core/geometry/matrix';
 import { getViewSize, getViewToPdfMatrix } from '../../../src/core/geometry/pageGeometry';
 import type { RecognizedLine } from '../../../src/core/ocr/RecognizedLine';
+import { addPageResource } from '../appendPageContent';
+import { formatNumbers } from '../formatNumbers';
 import { getPageGeometry } from '../getPageGeometry';
-import { lookupArray, lookupDict } from '../lookups';
+import { lookupArray } from '../lookups';
 import { GLYPH_WIDTH, UNITS_PER_EM } from './createGlyphlessFontFile';
 import { GlyphlessFont } from './GlyphlessFont';
 import { layOutLine, type LineLayout } from './layOutLine';
@@ -43,16 +28,13 @@ export class TextLayerWriter {
     if (layouts.length === 0) {
       return;
     }
-    const fontName = this.addFontResource(page);
+    const fontName = addPageResource(page, 'Font', this.font.ref);
     const viewToPdf = getViewToPdfMatrix(geometry);
-    prependContent(page, [
-      pushGraphicsState(),
-      beginText(),
-      setTextRenderingMode(TextRenderingMode.Invisible),
-      ...layouts.flatMap((layout) => this.createLineOperators(layout, fontName, viewToPdf)),
-      endText(),
-      popGraphicsState(),
-    ]);
+    const operators = layouts.flatMap((layout) =>
+      this.createLineOperators(layout, fontName, viewToPdf),
+    );
+    // Text rendering mode 3 neither fills nor strokes.
+    prependContent(page, ['q BT 3 Tr', ...operators, 'ET Q']);
   }
 
   /** Call this after the last `addLines` and before saving. */
@@ -60,34 +42,22 @@ export class TextLayerWriter {
     this.font.writeObjects();
   }
 
-  /** Copies the dictionaries that it changes, because other pages may share them. */
-  private addFontResource({ node }: PDFPage): PDFName {
-    const resources = lookupDict(node, 'Resources')?.clone() ?? node.context.obj({});
-    const fonts = lookupDict(resources, 'Font')?.clone() ?? node.context.obj({});
-    const fontName = fonts.uniqueKey('TextLayer');
-    fonts.set(fontName, this.font.ref);
-    resources.set(PDFName.Font, fonts);
-    node.set(PDFName.Resources, resources);
-    return fontName;
-  }
-
   private createLineOperators(
     { matrix, fontSize, runs }: LineLayout,
-    fontName: PDFName,
+    fontName: string,
     viewToPdf: Matrix,
-  ): PDFOperator[] {
-    const [a, b, c, d, e, f] = multiplyMatrices(matrix, viewToPdf).map((value) => round(value, 5));
+  ): string[] {
     const operators = [
-      setFontAndSize(fontName, round(fontSize, 2)),
-      setTextMatrix(a, b, c, d, e, f),
+      `${fontName} ${formatNumbers(fontSize)} Tf`,
+      `${formatNumbers(...multiplyMatrices(matrix, viewToPdf))} Tm`,
     ];
     let position = 0;
     for (const { characters, start, end } of runs) {
       const naturalWidth = (characters.length * fontSize * GLYPH_WIDTH) / UNITS_PER_EM;
+      const widthPercent = (100 * (end - start)) / naturalWidth;
       operators.push(
-        moveText(round(start - position, 2), 0),
-        setCharacterSqueeze(round((100 * (end - start)) / naturalWidth, 1)),
-        showText(this.font.encodeCharacters(characters)),
+        `${(start - position).toFixed(2)} 0 Td ${widthPercent.toFixed(1)} Tz`,
+        `${this.font.encodeCharacters(characters)} Tj`,
       );
       position = start;
     }
@@ -96,7 +66,7 @@ export class TextLayerWriter {
 }
 
 /** Content that comes first is not affected by graphics state that the page fails to restore. */
-function prependContent({ node }: PDFPage, operators: PDFOperator[]): void {
+function prependContent({ node }: PDFPage, operators: string[]): void {
   const { context } = node;
   const streamRef = context.register(context.flateStream(`${operators.join('\n')}\n`));
   const streams = lookupArray(node, 'Contents')?.asArray() ?? [node.get(PDFName.Contents)];

@@ -1,4 +1,3 @@
-import { clamp } from 'es-toolkit';
 import { z } from 'zod';
 
 import { isConvexAndClockwise, mapCorners, type Quadrilateral } from '../geometry/quadrilateral';
@@ -31,7 +30,8 @@ export function toCorners(quadrilateral: Quadrilateral, { width, height }: Size)
 }
 
 export function clampCorner([x, y]: Corner): Corner {
-  return [clamp(x, 0, 1), clamp(y, 0, 1)];
+  'worklet';
+  return [Math.min(Math.max(x, 0), 1), Math.min(Math.max(y, 0), 1)];
 }
 
 /** Whether `corners` can be the image of a rectangle that is not mirrored. */

@@ -8,12 +8,12 @@ export const idFormatSchema = z.enum(['card', 'passport']);
 export type PageSize = z.infer<typeof pageSizeSchema>;
 export type IdFormat = z.infer<typeof idFormatSchema>;
 
-const POINTS_PER_MILLIMETER = 72 / 25.4;
+export const POINTS_PER_MILLIMETER = 72 / 25.4;
 /** ISO 32000-1, annex C: readers need not support a longer page. */
 const MAX_PAGE_LENGTH_POINTS = 14_400;
 const ID_MARGIN_POINTS = 10 * POINTS_PER_MILLIMETER;
 
-const PAPER_SIZES = {
+export const PAPER_SIZES = {
   a4: { width: 595.28, height: 841.89 },
   letter: { width: 612, height: 792 },
   legal: { width: 612, height: 1008 },
@@ -35,7 +35,7 @@ export interface PageLayout {
   imageRects: Rect[];
 }
 
-export function getRegionalPageSize(regionCode: string | null): PageSize {
+export function getRegionalPageSize(regionCode: string | null): 'a4' | 'letter' {
   return regionCode !== null && LETTER_REGION_CODES.has(regionCode) ? 'letter' : 'a4';
 }
 
