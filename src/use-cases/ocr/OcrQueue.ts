@@ -4,7 +4,10 @@ import { chunk, noop } from 'es-toolkit';
 import { pdfSummarySchema, type Document } from '../../core/entities/Document';
 import { Observable } from '../../core/Observable';
 import { addTextLayer, type RecognizedPage } from '../../core/operations/addTextLayer';
-import { findPagesToRecognize } from '../../core/operations/findPagesToRecognize';
+import {
+  findPagesToRecognize,
+  type PageToRecognize,
+} from '../../core/operations/findPagesToRecognize';
 import { toEngineInput } from '../documents/runOnDocuments';
 import type { DocumentRuntime } from '../Runtime';
 import { OCR_PAGES_PER_BATCH, recognizePages } from './recognizePages';
@@ -74,20 +77,15 @@ export class OcrQueue {
         isBackground: true,
       };
       const { pages } = (await runtime.engine.run(findPagesToRecognize, request)).result;
+      const onPageDone = (page: PageToRecognize): void => {
+        // Throws once the document has been edited or deleted.
+        documents.getDocument(documentId, document.revisionId);
+        this.progress.setValue({ documentId, fraction: (pages.indexOf(page) + 1) / pages.length });
+      };
+      const controls = { isBackground: true, onPageDone };
       for (const batch of chunk(pages, OCR_PAGES_PER_BATCH)) {
-        const recognizedPages = await recognizePages(
-          runtime,
-          toEngineInput(runtime, document),
-          batch,
-          {
-            isBackground: true,
-            onPageDone: (page) =>
-              this.progress.setValue({
-                documentId,
-                fraction: (pages.indexOf(page) + 1) / pages.length,
-              }),
-          },
-        );
+        const file = toEngineInput(runtime, document);
+        const recognizedPages = await recognizePages(runtime, file, batch, controls);
         document = await this.commitTextLayer(document, recognizedPages);
       }
       await documents.updateDocument(documentId, { ocrStatus: 'done' }, document.revisionId);

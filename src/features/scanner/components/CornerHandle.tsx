@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { clamp, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Size } from '../../../core/geometry/shapes';
-import type { Corner, Corners } from '../../../core/scan/corners';
+import { clampCorner, type Corner, type Corners } from '../../../core/scan/corners';
 import { useCommonMessages } from '../../../i18n/useCommonMessages';
 import { createStyles } from '../../../theme/createStyles';
 import { RADIUS } from '../../../theme/tokens';
@@ -28,9 +28,9 @@ interface CornerHandleProps {
 /** A corner that is out of view starts from the photo's edge, where its handle is. */
 function moveCorner(corners: Corners, cornerIndex: number, dx: number, dy: number): Corners {
   'worklet';
-  const [x, y] = corners[cornerIndex];
+  const [x, y] = clampCorner(corners[cornerIndex]);
   const movedCorners: Corners = [corners[0], corners[1], corners[2], corners[3]];
-  movedCorners[cornerIndex] = [clamp(clamp(x, 0, 1) + dx, 0, 1), clamp(clamp(y, 0, 1) + dy, 0, 1)];
+  movedCorners[cornerIndex] = clampCorner([x + dx, y + dy]);
   return movedCorners;
 }
 
@@ -58,9 +58,9 @@ export function CornerHandle({
     .onFinalize(() => draggedCorner.set(null));
 
   const positionStyle = useAnimatedStyle(() => {
-    const [x, y] = corners.get()[cornerIndex];
+    const [x, y] = clampCorner(corners.get()[cornerIndex]);
     return {
-      transform: [{ translateX: clamp(x, 0, 1) * width }, { translateY: clamp(y, 0, 1) * height }],
+      transform: [{ translateX: x * width }, { translateY: y * height }],
     };
   });
 
