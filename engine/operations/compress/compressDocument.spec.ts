@@ -194,7 +194,10 @@ test('keeps the password', async ({ engine }) => {
 test('previews the size that compressing gives', { tag: '@webkit' }, async ({ engine }) => {
   const file = createImagePdf([PHOTO]);
 
-  const { result, outputFiles } = await engine.run(previewCompression, [file], { widthPx: 100 });
+  const { result, outputFiles } = await engine.run(previewCompression, [file], {
+    pageIndex: 0,
+    widthPx: 100,
+  });
 
   expect(outputFiles.map(({ name }) => name)).toEqual(['before.jpg', 'after.jpg']);
   expect(result.compressedSizeBytes).toBe((await compressFile(engine, file)).bytes.length);

@@ -12,6 +12,9 @@ export const previewCompressionHandler = implementOperation(
   previewCompression,
   async ({ imageQuality, pageIndex, widthPx }, context) => {
     const { sizes, output } = await compressPdf(imageQuality, context);
+    if (pageIndex === undefined) {
+      return sizes;
+    }
     const before = context.getInputFile();
     const after = output
       ? { ...before, sizeBytes: output.bytes.length, readBytes: async () => output.bytes }

@@ -8,7 +8,8 @@ export const previewCompression = defineOperation({
   name: 'previewCompression',
   thread: 'job',
   optionsSchema: compressDocument.optionsSchema.extend({
-    pageIndex: z.int().nonnegative().default(0),
+    /** Without it, no page is written. */
+    pageIndex: z.int().nonnegative().optional(),
     widthPx: z.int().positive().default(1400),
   }),
   resultSchema: compressDocument.resultSchema,

@@ -1,0 +1,52 @@
+import { useState, type ReactElement } from 'react';
+
+import { ProgressCard } from '../../../components/ProgressCard';
+import { ErrorState, QueryView } from '../../../components/QueryView';
+import { useCompressMessages } from '../../../components/tools/compress/useCompressMessages';
+import { PagePreview } from '../../../components/tools/PagePreview';
+import type { ImageQuality } from '../../../core/compressionLevels';
+import type { Document } from '../../../core/entities/Document';
+import { useCompressionPreview } from '../data/useCompressionPreview';
+import { PageComparison } from './PageComparison';
+import { SizeComparison } from './SizeComparison';
+
+const PREVIEW_HEIGHT_RATIO = 0.3;
+
+interface CompressionPreviewProps {
+  document: Document;
+  imageQuality: ImageQuality;
+}
+
+/** Shows the exact size and the pages that running the tool will give. */
+export function CompressionPreview({
+  document,
+  imageQuality,
+}: CompressionPreviewProps): ReactElement {
+  const t = useCompressMessages();
+  const [pageIndex, setPageIndex] = useState(0);
+  const { sizes, progress, pageUris } = useCompressionPreview(document, imageQuality, pageIndex);
+  if (sizes.isError) {
+    return <ErrorState error={sizes.error} onRetry={() => void sizes.refetch()} />;
+  }
+  return (
+    <>
+      {sizes.data ? (
+        <SizeComparison {...sizes.data} />
+      ) : (
+        <ProgressCard label={t('calculating')} fraction={progress} />
+      )}
+      <PagePreview
+        document={document}
+        pageIndex={pageIndex}
+        onChangePage={setPageIndex}
+        heightRatio={PREVIEW_HEIGHT_RATIO}
+      >
+        {({ imageSize, bounds }) => (
+          <QueryView query={pageUris}>
+            {(uris) => <PageComparison uris={uris} pageSize={imageSize} bounds={bounds} />}
+          </QueryView>
+        )}
+      </PagePreview>
+    </>
+  );
+}
