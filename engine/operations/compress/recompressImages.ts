@@ -1,4 +1,4 @@
-import type { PDFContext, PDFRef, PDFStream } from '@cantoo/pdf-lib';
+import { PDFName, type PDFContext, type PDFRef, type PDFStream } from '@cantoo/pdf-lib';
 import { Semaphore } from 'async-mutex';
 
 import { hasErrorCode } from '../../../src/core/AppError';
@@ -7,7 +7,7 @@ import { MAX_DECODED_IMAGE_PIXELS } from '../../../src/core/limits';
 import { findReachableStreams } from '../../pdf/findReachableObjects';
 import { findSizeError } from '../../pdf/images/decodeImageStream';
 import { describeImage } from '../../pdf/images/describeImage';
-import { lookupName, lookupNumbers } from '../../pdf/lookups';
+import { lookupItems, lookupName, lookupNumbers } from '../../pdf/lookups';
 import type { OperationContext } from '../../runtime/OperationContext';
 import { recompressImage } from './recompressImage';
 
@@ -60,8 +60,11 @@ function toleratesJpeg(image: PDFStream): boolean {
   const hasMatte = lookupNumbers(mask?.dict, 'Matte').length > 0;
   const keepsTransparency =
     !hasColorKey && (!hasMatte || displayColorSpace?.channelCount === RGB_CHANNEL_COUNT);
+  // Readers convert Lab colours differently, so any one conversion changes them for the others.
+  const isLab = lookupItems(image.dict, 'ColorSpace')[0] === PDFName.of('Lab');
   return (
     isContinuousTone &&
+    !isLab &&
     keepsTransparency &&
     image.getContentsSize() >= MIN_IMAGE_BYTES &&
     !findSizeError(description)

@@ -3,6 +3,8 @@ import { zlibSync } from 'fflate';
 import { getBytesPerRow, type Raster } from './Raster';
 
 const UP_FILTER = 2;
+// Filtered rows have few long matches, so a thorough search or a large hash table gains little.
+const DEFLATE_OPTIONS = { level: 1, mem: 0 } as const;
 
 /** Returns data that is valid both as a PNG's IDAT and as a Flate stream with a PNG predictor. */
 export function deflateRaster(raster: Raster): Uint8Array {
@@ -18,5 +20,5 @@ export function deflateRaster(raster: Raster): Uint8Array {
       rows[offset + rowIndex + 1] = samples[offset] - samples[offset - bytesPerRow];
     }
   }
-  return zlibSync(rows, { level: 1 });
+  return zlibSync(rows, DEFLATE_OPTIONS);
 }

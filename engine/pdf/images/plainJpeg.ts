@@ -67,11 +67,15 @@ export async function scaleJpeg(
     segments: segments.filter(({ marker }) => marker !== JPEG_MARKER.exif),
     scans,
   });
-  const bitmap = await imageCodec
-    .decodeImage(jpeg, { resizeWidth: width, resizeHeight: height, resizeQuality: 'high' })
-    .catch((error: unknown) => {
-      throw new AppError('damagedImage', String(error));
-    });
+  // Drawing scales bilinearly, which is faster but skips pixels below half the size.
+  const sourceWidth = readJpegLayout({ segments, scans })?.width ?? width;
+  const resizeOptions: ImageBitmapOptions =
+    sourceWidth > 2 * width
+      ? { resizeWidth: width, resizeHeight: height, resizeQuality: 'medium' }
+      : {};
+  const bitmap = await imageCodec.decodeImage(jpeg, resizeOptions).catch((error: unknown) => {
+    throw new AppError('damagedImage', String(error));
+  });
   const context = createCanvasContext(width, height);
   // The missing rows of a truncated JPEG are transparent, and would be encoded as black.
   context.fillStyle = 'white';

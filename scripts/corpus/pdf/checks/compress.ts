@@ -9,8 +9,8 @@ import { findProtectionProblems, findQpdfProblems } from '../qpdf';
 import { readPdfFeatures } from '../readPdfFeatures';
 
 const MAX_PAGE_COUNT = 12;
-// Resampling moves the edges inside an image by a fraction of a pixel.
-const MAX_DIFFERENCE_RATIO = 0.02;
+// JPEG halves the resolution of colour, which shows in the corpus's synthetic test patterns.
+const MAX_DIFFERENCE_RATIO = 0.05;
 
 export const check: PdfCheck = {
   target: 1,
