@@ -9,6 +9,7 @@ import { previewCompressionHandler } from './compress/previewCompressionHandler'
 import { copyProtectionHandler } from './copy-protection/copyProtectionHandler';
 import { cropPagesHandler } from './crop/cropPagesHandler';
 import { detectDocumentEdgesHandler } from './detect-edges/detectDocumentEdgesHandler';
+import { diagnoseDocumentHandler } from './diagnose/diagnoseDocumentHandler';
 import { extractTextHandler } from './extract-text/extractTextHandler';
 import { extractEmbeddedResourcesHandler } from './extract/extractEmbeddedResourcesHandler';
 import { listEmbeddedResourcesHandler } from './extract/listEmbeddedResourcesHandler';
@@ -60,8 +61,9 @@ export const workerHandlers: OperationHandler[] = [
   findHiddenDataHandler,
   readPageSizesHandler,
   renderWatermarkHandler,
-  // Extract and Compress
+  // Extract, Compress and Diagnostics
   compressDocumentHandler,
+  diagnoseDocumentHandler,
   extractEmbeddedResourcesHandler,
   listEmbeddedResourcesHandler,
   previewCompressionHandler,

@@ -7,7 +7,9 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Merge from 'lucide-react-native/icons/merge';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import Scissors from 'lucide-react-native/icons/scissors';
+import Shrink from 'lucide-react-native/icons/shrink';
 import Stamp from 'lucide-react-native/icons/stamp';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Tags from 'lucide-react-native/icons/tags';
 import Type from 'lucide-react-native/icons/type';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
@@ -37,16 +39,19 @@ export const TOOL_CATALOG: Record<(typeof TOOL_SECTIONS)[number], CatalogEntry[]
     // Pages and contents
     { id: 'merge', icon: Merge, pathname: '/tools/merge' },
     { id: 'split', icon: Scissors, pathname: '/tools/split' },
+    { id: 'extract', icon: Images, pathname: '/tools/extract' },
   ],
   optimize: [
     // Size, text and fonts
     { id: 'ocr', icon: ScanText, pathname: '/tools/ocr' },
     { id: 'fonts', icon: Type, pathname: '/tools/fonts' },
+    { id: 'compress', icon: Shrink, pathname: '/tools/compress' },
   ],
   pro: [
     // The one-time purchase
     { id: 'autoTag', icon: Tags, pathname: '/tools/auto-tag' },
     { id: 'protect', icon: LockKeyhole, pathname: '/tools/protect' },
+    { id: 'diagnostics', icon: Stethoscope, pathname: '/tools/diagnostics' },
     { id: 'watermark', icon: Stamp, pathname: '/tools/watermark' },
     { id: 'crop', icon: Crop, pathname: '/tools/crop' },
     { id: 'sanitize', icon: Eraser, pathname: '/tools/sanitize' },
