@@ -28,7 +28,7 @@ export function fitValueToField(field: FormField, key: string, value: string): s
 }
 
 /** `dateFormat` is in Acrobat's notation. Without one, the device's region decides. */
-export function formatDate(isoDate: string, dateFormat: string | null): string {
+function formatDate(isoDate: string, dateFormat: string | null): string {
   const date = parseISO(isoDate);
   if (!isValid(date)) {
     return isoDate;

@@ -5,7 +5,7 @@ import type { Point, Size } from '../geometry/shapes';
 
 /** At this width, 8-point print is legible on a phone. */
 const MIN_CROP_WIDTH_PT = 300;
-const CONTEXT_WIDTH_PT = 120;
+const CONTEXT_WIDTH_PT = 190;
 const MAX_SCALE = 1.6;
 /** Labels mostly stand to the left of a field, so that side gets more of the free space. */
 const LEFT_SHARE = 0.7;

@@ -7,6 +7,7 @@ import { importTestFile, startTestRuntime } from '../../../test/testRuntime';
 async function openFillEditor() {
   const runtime = await startTestRuntime();
   const document = await importTestFile(runtime, await createApplicationPdf());
+  await runtime.indexer.waitUntilIndexed(document.id);
   await renderApp(runtime.services, `/documents/${document.id}/fill`);
 }
 

@@ -11,7 +11,7 @@ export const useProfileMessages = defineMessages('profile', {
     duplicateKey: 'Your profile already has this detail.',
     entryName: 'Name of the detail',
     introduction: 'Autofill puts these details into forms for you. They stay on this phone.',
-    invalidDate: 'Enter a real date in the past, with four digits for the year.',
+    invalidDate: 'Enter a real date of birth, with four digits for the year.',
     month: 'Month',
     nameHint: 'First and last name come from your full name. Type them only to correct them.',
     personal: 'About you',
@@ -29,7 +29,7 @@ export const useProfileMessages = defineMessages('profile', {
     duplicateKey: 'Tu perfil ya tiene este dato.',
     entryName: 'Nombre del dato',
     introduction: 'Con estos datos se rellenan tus formularios. No salen de este teléfono.',
-    invalidDate: 'Escribe una fecha real y pasada, con cuatro cifras para el año.',
+    invalidDate: 'Escribe una fecha de nacimiento real, con cuatro cifras para el año.',
     month: 'Mes',
     nameHint:
       'El nombre y los apellidos salen del nombre completo. Escríbelos solo para corregirlos.',

@@ -1,6 +1,6 @@
 import { xor } from 'es-toolkit';
 import Circle from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
+import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
 import type { ReactElement } from 'react';
@@ -16,7 +16,7 @@ import { FieldLabel } from './FieldLabel';
 
 const ICONS_BY_ROLE = {
   checkbox: { on: SquareCheckBig, off: Square },
-  radio: { on: CircleDot, off: Circle },
+  radio: { on: CircleCheckBig, off: Circle },
 };
 
 /** A checkbox, a radio group or a list. Tapping a selected option clears it. */
