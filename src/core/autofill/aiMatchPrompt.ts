@@ -1,7 +1,8 @@
 import { escapeRegExp } from 'es-toolkit';
 import { z } from 'zod';
 
-import { estimatePromptTokens, estimateTokens } from '../ai/tokenEstimates';
+import { groupByTokens } from '../ai/textSplitting';
+import { estimatePromptTokens } from '../ai/tokenEstimates';
 import type { FormField } from '../entities/FormField';
 import { toSingleLine } from '../toSingleLine';
 
@@ -9,7 +10,7 @@ const MAX_FIELD_NAME_LENGTH = 200;
 /** A shorter value, such as an initial, occurs in any text. */
 const MIN_REDACTED_LENGTH = 2;
 
-export interface NumberedField {
+interface NumberedField {
   fieldNumber: number;
   readableName: string;
 }
@@ -51,16 +52,7 @@ export function createAiMatchPrompts(
   ].join('\n');
   const instructionTokenCount = estimatePromptTokens([{ role: 'user', content: instructions }]);
 
-  const prompts: string[] = [];
-  let tokenCount = Infinity;
-  for (const { fieldNumber, readableName } of fields) {
-    const line = `\n${fieldNumber}. ${readableName}`;
-    if (tokenCount + estimateTokens(line) > maxPromptTokens) {
-      prompts.push(instructions);
-      tokenCount = instructionTokenCount;
-    }
-    prompts[prompts.length - 1] += line;
-    tokenCount += estimateTokens(line);
-  }
-  return prompts;
+  const lines = fields.map(({ fieldNumber, readableName }) => `\n${fieldNumber}. ${readableName}`);
+  const groups = groupByTokens(lines, maxPromptTokens - instructionTokenCount, (line) => line);
+  return groups.map((group) => instructions + group.join(''));
 }

@@ -3,13 +3,12 @@ import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import type { ReactElement } from 'react';
 
 import { AiErrorNotice } from '../../../components/ai/AiErrorNotice';
-import { useAiConsent } from '../../../components/ai/useAiConsent';
+import { useAiTask } from '../../../components/ai/useAiTask';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { ProgressCard } from '../../../components/ProgressCard';
 import { ScreenFooter } from '../../../components/Screen';
 import type { AIProvider } from '../../../core/entities/AIProvider';
-import { useCancellableTask } from '../../../hooks/useCancellableTask';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useCommonMessages } from '../../../i18n/useCommonMessages';
 import { proposeFieldMatches } from '../../../use-cases/ai/proposeFieldMatches';
@@ -24,17 +23,10 @@ export function AiMatchRequest({
   const t = useFillMessages();
   const common = useCommonMessages();
   const runtime = useRuntime();
-  const confirmConsent = useAiConsent();
   const { fields, changes } = props.form;
-  const request = useCancellableTask((providerId: string, controls) =>
-    proposeFieldMatches(runtime, { fields, changes, providerId, ...controls }),
+  const request = useAiTask(provider, (options) =>
+    proposeFieldMatches(runtime, { fields, changes, ...options }),
   );
-
-  async function startRequest(): Promise<void> {
-    if (await confirmConsent(provider)) {
-      request.start(provider.id);
-    }
-  }
 
   function renderActions(): ReactElement {
     if (request.isPending) {
@@ -47,14 +39,10 @@ export function AiMatchRequest({
     }
     if (request.error) {
       return (
-        <AiErrorNotice
-          error={request.error}
-          providerId={provider.id}
-          onRetry={() => void startRequest()}
-        />
+        <AiErrorNotice error={request.error} providerId={provider.id} onRetry={request.start} />
       );
     }
-    return <Button label={t('aiMatchStart')} onPress={() => void startRequest()} />;
+    return <Button label={t('aiMatchStart')} onPress={request.start} />;
   }
 
   if (request.data?.length === 0) {
