@@ -1,4 +1,4 @@
-import { PDFHexString, PDFNumber, PDFRef, PDFString } from '@cantoo/pdf-lib';
+import { PDFHexString, PDFName, PDFNumber, PDFRef, PDFString } from '@cantoo/pdf-lib';
 import { expect, test } from '@playwright/test';
 import fc from 'fast-check';
 
@@ -221,6 +221,10 @@ test.describe('the pdf-lib patch', () => {
       '1.5',
       '1000000000000000000000',
     ]);
+  });
+
+  test('still pools a name with its escaped spelling', () => {
+    expect(PDFName.of('A#20B')).toBe(PDFName.of('A B'));
   });
 
   test('still pools references by object and generation number', () => {

@@ -16,6 +16,7 @@ import { ObjectSerializer, type StringEncrypter } from './ObjectSerializer';
 
 const OBJECTS_PER_OBJECT_STREAM = 500;
 const FAST_DEFLATE = { level: 1 } as const;
+const MIN_COMPRESSED_TABLE_BYTES = 1024;
 const FILE_ID_BYTES = 16;
 const ENTRY_TYPE = { uncompressed: 1, compressed: 2 };
 // The type, the offset or object stream number, and the index in the object stream.
@@ -196,9 +197,11 @@ export class FileWriter {
       }
     }
 
-    const bytes = zlibSync(new Uint8Array(entries.buffer), FAST_DEFLATE);
+    const table = new Uint8Array(entries.buffer);
+    const isCompressed = table.length >= MIN_COMPRESSED_TABLE_BYTES;
+    const bytes = isCompressed ? zlibSync(table, FAST_DEFLATE) : table;
     this.syntax.writeText(`<</Type /XRef/Size ${size}/W ${ENTRY_WIDTHS}${trailerEntries}`);
-    this.syntax.writeText(`/Filter /FlateDecode/Length ${bytes.length}>>`);
+    this.syntax.writeText(`${isCompressed ? '/Filter /FlateDecode' : ''}/Length ${bytes.length}>>`);
     this.writeStreamData(bytes);
   }
 
