@@ -4,6 +4,7 @@ import { z } from 'zod';
 import type { PdfOnDisk } from './PdfOnDisk';
 import { runQpdf } from './qpdf';
 
+const QPDF_ERROR_STATUS = 2;
 const REFERENCE_PATTERN = /\d+ \d+ R/;
 
 const outlineItemSchema = z.object({
@@ -15,9 +16,13 @@ const outlineItemSchema = z.object({
 });
 
 const qpdfJsonSchema = z.object({
-  acroform: z.object({
-    fields: z.array(z.object({ fullname: z.string(), fieldtype: z.string(), value: z.unknown() })),
-  }),
+  acroform: z
+    .object({
+      fields: z.array(
+        z.object({ fullname: z.string(), fieldtype: z.string(), value: z.unknown() }),
+      ),
+    })
+    .default({ fields: [] }),
   attachments: z.record(z.string(), z.unknown()),
   outlines: z.array(outlineItemSchema),
   pages: z.array(z.object({ object: z.string() })),
@@ -35,11 +40,16 @@ export interface PdfFeatures {
 }
 
 export function readPdfFeatures(pdf: PdfOnDisk): PdfFeatures {
-  const keys = ['acroform', 'attachments', 'outlines', 'pages', 'qpdf'].map(
-    (key) => `--json-key=${key}`,
-  );
-  const json = runQpdf(pdf, ['--json=2', ...keys]).stdout.toString();
-  // qpdf 11.3 copies numbers such as "00.5" into its last section, which is then not valid JSON.
+  const options = [
+    '--json=2',
+    ...['attachments', 'outlines', 'pages', 'qpdf'].map((key) => `--json-key=${key}`),
+  ];
+  const result = runQpdf(pdf, [...options, '--json-key=acroform']);
+  // qpdf 11.3 fails to list fields when a page has a null annotation.
+  const json = (
+    result.status === QPDF_ERROR_STATUS ? runQpdf(pdf, options) : result
+  ).stdout.toString();
+  // The last section holds every object. It is only searched, which is faster than parsing it.
   const [summaryJson, objectsJson] = json.split(',\n  "qpdf": [');
   const { acroform, attachments, outlines, pages } = qpdfJsonSchema.parse(
     JSON.parse(`${summaryJson}}`),
