@@ -16,7 +16,7 @@ interface CrossReferenceEntry {
   objectStreamNumber?: number;
 }
 
-export type EntriesByObjectNumber = Map<number, CrossReferenceEntry>;
+type EntriesByObjectNumber = Map<number, CrossReferenceEntry>;
 
 interface CrossReference {
   entries: EntriesByObjectNumber;
