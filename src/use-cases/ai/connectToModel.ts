@@ -50,7 +50,7 @@ async function loadContextLength(
   signal: AbortSignal | undefined,
 ): Promise<number | undefined> {
   const modelKey = `${connection.baseUrl} ${connection.model}`;
-  if (isLocalServer(connection) || contextLengthsByModel.get(modelKey) === undefined) {
+  if (isLocalServer(connection) || !contextLengthsByModel.has(modelKey)) {
     const contextLength = await services.chatProvider.getContextLength(connection, signal);
     contextLengthsByModel.set(modelKey, contextLength);
   }
