@@ -18,7 +18,7 @@ const chatRequestSchema = z.object({
   messages: z.array(z.object({ content: z.string() })),
 });
 
-export interface RecordedRequest {
+interface RecordedRequest {
   path: string;
   authorization: string | undefined;
   body: unknown;

@@ -1,5 +1,6 @@
 import { FAKE_API_KEY } from '../dev/fake-provider/fakeModels';
 import { findFreePort } from '../test/findFreePort';
+import { createPagePhoto } from '../test/fixtures/createPagePhoto';
 import { createTextPdf } from '../test/fixtures/createTextPdf';
 import { readPageTexts } from '../test/readers/pdfjs';
 import { addProvider, expect, test } from './support/aiTest';
@@ -82,6 +83,32 @@ test('a stopped question can be retried', async ({ app, provider }) => {
   await app.tapButton('Retry');
 
   await expect(app.getByText('It is 1,900 euros.')).toBeVisible();
+});
+
+test('a scan can be asked about after Run OCR', async ({ app, provider }) => {
+  const photo = createPagePhoto({
+    tiltDegrees: 0,
+    turnDegrees: 0,
+    fontSizeMm: 8,
+    lines: ['The deposit is refundable.'],
+  });
+  const scan = await createTextPdf([''], {
+    customize: async (pdf) =>
+      pdf
+        .getPage(0)
+        .drawImage(await pdf.embedJpg(Uint8Array.from(photo.bytes)), { width: 612, height: 792 }),
+  });
+  await addProvider(app, provider.baseUrl);
+  await app.openFile(scan);
+  await app.tapButton('AI');
+  await app.tapButton(/^Chat/);
+  await app.getByText('No readable text; run OCR first').waitFor();
+
+  await app.tapButton('Run OCR');
+  await sendQuestion(app, 'What about the deposit?');
+  await app.tapButton('Allow');
+
+  await expect(app.getByText(/deposit is refundable/)).toBeVisible();
 });
 
 test('a provider passes Test with a key and a model from its list', async ({ app, provider }) => {

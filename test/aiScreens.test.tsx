@@ -1,17 +1,28 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { setStringAsync } from 'expo-clipboard';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Image } from 'react-native';
 
 import { createFakeServices } from './fakes/createFakeServices';
 import { renderApp } from './renderApp';
 import { askQuestion, startAiRuntime } from './startAiRuntime';
 
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
+
 async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
 }
 
 async function openDocumentScreen(screenName) {
   const { runtime, documentId } = await startAiRuntime(['Cover', 'The rent is 950 euros.']);
   await renderApp(runtime.services, `/documents/${documentId}/${screenName}`);
+}
+
+async function openChatWithAnswer(answer) {
+  const context = await startAiRuntime(['Rent']);
+  context.chatProvider.createReply = () => answer;
+  await askQuestion(context, 'Rent?');
+  await renderApp(context.runtime.services, `/documents/${context.documentId}/chat`);
 }
 
 it('shows the errors of an incomplete provider form', async () => {
@@ -32,12 +43,26 @@ it('answers a question with a page chip', async () => {
   expect(await screen.findByRole('button', { name: 'Page 2' })).toBeOnTheScreen();
 });
 
-it('shows an image in an answer as its description', async () => {
-  const context = await startAiRuntime(['Rent']);
-  context.chatProvider.createReply = () => '![Chart](http://127.0.0.1:9/chart.png)';
-  await askQuestion(context, 'Rent?');
+it('copies an answer', async () => {
+  await openChatWithAnswer('It is 950 euros.');
 
-  await renderApp(context.runtime.services, `/documents/${context.documentId}/chat`);
+  await pressButton('Copy');
+
+  await screen.findByText('Copied');
+  expect(setStringAsync).toHaveBeenCalledWith('It is 950 euros.');
+});
+
+it('clears a chat after a confirmation', async () => {
+  await openChatWithAnswer('It is 950 euros.');
+
+  await pressButton('Clear chat');
+  await pressButton('Clear');
+
+  expect(await screen.findByText('What is this about?')).toBeOnTheScreen();
+});
+
+it('shows an image in an answer as its description', async () => {
+  await openChatWithAnswer('![Chart](http://127.0.0.1:9/chart.png)');
 
   expect(await screen.findByText('Chart')).toBeOnTheScreen();
   expect(screen.UNSAFE_queryAllByType(Image)).toEqual([]);

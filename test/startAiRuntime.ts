@@ -5,7 +5,7 @@ import { addTestProvider } from './addTestProvider';
 import { createFakeServices } from './fakes/createFakeServices';
 import { startRuntimeWithoutEngine, startTestRuntime, type TestRuntime } from './testRuntime';
 
-export interface AiTestContext {
+interface AiTestContext {
   runtime: TestRuntime;
   documentId: string;
   providerId: string;

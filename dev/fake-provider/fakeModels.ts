@@ -1,9 +1,9 @@
 import { composeReply } from './composeReply';
 
-export const FAKE_CONTEXT_LENGTH = 4096;
+const FAKE_CONTEXT_LENGTH = 4096;
 export const FAKE_API_KEY = 'fake-key-0123456789';
 
-export interface ModelInput {
+interface ModelInput {
   /** The content of each message. */
   contents: string[];
   apiKey: string | undefined;
@@ -19,7 +19,7 @@ export interface FakeResponse {
 }
 
 /** Counts as cl100k_base does: 0.25 tokens per ASCII character and 1.1 per Chinese character. */
-export function countTokens(text: string): number {
+function countTokens(text: string): number {
   const otherText = text.replace(/[\n -~]/g, '');
   return Math.ceil((text.length - otherText.length) / 4 + Buffer.byteLength(otherText) * 0.37);
 }

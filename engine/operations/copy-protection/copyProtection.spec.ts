@@ -4,7 +4,8 @@ import { createProtectedPdf, createTextPdf } from '../../../test/fixtures/create
 import { readPageTexts } from '../../../test/readers/pdfjs';
 
 test('protects a PDF with the password of another', { tag: '@webkit' }, async ({ engine }) => {
-  const inputFiles = [await createProtectedPdf(['Source']), await createTextPdf(['Summary'])];
+  const source = { ...(await createProtectedPdf(['Source'])), password: 'user' };
+  const inputFiles = [source, await createTextPdf(['Summary'])];
 
   const { outputFiles } = await engine.run(copyProtection, inputFiles, {});
 

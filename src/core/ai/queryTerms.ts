@@ -33,8 +33,8 @@ export function getQueryTerms(question: string): string[] {
 
 function getWordTerms(word: string): string[] {
   const paddedTerms = getNgrams(` ${word} `, 4);
-  // Each padded term of a short word holds a space, which "(VAT)" or "12%" would not match.
-  return word.length === 2 || word.length === 3 ? [word, ...paddedTerms] : paddedTerms;
+  // The word itself also matches between punctuation, as in "(VAT)" or "12%".
+  return word.length > 1 ? [word, ...paddedTerms] : paddedTerms;
 }
 
 function getNgrams(text: string, size: number): string[] {

@@ -11,7 +11,7 @@ const BM25_B = 0.75;
 /** Bounds the work on a long document. The terms that it excludes are the least informative. */
 const MAX_SCORED_MATCH_COUNT = 20_000;
 
-export interface ChunkRanking {
+interface ChunkRanking {
   /** The best first. */
   chunkIds: number[];
   /** The terms that occur in the document, with their inverse document frequency. */

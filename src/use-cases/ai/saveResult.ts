@@ -2,7 +2,7 @@ import { createResultHtml, createResultText, type AiResult } from '../../core/ai
 import { toTitle, toUniqueTitle, type Document } from '../../core/entities/Document';
 import { copyProtection } from '../../core/operations/copyProtection';
 import type { LocalFile } from '../../core/ports/FileStore';
-import { getRegionalPageSize, layOutImagePage } from '../../core/scan/pageLayout';
+import { getRegionalPageSize, PAPER_SIZES } from '../../core/scan/pageLayout';
 import type { OutputFile } from '../../engine-client/EngineClient';
 import { runOnDocuments } from '../documents/runOnDocuments';
 import { summarizePdf } from '../documents/summarizePdf';
@@ -28,10 +28,7 @@ export function saveResultAsPdf(
 ): Promise<Document> {
   const { createId, fileStore, printer, systemSettings } = runtime.services;
   const { documents, files } = runtime.storage;
-  const paperSize = layOutImagePage(
-    { width: 1, height: 2 },
-    getRegionalPageSize(systemSettings.getLocale().regionCode),
-  ).size;
+  const paperSize = PAPER_SIZES[getRegionalPageSize(systemSettings.getLocale().regionCode)];
   return files.withTempDirectory(async (directoryUri) => {
     const source = documents.getDocument(sourceDocumentId);
     // The system's print engine has the fonts and the shaping for every script.

@@ -21,7 +21,7 @@ const LEVEL_PROGRESS_SHARE = 0.85;
 /** Notes longer than this share of their text would take too many paid levels to converge. */
 const MAX_NOTE_LENGTH_RATIO = 0.8;
 
-export interface SummaryRequest extends SummaryOptions, ModelOptions {
+interface SummaryRequest extends SummaryOptions, ModelOptions {
   onProgress?: (fraction: number) => void;
   /** Receives each finished note. Pass it to a retry, which then requests only the others. */
   notesByPrompt?: Map<string, string>;

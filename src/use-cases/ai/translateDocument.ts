@@ -29,7 +29,7 @@ export interface PageTranslation {
   state: TranslationState;
 }
 
-export interface TranslationRequest extends TranslationKey, ModelOptions {
+interface TranslationRequest extends TranslationKey, ModelOptions {
   /** Translates only this page. */
   pageIndex?: number;
   /** Pages with the same text share one request and one state. */

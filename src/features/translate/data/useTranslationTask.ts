@@ -19,7 +19,7 @@ export interface StoredTranslation extends TranslationKey {
 }
 
 /** `start` takes the index of one page, or undefined for all that remain. */
-export interface TranslationTask extends CancellableTask<number | undefined, void> {
+interface TranslationTask extends CancellableTask<number | undefined, void> {
   /** The stored pages, with the changes since they were loaded. */
   pages: PageTranslation[];
   deleteTranslation: () => void;
