@@ -4,6 +4,7 @@ import { listAnnotationsHandler } from './annotate/listAnnotationsHandler';
 import { listTextLinesHandler } from './annotate/listTextLinesHandler';
 import { renderTextPreviewHandler } from './annotate/renderTextPreviewHandler';
 import { writeAnnotationsHandler } from './annotate/writeAnnotationsHandler';
+import { compareDocumentsHandler } from './compare/compareDocumentsHandler';
 import { compressDocumentHandler } from './compress/compressDocumentHandler';
 import { previewCompressionHandler } from './compress/previewCompressionHandler';
 import { copyProtectionHandler } from './copy-protection/copyProtectionHandler';
@@ -39,6 +40,7 @@ import { createZipHandler } from './zip/createZipHandler';
 
 /** The operations that run in a Worker. */
 export const workerHandlers: OperationHandler[] = [
+  compareDocumentsHandler,
   createZipHandler,
   extractTextHandler,
   createReadOnlyCopyHandler,

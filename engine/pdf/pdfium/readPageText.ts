@@ -67,15 +67,21 @@ function readContentText({ pdfium }: PdfiumPage, textPage: number): PageTextCont
 }
 
 function readAnnotationTexts(page: PdfiumPage): string[] {
-  const { pdfium, handle } = page;
-  const annotationCount = pdfium.FPDFPage_GetAnnotCount(handle);
-  const texts: string[] = [];
-  for (let index = 0; index < annotationCount; index += 1) {
-    const annotation = pdfium.FPDFPage_GetAnnot(handle, index);
-    texts.push(readAnnotationText(page, annotation));
-    pdfium.FPDFPage_CloseAnnot(annotation);
-  }
+  const texts = mapAnnotations(page, (annotation) => readAnnotationText(page, annotation));
   return texts.filter((text) => text.trim() !== '');
+}
+
+/** Calls `callback` with the FPDF_ANNOTATION handle of each of the page's annotations. */
+export function mapAnnotations<Result>(
+  { pdfium, handle }: PdfiumPage,
+  callback: (annotation: number) => Result,
+): Result[] {
+  return Array.from({ length: pdfium.FPDFPage_GetAnnotCount(handle) }, (_, index) => {
+    const annotation = pdfium.FPDFPage_GetAnnot(handle, index);
+    const result = callback(annotation);
+    pdfium.FPDFPage_CloseAnnot(annotation);
+    return result;
+  });
 }
 
 /** Returns the value of a field or the comment of an annotation, or '' when readers show none. */
