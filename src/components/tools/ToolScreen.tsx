@@ -33,6 +33,8 @@ interface ToolScreenProps<Options, Details> {
   confirmRun?: (options: Options) => Promise<Options | undefined>;
   /** The tool's own figures on the result screen. */
   renderResult?: (result: ToolResult<Details>) => ReactNode;
+  /** Replaces the result screen, for a tool whose result is a view and not a file. */
+  renderResultScreen?: (result: ToolResult<Details>) => ReactElement;
 }
 
 /** The scaffold of every tool: source, options, Run, progress with Cancel, and the result. */
@@ -54,6 +56,7 @@ function UnlockedToolScreen<Options, Details>({
   children,
   confirmRun,
   renderResult,
+  renderResultScreen,
 }: ToolScreenProps<Options, Details>): ReactElement {
   const t = useToolMessages();
   const common = useCommonMessages();
@@ -70,6 +73,9 @@ function UnlockedToolScreen<Options, Details>({
     return { inputs: documents, result };
   });
 
+  if (job.data && renderResultScreen) {
+    return renderResultScreen(job.data.result);
+  }
   if (job.data) {
     return (
       <ToolResultScreen title={title} {...job.data} onReset={job.reset}>

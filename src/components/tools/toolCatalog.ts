@@ -1,6 +1,7 @@
 import type { Href } from 'expo-router';
 import Crop from 'lucide-react-native/icons/crop';
 import Eraser from 'lucide-react-native/icons/eraser';
+import FileDiff from 'lucide-react-native/icons/file-diff';
 import FileType from 'lucide-react-native/icons/file-type';
 import Images from 'lucide-react-native/icons/images';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
@@ -48,6 +49,7 @@ export const TOOL_CATALOG: Record<(typeof TOOL_SECTIONS)[number], CatalogEntry[]
     { id: 'compress', icon: Shrink, pathname: '/tools/compress' },
   ],
   pro: [
+    { id: 'compare', icon: FileDiff, pathname: '/tools/compare' },
     // The one-time purchase
     { id: 'autoTag', icon: Tags, pathname: '/tools/auto-tag' },
     { id: 'protect', icon: LockKeyhole, pathname: '/tools/protect' },

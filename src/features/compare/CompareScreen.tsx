@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import { Notice } from '../../components/Notice';
+import { ToolScreen } from '../../components/tools/ToolScreen';
+import { useToolNames } from '../../components/tools/useToolNames';
+import { useToolSource } from '../../components/tools/useToolSource';
+import { compareTool } from '../../use-cases/tools/compareTool';
+import { ComparisonScreen } from './ComparisonScreen';
+import { useCompareMessages } from './useCompareMessages';
+
+export function CompareScreen(): ReactElement {
+  const t = useCompareMessages();
+  const toolNames = useToolNames();
+  const source = useToolSource();
+  return (
+    <ToolScreen
+      tool={compareTool}
+      title={toolNames('compare')}
+      source={source}
+      options={{}}
+      renderResultScreen={({ details }) => <ComparisonScreen comparison={details} />}
+    >
+      <Notice message={t('orderHint')} />
+    </ToolScreen>
+  );
+}
