@@ -20,13 +20,22 @@ export class FileTransfer {
     this.callApp = callApp;
   }
 
-  readInput(inputIndex: number, sizeBytes: number): Promise<Uint8Array<ArrayBuffer>> {
+  readInput(
+    inputIndex: number,
+    position: number,
+    length: number,
+  ): Promise<Uint8Array<ArrayBuffer>> {
     return this.measureTime(async () => {
-      const bytes = new Uint8Array(sizeBytes);
+      const bytes = new Uint8Array(length);
       const pendingReads: Promise<unknown>[] = [];
-      for (let position = 0; position < sizeBytes; position += CHUNK_SIZE_BYTES) {
-        const reply = this.callApp({ method: 'readInput', inputIndex, position });
-        pendingReads.push(reply.then((data) => bytes.set(Uint8Array.fromBase64(data), position)));
+      for (let offset = 0; offset < length; offset += CHUNK_SIZE_BYTES) {
+        const reply = this.callApp({
+          method: 'readInput',
+          inputIndex,
+          position: position + offset,
+          length: Math.min(CHUNK_SIZE_BYTES, length - offset),
+        });
+        pendingReads.push(reply.then((data) => bytes.set(Uint8Array.fromBase64(data), offset)));
         await waitForCapacity(pendingReads);
       }
       await Promise.all(pendingReads);

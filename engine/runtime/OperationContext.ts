@@ -13,6 +13,8 @@ export interface InputFile {
   password: string | undefined;
   /** The bytes are cached and shared between requests: never modify or transfer them. */
   readBytes(): Promise<Uint8Array<ArrayBuffer>>;
+  /** Reads without the cache, for a file too large to hold in memory. Stops at the file's end. */
+  readRange(position: number, length: number): Promise<Uint8Array<ArrayBuffer>>;
 }
 
 /** What the thread that runs an operation provides to it. */

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 
 import { AppError, toAppError } from '../../src/core/AppError';
@@ -90,7 +91,9 @@ export class OperationRunner {
         name,
         sizeBytes,
         password,
-        readBytes: () => this.readCachedFile(uri, () => transfer.readInput(index, sizeBytes)),
+        readBytes: () => this.readCachedFile(uri, () => transfer.readInput(index, 0, sizeBytes)),
+        readRange: (position, length) =>
+          transfer.readInput(index, position, clamp(sizeBytes - position, 0, length)),
       }),
     );
     let lastProgressMs = performance.now();

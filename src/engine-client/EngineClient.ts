@@ -170,17 +170,18 @@ export class EngineClient {
     if (call.method === 'readAsset') {
       const uri = await this.services.assetStore.getAssetUri(call.assetName);
       const sizeBytes = (await this.services.fileStore.getFileSize(uri)) ?? 0;
-      return this.readChunk(uri, sizeBytes, call.position);
+      return this.readChunk(uri, call.position, sizeBytes);
     }
-    const { uri, name, sizeBytes } = inputFiles[call.inputIndex];
-    return this.readChunk(uri, sizeBytes, call.position).catch((error: unknown) => {
+    const { uri, name } = inputFiles[call.inputIndex];
+    const endPosition = call.position + call.length;
+    return this.readChunk(uri, call.position, endPosition).catch((error: unknown) => {
       throw new AppError('fileUnreadable', String(error), { fileName: name });
     });
   }
 
-  /** Returns an empty string past the end of the file. */
-  private async readChunk(uri: string, sizeBytes: number, position: number): Promise<string> {
-    const length = Math.min(CHUNK_SIZE_BYTES, sizeBytes - position);
+  /** Returns an empty string when `position` is not below `endPosition`. */
+  private async readChunk(uri: string, position: number, endPosition: number): Promise<string> {
+    const length = Math.min(CHUNK_SIZE_BYTES, endPosition - position);
     return length > 0 ? this.services.fileStore.readBase64(uri, position, length) : '';
   }
 

@@ -1,36 +1,23 @@
-import { Zip, ZipPassThrough } from 'fflate';
+import { ZipWriter } from '@zip.js/zip.js/index-native.js';
+import { sumBy } from 'es-toolkit';
 
 import { toUniqueFileNames } from '../../../src/core/fileNames';
 import { createZip } from '../../../src/core/operations/createZip';
 import { implementOperation } from '../../runtime/implementOperation';
+import { InputFileReader } from './InputFileReader';
+import { createByteProgress, openOutputStream } from './openOutputStream';
 
-export const createZipHandler = implementOperation(createZip, async (_options, context) => {
+export const createZipHandler = implementOperation(createZip, async (options, context) => {
   const { inputFiles } = context;
-  const entryNames = toUniqueFileNames(inputFiles.map((file) => file.name));
-  const pendingChunks: Uint8Array[] = [];
-  const zip = new Zip((error, chunk) => {
-    if (error) {
-      throw error;
-    }
-    pendingChunks.push(chunk);
-  });
-
-  async function flushChunks(): Promise<void> {
-    for (const chunk of pendingChunks.splice(0)) {
-      await context.appendToLastFile(chunk);
-    }
-  }
-
-  await context.writeFile('archive.zip', new Uint8Array());
+  const entryPaths = options.entryPaths ?? toUniqueFileNames(inputFiles.map(({ name }) => name));
+  const totalBytes = sumBy(inputFiles, (file) => file.sizeBytes);
+  const addProgress = createByteProgress(context, totalBytes);
+  const output = await openOutputStream(context, 'archive.zip', addProgress);
+  // Entries are stored, because PDFs and images are compressed already.
+  const zip = new ZipWriter(output, { level: 0 });
   for (const file of inputFiles) {
-    // Entries are stored, because PDFs and images are compressed already.
-    const entry = new ZipPassThrough(entryNames[file.index]);
-    zip.add(entry);
-    entry.push(await file.readBytes(), true);
-    await flushChunks();
-    context.reportProgress((file.index + 1) / inputFiles.length);
+    await zip.add(entryPaths[file.index], new InputFileReader(file));
   }
-  zip.end();
-  await flushChunks();
+  await zip.close();
   return {};
 });

@@ -47,7 +47,12 @@ export const appMessageSchema = z.discriminatedUnion('type', [
 ]);
 
 const fileCallSchema = z.discriminatedUnion('method', [
-  z.object({ method: z.literal('readInput'), inputIndex: z.int(), position: z.int() }),
+  z.object({
+    method: z.literal('readInput'),
+    inputIndex: z.int(),
+    position: z.int(),
+    length: z.int(),
+  }),
   z.object({ method: z.literal('readAsset'), assetName: assetNameSchema, position: z.int() }),
   z.object({ method: z.literal('appendOutput'), outputIndex: z.int(), data: z.string() }),
 ]);

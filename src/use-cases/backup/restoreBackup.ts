@@ -1,0 +1,163 @@
+import { noop } from 'es-toolkit';
+
+import { AppError, throwIfCancelled, toAppError } from '../../core/AppError';
+import { pdfSummarySchema } from '../../core/entities/Document';
+import { fontAssetSchema } from '../../core/entities/FontAsset';
+import { extractBackupEntries } from '../../core/operations/extractBackupEntries';
+import type { LocalFile } from '../../core/ports/FileStore';
+import type { Runtime } from '../Runtime';
+import { rollBackJob } from '../tools/rollBackJobs';
+import { findMissingDocuments } from './findMissingDocuments';
+import type { JobControls } from './JobControls';
+import { openBackup } from './openBackup';
+import { planRestore, type RestorePlan } from './planRestore';
+
+const EXTRACTION_PROGRESS_SHARE = 0.8;
+
+export interface RestoreResult {
+  addedDocumentCount: number;
+  /** The documents that the Library held already. */
+  skippedDocumentCount: number;
+}
+
+/**
+ * Adds what a backup holds and the Library lacks, then deletes the picked copy. Every file is
+ * extracted and verified before the first record is written. Rejects with an `AppError`.
+ */
+export async function restoreBackup(
+  runtime: Runtime,
+  file: LocalFile,
+  controls: JobControls = {},
+): Promise<RestoreResult> {
+  try {
+    return await runtime.jobQueue.runExclusive(() =>
+      runtime.storage.files.withTempDirectory((directoryUri) =>
+        restoreArchive(runtime, file, directoryUri, controls),
+      ),
+    );
+  } catch (error) {
+    throw toAppError(error);
+  } finally {
+    await runtime.services.fileStore.deleteEntry(file.uri).catch(noop);
+  }
+}
+
+async function restoreArchive(
+  runtime: Runtime,
+  pickedFile: LocalFile,
+  directoryUri: string,
+  { signal, onProgress = noop }: JobControls,
+): Promise<RestoreResult> {
+  // If the process dies, the next launch deletes the archive with the temp directory.
+  const file = { ...pickedFile, uri: `${directoryUri}backup.zip` };
+  await runtime.services.fileStore.moveFile(pickedFile.uri, file.uri);
+  const backup = await openBackup(runtime, file, signal);
+
+  // Restored documents keep their ids, so no erasure may be left to delete them at a later launch.
+  await rollBackRestores(runtime);
+  await runtime.storage.recovery.finishErasures();
+  const missingDocuments = await findMissingDocuments(runtime, backup, signal);
+  const plan = planRestore(runtime, backup.manifest, missingDocuments);
+  const { outputFiles } = await runtime.engine.run(extractBackupEntries, {
+    inputFiles: [file],
+    options: { entryPaths: [...plan.documents, ...plan.fonts].map(({ entryPath }) => entryPath) },
+    outputDirectoryUri: directoryUri,
+    signal,
+    onProgress: (fraction) => onProgress(fraction * EXTRACTION_PROGRESS_SHARE),
+  });
+
+  await commitRestore(runtime, plan, outputFiles, {
+    signal,
+    onProgress: (fraction) =>
+      onProgress(EXTRACTION_PROGRESS_SHARE + fraction * (1 - EXTRACTION_PROGRESS_SHARE)),
+  });
+  return {
+    addedDocumentCount: plan.documents.length,
+    skippedDocumentCount: backup.manifest.documents.length - plan.documents.length,
+  };
+}
+
+/** Runs as a job, so that the documents and folders are added all together or not at all. */
+async function commitRestore(
+  runtime: Runtime,
+  plan: RestorePlan,
+  files: LocalFile[],
+  controls: JobControls,
+): Promise<void> {
+  const { documents, folders, toolJobs } = runtime.storage;
+  const outputIds = [...plan.documents, ...plan.folders].map(({ id }) => id);
+  // A rollback deletes whatever has one of these ids, be it a document or a folder.
+  const usedId = outputIds.find((id) => documents.findDocument(id) ?? folders.findRecord(id));
+  if (usedId !== undefined) {
+    throw new AppError('damagedBackup', `id ${usedId} belongs to a record of another kind`);
+  }
+  const jobId = runtime.services.createId();
+  try {
+    await toolJobs.addJob({
+      id: jobId,
+      tool: 'restore',
+      inputIds: [],
+      options: {},
+      status: 'running',
+      progress: 0,
+      outputIds,
+      error: null,
+    });
+    await addDocuments(runtime, plan, files, controls);
+    await addPersonalRecords(runtime, plan, files.slice(plan.documents.length));
+    await toolJobs.updateJob(jobId, { status: 'done', progress: 1 });
+  } catch (error) {
+    // If the rollback fails too, the next launch repeats it.
+    await rollBackJob(runtime.storage, jobId, toAppError(error).code).catch(noop);
+    throw error;
+  }
+}
+
+async function addDocuments(
+  { services, storage }: Runtime,
+  { documents, folders }: RestorePlan,
+  files: LocalFile[],
+  { signal, onProgress = noop }: JobControls,
+): Promise<void> {
+  for (const folder of folders) {
+    await storage.folders.putRecord(folder);
+  }
+  for (const [index, document] of documents.entries()) {
+    throwIfCancelled(signal);
+    const pdf = { ...files[index], pdfSummary: pdfSummarySchema.parse(document) };
+    await storage.documents.createDocument(document, pdf);
+    if (document.chat) {
+      const { providerId, messages } = document.chat;
+      const thread = { id: services.createId(), documentId: document.id, providerId };
+      await storage.chats.addThread(thread, messages);
+    }
+    onProgress((index + 1) / documents.length);
+  }
+}
+
+async function addPersonalRecords(
+  { services: { fileStore }, storage }: Runtime,
+  { fonts, profileFields, signatures }: RestorePlan,
+  fontFiles: LocalFile[],
+): Promise<void> {
+  for (const [index, font] of fonts.entries()) {
+    const filePath = `fonts/${font.id}.${font.format}`;
+    const fontUri = fileStore.documentDirectoryUri + filePath;
+    // An interrupted restore can have left the file without its record.
+    await fileStore.deleteEntry(fontUri);
+    await fileStore.moveFile(fontFiles[index].uri, fontUri);
+    await storage.fonts.putRecord(fontAssetSchema.parse({ ...font, filePath }));
+  }
+  for (const signature of signatures) {
+    await storage.signatures.putRecord(signature);
+  }
+  await storage.profile.updateValue(({ fields }) => ({ fields: { ...fields, ...profileFields } }));
+}
+
+async function rollBackRestores({ storage }: Runtime): Promise<void> {
+  for (const job of await storage.toolJobs.listJobs()) {
+    if (job.tool === 'restore') {
+      await rollBackJob(storage, job.id, 'jobInterrupted');
+    }
+  }
+}
