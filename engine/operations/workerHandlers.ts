@@ -36,12 +36,20 @@ import { addTextLayerHandler } from './text-layer/addTextLayerHandler';
 import { findPagesToRecognizeHandler } from './text-layer/findPagesToRecognizeHandler';
 import { addWatermarkHandler } from './watermark/addWatermarkHandler';
 import { renderWatermarkHandler } from './watermark/renderWatermarkHandler';
+import { computeChecksumsHandler } from './zip/computeChecksumsHandler';
 import { createZipHandler } from './zip/createZipHandler';
+import { extractBackupEntriesHandler } from './zip/extractBackupEntriesHandler';
+import { readBackupHandler } from './zip/readBackupHandler';
 
 /** The operations that run in a Worker. */
 export const workerHandlers: OperationHandler[] = [
   compareDocumentsHandler,
+  // ZIP and backup
+  computeChecksumsHandler,
   createZipHandler,
+  extractBackupEntriesHandler,
+  readBackupHandler,
+
   extractTextHandler,
   createReadOnlyCopyHandler,
   fillFormHandler,

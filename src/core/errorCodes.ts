@@ -26,6 +26,11 @@ export const errorCodeSchema = z.enum([
   'replyTooLong',
   'serverUnreachable',
 
+  // Backup
+  'damagedBackup',
+  'newerBackupVersion',
+  'notBackup',
+
   // Files and storage
   'diskFull',
   'documentNotFound',
@@ -40,6 +45,7 @@ export const errorCodeSchema = z.enum([
   // Engine
   'engineCrashed',
   'engineOutdated',
+  'engineStartFailed',
   'engineWithoutWebAssembly',
   'outOfMemory',
 

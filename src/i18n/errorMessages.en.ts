@@ -40,10 +40,20 @@ export const englishErrorMessages: Record<ErrorCode, string> = {
     'Your Library was saved by a newer version of Ownleaf. Update the app to open it. Nothing has been changed.',
   revisionConflict: 'The document changed in the meantime. Please try again.',
 
+  // Backup
+  damagedBackup:
+    'This backup is damaged or incomplete, so nothing was restored. Copy it to your phone again, or choose another backup.',
+  newerBackupVersion:
+    'This backup comes from a newer version of Ownleaf. Update the app to restore it.',
+  notBackup:
+    '“{{fileName}}” is not an Ownleaf backup. Choose the ZIP file just as Ownleaf made it.',
+
   // Engine
   engineCrashed: 'The work was interrupted, possibly for lack of memory. Please try again.',
   engineOutdated:
     'The PDF tools need a newer system component. Update “Android System WebView” in Google Play, or update iOS, then reopen Ownleaf.',
+  engineStartFailed:
+    'The PDF tools did not start because your phone’s web component (WebView) is not responding. Try again, or restart your phone.',
   engineWithoutWebAssembly:
     'The PDF tools cannot run in Lockdown Mode. Exclude Ownleaf under Settings › Privacy & Security › Lockdown Mode › Configure Web Browsing, then reopen it.',
   outOfMemory: 'Your phone ran out of memory. Close other apps or try a smaller file.',

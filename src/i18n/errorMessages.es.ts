@@ -42,10 +42,20 @@ export const spanishErrorMessages: Record<ErrorCode, string> = {
     'Tu biblioteca se guardó con una versión más reciente de Ownleaf. Actualiza la app para abrirla. No se ha cambiado nada.',
   revisionConflict: 'El documento ha cambiado mientras tanto. Vuelve a intentarlo.',
 
+  // Backup
+  damagedBackup:
+    'Esta copia de seguridad está dañada o incompleta y no se ha restaurado nada. Vuelve a copiarla al teléfono o elige otra.',
+  newerBackupVersion:
+    'Esta copia de seguridad es de una versión más reciente de Ownleaf. Actualiza la app para restaurarla.',
+  notBackup:
+    '«{{fileName}}» no es una copia de seguridad de Ownleaf. Elige el archivo ZIP tal como lo creó Ownleaf.',
+
   // Engine
   engineCrashed: 'La tarea se ha interrumpido, quizá por falta de memoria. Vuelve a intentarlo.',
   engineOutdated:
     'Las herramientas de PDF necesitan un componente del sistema más reciente. Actualiza «WebView del sistema Android» en Google Play, o actualiza iOS, y vuelve a abrir Ownleaf.',
+  engineStartFailed:
+    'Las herramientas de PDF no se han iniciado porque el componente web del teléfono (WebView) no responde. Vuelve a intentarlo o reinicia el teléfono.',
   engineWithoutWebAssembly:
     'Las herramientas de PDF no funcionan en el modo de aislamiento. Excluye Ownleaf en Ajustes › Privacidad y seguridad › Modo de aislamiento › Configurar navegación web, y vuelve a abrirla.',
   outOfMemory: 'El teléfono se ha quedado sin memoria. Cierra otras apps o usa un archivo menor.',

@@ -43,6 +43,21 @@ export class ChatRepository {
     );
   }
 
+  /** Adds a whole thread, with the times of its messages, to a document that has none. */
+  async addThread(
+    thread: Omit<ChatThread, 'messages'>,
+    messages: Omit<ChatMessage, 'id'>[],
+  ): Promise<void> {
+    await this.documents.writeDerivedData(thread.documentId, (_document, database) =>
+      database.batch([
+        database.insert(chatThreads).values(thread),
+        ...messages.map((message) =>
+          database.insert(chatMessages).values({ ...message, threadId: thread.id }),
+        ),
+      ]),
+    );
+  }
+
   async deleteThread(documentId: string): Promise<void> {
     await this.documents.writeDerivedData(documentId, (_document, database) =>
       database.delete(chatThreads).where(eq(chatThreads.documentId, documentId)),

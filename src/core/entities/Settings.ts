@@ -11,6 +11,10 @@ export const settingsSchema = z.object({
   libraryLayout: z.enum(['grid', 'list']).default('grid'),
   librarySortKey: z.enum(LIBRARY_SORT_KEYS).default('updatedAt'),
 
+  // Backup
+  lastBackupAt: z.iso.datetime().nullable().default(null),
+  backupReminderDismissedAt: z.iso.datetime().nullable().default(null),
+
   // Scanning. Null follows the system's locale.
   defaultPageSize: pageSizeSchema.nullable().default(null),
   ocrLanguage: ocrLanguageSchema.nullable().default(null),

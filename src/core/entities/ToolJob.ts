@@ -4,7 +4,8 @@ export const TOOL_JOB_STATUSES = ['queued', 'running', 'done', 'failed', 'cancel
 
 export interface ToolJob {
   id: string;
-  tool: ToolId;
+  /** The restore of a backup is recorded as a job, so that it is rolled back like one. */
+  tool: ToolId | 'restore';
   inputIds: string[];
   /** Numbers and booleans only: string options can be passwords or a document's content. */
   options: Record<string, number | boolean>;
