@@ -4,6 +4,7 @@ import { readNameTreeEntries } from '../../pdf/copier/keyedTrees';
 import { deleteEntries } from '../../pdf/deleteEntries';
 import { lookupDict, lookupDicts, lookupName, lookupText } from '../../pdf/lookups';
 import { convertToStamp, removeAnnotations } from '../../pdf/removal/removeAnnotations';
+import { drawLinkBorder } from './drawLinkBorder';
 import type { SanitizeJob } from './SanitizeJob';
 
 const EXTERNAL_LINK_TYPES = new Set(['URI', 'GoToR', 'GoToE']);
@@ -27,6 +28,10 @@ export function removeLinks(job: SanitizeJob): void {
       if (!dictsWithAddress.has(link)) {
         addFinding('link');
       }
+      if (!lookupDict(link, 'AP')) {
+        drawLinkBorder(link);
+      }
+      // What a link shows is visible content, and stays.
       if (lookupDict(link, 'AP')) {
         convertToStamp(link, page);
       }

@@ -2,6 +2,7 @@ import { PDFDict, PDFName } from '@cantoo/pdf-lib';
 import { memoize } from 'es-toolkit';
 
 import type { Finding } from '../../../src/core/hiddenData';
+import { PRIVATE_DATA_KEY } from '../../pdf/annotations/pageAnnotations';
 import { deleteEntries } from '../../pdf/deleteEntries';
 import {
   decodeTextString,
@@ -24,6 +25,7 @@ const TYPES_BY_KEY = new Map<string, Finding['type']>([
   ['CreatorInfo', 'privateData'],
   ['SpiderInfo', 'privateData'],
   ['OPI', 'privateData'],
+  [PRIVATE_DATA_KEY, 'privateData'],
 ]);
 // ISO 32000-2, annex E: a vendor's key has a prefix, as in PTEX.FileName and AAPL:AKExtras.
 const VENDOR_KEY_PATTERN = /^[A-Za-z]{3,}[.:_]/;

@@ -189,6 +189,14 @@ test('removes earlier revisions with every kind off', async ({ engine }) => {
   expect(Buffer.from(outputFiles[0].bytes).includes('Secret')).toBe(false);
 });
 
+test('keeps the visible border of a removed link', async ({ engine }) => {
+  const page = '/Annots [<</Subtype /Link /Rect [10 10 60 60] /Border [0 0 2]>>]';
+
+  const { outputFiles } = await engine.run(sanitizeDocument, [createContentPdf('', { page })], {});
+
+  expect(countDarkPixels(await renderWithPdfjs(outputFiles[0]))).toBe(400);
+});
+
 test('keeps a link working when only its script is removed', async ({ engine }) => {
   const file = createPdfWithAnnotation(`/Subtype /Link /A <</S /JavaScript /Next ${ADDRESS}>>`);
 

@@ -7,6 +7,7 @@ import { ToolScreen } from '../../components/tools/ToolScreen';
 import { useToolNames } from '../../components/tools/useToolNames';
 import { useToolSource } from '../../components/tools/useToolSource';
 import { hiddenDataKindSchema } from '../../core/hiddenData';
+import { MAX_JOB_INPUT_BYTES } from '../../core/limits';
 import { sanitizeTool, type SanitizeOptions } from '../../use-cases/tools/sanitizeTool';
 import { FindingSwitches } from './components/FindingSwitches';
 import { RemovedFindings } from './components/RemovedFindings';
@@ -41,7 +42,9 @@ export function SanitizeScreen(): ReactElement {
       confirmRun={erasesOriginal ? confirmErasure : undefined}
       renderResult={({ details }) => <RemovedFindings findings={details} />}
     >
-      {document && <FindingSwitches document={document} kinds={kinds} onChange={setKinds} />}
+      {document && document.sizeBytes <= MAX_JOB_INPUT_BYTES && (
+        <FindingSwitches document={document} kinds={kinds} onChange={setKinds} />
+      )}
       <GroupedCard>
         <ReplaceOriginalRow value={replacesOriginal} onChange={setReplacesOriginal} />
       </GroupedCard>
