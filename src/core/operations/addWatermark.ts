@@ -5,15 +5,16 @@ import { defineOperation } from '../engine/defineOperation';
 import { watermarkLayoutSchema } from '../layOutWatermark';
 
 export const MAX_WATERMARK_TEXT_LENGTH = 200;
+export const DEFAULT_WATERMARK_COLOR = '#6b7280';
 
 export const watermarkContentSchema = z.object({
   /** May have several lines. Without it, the last input file is the image to stamp. */
   text: z.string().trim().min(1).max(MAX_WATERMARK_TEXT_LENGTH).optional(),
-  color: hexColorSchema.default('#4b5563'),
+  color: hexColorSchema.default(DEFAULT_WATERMARK_COLOR),
 });
 
 export const watermarkStyleSchema = watermarkLayoutSchema.extend({
-  opacity: z.number().min(0.01).max(1).default(0.3),
+  opacity: z.number().min(0.01).max(1).default(0.35),
 });
 
 export type WatermarkContent = z.infer<typeof watermarkContentSchema>;

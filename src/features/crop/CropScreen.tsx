@@ -6,6 +6,7 @@ import { ReplaceOriginalRow } from '../../components/tools/ReplaceOriginalRow';
 import { ToolScreen } from '../../components/tools/ToolScreen';
 import { useToolNames } from '../../components/tools/useToolNames';
 import { useToolSource } from '../../components/tools/useToolSource';
+import { MAX_JOB_INPUT_BYTES } from '../../core/limits';
 import { cropTool } from '../../use-cases/tools/cropTool';
 import { CropOptionsForm } from './components/CropOptionsForm';
 import { useCropForm } from './data/useCropForm';
@@ -38,7 +39,7 @@ export function CropScreen(): ReactElement {
         count > 0 && <Notice message={t('rasterized', { count })} />
       }
     >
-      {document && (
+      {document && document.sizeBytes <= MAX_JOB_INPUT_BYTES && (
         <CropOptionsForm
           document={document}
           form={form}

@@ -2,7 +2,7 @@ import { attempt } from 'es-toolkit';
 import { useState } from 'react';
 
 import {
-  watermarkContentSchema,
+  DEFAULT_WATERMARK_COLOR,
   watermarkStyleSchema,
   type WatermarkStyle,
 } from '../../../core/operations/addWatermark';
@@ -43,7 +43,7 @@ export function useWatermarkForm(pageCount: number): WatermarkFormState {
   const [fields, setFields] = useState<WatermarkFields>(() => ({
     kind: 'text',
     text: t('defaultText'),
-    color: watermarkContentSchema.parse({}).color,
+    color: DEFAULT_WATERMARK_COLOR,
     pageRangeText: '',
   }));
   const { kind, pageRangeText } = fields;

@@ -6,7 +6,7 @@ export const useWatermarkMessages = defineMessages('watermark', {
     bottom: 'Bottom',
     bottomLeft: 'Bottom left',
     bottomRight: 'Bottom right',
-    center: 'Center',
+    center: 'Centre',
     chooseFile: 'Choose from Files',
     choosePhoto: 'Choose from Photos',
     copySuffix: 'watermarked',
