@@ -1,9 +1,10 @@
 import { union } from 'es-toolkit';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import type { Document } from '../../core/entities/Document';
 import type { ToolRules } from '../../core/tools';
@@ -14,6 +15,10 @@ import { IconButton } from '../IconButton';
 import { Row } from '../Row';
 import { useToolMessages } from './useToolMessages';
 import type { ToolSource } from './useToolSource';
+
+/** A longer list is folded, so that the tool's options stay within reach. */
+const MAX_UNFOLDED_COUNT = 8;
+const FOLDED_COUNT = 3;
 
 interface ToolSourceCardProps {
   source: ToolSource;
@@ -27,6 +32,8 @@ export function ToolSourceCard({ source, rules }: ToolSourceCardProps): ReactEle
   const { documents, setDocumentIds } = source;
   const documentIds = documents.map(({ id }) => id);
   const allowsMultiple = rules.maxInputCount > 1;
+  const [showsAll, setShowsAll] = useState(false);
+  const isFolded = !showsAll && documents.length > MAX_UNFOLDED_COUNT;
 
   async function chooseDocuments(): Promise<void> {
     const pickedIds = await pickDocuments({ allowsMultiple });
@@ -84,13 +91,21 @@ export function ToolSourceCard({ source, rules }: ToolSourceCardProps): ReactEle
 
   return (
     <GroupedCard caption={t('source')} footnote={getFootnote()}>
-      {documents.map((document, index) => (
+      {documents.slice(0, isFolded ? FOLDED_COUNT : undefined).map((document, index) => (
         <DocumentRow
           key={document.id}
           document={document}
           trailing={renderButtons(document, index)}
         />
       ))}
+      {isFolded && (
+        <Row
+          icon={ChevronDown}
+          label={t('showAll', { count: documents.length })}
+          trailing={null}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
       {documents.length < rules.maxInputCount && (
         <Row
           icon={FilePlus}

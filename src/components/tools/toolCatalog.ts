@@ -2,6 +2,7 @@ import type { Href } from 'expo-router';
 import Crop from 'lucide-react-native/icons/crop';
 import Eraser from 'lucide-react-native/icons/eraser';
 import FileDiff from 'lucide-react-native/icons/file-diff';
+import FileStack from 'lucide-react-native/icons/file-stack';
 import FileType from 'lucide-react-native/icons/file-type';
 import Images from 'lucide-react-native/icons/images';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
@@ -57,6 +58,7 @@ export const TOOL_CATALOG: Record<(typeof TOOL_SECTIONS)[number], CatalogEntry[]
     { id: 'watermark', icon: Stamp, pathname: '/tools/watermark' },
     { id: 'crop', icon: Crop, pathname: '/tools/crop' },
     { id: 'sanitize', icon: Eraser, pathname: '/tools/sanitize' },
+    { id: 'batch', icon: FileStack, pathname: '/tools/batch' },
     { id: 'aiMatch', icon: WandSparkles, pathname: '/tools/ai-match' },
   ],
 };

@@ -20,6 +20,7 @@ export const useToolMessages = defineMessages('toolScaffold', {
     result: 'Result',
     run: 'Run',
     savedToLibrary: 'Saved in your Library',
+    showAll: 'Show all {{count}} documents',
     signedCopy:
       'The original has a digital signature that any change would invalidate, so your changes were saved as a copy.',
     source: 'Source',
@@ -46,6 +47,7 @@ export const useToolMessages = defineMessages('toolScaffold', {
     result: 'Resultado',
     run: 'Ejecutar',
     savedToLibrary: 'Guardado en tu biblioteca',
+    showAll: 'Mostrar los {{count}} documentos',
     signedCopy:
       'El original tiene una firma digital que cualquier cambio invalidaría, así que tus cambios se han guardado en una copia.',
     source: 'Origen',
