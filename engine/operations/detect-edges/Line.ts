@@ -1,3 +1,4 @@
+import { mapCorners, type Quadrilateral } from '../../../src/core/geometry/quadrilateral';
 import type { Point } from '../../../src/core/geometry/shapes';
 
 export interface Line {
@@ -50,4 +51,11 @@ export function getIntersectionPosition(line: Line, other: Line): number {
   const x = other.origin.x - line.origin.x;
   const y = other.origin.y - line.origin.y;
   return (x * other.direction.y - y * other.direction.x) / getTurnSine(line, other);
+}
+
+/** Returns the corners at which each of four clockwise sides starts. */
+export function intersectSides(sides: [Line, Line, Line, Line]): Quadrilateral {
+  return mapCorners(sides, (side, index) =>
+    getLinePoint(side, getIntersectionPosition(side, sides[(index + 3) % 4])),
+  );
 }

@@ -2,6 +2,7 @@ import { mapCorners, startAtTopLeft } from '../../../src/core/geometry/quadrilat
 import { toCorners, type Corners } from '../../../src/core/scan/corners';
 import { downsampleWithoutPrint } from '../../image/downsampleWithoutPrint';
 import { readPixels } from '../../image/readPixels';
+import { encloseCurledSides } from './encloseCurledSides';
 import { findEdges } from './findEdges';
 import { findLines } from './findLines';
 import { findQuadrilaterals } from './findQuadrilaterals';
@@ -28,7 +29,7 @@ export function detectDocument(photo: ImageBitmap): Corners | null {
   }
   const scaleX = photo.width / workingImage.width;
   const scaleY = photo.height / workingImage.height;
-  const corners = mapCorners(outline.corners, ({ x, y }) => ({
+  const corners = mapCorners(encloseCurledSides(outline.corners, edges), ({ x, y }) => ({
     x: (x + 0.5) * scaleX,
     y: (y + 0.5) * scaleY,
   }));

@@ -74,6 +74,22 @@ test('finds a page in any pose on any darker ground', async ({ engine }) => {
   await fc.assert(property, { seed: 4, numRuns: 15 });
 });
 
+test('includes a corner that curls outwards', async ({ engine }) => {
+  // The right edge bends out by 14 mm over the last 100 mm.
+  const underlays = range(100).map((index) => ({
+    x: 200,
+    y: 197 + index,
+    width: 10 + 0.14 * index,
+    height: 100 - index,
+    color: '#e4ddcf',
+  }));
+  const photo = createPagePhoto({ underlays, tiltDegrees: 0, turnDegrees: 0 });
+
+  const { result } = await engine.run(detectDocumentEdges, [photo], {});
+
+  expect(result.corners?.[2][0]).toBeGreaterThan(0.84);
+});
+
 test('keeps a corner that is out of view within 0-1 by default', async ({ engine }) => {
   const photo = createPagePhoto({ turnDegrees: 25, distanceMm: 320 });
 

@@ -6,7 +6,7 @@ import type { EdgeMap } from './findEdges';
 import { createLine, getLinePoint, type Line } from './Line';
 
 // Paper curls, so its edge strays from a straight line.
-const MAX_OFFSET_PX = 2;
+export const MAX_OFFSET_PX = 2;
 const MIN_ALIGNMENT = Math.cos((20 * Math.PI) / 180);
 /** The edge strength that gives half of the full support. */
 const HALF_SUPPORT_STRENGTH = 3;
@@ -29,7 +29,7 @@ export function measureSupport(line: Line, edges: EdgeMap): SupportedLine[] {
   const [startPosition, endPosition] = clipToFrame(line, edges);
   const steps: number[] = [];
   for (let position = startPosition; position < endPosition; position += 1) {
-    steps.push(findSignedStep(line, position, edges));
+    steps.push(findSignedStep(line, position, edges, MAX_OFFSET_PX));
   }
   const { origin, direction } = line;
   return [
@@ -85,12 +85,17 @@ function clipToFrame({ origin, direction }: Line, { width, height }: Size): [num
 }
 
 /** Returns the strongest parallel edge near `position`: positive when its right side is lighter. */
-function findSignedStep(line: Line, position: number, edges: EdgeMap): number {
+export function findSignedStep(
+  line: Line,
+  position: number,
+  edges: EdgeMap,
+  radius: number,
+): number {
   const { width, strength, normalX, normalY } = edges;
   const { direction } = line;
   const { x, y } = getLinePoint(line, position);
   let step = 0;
-  for (let offset = -MAX_OFFSET_PX; offset <= MAX_OFFSET_PX; offset += 1) {
+  for (let offset = -radius; offset <= radius; offset += 1) {
     const row = (y + offset * direction.x + 0.5) | 0;
     const index = row * width + ((x - offset * direction.y + 0.5) | 0);
     if (strength[index] > Math.abs(step)) {

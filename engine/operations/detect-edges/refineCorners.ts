@@ -3,14 +3,7 @@ import { maxBy, range } from 'es-toolkit';
 import { mapCorners, type Quadrilateral } from '../../../src/core/geometry/quadrilateral';
 import type { Point } from '../../../src/core/geometry/shapes';
 import { findEdgePoints, PROBE_COUNT } from './findEdgePoints';
-import {
-  createLine,
-  fitLine,
-  getDistanceToLine,
-  getIntersectionPosition,
-  getLinePoint,
-  type Line,
-} from './Line';
+import { createLine, fitLine, getDistanceToLine, intersectSides, type Line } from './Line';
 
 /** An edge point belongs to a line within this fraction of the search radius. */
 const INLIER_TOLERANCE = 0.3;
@@ -26,20 +19,20 @@ export function refineCorners(
   hiddenSideIndex: number | undefined,
 ): Quadrilateral {
   const pointsBySide = findEdgePoints(photo, corners, Math.ceil(searchRadiusPx));
-  const sides = mapCorners(
-    corners,
-    (corner, index) =>
-      fitConsensusLine(pointsBySide[index], INLIER_TOLERANCE * searchRadiusPx) ??
-      createLine(corner, corners[(index + 1) % 4]),
-  );
+  const sides = mapCorners(corners, (start, index) => {
+    const end = corners[(index + 1) % 4];
+    const line = fitConsensusLine(pointsBySide[index], INLIER_TOLERANCE * searchRadiusPx);
+    // A line that misses a corner fits only the straight part of a curled side.
+    const reachesCorners =
+      line && [start, end].every((corner) => getDistanceToLine(line, corner) <= searchRadiusPx);
+    return reachesCorners ? line : createLine(start, end);
+  });
   if (hiddenSideIndex !== undefined) {
     const opposite = sides[(hiddenSideIndex + 2) % 4];
     const origin = maxBy(corners, (corner) => getDistanceToLine(opposite, corner));
     sides[hiddenSideIndex] = { origin, direction: opposite.direction };
   }
-  return mapCorners(sides, (side, index) =>
-    getLinePoint(side, getIntersectionPosition(side, sides[(index + 3) % 4])),
-  );
+  return intersectSides(sides);
 }
 
 /** Ignores the outliers that fingers and print produce. Returns undefined without a majority. */
