@@ -11,7 +11,7 @@ const MAX_FOCAL_LENGTH = 1.3;
 /** The product of the two sides' depth changes at which measurement and prior weigh the same. */
 const FOCAL_LENGTH_PRIOR_WEIGHT = 0.02;
 
-export interface PageShape {
+interface PageShape {
   /** The first side's true length divided by the second side's. */
   aspectRatio: number;
   /** The absolute cosine of the true corner angle: 0 for a rectangle. */

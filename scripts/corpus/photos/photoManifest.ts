@@ -12,7 +12,7 @@ const entrySchema = z.object({
   printedWords: z.array(z.string()).default([]),
 });
 
-export type PhotoManifestEntry = z.infer<typeof entrySchema>;
+type PhotoManifestEntry = z.infer<typeof entrySchema>;
 
 export async function readPhotoManifest(directory: string): Promise<PhotoManifestEntry[]> {
   const text = await readFile(path.join(directory, 'manifest.json'), 'utf8');

@@ -12,7 +12,7 @@ import { toEngineInput } from '../documents/runOnDocuments';
 import type { DocumentRuntime } from '../Runtime';
 import { OCR_PAGES_PER_BATCH, recognizePages } from './recognizePages';
 
-export interface OcrProgress {
+interface OcrProgress {
   documentId: string;
   fraction: number;
 }

@@ -43,7 +43,7 @@ export async function addScanPage(
   return page;
 }
 
-export interface PhotoImport {
+interface PhotoImport {
   pages: ScanPage[];
   /** One for each photo that could not be added. */
   errors: unknown[];

@@ -12,7 +12,7 @@ const MIN_PIXEL_COUNT = 3_870_000;
 /** Shared between the photos, so that a hundred of them stay within the size limit of a job. */
 const TOTAL_PIXEL_COUNT = 400_000_000;
 
-export interface ImageToPdfOptions {
+interface ImageToPdfOptions {
   /** In page order. The caller deletes them. */
   photos: LocalFile[];
   pageSize: PageSize;

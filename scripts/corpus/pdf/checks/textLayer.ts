@@ -11,7 +11,8 @@ const FIRST_PAGE = { pageCount: 1 };
 /** Adds one invisible word to the top margin of the first page. */
 export const check: PdfCheck = {
   target: 1,
-  countAssertions: () => 4,
+  // Without its owner password, a file may rightly be refused.
+  countAssertions: ({ passwords }) => (passwords?.owner === null ? 0 : 4),
   async findProblems({ entry, file, filePath, engine, tempDirectory }) {
     const pages = [{ pageIndex: 0, lines: [createRecognizedLine([WORD], 0.01, 0.001)] }];
     const { result, outputFiles } = await engine.run(addTextLayer, [file], { pages });
