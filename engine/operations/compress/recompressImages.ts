@@ -8,7 +8,7 @@ import { findReachableStreams } from '../../pdf/findReachableObjects';
 import { findSizeError } from '../../pdf/images/decodeImageStream';
 import { describeImage } from '../../pdf/images/describeImage';
 import { lookupItems, lookupName, lookupNumbers } from '../../pdf/lookups';
-import type { OperationContext } from '../../runtime/OperationContext';
+import type { EnginePlatform, OperationContext } from '../../runtime/OperationContext';
 import { recompressImage } from './recompressImage';
 
 // The browser decodes JPEGs on other threads, so several at a time use several cores.
@@ -20,7 +20,7 @@ const RGB_CHANNEL_COUNT = 3;
 export async function recompressImages(
   pdfContext: PDFContext,
   imageQuality: ImageQuality,
-  context: OperationContext,
+  context: EnginePlatform & Pick<OperationContext, 'reportProgress'>,
 ): Promise<void> {
   const images = findReachableStreams(pdfContext).filter(
     ([, { dict }]) => lookupName(dict, 'Subtype') === 'Image',

@@ -18,6 +18,12 @@ interface ImageFile {
   bytes: Uint8Array;
 }
 
+/** Returns the format that `exportImage` gives, unless the image's data contradicts its dictionary. */
+export function predictFormat({ stream }: PaintedImage): ImageFile['format'] {
+  const { codec, displayColorSpace, hasTransparency } = describeImage(stream);
+  return codec === 'jpeg' && displayColorSpace && !hasTransparency ? 'jpeg' : 'png';
+}
+
 /** Returns an image at full resolution, by the first way that loses nothing. */
 export async function exportImage(
   image: PaintedImage,

@@ -4,7 +4,7 @@ import { hasErrorCode } from '../../../src/core/AppError';
 import { extractEmbeddedResources } from '../../../src/core/operations/extractEmbeddedResources';
 import { describeImage } from '../../pdf/images/describeImage';
 import { implementOperation } from '../../runtime/implementOperation';
-import { exportImage } from './exportImage';
+import { exportImage, predictFormat } from './exportImage';
 import { getImageFileName, loadResources, selectItems } from './loadResources';
 import { readAttachment } from './readAttachment';
 
@@ -45,7 +45,7 @@ export const extractEmbeddedResourcesHandler = implementOperation(
 
     // One at a time, so that memory does not grow with the number of items.
     for (const image of images) {
-      await extractItem(getImageFileName(image, 'png'), async () => {
+      await extractItem(getImageFileName(image, predictFormat(image)), async () => {
         const { format, bytes } = await exportImage(image, context);
         const fileName = getImageFileName(image, format);
         await context.writeFile(fileName, bytes);

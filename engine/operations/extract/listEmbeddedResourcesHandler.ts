@@ -5,6 +5,7 @@ import {
 import { findSizeError } from '../../pdf/images/decodeImageStream';
 import { describeImage } from '../../pdf/images/describeImage';
 import { implementOperation } from '../../runtime/implementOperation';
+import { predictFormat } from './exportImage';
 import { getImageFileName, loadResources, type NamedImage } from './loadResources';
 
 export const listEmbeddedResourcesHandler = implementOperation(
@@ -20,8 +21,8 @@ export const listEmbeddedResourcesHandler = implementOperation(
 
 function summarizeImage(image: NamedImage): EmbeddedImage {
   const description = describeImage(image.stream);
-  const { codec, displayColorSpace, hasTransparency, fullSize, mask } = description;
-  const format = codec === 'jpeg' && displayColorSpace && !hasTransparency ? 'jpeg' : 'png';
+  const { hasTransparency, fullSize, mask } = description;
+  const format = predictFormat(image);
   // A JPEG is only copied, so its size has no limit.
   const error = format === 'png' ? findSizeError(description) : undefined;
   return {
