@@ -5,7 +5,7 @@ export interface ToolRules {
   /** How many Library documents the tool takes. Other inputs are part of its options. */
   minInputCount: number;
   maxInputCount: number;
-  /** A tool that only reads through PDFium is exempt from MAX_JOB_INPUT_BYTES. */
+  /** A tool that writes no PDF is exempt from MAX_JOB_INPUT_BYTES. */
   isReadOnly?: boolean;
 }
 
@@ -24,7 +24,7 @@ const RULES_BY_TOOL_ID = {
   merge: { isPro: false, minInputCount: 2, maxInputCount: 500 },
   split: { isPro: false, ...ONE_INPUT },
   compress: { isPro: false, ...ONE_INPUT },
-  extract: { isPro: false, ...ONE_INPUT },
+  extract: { isPro: false, ...ONE_INPUT, isReadOnly: true },
   compare: { isPro: true, minInputCount: 2, maxInputCount: 2, isReadOnly: true },
   autoTag: { isPro: true, ...ONE_INPUT, isReadOnly: true },
   aiMatch: { isPro: true, ...ONE_INPUT },
@@ -32,7 +32,7 @@ const RULES_BY_TOOL_ID = {
   crop: { isPro: true, ...ONE_INPUT },
   protect: { isPro: true, ...ONE_INPUT },
   sanitize: { isPro: true, ...ONE_INPUT },
-  diagnostics: { isPro: true, minInputCount: 0, maxInputCount: 1 },
+  diagnostics: { isPro: true, minInputCount: 0, maxInputCount: 1, isReadOnly: true },
   batch: { isPro: true, minInputCount: 2, maxInputCount: 50 },
 } satisfies Record<string, ToolRules>;
 
