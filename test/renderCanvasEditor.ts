@@ -10,4 +10,5 @@ export async function renderCanvasEditor(runtime: TestRuntime, editorName: 'anno
   await renderApp(runtime.services, `/documents/${document.id}/${editorName}`);
   const layout = { width: 390, height: 600 };
   fireEvent(await screen.findByTestId('canvas-stage'), 'layout', { nativeEvent: { layout } });
+  await screen.findByRole('img', { name: 'Page 1', busy: false });
 }

@@ -1,4 +1,4 @@
-import { PDFName, type PDFDocument } from '@cantoo/pdf-lib';
+import { PDFBool, PDFDocument, PDFName, PDFString } from '@cantoo/pdf-lib';
 
 import type { Annotation } from '../../../src/core/entities/Annotation';
 import { flattenDocument, type FlattenScope } from '../../../src/core/operations/flattenDocument';
@@ -57,6 +57,18 @@ test('writes no file when there is no signature', async ({ engine }) => {
   expect(await flatten(engine, file, 'signatures')).toBeUndefined();
 });
 
+test('writes no file where that would invalidate a digital signature', async ({ engine }) => {
+  const file = await createAnnotatedPdf(engine, [createPlacement()]);
+  const document = await PDFDocument.load(file.bytes);
+  const widget = { Subtype: 'Widget', FT: 'Sig', V: { ByteRange: [0, 10, 14, 0] } };
+  document.getPage(0).node.addAnnot(document.context.register(document.context.obj(widget)));
+  const bytes = Buffer.from(await document.save());
+  // The comment after the header stands in for the signature's string.
+  bytes.write('<00>', 10);
+
+  expect(await flatten(engine, { ...file, bytes }, 'signatures')).toBeUndefined();
+});
+
 test('flattens an opaque field that would cover a signature', async ({ engine }) => {
   const addCoveringField = (document: PDFDocument) => addTextField(document, 230);
   const file = await createAnnotatedPdf(engine, [createPlacement()], addCoveringField);
@@ -85,6 +97,18 @@ test('turns fields and texts into searchable page content', async ({ engine }) =
 
   expect(await readPageTexts(output)).toEqual(['Lease Ada Łukasz 山田']);
   expect(await readSubtypes(output)).toEqual([]);
+});
+
+test('draws a value whose appearance the file leaves to the reader', async ({ engine }) => {
+  const file = await createAnnotatedPdf(engine, [], (document) => {
+    addTextField(document, 20);
+    const form = document.getForm();
+    form.updateFieldAppearances();
+    form.getField('tenant.name').acroField.dict.set(PDFName.of('V'), PDFString.of('Grace'));
+    form.acroForm.dict.set(PDFName.of('NeedAppearances'), PDFBool.True);
+  });
+
+  expect(await readPageTexts(await flatten(engine, file, 'all'))).toEqual(['Lease Grace']);
 });
 
 test('keeps links when it flattens everything', async ({ engine }) => {

@@ -8,6 +8,7 @@ import { lookupDict, lookupDicts, lookupNumbers } from '../../pdf/lookups';
 import { savePdf } from '../../pdf/savePdf';
 import { implementOperation } from '../../runtime/implementOperation';
 import { drawAppearance } from './drawAppearance';
+import { drawStaleFields } from './drawStaleFields';
 import { removeFields } from './removeFields';
 import { canFlatten, isWidget, selectSignatures } from './selectAnnotations';
 
@@ -31,6 +32,8 @@ export const flattenDocumentHandler = implementOperation(
       }
     }
 
+    const widgets = selections.flat().filter(isWidget);
+    await drawStaleFields(pdf.document, widgets, context);
     for (const [pageIndex, page] of pages.entries()) {
       const selection = selections[pageIndex];
       if (selection.length > 0) {
@@ -39,7 +42,7 @@ export const flattenDocumentHandler = implementOperation(
         deleteAnnotations(page, new Set(selection));
       }
     }
-    if (selections.flat().some(isWidget)) {
+    if (widgets.length > 0) {
       removeFields(pdf.document.catalog);
     }
     if (scope === 'all') {

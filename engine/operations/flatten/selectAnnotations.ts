@@ -1,9 +1,9 @@
 import type { PDFDict } from '@cantoo/pdf-lib';
 
-import { uniteRects } from '../../../src/core/geometry/uniteRects';
+import { getOverlap } from '../../../src/core/geometry/rectOverlap';
 import { ANNOTATION_FLAGS, PRIVATE_DATA_KEY } from '../../pdf/annotations/pageAnnotations';
 import { lookupRect } from '../../pdf/getPageGeometry';
-import { lookupDict, lookupName, lookupNumbers, lookupText, lookupValue } from '../../pdf/lookups';
+import { lookupDict, lookupName, lookupNumbers } from '../../pdf/lookups';
 import { findAppearance, hasFlag } from './drawAppearance';
 
 // The appearance of any other subtype, such as a link, a note or an attachment, is not its content.
@@ -27,7 +27,7 @@ const DRAWN_SUBTYPES = new Set<string | undefined>([
 /** Whether page content can take the annotation's place without losing what a reader shows. */
 export function canFlatten(annotation: PDFDict): boolean {
   if (isWidget(annotation)) {
-    return lookupDict(annotation, 'AP') !== undefined || !hasValue(annotation);
+    return true;
   }
   return (
     DRAWN_SUBTYPES.has(lookupName(annotation, 'Subtype')) &&
@@ -57,13 +57,6 @@ export function isWidget(annotation: PDFDict): boolean {
   return lookupName(annotation, 'Subtype') === 'Widget';
 }
 
-function hasValue(widget: PDFDict): boolean {
-  return [widget, lookupDict(widget, 'Parent')].some(
-    (field) =>
-      lookupValue(field, 'V') && lookupText(field, 'V') !== '' && lookupName(field, 'V') !== 'Off',
-  );
-}
-
 function canCover(annotation: PDFDict): boolean {
   return !isWidget(annotation) || lookupNumbers(lookupDict(annotation, 'MK'), 'BG').length > 0;
 }
@@ -71,9 +64,5 @@ function canCover(annotation: PDFDict): boolean {
 function overlaps(firstAnnotation: PDFDict, secondAnnotation: PDFDict): boolean {
   const first = lookupRect(firstAnnotation, 'Rect');
   const second = lookupRect(secondAnnotation, 'Rect');
-  if (!first || !second) {
-    return false;
-  }
-  const { width, height } = uniteRects([first, second]);
-  return width < first.width + second.width && height < first.height + second.height;
+  return first !== undefined && second !== undefined && getOverlap(first, second) !== 'outside';
 }

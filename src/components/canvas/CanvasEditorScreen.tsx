@@ -8,6 +8,7 @@ import { ROW_HEIGHT } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { EditorScreen } from '../editor/EditorScreen';
 import { MAX_BAR_FONT_SCALE } from '../Header';
+import { LoadingState } from '../QueryView';
 import { Toolbar } from '../Toolbar';
 import { PageCanvas } from './PageCanvas';
 import { PageNavigator } from './PageNavigator';
@@ -23,13 +24,15 @@ interface CanvasEditorScreenProps {
   tool: CanvasTool;
   /** Shown above the toolbar's buttons while nothing is selected. */
   toolOptions: ReactNode;
+  /** Blocks the screen, so that Save cannot overtake an edit that is in progress. */
+  isBusy: boolean;
   /** `ToolbarButton`s. */
   children: ReactNode;
 }
 
 /** The layout that Annotate and Sign share. */
 export function CanvasEditorScreen(props: CanvasEditorScreenProps): ReactElement {
-  const { editor, tool, toolOptions, children } = props;
+  const { editor, tool, toolOptions, isBusy, children } = props;
   const styles = useStyles();
   const edits = useCanvasEdits(editor, tool);
   const [canvasSize, setCanvasSize] = useState<Size>({ width: 0, height: 0 });
@@ -55,22 +58,29 @@ export function CanvasEditorScreen(props: CanvasEditorScreenProps): ReactElement
     </View>
   );
   return (
-    <EditorScreen editor={editor} tool={editor.saveTool}>
-      <Stack.Screen options={SCREEN_OPTIONS} />
-      <View testID="canvas-stage" onLayout={measureCanvas} style={styles.stage}>
-        {canvasSize.height > 0 && (
-          <PageCanvas
-            key={`${editor.pageIndex} ${canvasSize.width} ${canvasSize.height}`}
-            editor={editor}
-            tool={tool}
-            edits={edits}
-            canvasSize={canvasSize}
-          />
-        )}
-      </View>
-      {editor.pageCount > 1 && <PageNavigator editor={editor} />}
-      <Toolbar accessory={accessory}>{children}</Toolbar>
-    </EditorScreen>
+    <>
+      <EditorScreen editor={editor} tool={editor.saveTool}>
+        <Stack.Screen options={SCREEN_OPTIONS} />
+        <View testID="canvas-stage" onLayout={measureCanvas} style={styles.stage}>
+          {canvasSize.height > 0 && (
+            <PageCanvas
+              key={`${editor.pageIndex} ${canvasSize.width} ${canvasSize.height}`}
+              editor={editor}
+              tool={tool}
+              edits={edits}
+              canvasSize={canvasSize}
+            />
+          )}
+        </View>
+        {editor.pageCount > 1 && <PageNavigator editor={editor} />}
+        <Toolbar accessory={accessory}>{children}</Toolbar>
+      </EditorScreen>
+      {isBusy && (
+        <View collapsable={false} style={StyleSheet.absoluteFill}>
+          <LoadingState />
+        </View>
+      )}
+    </>
   );
 }
 

@@ -87,13 +87,11 @@ export function useCanvasEditor(
           ? annotations.map((item) => (item.id === annotation.id ? annotation : item))
           : [...annotations, annotation],
       ),
-    removeAnnotations: (annotationIds) => {
-      if (annotationIds.length > 0) {
-        editor.updateState((annotations) =>
-          annotations.filter(({ id }) => !annotationIds.includes(id)),
-        );
-      }
-    },
+    removeAnnotations: (annotationIds) =>
+      editor.updateState((annotations) => {
+        const remaining = annotations.filter(({ id }) => !annotationIds.includes(id));
+        return remaining.length < annotations.length ? remaining : annotations;
+      }),
     canvasRef,
     getVisibleCenter: () => canvasRef.current?.getVisibleCenter() ?? { x: 0, y: 0 },
   };

@@ -7,7 +7,8 @@ import { findErasedIds } from '../../core/annotations/findErasedIds';
 import type { StrokePoint } from '../../core/annotations/strokePath';
 import { toPagePoint, type Viewport } from '../../core/annotations/viewport';
 import { isBoxAnnotation, type TextAnnotation } from '../../core/entities/Annotation';
-import type { Point } from '../../core/geometry/shapes';
+import { containsPoint } from '../../core/geometry/rotatedBox';
+import type { Point, Size } from '../../core/geometry/shapes';
 import { playImpactHaptic } from '../haptics';
 import type { CanvasEditor } from './useCanvasEditor';
 
@@ -69,7 +70,10 @@ export function useCanvasEdits(editor: CanvasEditor, tool: CanvasTool): CanvasEd
       if (tool.kind === 'select' && state.mode !== 'idle') {
         applySelectGesture(editor, tool, state);
       } else if (tool.kind === 'draw' && state.mode === 'draw') {
-        tool.onStroke(toPagePath(points, state.viewport));
+        const path = toPagePath(points, state.viewport);
+        if (path.some(([x, y]) => isOnPage({ x, y }, editor.pageSize))) {
+          tool.onStroke(path);
+        }
       } else if (state.mode === 'draw') {
         editor.removeAnnotations(findTouchedIds(points, state.viewport));
       }
@@ -78,7 +82,7 @@ export function useCanvasEdits(editor: CanvasEditor, tool: CanvasTool): CanvasEd
 }
 
 function applySelectGesture(
-  { pageAnnotations, selection, selectAnnotation, putAnnotation }: CanvasEditor,
+  { pageAnnotations, pageSize, selection, selectAnnotation, putAnnotation }: CanvasEditor,
   tool: SelectTool,
   { draggedBox, tapPoint, viewport }: TouchState,
 ): void {
@@ -95,9 +99,13 @@ function applySelectGesture(
     }
   } else if (tapPoint && selection) {
     selectAnnotation(undefined);
-  } else if (tapPoint) {
+  } else if (tapPoint && isOnPage(toPagePoint(viewport, tapPoint), pageSize)) {
     tool.onTapPage(toPagePoint(viewport, tapPoint));
   }
+}
+
+function isOnPage(point: Point, pageSize: Size): boolean {
+  return containsPoint({ x: 0, y: 0, ...pageSize, rotationDeg: 0 }, point, 0);
 }
 
 function toPagePath(points: StrokePoint[], viewport: Viewport): StrokePoint[] {

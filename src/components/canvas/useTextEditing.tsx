@@ -22,6 +22,8 @@ const DEFAULT_FIELDS: TextFields = {
 };
 
 interface TextEditing {
+  /** Whether a text is on its way into the editor's state. */
+  isLayingOut: boolean;
   /** Puts `text` on the page, starting at `point`. */
   insertText: (point: Point, text: string) => void;
   /** Asks for a text that starts at `point`. */
@@ -50,7 +52,7 @@ export function useTextEditing(editor: CanvasEditor): TextEditing {
     return { ...editor.createIdentity(), kind: 'text', ...fields, ...box, fontSize };
   }
 
-  /** Done waits for the layout, so that a failure leaves the form open. Dismissing applies too. */
+  /** Dismissing the sheet keeps the text too. After Done, a failure opens the form again. */
   async function showForm(title: string, annotation: TextAnnotation): Promise<void> {
     const initialFields = {
       ...pick(annotation, ['text', 'fontId', 'color']),
@@ -60,36 +62,25 @@ export function useTextEditing(editor: CanvasEditor): TextEditing {
     const storeFields = (changedFields: TextFields): void => {
       fields = changedFields;
     };
-    const applyFields = (onSuccess?: () => void): void => {
-      const text = fields.text.trimEnd();
-      setLastFields({ ...fields, text: '' });
-      if (text !== '' && fields !== initialFields) {
-        const fontSize = fields.fontSize * pageScale;
-        layOutText.mutate({ ...annotation, ...fields, text, fontSize }, { onSuccess });
-        return;
-      }
-      if (text === '' && annotation.text !== '') {
-        editor.removeAnnotations([annotation.id]);
-      }
-      onSuccess?.();
-    };
-
-    const isApplied = await openSheet<boolean>({
+    const isDone = await openSheet<boolean>({
       title,
       render: (close) => (
-        <TextForm
-          initialFields={initialFields}
-          onChange={storeFields}
-          onDone={() => applyFields(() => close(true))}
-        />
+        <TextForm initialFields={initialFields} onChange={storeFields} onDone={() => close(true)} />
       ),
     });
-    if (!isApplied) {
-      applyFields();
+    setLastFields({ ...fields, text: '' });
+
+    const text = fields.text.trimEnd();
+    const editedText = { ...annotation, ...fields, text, fontSize: fields.fontSize * pageScale };
+    if (text === '') {
+      editor.removeAnnotations([annotation.id]);
+    } else if (fields !== initialFields || !editor.state.includes(annotation)) {
+      layOutText.mutate(editedText, { onError: () => isDone && void showForm(title, editedText) });
     }
   }
 
   return {
+    isLayingOut: layOutText.isPending,
     insertText: (point, text) => layOutText.mutate(createText(point, { ...DEFAULT_FIELDS, text })),
     promptText: (point) => void showForm(t('addText'), createText(point, lastFields)),
     editText: (annotation) => void showForm(t('editText'), annotation),

@@ -22,7 +22,7 @@ export function FontSample({ font, trailing }: FontSampleProps): ReactElement {
         <AppText variant="captionStrong" color="textSecondary">
           {font.family}
         </AppText>
-        <AppText aria-hidden numberOfLines={1} style={[styles.sample, fontStyle]}>
+        <AppText aria-hidden numberOfLines={1} style={[styles.sample, fontStyle ?? styles.pending]}>
           {t('sample')}
         </AppText>
       </View>
@@ -41,4 +41,5 @@ const styles = StyleSheet.create({
   },
   labels: { flex: 1 },
   sample: { fontSize: 20, lineHeight: 32 },
+  pending: { opacity: 0 },
 });

@@ -42,7 +42,7 @@ export function AnnotateScreen({ startsWithText, ...props }: AnnotateScreenProps
   const t = useAnnotateMessages();
   const canvasMessages = useCanvasMessages();
   const editor = useCanvasEditor('annotate', props);
-  const { promptText, editText } = useTextEditing(editor);
+  const { isLayingOut, promptText, editText } = useTextEditing(editor);
   const [modeName, setModeName] = useState<ModeName>(startsWithText ? 'text' : 'ink');
   const [penStyles, setPenStyles] = useState(DEFAULT_PEN_STYLES);
   const textLines = useTextLines(editor);
@@ -93,7 +93,7 @@ export function AnnotateScreen({ startsWithText, ...props }: AnnotateScreenProps
   };
 
   return (
-    <CanvasEditorScreen editor={editor} {...propsByMode[modeName]}>
+    <CanvasEditorScreen editor={editor} isBusy={isLayingOut} {...propsByMode[modeName]}>
       {MODES.map(({ name, icon }) => (
         <ToolbarButton
           key={name}

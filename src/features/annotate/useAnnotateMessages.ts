@@ -7,7 +7,7 @@ export const useAnnotateMessages = defineMessages('annotate', {
     highlight: 'Highlighter',
     ink: 'Pen',
     text: 'Text',
-    textHint: 'Tap the page where the text should start.',
+    textHint: 'Tap the page to add text.',
     width: 'Width',
   },
   es: {
@@ -16,7 +16,7 @@ export const useAnnotateMessages = defineMessages('annotate', {
     highlight: 'Resaltador',
     ink: 'Bolígrafo',
     text: 'Texto',
-    textHint: 'Toca la página donde debe empezar el texto.',
+    textHint: 'Toca la página para añadir texto.',
     width: 'Grosor',
   },
 });

@@ -26,7 +26,7 @@ export function SignScreen(props: CanvasEditorProps): ReactElement {
   const t = useSignMessages();
   const openSheet = useOpenSheet();
   const editor = useCanvasEditor('sign', props);
-  const { insertText, promptText, editText } = useTextEditing(editor);
+  const { isLayingOut, insertText, promptText, editText } = useTextEditing(editor);
   const textLines = useTextLines(editor);
   const signatures = useSignatures();
   const createSignature = useCreateSignature();
@@ -80,6 +80,7 @@ export function SignScreen(props: CanvasEditorProps): ReactElement {
   return (
     <CanvasEditorScreen
       editor={editor}
+      isBusy={isLayingOut}
       tool={{
         kind: 'select',
         onTapPage: (point) => void addSignature(point),

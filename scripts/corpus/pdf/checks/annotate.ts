@@ -17,7 +17,7 @@ import { writeToDisk, type PdfOnDisk } from '../PdfOnDisk';
 import { findRenderProblems, renderWithPoppler, type PageImage } from '../poppler';
 import { findQpdfProblems } from '../qpdf';
 
-const CHECKED_FILE_PATTERN = /^(geometry|annotations)-|^form-irs-w-4/;
+const CHECKED_FILE_PATTERN = /^(geometry|annotations)-|^form-(irs-w-4|all-field-types|libreoffice)/;
 const MAX_ANNOTATED_PAGE_COUNT = 4;
 const PIXELS_PER_POINT = 2;
 const CORNER_SIZE_PX = 400;
