@@ -7,6 +7,7 @@ import FileType from 'lucide-react-native/icons/file-type';
 import Images from 'lucide-react-native/icons/images';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Merge from 'lucide-react-native/icons/merge';
+import PackageOpen from 'lucide-react-native/icons/package-open';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Shrink from 'lucide-react-native/icons/shrink';
@@ -38,27 +39,24 @@ export const TOOL_CATALOG: Record<(typeof TOOL_SECTIONS)[number], CatalogEntry[]
     { id: 'officeToPdf', icon: FileType, pathname: '/tools/office-to-pdf' },
   ],
   organize: [
-    // Pages and contents
     { id: 'merge', icon: Merge, pathname: '/tools/merge' },
     { id: 'split', icon: Scissors, pathname: '/tools/split' },
-    { id: 'extract', icon: Images, pathname: '/tools/extract' },
+    { id: 'extract', icon: PackageOpen, pathname: '/tools/extract' },
   ],
   optimize: [
-    // Size, text and fonts
+    { id: 'compress', icon: Shrink, pathname: '/tools/compress' },
     { id: 'ocr', icon: ScanText, pathname: '/tools/ocr' },
     { id: 'fonts', icon: Type, pathname: '/tools/fonts' },
-    { id: 'compress', icon: Shrink, pathname: '/tools/compress' },
   ],
   pro: [
     { id: 'compare', icon: FileDiff, pathname: '/tools/compare' },
-    // The one-time purchase
-    { id: 'autoTag', icon: Tags, pathname: '/tools/auto-tag' },
-    { id: 'protect', icon: LockKeyhole, pathname: '/tools/protect' },
-    { id: 'diagnostics', icon: Stethoscope, pathname: '/tools/diagnostics' },
     { id: 'watermark', icon: Stamp, pathname: '/tools/watermark' },
     { id: 'crop', icon: Crop, pathname: '/tools/crop' },
+    { id: 'protect', icon: LockKeyhole, pathname: '/tools/protect' },
     { id: 'sanitize', icon: Eraser, pathname: '/tools/sanitize' },
-    { id: 'batch', icon: FileStack, pathname: '/tools/batch' },
+    { id: 'diagnostics', icon: Stethoscope, pathname: '/tools/diagnostics' },
+    { id: 'autoTag', icon: Tags, pathname: '/tools/auto-tag' },
     { id: 'aiMatch', icon: WandSparkles, pathname: '/tools/ai-match' },
+    { id: 'batch', icon: FileStack, pathname: '/tools/batch' },
   ],
 };

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { TabScreen } from '../../components/Screen';
 import { defineMessages } from '../../i18n/defineMessages';
+import { AboutSection } from './components/AboutSection';
 import { AiSection } from './components/AiSection';
 import { AppearanceSection } from './components/AppearanceSection';
 import { ProSection } from './components/ProSection';
@@ -22,6 +23,7 @@ export function SettingsScreen(): ReactElement {
       <ScanningSection />
       <SigningSection />
       <AiSection />
+      <AboutSection />
     </TabScreen>
   );
 }
