@@ -73,6 +73,21 @@ test('keeps markup in text and font names from becoming elements', async ({ conv
   expect(pageTexts).toEqual(['</style><script>print()</script>']);
 });
 
+test(
+  'embeds only the substitute font that the text uses',
+  { tag: '@webkit' },
+  async ({ convertFile }) => {
+    const body =
+      '<w:p><w:r><w:rPr><w:rFonts w:ascii="Calibri"/><w:b/></w:rPr><w:t>Title</w:t></w:r></w:p>';
+
+    const { html } = await convertFile(createDocx(body));
+
+    expect(html.match(/@font-face\{[^;]+;[^;]+/g)).toEqual([
+      '@font-face{font-family:Carlito;font-weight:bold',
+    ]);
+  },
+);
+
 test('keeps web links and drops script and file links', async ({ convertFile }) => {
   const urls = {
     web: 'https://example.com/',

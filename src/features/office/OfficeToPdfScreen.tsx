@@ -4,6 +4,7 @@ import { ToolScreen } from '../../components/tools/ToolScreen';
 import { useToolNames } from '../../components/tools/useToolNames';
 import { useToolSource } from '../../components/tools/useToolSource';
 import type { LocalFile } from '../../core/ports/FileStore';
+import { useDefaultPageSize } from '../../hooks/useDefaultPageSize';
 import { officeToPdfTool } from '../../use-cases/office/officeToPdfTool';
 import { OfficeFileCard } from './components/OfficeFileCard';
 import { OmissionList } from './components/OmissionList';
@@ -21,6 +22,8 @@ export function OfficeToPdfScreen({ sharedFile }: OfficeToPdfScreenProps): React
   const source = useToolSource();
   const { pickedFile, pickFile } = usePickedOfficeFile();
   const file = pickedFile ?? sharedFile;
+  const pageSize = useDefaultPageSize();
+  const defaultPaperSize = pageSize === 'fit' ? 'a4' : pageSize;
   const omissionLabels = {
     picture: t('picture'),
     chart: t('chart'),
@@ -34,7 +37,7 @@ export function OfficeToPdfScreen({ sharedFile }: OfficeToPdfScreenProps): React
       tool={officeToPdfTool}
       title={getToolName('officeToPdf')}
       source={source}
-      options={file && { file, defaultPaperSize: 'a4', omissionLabels }}
+      options={file && { file, defaultPaperSize, omissionLabels }}
       renderResult={({ documents, details: { omissions } }) =>
         omissions.length > 0 && <OmissionList documentId={documents[0].id} omissions={omissions} />
       }

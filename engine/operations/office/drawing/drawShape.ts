@@ -10,7 +10,7 @@ import { PresentationBuilder } from './PresentationBuilder';
 import { createRelationship } from './relationships';
 import { writeShapeRect } from './shapeTransform';
 
-export interface ShapeSource {
+interface ShapeSource {
   /** A `sp`, `cxnSp`, `pic`, `grpSp` or `graphicFrame` element. */
   shape: Element;
   size: Size;

@@ -13,7 +13,7 @@ import { createElement, toSizeStyle } from './elements';
 import { frameOmissions } from './omissions';
 import { PrintJob } from './PrintJob';
 import { sanitizePage } from './sanitizePage';
-import { createSubstituteFontCss } from './substituteFonts';
+import { createSubstituteFontCss, findUsedFaces } from './substituteFonts';
 
 const CONTENT_SECURITY_POLICY =
   "default-src 'none'; style-src 'unsafe-inline'; img-src data:; font-src data:; base-uri 'none'";
@@ -42,6 +42,8 @@ export class PageWriter {
   private readonly context: OperationContext;
   private readonly options: OfficeOptions;
   private readonly styleElement = createElement('style', {}, [BASE_CSS]);
+  // Its content has computed styles, and is never laid out.
+  private readonly hiddenRoot = createElement('div', { display: 'none' });
   private readonly result: OfficeResult = { printJobs: [], omissions: [] };
   private printJob: PrintJob | undefined;
   private pageCount = 0;
@@ -49,7 +51,7 @@ export class PageWriter {
   constructor(context: OperationContext, options: OfficeOptions, layoutRoot: HTMLElement) {
     this.context = context;
     this.options = options;
-    layoutRoot.append(this.styleElement);
+    layoutRoot.append(this.styleElement, this.hiddenRoot);
   }
 
   /** Adds rules that apply both while content is measured and when it is printed. */
@@ -81,6 +83,10 @@ export class PageWriter {
       await this.flushPrintJob();
     }
     this.printJob ??= new PrintJob(widthPt, heightPt);
+    this.hiddenRoot.replaceChildren(page);
+    for (const face of findUsedFaces(page)) {
+      this.printJob.faces.add(face);
+    }
     await this.printJob.addPage(page);
     this.pageCount += 1;
     const { pageCount, pagesHtml, picturesCss } = this.printJob;
@@ -101,11 +107,11 @@ export class PageWriter {
     if (!this.printJob) {
       return;
     }
-    const { widthPt, heightPt, pageCount, pagesHtml, picturesCss } = this.printJob;
+    const { widthPt, heightPt, pageCount, pagesHtml, picturesCss, faces } = this.printJob;
     this.printJob = undefined;
     // A font name in a rule must not be able to close the style element.
     const css = this.styleElement.textContent.replaceAll('<', '\\3c ');
-    const fontCss = await createSubstituteFontCss(css + pagesHtml, this.context);
+    const fontCss = await createSubstituteFontCss(faces, this.context);
     const title = splitFileName(this.context.getInputFile().name).stem;
     const html = `<!doctype html><html><head><meta charset="utf-8"><title>${escape(title)}</title>
 <meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">

@@ -1,10 +1,12 @@
 import { findPictures } from './findPictures';
 import { readDataUrl } from './readDataUrl';
+import type { SubstituteFace } from './substituteFonts';
 
 /** The HTML of consecutive pages of one size, with their pictures as `data:` URLs. */
 export class PrintJob {
   readonly widthPt: number;
   readonly heightPt: number;
+  readonly faces = new Set<SubstituteFace>();
   pageCount = 0;
   pagesHtml = '';
   picturesCss = '';

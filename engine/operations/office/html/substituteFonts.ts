@@ -5,7 +5,15 @@
 import type { AssetName } from '../../../../src/core/ports/AssetStore';
 import type { OperationContext } from '../../../runtime/OperationContext';
 
-const FACES: { assetName: AssetName; family: string; weight: string; style: string }[] = [
+export interface SubstituteFace {
+  assetName: AssetName;
+  family: string;
+  weight: string;
+  style: string;
+}
+
+const MIN_BOLD_WEIGHT = 600;
+const FACES: SubstituteFace[] = [
   { assetName: 'carlitoRegularFont', family: 'Carlito', weight: 'normal', style: 'normal' },
   { assetName: 'carlitoBoldFont', family: 'Carlito', weight: 'bold', style: 'normal' },
   { assetName: 'carlitoItalicFont', family: 'Carlito', weight: 'normal', style: 'italic' },
@@ -29,23 +37,35 @@ export async function loadSubstituteFonts(context: OperationContext): Promise<vo
   }
 }
 
-/** Returns `@font-face` rules that embed the faces which `html` may use. */
+/** Returns the faces that the text of a connected element names. */
+export function findUsedFaces(root: HTMLElement): SubstituteFace[] {
+  const faces = new Set<SubstituteFace>();
+  const walker = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
+  while (walker.nextNode()) {
+    const { fontFamily, fontWeight, fontStyle } = getComputedStyle(
+      walker.currentNode.parentElement ?? root,
+    );
+    const textWeight = Number(fontWeight) >= MIN_BOLD_WEIGHT ? 'bold' : 'normal';
+    const face = FACES.find(
+      ({ family, weight, style }) =>
+        weight === textWeight && style === fontStyle && fontFamily.includes(family),
+    );
+    if (face) {
+      faces.add(face);
+    }
+  }
+  return [...faces];
+}
+
+/** Returns `@font-face` rules that embed `faces`. */
 export async function createSubstituteFontCss(
-  html: string,
+  faces: Iterable<SubstituteFace>,
   context: OperationContext,
 ): Promise<string> {
-  const hasBold = /bold|font-weight(: ?|=")[6-9]00/.test(html);
-  const hasItalic = html.includes('italic');
   let css = '';
-  for (const { assetName, family, weight, style } of FACES) {
-    if (
-      html.includes(family) &&
-      (hasBold || weight === 'normal') &&
-      (hasItalic || style === 'normal')
-    ) {
-      const base64 = (await context.readAsset(assetName)).toBase64();
-      css += `@font-face{font-family:${family};font-weight:${weight};font-style:${style};font-display:swap;src:url(data:font/ttf;base64,${base64})}`;
-    }
+  for (const { assetName, family, weight, style } of faces) {
+    const base64 = (await context.readAsset(assetName)).toBase64();
+    css += `@font-face{font-family:${family};font-weight:${weight};font-style:${style};font-display:swap;src:url(data:font/ttf;base64,${base64})}`;
   }
   return css;
 }

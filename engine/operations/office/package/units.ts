@@ -3,7 +3,7 @@ import type { Size } from '../../../../src/core/geometry/shapes';
 /** The renderers lay pages out in CSS pixels, 96 to the inch. */
 export const PX_PER_INCH = 96;
 export const PX_PER_POINT = PX_PER_INCH / 72;
-export const PX_PER_MILLIMETER = PX_PER_INCH / 25.4;
+const PX_PER_MILLIMETER = PX_PER_INCH / 25.4;
 export const TWIPS_PER_PX = 15;
 export const EMU_PER_PX = 9525;
 export const PX_PER_UNIT: Partial<Record<string, number>> = {

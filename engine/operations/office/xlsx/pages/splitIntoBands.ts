@@ -13,7 +13,7 @@ export interface Band {
   body: Interval;
 }
 
-export interface BandRules {
+interface BandRules {
   /** The room on a page, in the sheet's own pixels. */
   pageExtent: number;
   manualBreaks: Set<number>;
