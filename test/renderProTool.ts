@@ -1,11 +1,12 @@
+import { buyPro } from '../src/use-cases/entitlement';
 import type { TestFile } from './engine/EngineHarness';
 import { renderApp } from './renderApp';
-import { grantPro, importTestFile, startTestRuntime } from './testRuntime';
+import { importTestFile, startTestRuntime } from './testRuntime';
 
 /** Renders the app at a Pro tool, unlocked, with `files` as its source. */
 export async function renderProTool(pathname: string, files: TestFile[]): Promise<void> {
   const runtime = await startTestRuntime();
-  await grantPro(runtime);
+  await buyPro(runtime);
   const documentIds: string[] = [];
   for (const file of files) {
     documentIds.push((await importTestFile(runtime, file)).id);
