@@ -2,8 +2,12 @@ import type { ReactElement } from 'react';
 
 import type { Document } from '../../../core/entities/Document';
 import { watermarkLayoutSchema } from '../../../core/layOutWatermark';
-import { MAX_WATERMARK_TEXT_LENGTH } from '../../../core/operations/addWatermark';
+import {
+  DEFAULT_WATERMARK_COLOR,
+  MAX_WATERMARK_TEXT_LENGTH,
+} from '../../../core/operations/addWatermark';
 import { useErrorMessage } from '../../../i18n/useErrorMessage';
+import { ColorSwatches, type Swatch } from '../../form/ColorSwatches';
 import { SegmentedControl } from '../../form/SegmentedControl';
 import { SelectRow } from '../../form/SelectRow';
 import { SliderRow } from '../../form/SliderRow';
@@ -15,6 +19,13 @@ import { WatermarkImagePicker } from './WatermarkImagePicker';
 import { WatermarkPreview } from './WatermarkPreview';
 
 const POSITIONS = watermarkLayoutSchema.shape.position.unwrap().options;
+const SWATCHES: Swatch[] = [
+  { name: 'gray', color: DEFAULT_WATERMARK_COLOR },
+  { name: 'black', color: '#000000' },
+  { name: 'red', color: '#dc2626' },
+  { name: 'blue', color: '#2563eb' },
+  { name: 'green', color: '#047857' },
+];
 
 interface WatermarkFormProps {
   /** The document that the preview shows. */
@@ -57,6 +68,13 @@ export function WatermarkForm({ document, form }: WatermarkFormProps): ReactElem
       <Section>
         <WatermarkPreview key={document.id} document={document} form={form} />
         <GroupedCard>
+          {fields.kind === 'text' && (
+            <ColorSwatches
+              swatches={SWATCHES}
+              value={fields.color}
+              onChange={(color) => updateFields({ color })}
+            />
+          )}
           <PercentSlider
             label={t('opacity')}
             fraction={style.opacity}
