@@ -1,13 +1,12 @@
-import { transformRect } from '../../../src/core/geometry/matrix';
-import { getPdfToViewMatrix, normalizeRotation } from '../../../src/core/geometry/pageGeometry';
+import { multiplyMatrices, transformRect, type Matrix } from '../../../src/core/geometry/matrix';
 import type { Rect } from '../../../src/core/geometry/shapes';
 import { uniteRects } from '../../../src/core/geometry/uniteRects';
+import { decodeMatrix, MATRIX_STRUCT_BYTES } from './decodeMatrix';
 import { withBuffer } from './memory';
+import { decodeRect, readPdfToViewMatrix } from './pageRects';
 import type { PdfiumPage } from './PdfiumDocument';
 import { withTextPage } from './readPageText';
 
-// FS_MATRIX, the largest struct that is read here, holds six floats.
-const STRUCT_BYTES = 24;
 // PDFium reports a line-end hyphen as U+0002, with no line break after it.
 const LINE_END_HYPHEN = 0x02;
 const SPACE = 0x20;
@@ -27,43 +26,47 @@ export interface PageWord {
   isHyphenated: boolean;
 }
 
-interface WordRange extends Pick<PageWord, 'text' | 'endsLine' | 'isHyphenated'> {
+/** A word with what locates it in an open FPDF_TEXTPAGE. */
+export interface TextPageWord extends PageWord {
   firstIndex: number;
   lastIndex: number;
+  /** Of the baseline in view space, clockwise. */
+  angleDeg: number;
 }
+
+export type WordRange = Omit<TextPageWord, 'box' | 'fontSize' | 'angleDeg'>;
 
 /** Returns a page's words in reading order. PDFium ignores /UserUnit, so the caller passes it. */
 export function readPageWords(page: PdfiumPage, userUnit = 1): PageWord[] {
-  const { pdfium, handle } = page;
+  const pdfToView = readPdfToViewMatrix(page, userUnit);
   return withTextPage(page, (textPage) =>
-    withBuffer(pdfium, STRUCT_BYTES, (pointer) => {
-      const readFloat = (index: number): number => pdfium.pdfium.HEAPF32[pointer / 4 + index];
-      // FS_RECTF holds left, top, right and bottom.
-      const readRect = (): Rect => ({
-        x: readFloat(0),
-        y: readFloat(3),
-        width: readFloat(2) - readFloat(0),
-        height: readFloat(1) - readFloat(3),
-      });
-      const readCharacterBox = (index: number): Rect => {
-        pdfium.FPDFText_GetLooseCharBox(textPage, index, pointer);
-        return readRect();
-      };
-
-      pdfium.FPDF_GetPageBoundingBox(handle, pointer);
-      const rotation = normalizeRotation(pdfium.FPDFPage_GetRotation(handle) * 90);
-      const pdfToView = getPdfToViewMatrix({ visibleBox: readRect(), rotation, userUnit });
-
-      return findWordRanges(page, textPage).map((word) => {
-        const { text, endsLine, isHyphenated, firstIndex, lastIndex } = word;
-        const box = uniteRects([readCharacterBox(firstIndex), readCharacterBox(lastIndex)]);
-        pdfium.FPDFText_GetMatrix(textPage, firstIndex, pointer);
-        const scale = Math.hypot(readFloat(2), readFloat(3)) * userUnit;
-        const fontSize = Math.abs(pdfium.FPDFText_GetFontSize(textPage, firstIndex)) * scale;
-        return { text, box: transformRect(pdfToView, box), fontSize, endsLine, isHyphenated };
-      });
-    }),
+    measureWords(page, textPage, findWordRanges(page, textPage), pdfToView),
   );
+}
+
+export function measureWords(
+  { pdfium }: PdfiumPage,
+  textPage: number,
+  ranges: WordRange[],
+  pdfToView: Matrix,
+): TextPageWord[] {
+  return withBuffer(pdfium, MATRIX_STRUCT_BYTES, (pointer) => {
+    const readCharacterBox = (index: number): Rect => {
+      pdfium.FPDFText_GetLooseCharBox(textPage, index, pointer);
+      return decodeRect(pdfium, pointer);
+    };
+    return ranges.map((word) => {
+      const { text, endsLine, isHyphenated, firstIndex, lastIndex } = word;
+      const pdfBox = uniteRects([readCharacterBox(firstIndex), readCharacterBox(lastIndex)]);
+      const box = transformRect(pdfToView, pdfBox);
+      pdfium.FPDFText_GetMatrix(textPage, firstIndex, pointer);
+      const [a, b, c, d] = multiplyMatrices(decodeMatrix(pdfium, pointer), pdfToView);
+      const fontSize =
+        Math.abs(pdfium.FPDFText_GetFontSize(textPage, firstIndex)) * Math.hypot(c, d);
+      const angleDeg = (Math.atan2(b, a) * 180) / Math.PI;
+      return { text, box, fontSize, endsLine, isHyphenated, firstIndex, lastIndex, angleDeg };
+    });
+  });
 }
 
 export function groupIntoLines(words: PageWord[]): PageWord[][] {
@@ -78,7 +81,7 @@ export function groupIntoLines(words: PageWord[]): PageWord[][] {
   return lines;
 }
 
-function findWordRanges({ pdfium }: PdfiumPage, textPage: number): WordRange[] {
+export function findWordRanges({ pdfium }: PdfiumPage, textPage: number): WordRange[] {
   const characterCount = pdfium.FPDFText_CountChars(textPage);
   const words: WordRange[] = [];
   let word: WordRange | undefined;

@@ -1,0 +1,99 @@
+import { grayscale } from '@cantoo/pdf-lib';
+
+import { exportDocument } from '../../../src/core/operations/exportDocument';
+import { previewExport } from '../../../src/core/operations/previewExport';
+import { expect } from '../../../test/engine/engineTest';
+import { test } from '../../../test/engine/exportTest';
+import { createLayoutPdf, layOutRows } from '../../../test/fixtures/createLayoutPdf';
+
+const HEADER = ['Item', 'Debit', 'Credit'];
+const ROWS = [HEADER, ['Rent', '900', ''], ['Salary', '', '2500']];
+
+test('keeps the empty cells of an unruled table in their columns', async ({ exportText }) => {
+  const file = await createLayoutPdf([layOutRows(ROWS)]);
+
+  expect(await exportText(file, 'csv')).toBe('Item,Debit,Credit\r\nRent,900,\r\nSalary,,2500');
+});
+
+test('keeps a wrapped cell in its row', async ({ exportText }) => {
+  const file = await createLayoutPdf([
+    layOutRows([HEADER, ['Rent for\nMarch', '900', '0'], ['Fee', '5', '0']]),
+  ]);
+
+  expect(await exportText(file, 'csv')).toBe(
+    'Item,Debit,Credit\r\nRent for March,900,0\r\nFee,5,0',
+  );
+});
+
+test('puts a merged cell of a ruled table in its first row', async ({ exportText }) => {
+  const texts = layOutRows([
+    ['', 'Oslo'],
+    ['Norway', 'Bergen'],
+    ['', 'Molde'],
+  ]);
+  const file = await createLayoutPdf([texts], (document) => {
+    drawFrame(document, { x: 65, y: 630, width: 120, height: 90 });
+    for (const y of [630, 660, 690]) {
+      drawFrame(document, { x: 185, y, width: 120, height: 30 });
+    }
+  });
+
+  expect(await exportText(file, 'csv')).toBe('Norway,Oslo\r\n,Bergen\r\n,Molde');
+});
+
+test('finds the rows of a table that rules only its columns', async ({ exportText }) => {
+  const texts = layOutRows([
+    ['Rent', '900'],
+    ['Water', '40'],
+    ['Power', '75'],
+  ]);
+  const file = await createLayoutPdf([texts], (document) => {
+    drawFrame(document, { x: 65, y: 630, width: 120, height: 90 });
+    drawFrame(document, { x: 185, y: 630, width: 120, height: 90 });
+  });
+
+  expect(await exportText(file, 'csv')).toBe('Rent,900\r\nWater,40\r\nPower,75');
+});
+
+test('joins a table across pages without its repeated header', async ({ exportText }) => {
+  const file = await createLayoutPdf([
+    layOutRows(ROWS, 150),
+    layOutRows([HEADER, ['Fee', '5', '0']]),
+  ]);
+
+  expect(await exportText(file, 'csv')).toBe(
+    'Item,Debit,Credit\r\nRent,900,\r\nSalary,,2500\r\nFee,5,0',
+  );
+});
+
+test('writes one file per table', async ({ engine }) => {
+  const file = await createLayoutPdf([[...layOutRows(ROWS, 700), ...layOutRows(ROWS, 500)]]);
+
+  const { outputFiles } = await engine.run(exportDocument, [file], { format: 'csv' });
+
+  expect(outputFiles.map(({ name }) => name)).toEqual(['Report-1-p1.csv', 'Report-2-p1.csv']);
+});
+
+test('finds no table in a numbered list', async ({ exportText }) => {
+  const file = await createLayoutPdf([
+    layOutRows([
+      ['1.', 'Wash'],
+      ['2.', 'Rinse'],
+      ['3.', 'Dry'],
+    ]),
+  ]);
+
+  await expect(exportText(file, 'csv')).rejects.toMatchObject({ code: 'noTableFound' });
+});
+
+test('previews the rows of each table', { tag: '@webkit' }, async ({ engine }) => {
+  const file = await createLayoutPdf([layOutRows(ROWS)]);
+
+  const { result } = await engine.run(previewExport, [file], { format: 'csv' });
+
+  expect(result.tables).toEqual([{ pageIndex: 0, rowCount: 3, columnCount: 3, rows: ROWS }]);
+});
+
+function drawFrame(document, rect) {
+  document.getPage(0).drawRectangle({ ...rect, borderWidth: 1, borderColor: grayscale(0) });
+}

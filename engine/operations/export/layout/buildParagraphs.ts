@@ -1,0 +1,191 @@
+import { clamp } from 'es-toolkit';
+
+import { isRightToLeft } from '../bidiOrder';
+import { getCenter, getWidth, uniteBoxes, type Interval } from '../Box';
+import { splitBetween } from '../splitBetween';
+import {
+  BULLET_PATTERN,
+  isListMarker,
+  LOWERCASE_START_PATTERN,
+  SENTENCE_END_PATTERN,
+  UNSPACED_SCRIPT_PATTERN,
+} from '../textPatterns';
+import { getPlainText, type Paragraph, type Span } from './Block';
+import { hasSameFontSize, isBold, type Line } from './buildLines';
+import { createCodeListing, isCodeListing } from './codeListings';
+import { createSpans } from './createSpans';
+
+const MIN_LINE_PITCH_EM = 1.15;
+const MAX_LINE_PITCH_EM = 2.4;
+const PARAGRAPH_SPACING_EM = 0.25;
+const MIN_INDENT_EM = 0.7;
+// A space, and the slack of a line breaker that balances its lines.
+const WRAP_TOLERANCE_EM = 1.5;
+const MIN_WRAPPED_WIDTH_EM = 10;
+const MIN_INSET_TEXT_WIDTH_EM = 25;
+const MIN_TAB_WIDTH_EM = 3;
+const MIN_SENTENCE_LINE_RATIO = 0.7;
+
+/** Evenly spaced lines in one font size, and where they can extend to. */
+interface TextFrame extends Interval {
+  column: Interval;
+  isRightToLeft: boolean;
+  hasSentencePerLine: boolean;
+}
+
+/** Groups consecutive lines of one text column into paragraphs and list items. */
+export function buildParagraphs(lines: Line[], column: Interval): Paragraph[] {
+  const maxPitchEm = estimateLinePitchEm(lines) + PARAGRAPH_SPACING_EM;
+  const groups = splitBetween(
+    lines,
+    (previous, next) => getPitchEm(previous, next) > maxPitchEm || isStyleChange(previous, next),
+  );
+  return groups.flatMap((group) => {
+    if (isCodeListing(group)) {
+      return [createCodeListing(group)];
+    }
+    const frame = {
+      ...uniteBoxes(group),
+      column,
+      isRightToLeft: isRightToLeft(group.flatMap((line) => line.words)),
+      hasSentencePerLine:
+        group.filter(endsSentence).length > MIN_SENTENCE_LINE_RATIO * group.length,
+    };
+    // Single lines in a row, as in an address or a poem, stay one paragraph with line breaks.
+    return splitBetween(splitAtHardBreaks(group, frame), (previous, next) =>
+      [previous, next].some((part) => part.length > 1 || findMarker(part[0]) !== undefined),
+    ).map((parts) => createParagraph(parts, frame));
+  });
+}
+
+function getPitchEm(previous: Line, next: Line): number {
+  return (next.bottom - previous.bottom) / next.fontSize;
+}
+
+/** The lower quartile, because the larger distances lie between paragraphs. */
+function estimateLinePitchEm(lines: Line[]): number {
+  const pitches = lines
+    .slice(1)
+    .map((line, index) => getPitchEm(lines[index], line))
+    .filter((pitch) => pitch >= 1)
+    .sort((first, second) => first - second);
+  const quartile = pitches.at(Math.floor(pitches.length / 4)) ?? 0;
+  return clamp(quartile, MIN_LINE_PITCH_EM, MAX_LINE_PITCH_EM);
+}
+
+/** A few words in another style, such as a run-in heading, change nothing. */
+function isStyleChange(previous: Line, next: Line): boolean {
+  const [lastWord, firstWord] = [previous.words[previous.words.length - 1], next.words[0]];
+  if (!hasSameFontSize(previous, next) && !hasSameFontSize(lastWord, firstWord)) {
+    return true;
+  }
+  return (
+    isBold(previous) !== isBold(next) &&
+    lastWord.style.isBold !== firstWord.style.isBold &&
+    !continuesSentence(previous, next)
+  );
+}
+
+function endsSentence({ words }: Line): boolean {
+  return SENTENCE_END_PATTERN.test(words[words.length - 1].text);
+}
+
+function continuesSentence(previous: Line, next: Line): boolean {
+  return LOWERCASE_START_PATTERN.test(next.words[0].text) && !endsSentence(previous);
+}
+
+/** Each part is text that only automatic line breaks divide. */
+function splitAtHardBreaks(lines: Line[], frame: TextFrame): Line[][] {
+  const parts = [[lines[0]]];
+  for (const line of lines.slice(1)) {
+    const part = parts[parts.length - 1];
+    if (isWrapped(part[part.length - 1], line, frame) && !startsParagraph(line, part, frame)) {
+      part.push(line);
+    } else {
+      parts.push([line]);
+    }
+  }
+  return parts;
+}
+
+/** A line was wrapped when the first word of the next one would not have fitted on it. */
+function isWrapped(line: Line, next: Line, frame: TextFrame): boolean {
+  const { fontSize } = line;
+  const nextWord = next.words[frame.isRightToLeft ? next.words.length - 1 : 0];
+  const wordWidth = UNSPACED_SCRIPT_PATTERN.test(nextWord.text) ? fontSize : getWidth(nextWord);
+  const isFull = (bounds: Interval): boolean =>
+    (frame.isRightToLeft ? line.left - bounds.left : bounds.right - line.right) <
+    wordWidth + WRAP_TOLERANCE_EM * fontSize;
+  if (!isFull(frame.hasSentencePerLine ? frame.column : frame) || endsWithTab(line)) {
+    return false;
+  }
+  const minWidthEm = isFull(frame.column) ? MIN_WRAPPED_WIDTH_EM : MIN_INSET_TEXT_WIDTH_EM;
+  return getWidth(frame) > minWidthEm * fontSize || continuesSentence(line, next);
+}
+
+function endsWithTab({ phrases, fontSize }: Line): boolean {
+  const [previous, last] = phrases.slice(-2);
+  return (
+    phrases.length > 1 &&
+    last.left - previous.right > MIN_TAB_WIDTH_EM * fontSize &&
+    getWidth(last) < MIN_WRAPPED_WIDTH_EM * fontSize
+  );
+}
+
+function startsParagraph(line: Line, part: Line[], frame: TextFrame): boolean {
+  const previous = part[part.length - 1];
+
+  const isInListItem = findMarker(part[0]) !== undefined;
+  const marker = findMarker(line);
+  if (marker !== undefined) {
+    // A wrapped line can start with a dash or a number by chance.
+    return (
+      isInListItem ||
+      endsSentence(previous) ||
+      (BULLET_PATTERN.test(marker) && !/\p{Pd}/u.test(marker))
+    );
+  }
+  const tolerance = MIN_INDENT_EM * line.fontSize;
+  const indentChange = getIndent(line, frame) - getIndent(previous, frame);
+  const isCentered = Math.abs(getCenter(line).x - getCenter(previous).x) < tolerance / 4;
+  if (Math.abs(indentChange) < tolerance || isCentered || continuesSentence(previous, line)) {
+    return false;
+  }
+  // The first line of a paragraph has an indent of its own.
+  return part.length > 1 || (indentChange > 0 && endsSentence(previous) && !isInListItem);
+}
+
+function getIndent(line: Line, frame: TextFrame): number {
+  return frame.isRightToLeft ? frame.column.right - line.right : line.left - frame.column.left;
+}
+
+function findMarker({ words }: Line): string | undefined {
+  const [text] = isRightToLeft(words)
+    ? getPlainText(createSpans([words])).split(' ')
+    : [words[0].text];
+  return words.length > 1 && isListMarker(text) ? text : undefined;
+}
+
+function createParagraph(parts: Line[][], frame: TextFrame): Paragraph {
+  const lines = parts.flat();
+  const spans = parts.flatMap((part, index) => {
+    const partSpans = createSpans(part.map(({ words }) => words));
+    partSpans[partSpans.length - 1].text += index < parts.length - 1 ? '\n' : '';
+    return partSpans;
+  });
+  const marker = findMarker(lines[0]);
+  return {
+    kind: 'paragraph',
+    ...uniteBoxes(lines),
+    spans: marker === undefined ? spans : omitMarker(spans, marker),
+    fontSize: lines[0].fontSize,
+    lineCount: lines.length,
+    marker,
+    indent: getIndent(lines[0], frame),
+  };
+}
+
+function omitMarker([first, ...rest]: Span[], marker: string): Span[] {
+  const text = first.text.slice(marker.length).trimStart();
+  return text === '' ? rest : [{ ...first, text }, ...rest];
+}

@@ -1,0 +1,111 @@
+import { medianBy, partition } from 'es-toolkit';
+
+import { getCenter, getVerticalOverlap, getWidth, type Box } from '../Box';
+import { splitBetween } from '../splitBetween';
+import type { Table } from './Block';
+import { isOnSameLine, type Phrase } from './buildLines';
+import { findGutters } from './findGutters';
+
+const MAX_CELL_WIDTH_EM = 6;
+const MIN_PROSE_WIDTH_EM = 11;
+const MIN_PROSE_LINE_COUNT = 4;
+const MIN_ALIGNED_ROW_RATIO = 0.8;
+const BASELINE_TOLERANCE_EM = 0.25;
+const MAX_DEPTH = 24;
+
+export type RegionItem = Phrase | Table;
+
+/** Cuts a page at the gutters between its text columns. Returns the regions in reading order. */
+export function splitIntoRegions(
+  items: RegionItem[],
+  isRightToLeft: boolean,
+  depth = 0,
+): RegionItem[][] {
+  const phrases = items.filter((item) => item.kind === 'phrase');
+  if (phrases.length === 0 || depth === MAX_DEPTH) {
+    return [items];
+  }
+  const fontSize = medianBy(phrases, (phrase) => phrase.fontSize);
+  const gutter = findGutters(items, fontSize).find((candidate) =>
+    separatesTextColumns(candidate, items),
+  );
+  if (!gutter) {
+    return [items];
+  }
+  const [left, right] = listSides(gutter, items);
+  const above = items.filter((item) => getCenter(item).y < gutter.top);
+  const below = items.filter((item) => getCenter(item).y > gutter.bottom);
+  const parts = isRightToLeft ? [above, right, left, below] : [above, left, right, below];
+  return parts.flatMap((part) => splitIntoRegions(part, isRightToLeft, depth + 1));
+}
+
+function listSides(gutter: Box, items: RegionItem[]): RegionItem[][] {
+  const neighbors = items.filter((item) => {
+    const { y } = getCenter(item);
+    return y >= gutter.top && y <= gutter.bottom;
+  });
+  return partition(neighbors, (item) => item.left < gutter.right);
+}
+
+/**
+ * Tells a gutter from the space between two columns of a table. Producers paint text column by
+ * column and tables row by row; the shape of the lines reveals the exceptions.
+ */
+function separatesTextColumns(gutter: Box, items: RegionItem[]): boolean {
+  const sides = listSides(gutter, items);
+  const [left, right] = sides.map((side) => side.filter((item) => item.kind === 'phrase'));
+  const [leftRows, rightRows] = [left, right].map(groupIntoRows);
+  const rowCount = Math.min(leftRows.length, rightRows.length);
+  if (rowCount < 2) {
+    return sides[0].some((first) => sides[1].some((second) => isBesideTable(first, second)));
+  }
+  const leftNeighbors = leftRows.map((row) => row[row.length - 1]);
+  const rightNeighbors = rightRows.map((row) => row[0]);
+  const widthEm = Math.min(getMedianWidthEm(leftNeighbors), getMedianWidthEm(rightNeighbors));
+
+  const crossingCount = countCrossings(gutter, [...left, ...right]);
+  const isPaintedByColumn = crossingCount <= Math.max(2, rowCount / 5);
+  if (isPaintedByColumn) {
+    return widthEm > MAX_CELL_WIDTH_EM || !hasAlignedRows(leftNeighbors, rightNeighbors);
+  }
+  const isPaintedByLine = crossingCount > 1.5 * rowCount;
+  return (
+    isPaintedByLine &&
+    rowCount >= MIN_PROSE_LINE_COUNT &&
+    [leftRows.map((row) => row[0]), left, right, rightRows.map((row) => row[row.length - 1])].every(
+      (phrases) => getMedianWidthEm(phrases) > MIN_PROSE_WIDTH_EM,
+    )
+  );
+}
+
+function isBesideTable(first: RegionItem, second: RegionItem): boolean {
+  return (
+    (first.kind === 'table' || second.kind === 'table') && getVerticalOverlap(first, second) > 0
+  );
+}
+
+function groupIntoRows(phrases: Phrase[]): Phrase[][] {
+  const sortedPhrases = [...phrases].sort((first, second) => first.top - second.top);
+  return splitBetween(sortedPhrases, (previous, next) => !isOnSameLine(previous, next)).map((row) =>
+    row.sort((first, second) => first.left - second.left),
+  );
+}
+
+function getMedianWidthEm(phrases: Phrase[]): number {
+  return medianBy(phrases, (phrase) => getWidth(phrase) / phrase.fontSize);
+}
+
+/** Counts how often painting moves from one side of `gutter` to the other. */
+function countCrossings(gutter: Box, phrases: Phrase[]): number {
+  const isLeftByPaintOrder = phrases
+    .sort((first, second) => first.words[0].paintIndex - second.words[0].paintIndex)
+    .map((phrase) => phrase.left < gutter.right);
+  return splitBetween(isLeftByPaintOrder, (previous, next) => previous !== next).length - 1;
+}
+
+function hasAlignedRows(left: Phrase[], right: Phrase[]): boolean {
+  const alignedPhrases = left.filter(({ bottom, fontSize }) =>
+    right.some((other) => Math.abs(other.bottom - bottom) < BASELINE_TOLERANCE_EM * fontSize),
+  );
+  return alignedPhrases.length >= MIN_ALIGNED_ROW_RATIO * Math.min(left.length, right.length);
+}
