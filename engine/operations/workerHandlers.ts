@@ -11,6 +11,9 @@ import { copyProtectionHandler } from './copy-protection/copyProtectionHandler';
 import { cropPagesHandler } from './crop/cropPagesHandler';
 import { detectDocumentEdgesHandler } from './detect-edges/detectDocumentEdgesHandler';
 import { diagnoseDocumentHandler } from './diagnose/diagnoseDocumentHandler';
+import { exportDocumentHandler } from './export/exportDocumentHandler';
+import { exportPageImagesHandler } from './export/exportPageImagesHandler';
+import { previewExportHandler } from './export/previewExportHandler';
 import { extractTextHandler } from './extract-text/extractTextHandler';
 import { extractEmbeddedResourcesHandler } from './extract/extractEmbeddedResourcesHandler';
 import { listEmbeddedResourcesHandler } from './extract/listEmbeddedResourcesHandler';
@@ -86,6 +89,11 @@ export const workerHandlers: OperationHandler[] = [
   listTextLinesHandler,
   renderTextPreviewHandler,
   writeAnnotationsHandler,
+
+  // Export
+  exportDocumentHandler,
+  exportPageImagesHandler,
+  previewExportHandler,
 
   // Scanning and OCR
   addTextLayerHandler,

@@ -92,6 +92,8 @@ export const errorCodeSchema = z.enum([
   'invalidPageRange',
   'jobInputTooLarge',
   'jobInterrupted',
+  'noTableFound',
+  'noTextToExport',
   'proRequired',
   'tooFewInputs',
   'tooManyInputs',

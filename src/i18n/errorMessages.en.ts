@@ -104,6 +104,8 @@ export const englishErrorMessages: Record<ErrorCode, string> = {
   invalidPageRange: '“{{range}}” is not a page range. Type it like 1-3, 7.',
   jobInputTooLarge: 'This tool works on up to {{limit}} MB at a time.',
   jobInterrupted: 'The app was closed before the work finished. Nothing was changed.',
+  noTableFound: 'No table was found. Export every line as a row instead.',
+  noTextToExport: 'These pages have no text. Recognize their text first, or export them as images.',
   proRequired: 'This tool is part of Ownleaf Pro.',
   tooFewInputs: 'Choose at least {{limit}} documents.',
   tooManyInputs: 'Choose at most {{limit}} documents.',

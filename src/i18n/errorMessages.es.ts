@@ -109,6 +109,8 @@ export const spanishErrorMessages: Record<ErrorCode, string> = {
   invalidPageRange: '«{{range}}» no es un intervalo de páginas. Escríbelo así: 1-3, 7.',
   jobInputTooLarge: 'Esta herramienta admite hasta {{limit}} MB cada vez.',
   jobInterrupted: 'La app se cerró antes de terminar. No se ha cambiado nada.',
+  noTableFound: 'No se encontró ninguna tabla. Exporta cada línea como una fila.',
+  noTextToExport: 'Estas páginas no tienen texto. Reconócelo primero o expórtalas como imágenes.',
   proRequired: 'Esta herramienta forma parte de Ownleaf Pro.',
   tooFewInputs: 'Elige al menos {{limit}} documentos.',
   tooManyInputs: 'Elige como máximo {{limit}} documentos.',

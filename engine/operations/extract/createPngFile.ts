@@ -39,7 +39,7 @@ export function createPngFile(
 }
 
 /** Returns the chunk's parts, and none without `data`. */
-function createChunk(type: string, data: Uint8Array | undefined): Uint8Array[] {
+export function createChunk(type: string, data: Uint8Array | undefined): Uint8Array[] {
   if (!data) {
     return [];
   }
@@ -47,6 +47,6 @@ function createChunk(type: string, data: Uint8Array | undefined): Uint8Array[] {
   return [encodeUint32(data.length), typedArrayFor(type), data, encodeUint32(checksum)];
 }
 
-function encodeUint32(value: number): Uint8Array {
+export function encodeUint32(value: number): Uint8Array {
   return Uint8Array.of(value >>> 24, value >>> 16, value >>> 8, value);
 }

@@ -1,15 +1,13 @@
 import { AppError } from '../../../src/core/AppError';
-import { splitFileName, toSafeFileName } from '../../../src/core/fileNames';
 import type { EmbeddedImage } from '../../../src/core/operations/listEmbeddedResources';
-import { truncateUtf8 } from '../../../src/core/truncateUtf8';
 import type { Permission } from '../../pdf/encryption/isPermitted';
 import { FileResultCache } from '../../pdf/FileResultCache';
 import { loadPdf } from '../../pdf/loadPdf';
 import type { OperationContext } from '../../runtime/OperationContext';
+import { formatFileNumber, getOutputStem } from '../../runtime/outputNames';
 import { findAttachments, type EmbeddedFile } from './findAttachments';
 import { findImages, type PaintedImage } from './findImages';
 
-const MAX_TITLE_BYTES = 100;
 const EXTENSIONS_BY_FORMAT = { jpeg: '.jpg', png: '.png' };
 
 export interface NamedImage extends PaintedImage {
@@ -52,13 +50,10 @@ export function selectItems<Item>(items: Item[], indexes: number[] | undefined):
   return indexes?.map((index) => items[index]) ?? items;
 }
 
-/** Numbers are padded, so that sorting the files by name keeps them in page order. */
 function nameImages(images: PaintedImage[], fileName: string, pageCount: number): NamedImage[] {
-  const title = truncateUtf8(splitFileName(toSafeFileName(fileName)).stem, MAX_TITLE_BYTES);
-  const formatIndex = (index: number, count: number): string =>
-    String(index + 1).padStart(String(count).length, '0');
+  const title = getOutputStem(fileName);
   return images.map((image, index) => ({
     ...image,
-    stem: `${title}-p${formatIndex(image.pageIndexes[0], pageCount)}-${formatIndex(index, images.length)}`,
+    stem: `${title}-p${formatFileNumber(image.pageIndexes[0], pageCount)}-${formatFileNumber(index, images.length)}`,
   }));
 }

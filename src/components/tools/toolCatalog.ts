@@ -2,6 +2,7 @@ import type { Href } from 'expo-router';
 import Crop from 'lucide-react-native/icons/crop';
 import Eraser from 'lucide-react-native/icons/eraser';
 import FileDiff from 'lucide-react-native/icons/file-diff';
+import FileOutput from 'lucide-react-native/icons/file-output';
 import FileStack from 'lucide-react-native/icons/file-stack';
 import FileType from 'lucide-react-native/icons/file-type';
 import Images from 'lucide-react-native/icons/images';
@@ -37,6 +38,7 @@ export const TOOL_CATALOG: Record<(typeof TOOL_SECTIONS)[number], CatalogEntry[]
     // To and from PDF
     { id: 'imageToPdf', icon: Images, pathname: '/tools/image-to-pdf' },
     { id: 'officeToPdf', icon: FileType, pathname: '/tools/office-to-pdf' },
+    { id: 'export', icon: FileOutput, pathname: '/tools/export' },
   ],
   organize: [
     { id: 'merge', icon: Merge, pathname: '/tools/merge' },
