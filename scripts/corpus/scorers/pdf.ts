@@ -1,42 +1,48 @@
-import path from 'node:path';
+import assert from 'node:assert/strict';
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
 
-import { chromium } from '@playwright/test';
-import { groupBy, meanBy, sumBy } from 'es-toolkit';
+import { groupBy, meanBy, range, sumBy } from 'es-toolkit';
 
-import { createEngineHarness, readTestFile } from '../../../test/engine/EngineHarness';
-import { hostEngineInChromium } from '../../../test/engine/hostEngineInChromium';
-import { getChromiumLaunchOptions } from '../../chromium';
-import { importDirectory } from '../../importDirectory';
-import { withTempDirectory } from '../../withTempDirectory';
-import type { CorpusScorer } from '../CorpusScorer';
-import type { PdfCheck, PdfCheckInput } from '../pdf/PdfCheck';
-import { readPdfManifest } from '../pdf/pdfManifest';
+import type { CorpusRun, CorpusScorer } from '../CorpusScorer';
+import type { CheckOutcome, CheckRequest } from '../pdf/checkProcess';
+import { readPdfManifest, type PdfManifestEntry } from '../pdf/pdfManifest';
 
-interface CheckOutcome {
-  checkName: string;
-  target: number;
-  assertionCount: number;
-  passedCount: number;
-  problems: string[];
-}
+const MAX_PROCESS_COUNT = 4;
 
 export const scoreCorpus: CorpusScorer = async (run) => {
-  const modules = await importDirectory<{ check: PdfCheck }>('scripts/corpus/pdf/checks');
   const entries = await readPdfManifest(run.directory);
-  const browser = await chromium.launch(getChromiumLaunchOptions());
-  const engine = createEngineHarness((connection) => hostEngineInChromium(browser, connection));
+  const queue = entries.filter(({ file }) => file.includes(run.fileNameFilter));
+  const processCount = Math.min(availableParallelism(), MAX_PROCESS_COUNT, queue.length);
+  const outcomesByProcess = await Promise.all(
+    range(processCount).map(() => drainQueue(queue, run)),
+  );
+
+  const outcomesByCheck = groupBy(outcomesByProcess.flat(), (outcome) => outcome.checkName);
+  return Object.entries(outcomesByCheck).map(([checkName, outcomes]) => {
+    const seconds = Math.round(sumBy(outcomes, (outcome) => outcome.durationMs) / 1000);
+    return {
+      name: `${checkName} (${outcomes.length} files, ${seconds} s)`,
+      target: outcomes[0].target,
+      value:
+        sumBy(outcomes, (outcome) => outcome.passedCount) /
+        sumBy(outcomes, (outcome) => outcome.assertionCount),
+    };
+  });
+};
+
+/** Checks files from the shared queue in one child process until none is left. */
+async function drainQueue(queue: PdfManifestEntry[], run: CorpusRun): Promise<CheckOutcome[]> {
+  const child = fork(require.resolve('../pdf/checkProcess'));
+  child.on('exit', (code) => assert.equal(code, 0, 'the check process failed'));
+  await once(child, 'message');
 
   const allOutcomes: CheckOutcome[] = [];
-  for (const entry of entries.filter(({ file }) => file.includes(run.fileNameFilter))) {
-    const filePath = path.resolve(run.directory, entry.file);
-    const file = await readTestFile(filePath, entry.passwords?.owner ?? entry.passwords?.user);
-    const outcomes: CheckOutcome[] = [];
-    for (const [checkName, { check }] of modules) {
-      const isSelected = run.checkName === undefined || run.checkName === checkName;
-      if (isSelected && check.countAssertions(entry) > 0) {
-        outcomes.push(await runCheck(checkName, check, { entry, filePath, file, engine, browser }));
-      }
-    }
+  for (let entry = queue.shift(); entry; entry = queue.shift()) {
+    const request: CheckRequest = { entry, directory: run.directory, checkName: run.checkName };
+    child.send(request);
+    const [outcomes]: CheckOutcome[][] = await once(child, 'message');
     if (outcomes.length > 0) {
       const problems = outcomes.flatMap((outcome) => outcome.problems);
       run.reportFile({
@@ -47,36 +53,6 @@ export const scoreCorpus: CorpusScorer = async (run) => {
     }
     allOutcomes.push(...outcomes);
   }
-  await engine.close();
-  await browser.close();
-
-  const outcomesByCheck = groupBy(allOutcomes, (outcome) => outcome.checkName);
-  return Object.entries(outcomesByCheck).map(([name, outcomes]) => ({
-    name,
-    target: outcomes[0].target,
-    value:
-      sumBy(outcomes, (outcome) => outcome.passedCount) /
-      sumBy(outcomes, (outcome) => outcome.assertionCount),
-  }));
-};
-
-async function runCheck(
-  checkName: string,
-  check: PdfCheck,
-  input: Omit<PdfCheckInput, 'tempDirectory'>,
-): Promise<CheckOutcome> {
-  const assertionCount = check.countAssertions(input.entry);
-  const outcome = { checkName, target: check.target, assertionCount };
-  try {
-    const problems = await withTempDirectory((tempDirectory) =>
-      check.findProblems({ ...input, tempDirectory }),
-    );
-    return {
-      ...outcome,
-      passedCount: Math.max(0, assertionCount - problems.length),
-      problems: problems.map((problem) => `${checkName}: ${problem}`),
-    };
-  } catch (error) {
-    return { ...outcome, passedCount: 0, problems: [`${checkName}: ${String(error)}`] };
-  }
+  child.disconnect();
+  return allOutcomes;
 }
