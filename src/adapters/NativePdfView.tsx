@@ -1,11 +1,12 @@
 import { useImperativeHandle, useRef, type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, Platform, StyleSheet } from 'react-native';
 import Pdf, { type PdfRef } from 'react-native-pdf';
 
 import type { PdfViewProps } from '../core/ports/PdfView';
 
 const FIT_WIDTH = 0;
-const MAX_ZOOM = 8;
+// A double tap zooms halfway to the maximum.
+const MAX_ZOOM = 5;
 
 export function NativePdfView({
   ref,
@@ -18,15 +19,22 @@ export function NativePdfView({
   onLinkPress,
 }: PdfViewProps): ReactElement {
   const pdfRef = useRef<PdfRef>(null);
-  useImperativeHandle(ref, () => ({
-    goToPage: (pageIndex) => pdfRef.current?.setPage(pageIndex + 1),
-  }));
+  const goToPage = (pageIndex: number): void => pdfRef.current?.setPage(pageIndex + 1);
+  useImperativeHandle(ref, () => ({ goToPage }));
+
+  // iOS applies the `page` prop again whenever the view is resized, as by the keyboard, which
+  // would scroll away from the page being read.
+  const initialPageProps =
+    Platform.OS === 'ios'
+      ? { onLoadComplete: () => goToPage(initialPageIndex) }
+      : { page: initialPageIndex + 1 };
+
   return (
     <Pdf
       ref={pdfRef}
       source={{ uri }}
       password={password}
-      page={initialPageIndex + 1}
+      {...initialPageProps}
       fitPolicy={FIT_WIDTH}
       maxScale={MAX_ZOOM}
       renderActivityIndicator={() => <ActivityIndicator />}
