@@ -10,6 +10,7 @@ import tinosRegularFont from '@expo-google-fonts/tinos/400Regular/Tinos_400Regul
 import tinosItalicFont from '@expo-google-fonts/tinos/400Regular_Italic/Tinos_400Regular_Italic.ttf';
 import tinosBoldFont from '@expo-google-fonts/tinos/700Bold/Tinos_700Bold.ttf';
 import tinosBoldItalicFont from '@expo-google-fonts/tinos/700Bold_Italic/Tinos_700Bold_Italic.ttf';
+import { Mutex } from 'async-mutex';
 import { Asset } from 'expo-asset';
 
 import cjkFallbackFont from '../../assets/fonts/DroidSansFallback.ttf';
@@ -32,9 +33,13 @@ const ASSET_IDS: Record<AssetName, number> = {
   serifFont,
 };
 
+// Android takes a copy in progress for a damaged one, and truncates it to start again.
+const downloadMutex = new Mutex();
+
 /** "Downloading" a bundled asset copies it out of the APK on Android and does nothing on iOS. */
 async function loadAssetUri(assetId: number): Promise<string> {
-  const { localUri, uri } = await Asset.fromModule(assetId).downloadAsync();
+  const asset = Asset.fromModule(assetId);
+  const { localUri, uri } = await downloadMutex.runExclusive(() => asset.downloadAsync());
   return localUri ?? uri;
 }
 
