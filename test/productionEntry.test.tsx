@@ -3,7 +3,10 @@ import { render, screen } from '@testing-library/react-native';
 import { getMockContext } from 'expo-router/testing-library';
 import { AppRegistry } from 'react-native';
 
+import { fakeStoreBillingModule } from './native/fakeStoreBillingModule';
+
 it('boots the production entry point to an empty Library', async () => {
+  globalThis.expo.modules.StoreBilling = fakeStoreBillingModule;
   // Metro implements `require.context`, and Jest does not.
   jest.doMock('../src/routeContext', () => ({ routeContext: getMockContext('./app') }));
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
