@@ -1,7 +1,12 @@
+import { noop } from 'es-toolkit';
+
 import { AppError } from '../core/AppError';
 import { engineMessageSchema, type AppMessage, type EngineMessage } from '../core/engine/protocol';
+import { startForegroundTimer } from '../core/foregroundTimer';
 import { Observable } from '../core/Observable';
 import type { EngineHostProps } from '../core/ports/EngineHost';
+
+const HANDSHAKE_TIMEOUT_MS = 30_000;
 
 /** The props for one mount of `EngineHost`. A new `hostId` requires a new mount. */
 export interface HostMount extends EngineHostProps {
@@ -18,10 +23,17 @@ export class EngineConnection {
   private handshake: Promise<void> | undefined;
   private postToHost: ((message: string) => void) | undefined;
   private mountCount = 0;
+  /** Set from a handshake's timeout until a later host answers. */
+  private timeoutError: AppError | undefined;
 
   /** Mounts the host if none is running, and resolves when the engine accepts requests. */
   connect(): Promise<void> {
-    this.handshake ??= new Promise((resolve, reject) => this.mountHost(resolve, reject));
+    this.handshake ??= this.startHandshake();
+    if (this.timeoutError) {
+      // Each queued request would otherwise wait for a timeout of its own.
+      this.handshake.catch(noop);
+      return Promise.reject(this.timeoutError);
+    }
     return this.handshake;
   }
 
@@ -40,6 +52,16 @@ export class EngineConnection {
     return () => this.listeners.delete(listener);
   }
 
+  private startHandshake(): Promise<void> {
+    const cancelTimer = startForegroundTimer(HANDSHAKE_TIMEOUT_MS, () => {
+      const message = `the host did not answer within ${HANDSHAKE_TIMEOUT_MS} ms`;
+      this.timeoutError = new AppError('engineStartFailed', message);
+      this.disconnect();
+    });
+    const handshake = new Promise<void>((resolve, reject) => this.mountHost(resolve, reject));
+    return handshake.finally(cancelTimer);
+  }
+
   private mountHost(onReady: () => void, onFailure: (error: AppError) => void): void {
     this.mountCount += 1;
     const hostId = this.mountCount;
@@ -55,6 +77,7 @@ export class EngineConnection {
       },
       onMessage: (text) => {
         const message = engineMessageSchema.parse(JSON.parse(text));
+        this.timeoutError = undefined;
         if (message.type === 'ready') {
           onReady();
         } else if (message.type === 'unsupported') {
@@ -68,7 +91,7 @@ export class EngineConnection {
           this.handshake = undefined;
           this.postToHost = undefined;
           this.hostMount.setValue(null);
-          onFailure(new AppError('engineCrashed', `host ${hostId} ended before the handshake`));
+          onFailure(new AppError('engineStartFailed', `host ${hostId} ended before the handshake`));
           this.emitEvent({ type: 'disconnected' });
         }
       },
