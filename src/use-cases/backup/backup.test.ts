@@ -78,7 +78,7 @@ describe('a backup', () => {
 
   it('holds neither an API key nor the Entitlement', async () => {
     const runtime = await startTestRuntime();
-    await addTestProvider(runtime, { apiKey: 'sk-secret-key' });
+    await addTestProvider(runtime, { kind: 'openaiCompatible', typedKey: 'sk-secret-key' });
     await grantPro(runtime);
 
     const { bytes } = await createBackupFile(runtime);

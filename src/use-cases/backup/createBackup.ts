@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 
+import { throwIfCancelled } from '../../core/AppError';
 import {
   BACKUP_FORMAT_VERSION,
   backupDocumentSchema,
@@ -43,6 +44,10 @@ async function writeArchive(
   outputDirectoryUri: string,
   controls: JobControls,
 ): Promise<LocalFile> {
+  throwIfCancelled(controls.signal);
+  // An earlier archive is as large as the Library.
+  await fileStore.deleteEntry(storage.files.exportsDirectoryUri);
+
   const documents = storage.documents.listDocuments();
   const fonts = storage.fonts.listRecords();
   const manifest = await createManifest(storage, documents, fonts);

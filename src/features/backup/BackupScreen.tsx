@@ -1,0 +1,73 @@
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactElement } from 'react';
+
+import { useBackupMessages } from '../../components/backup/useBackupMessages';
+import { useBackupStatus } from '../../components/backup/useBackupStatus';
+import { Button } from '../../components/Button';
+import { GroupedCard } from '../../components/GroupedCard';
+import { Notice } from '../../components/Notice';
+import { ProgressCard } from '../../components/ProgressCard';
+import { Row } from '../../components/Row';
+import { ScrollScreen } from '../../components/Screen';
+import { useCommonMessages } from '../../i18n/useCommonMessages';
+import { useErrorMessage } from '../../i18n/useErrorMessage';
+import { useFormatters } from '../../i18n/useFormatters';
+import type { RestoreResult } from '../../use-cases/backup/restoreBackup';
+import { useBackupTasks } from './data/useBackupTasks';
+
+export function BackupScreen(): ReactElement {
+  const t = useBackupMessages();
+  const common = useCommonMessages();
+  const getErrorMessage = useErrorMessage();
+  const { formatBytes } = useFormatters();
+  const status = useBackupStatus();
+  const { backup, restore, startBackup, startRestore, shareFile } = useBackupTasks();
+
+  const runningTask = [backup, restore].find((task) => task.isPending);
+  if (runningTask) {
+    const label = t(backup.isPending ? 'backingUp' : 'restoring');
+    return (
+      <ScrollScreen title={t('title')}>
+        <ProgressCard label={label} fraction={runningTask.progress} />
+        <Button variant="outlined" label={common('cancel')} onPress={runningTask.cancel} />
+      </ScrollScreen>
+    );
+  }
+
+  const error = backup.error ?? restore.error;
+  const file = backup.data;
+  const backupButton = <Button icon={Archive} label={t('backUp')} onPress={startBackup} />;
+  return (
+    <ScrollScreen title={t('title')} footer={backupButton}>
+      {error && <Notice tone="error" message={getErrorMessage(error)} />}
+      {file && (
+        <Notice tone="success" message={t('ready', { size: formatBytes(file.sizeBytes) })}>
+          <Button variant="outlined" label={t('saveAgain')} onPress={() => shareFile(file)} />
+        </Notice>
+      )}
+      {restore.data && <RestoreNotice {...restore.data} />}
+      <GroupedCard footnote={t('contents')}>
+        <Row icon={CloudOff} label={status} description={t('noCloud')} />
+      </GroupedCard>
+      <GroupedCard>
+        <Row
+          icon={ArchiveRestore}
+          label={t('restore')}
+          description={t('restoreDescription')}
+          onPress={startRestore}
+        />
+      </GroupedCard>
+    </ScrollScreen>
+  );
+}
+
+function RestoreNotice({ addedDocumentCount, skippedDocumentCount }: RestoreResult): ReactElement {
+  const t = useBackupMessages();
+  const sentences = [t('added', { count: addedDocumentCount })];
+  if (skippedDocumentCount > 0) {
+    sentences.push(t('skipped', { count: skippedDocumentCount }));
+  }
+  return <Notice tone="success" message={sentences.join(' ')} />;
+}
