@@ -6,6 +6,7 @@ import { readMatches } from './readMatches';
 const PURPOSE_KEYS = [
   'NSCameraUsageDescription',
   'NSLocalNetworkUsageDescription',
+  'NSPhotoLibraryAddUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
 const DOCUMENT_TYPES = [

@@ -7,7 +7,7 @@ export const useBackupMessages = defineMessages('backup', {
     backUp: 'Back up now',
     backingUp: 'Creating your backup…',
     contents:
-      'One ZIP file with your PDFs, folders, signatures, fonts, profile and chats. It opens on any computer and has no password, so keep it somewhere private.',
+      'A backup is one ZIP file with your PDFs, folders, signatures, fonts, profile and chats. It opens on any computer and has no password, so keep it somewhere private.',
     lastBackup: 'Last backup: {{date}}',
     noBackup: 'No backup yet',
     noCloud:
@@ -27,7 +27,7 @@ export const useBackupMessages = defineMessages('backup', {
     backUp: 'Crear copia ahora',
     backingUp: 'Creando la copia…',
     contents:
-      'Un archivo ZIP con tus PDF, carpetas, firmas, fuentes, perfil y chats. Se abre en cualquier ordenador y no tiene contraseña, así que guárdalo en un lugar privado.',
+      'La copia es un archivo ZIP con tus PDF, carpetas, firmas, fuentes, perfil y chats. Se abre en cualquier ordenador y no tiene contraseña, así que guárdalo en un lugar privado.',
     lastBackup: 'Última copia: {{date}}',
     noBackup: 'Aún no hay copia',
     noCloud:
