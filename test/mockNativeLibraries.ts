@@ -5,5 +5,6 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 jest.mock('expo-file-system/legacy', () => require('./native/fakeLegacyFileSystem'));
 jest.mock('expo-sqlite', () => require('./native/fakeExpoSqlite'));
+jest.mock('react-native-blob-util', () => ({}));
 jest.mock('react-native-pdf', () => 'Pdf');
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));

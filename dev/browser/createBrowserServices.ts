@@ -5,6 +5,7 @@ import { axiosChatProvider } from '../../src/adapters/chat-provider/axiosChatPro
 import type { Services } from '../../src/core/ports/Services';
 import type { SqlExecutors } from '../../src/core/ports/SqlExecutor';
 import { FakeBilling } from '../../test/fakes/FakeBilling';
+import { absentScanShortcut } from './stand-ins/absentScanShortcut';
 import { browserSystemSettings } from './stand-ins/browserSystemSettings';
 import { cacheSecretStore } from './stand-ins/cacheSecretStore';
 import { createBrowserAssetStore } from './stand-ins/createBrowserAssetStore';
@@ -14,6 +15,7 @@ import { createBrowserFileStore } from './stand-ins/createBrowserFileStore';
 import { createBrowserImageScaler } from './stand-ins/createBrowserImageScaler';
 import { createBrowserPhotoPicker } from './stand-ins/createBrowserPhotoPicker';
 import { createBrowserPrinter } from './stand-ins/createBrowserPrinter';
+import { createDroppedFileSource } from './stand-ins/createDroppedFileSource';
 import { downloadFileSharer } from './stand-ins/downloadFileSharer';
 import { FrameEngineHost } from './stand-ins/FrameEngineHost';
 import { PdfjsView } from './stand-ins/PdfjsView';
@@ -47,7 +49,9 @@ export async function createBrowserServices(): Promise<Services> {
     createId: () => crypto.randomUUID(),
     filePicker: createBrowserFilePicker(fileStore),
     fileSharer: downloadFileSharer,
+    incomingFileSource: createDroppedFileSource(fileStore),
     printer: createBrowserPrinter(fileStore),
+    scanShortcut: absentScanShortcut,
 
     // Purchase
     billing: new FakeBilling(asyncKeyValueStore, () => navigator.onLine),

@@ -1,9 +1,12 @@
 import { Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
 
 import { createExpoFileStore } from './createExpoFileStore';
 
 jest.mock('expo-file-system', () => ({ Paths: {} }));
 jest.mock('expo-file-system/legacy', () => require('../../test/native/fakeLegacyFileSystem'));
+jest.mock('react-native-blob-util', () => ({ fs: { slice: jest.fn() } }));
 
 const fileStore = createExpoFileStore();
 
@@ -22,6 +25,18 @@ it('reads only the requested range', async () => {
   await fileStore.writeText('file:///cache/range', 'abcdef');
 
   expect(await fileStore.readBase64('file:///cache/range', 0, 3)).toBe('YWJj');
+});
+
+it('reads a range beyond 2 GiB on Android', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  BlobUtil.fs.slice.mockImplementation((_uri, sliceUri, start, end) =>
+    fileStore.writeText(sliceUri, `${start}-${end}`),
+  );
+
+  const data = await fileStore.readBase64('file:///cache/backup.zip', 5_000_000_000, 3);
+
+  platform.restore();
+  expect(atob(data)).toBe('5000000000-5000000003');
 });
 
 it('moves a file into a new directory', async () => {

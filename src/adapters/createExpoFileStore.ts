@@ -1,11 +1,16 @@
+import { randomUUID } from 'expo-crypto';
 import { Paths } from 'expo-file-system';
 // Only the legacy API reads a range as base64 and appends without blocking the JS thread.
 import * as FileSystem from 'expo-file-system/legacy';
+import { Platform } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
 
 import { AppError } from '../core/AppError';
 import type { FileStore } from '../core/ports/FileStore';
 
 const MIN_FREE_BYTES = 5_000_000;
+/** expo-file-system declares `position` as a Kotlin `Int`. */
+const MAX_ANDROID_READ_POSITION = 2 ** 31 - 1;
 
 export function createExpoFileStore(): FileStore {
   const { documentDirectory, cacheDirectory } = FileSystem;
@@ -34,7 +39,9 @@ export function createExpoFileStore(): FileStore {
     },
 
     readBase64: (uri, position, length) =>
-      FileSystem.readAsStringAsync(uri, { encoding: 'base64', position, length }),
+      Platform.OS === 'android' && position > MAX_ANDROID_READ_POSITION
+        ? readThroughSlice(uri, position, length, `${cacheDirectory}temp/${randomUUID()}`)
+        : FileSystem.readAsStringAsync(uri, { encoding: 'base64', position, length }),
 
     async appendBase64(uri, data) {
       // iOS appends with `FileHandle.write`, which ends the process when the disk is full.
@@ -64,6 +71,22 @@ export function createExpoFileStore(): FileStore {
 
     deleteEntry: (uri) => FileSystem.deleteAsync(uri, { idempotent: true }),
   };
+}
+
+/** Copies the range to `sliceUri` with react-native-blob-util, which takes 64-bit positions. */
+async function readThroughSlice(
+  uri: string,
+  position: number,
+  length: number,
+  sliceUri: string,
+): Promise<string> {
+  await createParentDirectory(sliceUri);
+  try {
+    await BlobUtil.fs.slice(uri, sliceUri, position, position + length);
+    return await FileSystem.readAsStringAsync(sliceUri, { encoding: 'base64' });
+  } finally {
+    await FileSystem.deleteAsync(sliceUri, { idempotent: true });
+  }
 }
 
 function createParentDirectory(uri: string): Promise<void> {

@@ -9,7 +9,9 @@ import { createExpoCamera } from './createExpoCamera';
 import { createExpoFilePicker } from './createExpoFilePicker';
 import { createExpoFileStore } from './createExpoFileStore';
 import { createExpoImageScaler } from './createExpoImageScaler';
+import { createExpoIncomingFileSource } from './createExpoIncomingFileSource';
 import { createExpoPhotoPicker } from './createExpoPhotoPicker';
+import { createExpoScanShortcut } from './createExpoScanShortcut';
 import { createExpoSqlExecutor } from './createExpoSqlExecutor';
 import { createStoreBilling } from './createStoreBilling';
 import { expoFileSharer } from './expoFileSharer';
@@ -47,7 +49,9 @@ export function createNativeServices(): Services {
     createId: randomUUID,
     filePicker: createExpoFilePicker(fileStore),
     fileSharer: expoFileSharer,
+    incomingFileSource: createExpoIncomingFileSource(fileStore),
     printer: expoPrinter,
+    scanShortcut: createExpoScanShortcut(),
 
     // Purchase
     billing: createStoreBilling(),

@@ -3,6 +3,8 @@ import { useEffect, useRef, useState } from 'react';
 
 import { hasErrorCode } from '../core/AppError';
 
+export const TASK_MUTATION_KEY = ['task'];
+
 export interface TaskControls {
   signal: AbortSignal;
   onProgress: (fraction: number) => void;
@@ -28,6 +30,7 @@ export function useCancellableTask<Variables, Result>(
   const [progress, setProgress] = useState(0);
   const controllerRef = useRef<AbortController | null>(null);
   const { data, error, isPending, mutate, reset } = useMutation({
+    mutationKey: TASK_MUTATION_KEY,
     mutationFn: ({ variables, signal }: { variables: Variables; signal: AbortSignal }) =>
       runTask(variables, { signal, onProgress: setProgress }),
     onSettled: () => {

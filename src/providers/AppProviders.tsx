@@ -12,7 +12,10 @@ import { ToastHost } from '../components/Toasts';
 import { AppearanceProvider } from './AppearanceProvider';
 import { BackgroundWork } from './BackgroundWork';
 import { EntitlementWatcher } from './EntitlementWatcher';
+import { IncomingFileHandler } from './IncomingFileHandler';
+import { InterruptionGuard } from './InterruptionGuard';
 import { RuntimeProvider } from './RuntimeProvider';
+import { ScanShortcutHandler } from './ScanShortcutHandler';
 
 function createQueryClient(): QueryClient {
   // Queries read the device, so they neither wait for a network nor succeed on a retry. Their
@@ -41,10 +44,13 @@ export function AppProviders({ children }: { children: ReactNode }): ReactElemen
               <SheetProvider>
                 {children}
                 <PasswordPrompt />
+                <IncomingFileHandler />
+                <ScanShortcutHandler />
               </SheetProvider>
               <ToastHost />
               <BackgroundWork />
               <EntitlementWatcher />
+              <InterruptionGuard />
             </AppearanceProvider>
           )}
         </RuntimeProvider>

@@ -105,6 +105,15 @@ export class DocumentRepository {
     });
   }
 
+  deleteEarlierRevisions(documentId: string): Promise<Document> {
+    return this.lockDocument(documentId, async () => {
+      const history = { originalRevision: null, previousRevision: null };
+      const document = { ...this.getDocument(documentId), ...history };
+      await this.dependencies.store.putRecord(document);
+      return this.cleanUpAfterCommit(document);
+    });
+  }
+
   updateDocument(
     documentId: string,
     changes: DocumentChanges,

@@ -5,6 +5,7 @@ import type { Services } from '../../src/core/ports/Services';
 import type { TestFile } from '../engine/EngineHarness';
 import { createFakeAssetStore } from './createFakeAssetStore';
 import { createFakeImageServices } from './createFakeImageServices';
+import { createFakeLaunchServices } from './createFakeLaunchServices';
 import { createNodeSqlExecutor } from './createNodeSqlExecutor';
 import { FakeBilling } from './FakeBilling';
 import { FakeChatProvider } from './FakeChatProvider';
@@ -45,6 +46,7 @@ export function createFakeServices() {
     filePicker: new FakeFilePicker(fileStore),
     fileSharer,
     printer: new FakePrinter(fileStore),
+    ...createFakeLaunchServices(),
 
     // Purchase
     billing: new FakeBilling(new MemoryKeyValueStore()),

@@ -4,6 +4,7 @@ import { findProviderError } from '../../core/ai/findProviderError';
 import { isLocalServer } from '../../core/ai/providerKinds';
 import type { ProviderResponse } from '../../core/ai/ProviderResponse';
 import { AppError, throwIfCancelled } from '../../core/AppError';
+import { startForegroundTimer } from '../../core/foregroundTimer';
 import type { ProviderConnection } from '../../core/ports/ChatProvider';
 
 export interface ProviderRequest {
@@ -49,7 +50,7 @@ async function fetchResponse(
   // On Android, axios reports its own timeout with the error code of a failed connection.
   const controller = new AbortController();
   const abortRequest = (): void => controller.abort();
-  const timer = setTimeout(abortRequest, timeoutMs);
+  const cancelTimer = startForegroundTimer(timeoutMs, abortRequest);
   signal?.addEventListener('abort', abortRequest);
   try {
     const { status, headers, data } = await httpClient.request<unknown>({
@@ -70,7 +71,7 @@ async function fetchResponse(
     }
     throw createUnreachableError(connection);
   } finally {
-    clearTimeout(timer);
+    cancelTimer();
     signal?.removeEventListener('abort', abortRequest);
   }
 }

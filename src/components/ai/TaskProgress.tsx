@@ -1,4 +1,3 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -20,8 +19,6 @@ export function TaskProgress({ label, fraction, onCancel }: TaskProgressProps): 
   const t = useAiMessages();
   const common = useCommonMessages();
   const dialogs = useDialogs();
-  // The system suspends the app's requests when the screen locks.
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useLeaveGuard(true, () =>
     dialogs.confirm({
       title: t('leaveTitle'),

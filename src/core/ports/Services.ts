@@ -7,10 +7,12 @@ import type { FilePicker } from './FilePicker';
 import type { FileSharer } from './FileSharer';
 import type { FileStore } from './FileStore';
 import type { ImageScaler } from './ImageScaler';
+import type { IncomingFileSource } from './IncomingFileSource';
 import type { KeyValueStore } from './KeyValueStore';
 import type { PdfView } from './PdfView';
 import type { PhotoPicker } from './PhotoPicker';
 import type { Printer } from './Printer';
+import type { ScanShortcut } from './ScanShortcut';
 import type { SecretStore } from './SecretStore';
 import type { SqlExecutors } from './SqlExecutor';
 import type { SystemSettings } from './SystemSettings';
@@ -39,7 +41,9 @@ export interface Services {
   createId: () => string;
   filePicker: FilePicker;
   fileSharer: FileSharer;
+  incomingFileSource: IncomingFileSource;
   printer: Printer;
+  scanShortcut: ScanShortcut;
 
   // Purchase
   billing: Billing;

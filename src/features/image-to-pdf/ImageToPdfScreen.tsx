@@ -12,6 +12,7 @@ import { ToolScreen } from '../../components/tools/ToolScreen';
 import { useToolNames } from '../../components/tools/useToolNames';
 import { useToolSource } from '../../components/tools/useToolSource';
 import { MAX_TITLE_LENGTH } from '../../core/entities/Document';
+import type { LocalFile } from '../../core/ports/FileStore';
 import { useDefaultPageSize } from '../../hooks/useDefaultPageSize';
 import { useFolders } from '../../hooks/useFolders';
 import { imageToPdfTool } from '../../use-cases/tools/imageToPdfTool';
@@ -22,11 +23,14 @@ import { useImageToPdfMessages } from './useImageToPdfMessages';
 interface ImageToPdfScreenProps {
   /** Where the PDF goes. */
   folderId: string | undefined;
+  /** From another app. Any link can name a file, so this screen never deletes them. */
+  sharedPhotos: LocalFile[];
   startsWithPicker: boolean;
 }
 
 export function ImageToPdfScreen({
   folderId,
+  sharedPhotos,
   startsWithPicker,
 }: ImageToPdfScreenProps): ReactElement {
   const t = useImageToPdfMessages();
@@ -37,7 +41,7 @@ export function ImageToPdfScreen({
   const defaultTitle = useDatedTitle(t('titlePrefix'));
   const [title, setTitle] = useState(defaultTitle);
   const [pageSize, setPageSize] = useState(useDefaultPageSize());
-  const pickedPhotos = usePickedPhotos();
+  const pickedPhotos = usePickedPhotos(sharedPhotos);
   const { photos, isPicking, addPhotos } = pickedPhotos;
 
   useEffect(() => {

@@ -24,6 +24,7 @@ import { useFolders } from '../../hooks/useFolders';
 import { useSettings } from '../../hooks/useSettings';
 import { SPACING } from '../../theme/tokens';
 import { ActivityPill } from './components/ActivityPill';
+import { BackupReminder } from './components/BackupReminder';
 import { DocumentList } from './components/DocumentList';
 import { LibraryFilters } from './components/LibraryFilters';
 import { OcrFailureNotice } from './components/OcrStatus';
@@ -95,6 +96,7 @@ export function LibraryScreen(): ReactElement {
         selectedIds={isSelecting ? selectedIds : undefined}
         header={
           <>
+            <BackupReminder />
             <OcrFailureNotice documents={documents} />
             <LibraryFilters filter={filter} onChange={setFilter} />
           </>

@@ -8,6 +8,7 @@ import { AppearanceSection } from './components/AppearanceSection';
 import { ProSection } from './components/ProSection';
 import { ScanningSection } from './components/ScanningSection';
 import { SigningSection } from './components/SigningSection';
+import { StorageSection } from './components/StorageSection';
 
 const useMessages = defineMessages('settings', {
   en: { title: 'Settings' },
@@ -23,6 +24,7 @@ export function SettingsScreen(): ReactElement {
       <ScanningSection />
       <SigningSection />
       <AiSection />
+      <StorageSection />
       <AboutSection />
     </TabScreen>
   );

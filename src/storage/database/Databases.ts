@@ -41,6 +41,19 @@ export class Databases {
     }
   }
 
+  async getSizeBytes(): Promise<number> {
+    const [[sizeBytes]] = await this.persistent.values<[number]>(
+      sql`SELECT page_count * page_size FROM pragma_page_count(), pragma_page_size()`,
+    );
+    return sizeBytes;
+  }
+
+  /** Shrinks the database file, which otherwise keeps the pages of deleted rows for reuse. */
+  async releaseFreePages(): Promise<void> {
+    await this.persistent.run(sql`VACUUM`);
+    await this.persistent.run(sql`PRAGMA wal_checkpoint(TRUNCATE)`);
+  }
+
   /** Deleted text stays in the FTS5 index and in the write-ahead log until this rewrites both. */
   async eraseDeletedContent(): Promise<void> {
     await this.persistent.run(sql`INSERT INTO chunk_index(chunk_index) VALUES ('optimize')`);

@@ -1,6 +1,7 @@
 import { noop } from 'es-toolkit';
 
-import { hasErrorCode, toAppError, type AppError } from '../../core/AppError';
+import { toAppError, type AppError } from '../../core/AppError';
+import { isEngineUnavailable } from '../../core/engine/isEngineUnavailable';
 import {
   toTitle,
   UNINSPECTED_PDF,
@@ -53,7 +54,7 @@ async function summarizeIfEngineRuns(
   try {
     return await summarizePdf(runtime, file);
   } catch (error) {
-    if (hasErrorCode(error, 'engineOutdated', 'engineWithoutWebAssembly')) {
+    if (isEngineUnavailable(error)) {
       return UNINSPECTED_PDF;
     }
     throw error;

@@ -16,10 +16,13 @@ export interface PickedPhotos {
 }
 
 /** An ordered list of photos. The picker's copies are deleted when the screen closes. */
-export function usePickedPhotos(): PickedPhotos {
+export function usePickedPhotos(sharedPhotos: LocalFile[]): PickedPhotos {
   const { fileStore } = useRuntime().services;
   const pickers = usePickers();
-  const [photos, setPhotos] = useState<LocalFile[]>([]);
+  // A link could name a web address, which showing the photo would request.
+  const [photos, setPhotos] = useState(() =>
+    sharedPhotos.filter(({ uri }) => uri.startsWith(fileStore.cacheDirectoryUri)),
+  );
   const copiesRef = useRef<LocalFile[]>([]);
 
   useEffect(() => {
