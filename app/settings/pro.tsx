@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { Paywall } from '../../src/components/pro/Paywall';
-
-export default function ProRoute(): ReactElement {
-  return <Paywall />;
-}
+export { Paywall as default } from '../../src/components/pro/Paywall';

@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { SignaturesScreen } from '../../src/features/sign/SignaturesScreen';
-
-export default function SignaturesRoute(): ReactElement {
-  return <SignaturesScreen />;
-}
+export { SignaturesScreen as default } from '../../src/features/sign/SignaturesScreen';

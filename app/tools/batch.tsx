@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { BatchScreen } from '../../src/features/batch/BatchScreen';
-
-export default function BatchRoute(): ReactElement {
-  return <BatchScreen />;
-}
+export { BatchScreen as default } from '../../src/features/batch/BatchScreen';

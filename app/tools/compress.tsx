@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { CompressScreen } from '../../src/features/compress/CompressScreen';
-
-export default function CompressRoute(): ReactElement {
-  return <CompressScreen />;
-}
+export { CompressScreen as default } from '../../src/features/compress/CompressScreen';

@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { CropScreen } from '../../src/features/crop/CropScreen';
-
-export default function CropRoute(): ReactElement {
-  return <CropScreen />;
-}
+export { CropScreen as default } from '../../src/features/crop/CropScreen';

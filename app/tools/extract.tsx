@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { ExtractScreen } from '../../src/features/extract/ExtractScreen';
-
-export default function ExtractRoute(): ReactElement {
-  return <ExtractScreen />;
-}
+export { ExtractScreen as default } from '../../src/features/extract/ExtractScreen';

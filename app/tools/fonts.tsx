@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { FontsScreen } from '../../src/features/fonts/FontsScreen';
-
-export default function FontsRoute(): ReactElement {
-  return <FontsScreen />;
-}
+export { FontsScreen as default } from '../../src/features/fonts/FontsScreen';

@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { SanitizeScreen } from '../../src/features/sanitize/SanitizeScreen';
-
-export default function SanitizeRoute(): ReactElement {
-  return <SanitizeScreen />;
-}
+export { SanitizeScreen as default } from '../../src/features/sanitize/SanitizeScreen';

@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { WatermarkScreen } from '../../src/features/watermark/WatermarkScreen';
-
-export default function WatermarkRoute(): ReactElement {
-  return <WatermarkScreen />;
-}
+export { WatermarkScreen as default } from '../../src/features/watermark/WatermarkScreen';
