@@ -6,8 +6,8 @@ import type { ErrorCode } from '../../core/errorCodes';
 import { useCommonMessages } from '../../i18n/useCommonMessages';
 import { useErrorMessage } from '../../i18n/useErrorMessage';
 import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
 import { Notice } from '../Notice';
-import { ButtonRow } from './ButtonRow';
 import { useAiMessages } from './useAiMessages';
 
 /** The failures that another address, key or model can resolve. */

@@ -4,10 +4,10 @@ import type { AiResult } from '../../core/ai/resultFiles';
 import { useAction } from '../../hooks/useAction';
 import { saveResultAsPdf, shareResultAsText } from '../../use-cases/ai/saveResult';
 import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
 import { playSuccessHaptic } from '../haptics';
 import { openDocument } from '../navigation';
 import { showToast } from '../Toasts';
-import { ButtonRow } from './ButtonRow';
 import { useAiMessages } from './useAiMessages';
 
 interface SaveResultButtonsProps {

@@ -1,7 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
 import { range } from 'es-toolkit';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -11,23 +9,22 @@ import { AppText } from '../AppText';
 import { PageThumbnail } from '../documents/PageThumbnail';
 import { GlassSurface } from '../GlassSurface';
 import { MAX_BAR_FONT_SCALE } from '../Header';
-import { IconButton } from '../IconButton';
+import { PageStepper } from '../PageStepper';
 import { useOpenSheet } from '../sheets/SheetProvider';
 import { Touchable } from '../Touchable';
 import type { CanvasEditor } from './useCanvasEditor';
-import { useCanvasMessages } from './useCanvasMessages';
 
 const THUMBNAIL_BOUNDS = { width: 88, height: 116 };
 
 /** Turns the page, or opens a grid of all pages. */
 export function PageNavigator({ editor }: { editor: CanvasEditor }): ReactElement {
-  const t = useCanvasMessages();
+  const common = useCommonMessages();
   const openSheet = useOpenSheet();
   const { pageIndex, pageCount, goToPage } = editor;
 
   async function choosePage(): Promise<void> {
     const chosenIndex = await openSheet<number>({
-      title: t('goToPage'),
+      title: common('goToPage'),
       isTall: true,
       render: (close) => <PageGrid editor={editor} onSelect={close} />,
     });
@@ -36,32 +33,18 @@ export function PageNavigator({ editor }: { editor: CanvasEditor }): ReactElemen
 
   return (
     <GlassSurface style={styles.pill}>
-      <IconButton
-        variant="plain"
-        color="text"
-        icon={ChevronLeft}
-        label={t('previousPage')}
-        isDisabled={pageIndex === 0}
-        onPress={() => goToPage(pageIndex - 1)}
-      />
-      <Touchable
-        aria-label={t('pagePosition', { pageNumber: pageIndex + 1, pageCount })}
-        accessibilityHint={t('goToPage')}
-        onPress={() => void choosePage()}
-        style={styles.position}
-      >
-        <AppText variant="captionStrong" isCentered maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-          {`${pageIndex + 1} / ${pageCount}`}
-        </AppText>
-      </Touchable>
-      <IconButton
-        variant="plain"
-        color="text"
-        icon={ChevronRight}
-        label={t('nextPage')}
-        isDisabled={pageIndex === pageCount - 1}
-        onPress={() => goToPage(pageIndex + 1)}
-      />
+      <PageStepper pageIndex={pageIndex} pageCount={pageCount} onChange={goToPage}>
+        <Touchable
+          aria-label={common('pagePosition', { pageNumber: pageIndex + 1, pageCount })}
+          accessibilityHint={common('goToPage')}
+          onPress={() => void choosePage()}
+          style={styles.position}
+        >
+          <AppText variant="captionStrong" isCentered maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            {`${pageIndex + 1} / ${pageCount}`}
+          </AppText>
+        </Touchable>
+      </PageStepper>
     </GlassSurface>
   );
 }
@@ -102,7 +85,7 @@ function PageGrid({ editor, onSelect }: PageGridProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  pill: { flexDirection: 'row', alignSelf: 'center', marginVertical: SPACING.xs },
+  pill: { alignSelf: 'center', marginVertical: SPACING.xs },
   position: { minWidth: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, justifyContent: 'center' },
   cell: { alignItems: 'center', gap: SPACING.xs, paddingVertical: SPACING.sm },
 });

@@ -3,6 +3,7 @@ import ArrowRightFromLine from 'lucide-react-native/icons/arrow-right-from-line'
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useCommonMessages } from '../../i18n/useCommonMessages';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { MAX_BAR_FONT_SCALE } from '../Header';
@@ -18,6 +19,7 @@ interface PageOrderBarProps {
 /** The selected page's position, and the buttons that do what dragging it does. */
 export function PageOrderBar({ pageIndex, pageCount, onMove }: PageOrderBarProps): ReactElement {
   const t = usePageMessages();
+  const common = useCommonMessages();
   return (
     <View style={styles.bar}>
       <IconButton
@@ -32,7 +34,7 @@ export function PageOrderBar({ pageIndex, pageCount, onMove }: PageOrderBarProps
         variant="captionStrong"
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       >
-        {t('pagePosition', { pageNumber: pageIndex + 1, pageCount })}
+        {common('pagePosition', { pageNumber: pageIndex + 1, pageCount })}
       </AppText>
       <IconButton
         variant="plain"

@@ -12,7 +12,6 @@ export const usePageMessages = defineMessages('imagePages', {
     letterDescription: '8.5 × 11 in',
     moveEarlier: 'Move page earlier',
     moveLater: 'Move page later',
-    pagePosition: 'Page {{pageNumber}} of {{pageCount}}',
     pageSize: 'Page size',
   },
   es: {
@@ -26,7 +25,6 @@ export const usePageMessages = defineMessages('imagePages', {
     letterDescription: '216 × 279 mm',
     moveEarlier: 'Mover la página antes',
     moveLater: 'Mover la página después',
-    pagePosition: 'Página {{pageNumber}} de {{pageCount}}',
     pageSize: 'Tamaño de página',
   },
 });

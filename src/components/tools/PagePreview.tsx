@@ -1,34 +1,19 @@
 import { Image } from 'expo-image';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Document } from '../../core/entities/Document';
 import type { Size } from '../../core/geometry/shapes';
 import { usePageImage } from '../../hooks/usePageImage';
-import { defineMessages } from '../../i18n/defineMessages';
+import { useCommonMessages } from '../../i18n/useCommonMessages';
 import { createStyles } from '../../theme/createStyles';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
-import { IconButton } from '../IconButton';
+import { PageStepper } from '../PageStepper';
 import { QueryView } from '../QueryView';
 
 const IMAGE_WIDTH_PX = 900;
 const STAGE_PADDING = SPACING.lg;
-
-const useMessages = defineMessages('pagePreview', {
-  en: {
-    nextPage: 'Next page',
-    position: 'Page {{pageNumber}} of {{pageCount}}',
-    previousPage: 'Previous page',
-  },
-  es: {
-    nextPage: 'Página siguiente',
-    position: 'Página {{pageNumber}} de {{pageCount}}',
-    previousPage: 'Página anterior',
-  },
-});
 
 export interface PreviewedPage {
   /** Fills its parent. */
@@ -55,7 +40,7 @@ export function PagePreview({
   heightRatio,
   children,
 }: PagePreviewProps): ReactElement {
-  const t = useMessages();
+  const common = useCommonMessages();
   const styles = useStyles();
   const height = Math.round(useWindowDimensions().height * heightRatio);
   const [width, setWidth] = useState(0);
@@ -86,25 +71,11 @@ export function PagePreview({
         </QueryView>
       </View>
       {pageCount > 1 && (
-        <View style={styles.pager}>
-          <IconButton
-            variant="plain"
-            icon={ChevronLeft}
-            label={t('previousPage')}
-            isDisabled={pageIndex === 0}
-            onPress={() => onChangePage(pageIndex - 1)}
-          />
+        <PageStepper pageIndex={pageIndex} pageCount={pageCount} onChange={onChangePage}>
           <AppText variant="captionStrong" aria-live="polite" isCentered style={styles.position}>
-            {t('position', { pageNumber: pageIndex + 1, pageCount })}
+            {common('pagePosition', { pageNumber: pageIndex + 1, pageCount })}
           </AppText>
-          <IconButton
-            variant="plain"
-            icon={ChevronRight}
-            label={t('nextPage')}
-            isDisabled={pageIndex === pageCount - 1}
-            onPress={() => onChangePage(pageIndex + 1)}
-          />
-        </View>
+        </PageStepper>
       )}
     </View>
   );
@@ -124,6 +95,5 @@ const useStyles = createStyles((colors) => ({
     padding: STAGE_PADDING,
     backgroundColor: colors.border,
   },
-  pager: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.xs },
   position: { flex: 1 },
 }));

@@ -13,11 +13,11 @@ import { useAction } from '../../hooks/useAction';
 import { useDocumentsById } from '../../hooks/useDocuments';
 import { useCommonMessages } from '../../i18n/useCommonMessages';
 import { useFormatters } from '../../i18n/useFormatters';
-import { SPACING } from '../../theme/tokens';
 import { shareFiles } from '../../use-cases/sharing/shareFiles';
 import type { ToolResult } from '../../use-cases/tools/Tool';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
 import { DocumentRow } from '../documents/DocumentRow';
 import { useShareDocuments } from '../documents/useShareDocuments';
 import { GroupedCard } from '../GroupedCard';
@@ -79,7 +79,7 @@ export function ToolResultScreen({
   }
 
   const footer = outputCount > 0 && (
-    <View style={styles.buttons}>
+    <ButtonRow>
       <Button
         variant={documents.length > 0 ? 'outlined' : 'filled'}
         icon={Share}
@@ -90,12 +90,9 @@ export function ToolResultScreen({
             ? shareDocuments.mutate(documents)
             : shareExports.mutate(exportedFiles)
         }
-        style={styles.button}
       />
-      {documents.length > 0 && (
-        <Button label={common('open')} onPress={openOutputs} style={styles.button} />
-      )}
-    </View>
+      {documents.length > 0 && <Button label={common('open')} onPress={openOutputs} />}
+    </ButtonRow>
   );
   return (
     <ScrollScreen title={title} footer={footer}>
@@ -150,6 +147,4 @@ export function ToolResultScreen({
 
 const styles = StyleSheet.create({
   status: { alignItems: 'center', gap: 12 },
-  buttons: { flexDirection: 'row', gap: SPACING.sm },
-  button: { flex: 1 },
 });

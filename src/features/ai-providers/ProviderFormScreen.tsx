@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
-import { ButtonRow } from '../../components/ai/ButtonRow';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { SwitchRow } from '../../components/form/SwitchRow';
 import { TextField } from '../../components/form/TextField';
 import { Card, GroupedCard, Section } from '../../components/GroupedCard';

@@ -2,16 +2,14 @@ import Images from 'lucide-react-native/icons/images';
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
-import { useDocumentMessages } from '../../components/documents/useDocumentMessages';
 import { EmptyState } from '../../components/EmptyState';
-import { TextField } from '../../components/form/TextField';
 import { GroupedCard } from '../../components/GroupedCard';
 import { PageSizeRow } from '../../components/scanning/PageSizeRow';
+import { TitleField } from '../../components/scanning/TitleField';
 import { useDatedTitle } from '../../components/scanning/useDatedTitle';
 import { ToolScreen } from '../../components/tools/ToolScreen';
 import { useToolNames } from '../../components/tools/useToolNames';
 import { useToolSource } from '../../components/tools/useToolSource';
-import { MAX_TITLE_LENGTH } from '../../core/entities/Document';
 import type { LocalFile } from '../../core/ports/FileStore';
 import { useDefaultPageSize } from '../../hooks/useDefaultPageSize';
 import { useFolders } from '../../hooks/useFolders';
@@ -34,7 +32,6 @@ export function ImageToPdfScreen({
   startsWithPicker,
 }: ImageToPdfScreenProps): ReactElement {
   const t = useImageToPdfMessages();
-  const documentMessages = useDocumentMessages();
   const toolNames = useToolNames();
   const source = useToolSource();
   const folder = useFolders().find(({ id }) => id === folderId);
@@ -78,15 +75,7 @@ export function ImageToPdfScreen({
           <GroupedCard footnote={t('privacyNote')}>
             <PageSizeRow value={pageSize} onChange={setPageSize} />
           </GroupedCard>
-          <TextField
-            label={documentMessages('title')}
-            value={title}
-            placeholder={defaultTitle}
-            maxLength={MAX_TITLE_LENGTH}
-            selectTextOnFocus
-            returnKeyType="done"
-            onChangeText={setTitle}
-          />
+          <TitleField value={title} defaultTitle={defaultTitle} onChange={setTitle} />
         </>
       )}
     </ToolScreen>

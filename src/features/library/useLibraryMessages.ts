@@ -24,6 +24,13 @@ export const useLibraryMessages = defineMessages('library', {
     move: 'Move',
     noResultsMessage: 'Check the spelling or try fewer words.',
     noResultsTitle: 'No results',
+    ocrFailed: 'Text not recognized',
+    ocrFailures_one:
+      'The text of {{count}} document wasn’t recognized. It opens, but search finds only its title.',
+    ocrFailures_other:
+      'The text of {{count}} documents wasn’t recognized. They open, but search finds only their titles.',
+    ocrRunning: 'Recognizing text…',
+    ocrWaiting: 'Waiting to recognize text',
     pageMatches: 'In documents',
     scan: 'Scan',
     search: 'Search titles and text',
@@ -62,6 +69,13 @@ export const useLibraryMessages = defineMessages('library', {
     move: 'Mover',
     noResultsMessage: 'Revisa la ortografía o usa menos palabras.',
     noResultsTitle: 'Sin resultados',
+    ocrFailed: 'Texto sin reconocer',
+    ocrFailures_one:
+      'No se reconoció el texto de {{count}} documento. Se abre, pero la búsqueda solo encuentra su título.',
+    ocrFailures_other:
+      'No se reconoció el texto de {{count}} documentos. Se abren, pero la búsqueda solo encuentra sus títulos.',
+    ocrRunning: 'Reconociendo el texto…',
+    ocrWaiting: 'En espera para reconocer el texto',
     pageMatches: 'En los documentos',
     scan: 'Escanear',
     search: 'Buscar en títulos y texto',

@@ -6,25 +6,11 @@ import { ToolScreen } from '../../components/tools/ToolScreen';
 import { useToolNames } from '../../components/tools/useToolNames';
 import { useToolSource } from '../../components/tools/useToolSource';
 import { MAX_TITLE_LENGTH } from '../../core/entities/Document';
-import { defineMessages } from '../../i18n/defineMessages';
 import { mergeTool } from '../../use-cases/tools/mergeTool';
-
-const useMessages = defineMessages('merge', {
-  en: {
-    defaultTitle: '{{title}} (merged)',
-    summary: '{{count, number}} pages, in the order above. The originals stay in your Library.',
-    title: 'Name of the new PDF',
-  },
-  es: {
-    defaultTitle: '{{title}} (unido)',
-    summary:
-      '{{count, number}} páginas, en el orden de arriba. Los originales siguen en tu biblioteca.',
-    title: 'Nombre del nuevo PDF',
-  },
-});
+import { useMergeMessages } from './useMergeMessages';
 
 export function MergeScreen(): ReactElement {
-  const t = useMessages();
+  const t = useMergeMessages();
   const toolNames = useToolNames();
   const source = useToolSource();
   const [typedTitle, setTypedTitle] = useState<string>();

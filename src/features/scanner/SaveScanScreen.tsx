@@ -5,15 +5,14 @@ import { Keyboard } from 'react-native';
 import { Button } from '../../components/Button';
 import { useDocumentMessages } from '../../components/documents/useDocumentMessages';
 import { SelectRow } from '../../components/form/SelectRow';
-import { TextField } from '../../components/form/TextField';
 import { GroupedCard } from '../../components/GroupedCard';
 import { playSuccessHaptic } from '../../components/haptics';
 import { Notice } from '../../components/Notice';
 import { ProgressCard } from '../../components/ProgressCard';
 import { PageSizeRow } from '../../components/scanning/PageSizeRow';
+import { TitleField } from '../../components/scanning/TitleField';
 import { useDatedTitle } from '../../components/scanning/useDatedTitle';
 import { ScrollScreen } from '../../components/Screen';
-import { MAX_TITLE_LENGTH } from '../../core/entities/Document';
 import { useCancellableTask } from '../../hooks/useCancellableTask';
 import { useFolders } from '../../hooks/useFolders';
 import { useRuntime } from '../../hooks/useRuntime';
@@ -79,15 +78,7 @@ export function SaveScanScreen(): ReactElement {
   return (
     <ScrollScreen title={t('saveScan')} footer={footer}>
       <ScanPageStrip onSelect={openReview} />
-      <TextField
-        label={documentMessages('title')}
-        value={title}
-        placeholder={defaultTitle}
-        maxLength={MAX_TITLE_LENGTH}
-        selectTextOnFocus
-        returnKeyType="done"
-        onChangeText={changeTitle}
-      />
+      <TitleField value={title} defaultTitle={defaultTitle} onChange={changeTitle} />
       <GroupedCard footnote={pages.some((page) => page.idFormat) ? t('trueSizeNote') : undefined}>
         <SelectRow
           icon={FolderIcon}

@@ -5,31 +5,14 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Section } from '../../components/GroupedCard';
 import { TabScreen } from '../../components/Screen';
 import { TOOL_CATALOG, TOOL_SECTIONS } from '../../components/tools/toolCatalog';
-import { defineMessages } from '../../i18n/defineMessages';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../theme/tokens';
 import { ToolTile } from './components/ToolTile';
+import { useToolsTabMessages } from './useToolsTabMessages';
 
 const MIN_TILE_WIDTH = 160;
 
-const useMessages = defineMessages('tools', {
-  en: {
-    title: 'Tools',
-    convert: 'Convert',
-    organize: 'Organize',
-    optimize: 'Optimize',
-    pro: 'Pro',
-  },
-  es: {
-    title: 'Herramientas',
-    convert: 'Convertir',
-    organize: 'Organizar',
-    optimize: 'Optimizar',
-    pro: 'Pro',
-  },
-});
-
 export function ToolsScreen(): ReactElement {
-  const t = useMessages();
+  const t = useToolsTabMessages();
   const { width, fontScale } = useWindowDimensions();
   const contentWidth = Math.min(width, MAX_CONTENT_WIDTH);
   const columnCount = Math.max(1, Math.floor(contentWidth / (MIN_TILE_WIDTH * fontScale)));

@@ -19,36 +19,15 @@ import { normalizeTags } from '../../../core/libraryFilter';
 import { getToolRules } from '../../../core/tools';
 import { useAction } from '../../../hooks/useAction';
 import { useRuntime } from '../../../hooks/useRuntime';
-import { defineMessages } from '../../../i18n/defineMessages';
 import { useCommonMessages } from '../../../i18n/useCommonMessages';
 import { suggestTags } from '../../../use-cases/ai/suggestTags';
-
-const useMessages = defineMessages('autoTag', {
-  en: {
-    editHint: 'Tap a tag to leave it out. Saved tags filter the Library and appear in search.',
-    protectedHint: 'Tags are not protected: they show in the Library without the password.',
-    saved: 'Tags saved',
-    sendsPassages: 'The title, a few passages and the tags in your Library go to {{host}}.',
-    suggest: 'Suggest tags',
-    suggestedTags: 'Suggested tags',
-  },
-  es: {
-    editHint:
-      'Toca una etiqueta para descartarla. Las guardadas filtran la biblioteca y salen al buscar.',
-    protectedHint: 'Las etiquetas no están protegidas: se ven en la biblioteca sin la contraseña.',
-    saved: 'Etiquetas guardadas',
-    sendsPassages:
-      'El título, algunos pasajes y las etiquetas de tu biblioteca se envían a {{host}}.',
-    suggest: 'Sugerir etiquetas',
-    suggestedTags: 'Etiquetas sugeridas',
-  },
-});
+import { useAutoTagMessages } from '../useAutoTagMessages';
 
 export function AutoTagForm({
   title,
   ...selection
 }: ProviderSelection & { title: string }): ReactElement {
-  const t = useMessages();
+  const t = useAutoTagMessages();
   const common = useCommonMessages();
   const runtime = useRuntime();
   const source = useToolSource();
@@ -93,7 +72,7 @@ export function AutoTagForm({
 }
 
 function SuggestedTags({ document, tags }: { document: Document; tags: string[] }): ReactElement {
-  const t = useMessages();
+  const t = useAutoTagMessages();
   const save = useAction(async ({ storage }, chosenTags: string[]) => {
     await storage.documents.updateDocument(document.id, { tags: chosenTags });
     playSuccessHaptic();

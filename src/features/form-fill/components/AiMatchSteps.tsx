@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { ButtonRow } from '../../../components/ai/ButtonRow';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { Card, Section } from '../../../components/GroupedCard';
 import { ScreenFooter } from '../../../components/Screen';
 import type { FieldMatch } from '../../../core/autofill/matchProfile';

@@ -8,38 +8,17 @@ import { ProgressBar } from '../../../components/ProgressBar';
 import type { Document } from '../../../core/entities/Document';
 import { useAction } from '../../../hooks/useAction';
 import { useOcrProgress } from '../../../hooks/useOcrProgress';
-import { defineMessages } from '../../../i18n/defineMessages';
 import { useCommonMessages } from '../../../i18n/useCommonMessages';
 import { SPACING } from '../../../theme/tokens';
-
-const useMessages = defineMessages('ocrStatus', {
-  en: {
-    failed: 'Text not recognized',
-    failures_one:
-      'The text of {{count}} document wasn’t recognized. It opens, but search finds only its title.',
-    failures_other:
-      'The text of {{count}} documents wasn’t recognized. They open, but search finds only their titles.',
-    running: 'Recognizing text…',
-    waiting: 'Waiting to recognize text',
-  },
-  es: {
-    failed: 'Texto sin reconocer',
-    failures_one:
-      'No se reconoció el texto de {{count}} documento. Se abre, pero la búsqueda solo encuentra su título.',
-    failures_other:
-      'No se reconoció el texto de {{count}} documentos. Se abren, pero la búsqueda solo encuentra sus títulos.',
-    running: 'Reconociendo el texto…',
-    waiting: 'En espera para reconocer el texto',
-  },
-});
+import { useLibraryMessages } from '../useLibraryMessages';
 
 export function OcrStatus({ document }: { document: Document }): ReactElement | null {
-  const t = useMessages();
+  const t = useLibraryMessages();
   const fraction = useOcrProgress(document.id);
   if (document.ocrStatus === 'failed') {
     return (
       <AppText variant="caption" color="warning">
-        {t('failed')}
+        {t('ocrFailed')}
       </AppText>
     );
   }
@@ -49,16 +28,16 @@ export function OcrStatus({ document }: { document: Document }): ReactElement | 
   return (
     <View style={styles.progress}>
       <AppText variant="caption" color="accent">
-        {t(fraction === undefined ? 'waiting' : 'running')}
+        {t(fraction === undefined ? 'ocrWaiting' : 'ocrRunning')}
       </AppText>
-      {fraction !== undefined && <ProgressBar label={t('running')} fraction={fraction} />}
+      {fraction !== undefined && <ProgressBar label={t('ocrRunning')} fraction={fraction} />}
     </View>
   );
 }
 
 /** Retry is here and not on the tiles, where a screen reader could not reach a nested button. */
 export function OcrFailureNotice({ documents }: { documents: Document[] }): ReactElement | null {
-  const t = useMessages();
+  const t = useLibraryMessages();
   const common = useCommonMessages();
   const failedDocuments = documents.filter(({ ocrStatus }) => ocrStatus === 'failed');
   const retryOcr = useAction(async ({ storage }) => {
@@ -71,7 +50,7 @@ export function OcrFailureNotice({ documents }: { documents: Document[] }): Reac
   }
   return (
     <View style={styles.notice}>
-      <Notice tone="warning" message={t('failures', { count: failedDocuments.length })}>
+      <Notice tone="warning" message={t('ocrFailures', { count: failedDocuments.length })}>
         <Button variant="outlined" label={common('retry')} onPress={retryOcr.mutate} />
       </Notice>
     </View>

@@ -6,23 +6,18 @@ import { useAiMessages } from '../../../components/ai/useAiMessages';
 import { GroupedCard } from '../../../components/GroupedCard';
 import { Row } from '../../../components/Row';
 import { useAiProvider } from '../../../hooks/useAiProviders';
-import { defineMessages } from '../../../i18n/defineMessages';
-
-const useMessages = defineMessages('aiSettings', {
-  en: { caption: 'AI', none: 'None' },
-  es: { caption: 'IA', none: 'Ninguno' },
-});
+import { useSettingsMessages } from '../useSettingsMessages';
 
 export function AiSection(): ReactElement {
-  const t = useMessages();
+  const t = useSettingsMessages();
   const ai = useAiMessages();
   const defaultProvider = useAiProvider();
   return (
-    <GroupedCard caption={t('caption')}>
+    <GroupedCard caption={t('ai')}>
       <Row
         icon={Sparkles}
         label={ai('providers')}
-        value={defaultProvider?.label ?? t('none')}
+        value={defaultProvider?.label ?? t('noProvider')}
         onPress={() => router.push('/ai-providers')}
       />
     </GroupedCard>

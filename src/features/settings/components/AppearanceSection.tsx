@@ -5,33 +5,14 @@ import type { ReactElement } from 'react';
 import { SelectRow } from '../../../components/form/SelectRow';
 import { GroupedCard } from '../../../components/GroupedCard';
 import { useSettings, useUpdateSettings } from '../../../hooks/useSettings';
-import { defineMessages } from '../../../i18n/defineMessages';
-
-const useMessages = defineMessages('appearanceSettings', {
-  en: {
-    caption: 'Appearance',
-    dark: 'Dark',
-    language: 'Language',
-    light: 'Light',
-    system: 'System',
-    theme: 'Theme',
-  },
-  es: {
-    caption: 'Apariencia',
-    dark: 'Oscuro',
-    language: 'Idioma',
-    light: 'Claro',
-    system: 'Sistema',
-    theme: 'Tema',
-  },
-});
+import { useSettingsMessages } from '../useSettingsMessages';
 
 export function AppearanceSection(): ReactElement {
-  const t = useMessages();
+  const t = useSettingsMessages();
   const settings = useSettings();
   const updateSettings = useUpdateSettings();
   return (
-    <GroupedCard caption={t('caption')}>
+    <GroupedCard caption={t('appearance')}>
       <SelectRow
         icon={SunMoon}
         label={t('theme')}

@@ -6,27 +6,12 @@ import type { ReactElement } from 'react';
 
 import { GroupedCard } from '../../../components/GroupedCard';
 import { Row } from '../../../components/Row';
-import { defineMessages } from '../../../i18n/defineMessages';
-
-const useMessages = defineMessages('signingSettings', {
-  en: {
-    caption: 'Signing and forms',
-    fonts: 'Fonts',
-    profile: 'Profile',
-    signatures: 'Signatures',
-  },
-  es: {
-    caption: 'Firmas y formularios',
-    fonts: 'Fuentes',
-    profile: 'Perfil',
-    signatures: 'Firmas',
-  },
-});
+import { useSettingsMessages } from '../useSettingsMessages';
 
 export function SigningSection(): ReactElement {
-  const t = useMessages();
+  const t = useSettingsMessages();
   return (
-    <GroupedCard caption={t('caption')}>
+    <GroupedCard caption={t('signing')}>
       <Row
         icon={Signature}
         label={t('signatures')}

@@ -2,11 +2,12 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
-import Svg, { Path } from 'react-native-svg';
+import Svg from 'react-native-svg';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 import { AppText } from '../../../components/AppText';
 import { EMPTY_STROKE, extendStroke, LiveStroke } from '../../../components/canvas/LiveStroke';
+import { SignatureStrokes } from '../../../components/canvas/SignatureStrokes';
 import { SIGNATURE_STROKE_WIDTH } from '../../../core/annotations/signaturePath';
 import { createStrokePath, type StrokePoint } from '../../../core/annotations/strokePath';
 import { LIGHT_COLORS, PAPER_COLOR, RADIUS, SPACING } from '../../../theme/tokens';
@@ -64,14 +65,7 @@ export function SignaturePad({ strokes, color, onStroke }: SignaturePadProps): R
           </AppText>
         </View>
         <Svg width="100%" height="100%" style={styles.strokes}>
-          <Path
-            d={svgPath}
-            fill="none"
-            stroke={color}
-            strokeWidth={SIGNATURE_STROKE_WIDTH}
-            strokeLinecap="round"
-            strokeLinejoin="round"
-          />
+          <SignatureStrokes svgPath={svgPath} color={color} />
         </Svg>
         <LiveStroke stroke={liveStroke} color={color} width={SIGNATURE_STROKE_WIDTH} />
       </View>

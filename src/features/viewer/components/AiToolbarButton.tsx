@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import { useDialogs } from '../../../components/sheets/useDialogs';
 import { ToolbarButton } from '../../../components/Toolbar';
 import type { Document } from '../../../core/entities/Document';
-import { defineMessages } from '../../../i18n/defineMessages';
+import { useViewerMessages } from '../useViewerMessages';
 
 const AI_FEATURES = [
   { name: 'chat', icon: MessageCircle },
@@ -16,29 +16,8 @@ const AI_FEATURES = [
   { name: 'translate', icon: Languages },
 ] as const;
 
-const useMessages = defineMessages('aiMenu', {
-  en: {
-    ai: 'AI',
-    chat: 'Chat',
-    chatDescription: 'Ask questions and get answers that cite pages',
-    summary: 'Summary',
-    summaryDescription: 'The key points of the whole document',
-    translate: 'Translate',
-    translateDescription: 'Every page in another language',
-  },
-  es: {
-    ai: 'IA',
-    chat: 'Chat',
-    chatDescription: 'Pregunta y recibe respuestas que citan páginas',
-    summary: 'Resumen',
-    summaryDescription: 'Lo esencial de todo el documento',
-    translate: 'Traducir',
-    translateDescription: 'Todas las páginas en otro idioma',
-  },
-});
-
 export function AiToolbarButton({ document }: { document: Document }): ReactElement {
-  const t = useMessages();
+  const t = useViewerMessages();
   const dialogs = useDialogs();
   const params = { documentId: document.id };
   const menuItems = AI_FEATURES.map(({ name, icon }) => ({

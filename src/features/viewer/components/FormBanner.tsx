@@ -9,16 +9,11 @@ import { AppText } from '../../../components/AppText';
 import { HEADER_HEIGHT, MAX_BAR_FONT_SCALE } from '../../../components/Header';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
-import { defineMessages } from '../../../i18n/defineMessages';
 import { createStyles } from '../../../theme/createStyles';
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../theme/tokens';
+import { useViewerMessages } from '../useViewerMessages';
 
 export const FORM_BANNER_HEIGHT = MIN_TOUCH_SIZE + SPACING.sm;
-
-const useMessages = defineMessages('formBanner', {
-  en: { fillForm: 'Fill this form' },
-  es: { fillForm: 'Rellenar este formulario' },
-});
 
 interface FormBannerProps {
   documentId: string;
@@ -27,7 +22,7 @@ interface FormBannerProps {
 
 /** Floats below the Viewer's header. */
 export function FormBanner({ documentId, pageIndex }: FormBannerProps): ReactElement {
-  const t = useMessages();
+  const t = useViewerMessages();
   const styles = useStyles();
   const top = useSafeAreaInsets().top + HEADER_HEIGHT;
   return (

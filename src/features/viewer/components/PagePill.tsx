@@ -5,6 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { GlassSurface } from '../../../components/GlassSurface';
 import { useDialogs } from '../../../components/sheets/useDialogs';
 import { Touchable } from '../../../components/Touchable';
+import { useCommonMessages } from '../../../i18n/useCommonMessages';
 import { SPACING } from '../../../theme/tokens';
 import { useViewerMessages } from '../useViewerMessages';
 import type { PageNavigationProps } from './PageNavigationProps';
@@ -16,6 +17,7 @@ export function PagePill({
   onGoToPage,
 }: PageNavigationProps): ReactElement {
   const t = useViewerMessages();
+  const common = useCommonMessages();
   const dialogs = useDialogs();
 
   function findError(text: string): string | undefined {
@@ -26,7 +28,7 @@ export function PagePill({
 
   async function promptPageNumber(): Promise<void> {
     const text = await dialogs.promptText({
-      title: t('goToPage'),
+      title: common('goToPage'),
       label: t('pageField'),
       placeholder: `1–${pageCount}`,
       submitLabel: t('go'),
@@ -40,8 +42,8 @@ export function PagePill({
 
   return (
     <Touchable
-      aria-label={t('pagePosition', { pageNumber: pageIndex + 1, pageCount })}
-      accessibilityHint={t('goToPage')}
+      aria-label={common('pagePosition', { pageNumber: pageIndex + 1, pageCount })}
+      accessibilityHint={common('goToPage')}
       onPress={() => void promptPageNumber()}
       style={styles.target}
     >

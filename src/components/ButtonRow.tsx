@@ -1,7 +1,7 @@
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../theme/tokens';
+import { SPACING } from '../theme/tokens';
 
 /** Buttons side by side, or above each other when their labels need the width. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactElement {

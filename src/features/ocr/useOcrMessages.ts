@@ -1,0 +1,19 @@
+import { defineMessages } from '../../i18n/defineMessages';
+
+export const useOcrMessages = defineMessages('ocr', {
+  en: {
+    added_one: '{{count, number}} word is now searchable.',
+    added_other: '{{count, number}} words are now searchable.',
+    alreadySearchable: 'Every page already has its text, so nothing was changed.',
+    note: 'Adds invisible text to scanned pages, so that you can search and copy it. The pages look the same.',
+    nothingFound: 'No new text was found. Check the language, and that the pages are upright.',
+  },
+  es: {
+    added_one: 'Ya se puede buscar {{count, number}} palabra.',
+    added_other: 'Ya se pueden buscar {{count, number}} palabras.',
+    alreadySearchable: 'Todas las páginas ya tienen su texto, así que no se ha cambiado nada.',
+    note: 'Añade texto invisible a las páginas escaneadas para que puedas buscarlo y copiarlo. Las páginas se ven igual.',
+    nothingFound:
+      'No se ha encontrado texto nuevo. Revisa el idioma y que las páginas estén derechas.',
+  },
+});
