@@ -36,7 +36,9 @@ export function createLease(): Promise<TestFile> {
         'Alder Homes lets the flat at 12 Linden Row, with its cellar and its balcony,',
         'to the tenant who signs below. The tenancy begins on the first of March.',
       ])
-      .addSection('Rent', ['The rent is due on the first day. The deposit equals two months of rent.'])
+      .addSection('Rent', [
+        'The rent is due on the first day. The deposit equals two months of rent.',
+      ])
       .addTable({ 'Monthly rent': '940.00', 'Service charge': '85.00', Deposit: '1,880.00' })
       .addSignatureLines();
     for (const [heading, lines] of LEASE_CLAUSES) {
@@ -65,7 +67,12 @@ export function createInvoice(): Promise<TestFile> {
     new SamplePage(document, '#c2410c')
       .addBanner('Invoice 1042', 'Spoke & Chain cycle workshop')
       .addSection('Work and parts')
-      .addTable({ 'Annual service': '65.00', 'Brake pads': '18.50', Chain: '24.00', Total: '107.50' })
+      .addTable({
+        'Annual service': '65.00',
+        'Brake pads': '18.50',
+        Chain: '24.00',
+        Total: '107.50',
+      })
       .addSection('Payment', ['Please pay within fourteen days. The warranty lasts one year.']);
   });
 }
