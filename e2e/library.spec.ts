@@ -113,6 +113,25 @@ test('deletes the selected documents after a confirmation', async ({ app }) => {
   await expect(app.getByText('No documents yet')).toBeVisible();
 });
 
+test('ends the selection when a tool opens', async ({ app }) => {
+  await importLeaseAndInvoice(app);
+  await selectAllDocuments(app);
+
+  await app.tapButton('Tools');
+  await app.tapButton('Merge');
+  await app.tapButton('Back');
+
+  await expect(app.getByRole('button', 'Add to Library')).toBeVisible();
+});
+
+test('toggles a switch by its label', async ({ app }) => {
+  await app.openTab('Settings');
+
+  await app.getByText('Live edge outline').tap();
+
+  await expect(app.getByRole('switch', 'Live edge outline')).not.toBeChecked();
+});
+
 test('switches to Spanish', async ({ app }) => {
   await app.openTab('Settings');
   await app.tapButton(/^Language/);

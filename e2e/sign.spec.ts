@@ -42,7 +42,6 @@ test('acceptance check 5: a signature keeps its position, size and angle', async
   await app.relaunch();
   await app.tapButton('document');
   await app.tapButton('Sign');
-  await app.tapButton('Next page');
 
   await expect.poll(() => measureBox(signature)).toEqual(placedBox);
 });
@@ -77,11 +76,28 @@ test('removes a saved signature', async ({ app }) => {
   const signature = await placeSignature(app);
   await saveEditor(app);
   await app.tapButton('Sign');
-  await app.tapButton('Next page');
 
   await signature.tap();
   await app.tapButton('Remove');
   await saveEditor(app);
 
   expect(countDarkPixels(await renderWithPdfjs(await app.receiveSharedFile(), 1))).toBe(0);
+});
+
+test('returns to the Viewer at the signed page', async ({ app }) => {
+  await placeSignature(app);
+
+  await saveEditor(app);
+
+  await expect(app.getByRole('button', 'Page 2 of 2')).toBeVisible();
+});
+
+test('places the only saved signature with one tap on the page', async ({ app, page }) => {
+  const signature = await placeSignature(app);
+  await app.tapButton('Remove');
+  const { x, y } = (await locatePage(app, 2))(300, 600);
+
+  await page.touchscreen.tap(x, y);
+
+  await expect(signature).toBeVisible();
 });

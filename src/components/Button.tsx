@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createStyles } from '../theme/createStyles';
-import { RADIUS, SPACING } from '../theme/tokens';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { AppText } from './AppText';
+import { MAX_BAR_FONT_SCALE } from './Header';
 import { Icon, type IconComponent } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -21,6 +22,8 @@ interface ButtonProps {
   /** A screen has one `filled` button. */
   variant?: keyof typeof COLOR_BY_VARIANT;
   icon?: IconComponent;
+  /** A smaller, round button for a bar of fixed height. */
+  isCompact?: boolean;
   isDisabled?: boolean;
   isBusy?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -31,6 +34,7 @@ export function Button({
   onPress,
   variant = 'filled',
   icon,
+  isCompact,
   isDisabled,
   isBusy,
   style,
@@ -44,11 +48,17 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      style={[styles.button, styles[variant], style]}
+      style={[styles.button, styles[variant], isCompact && styles.compact, style]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
       {icon && !isBusy && <Icon icon={icon} color={color} />}
-      <AppText variant="bodyStrong" color={color} isCentered style={styles.label}>
+      <AppText
+        variant="bodyStrong"
+        color={color}
+        isCentered
+        maxFontSizeMultiplier={isCompact ? MAX_BAR_FONT_SCALE : undefined}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>
@@ -66,6 +76,7 @@ const useStyles = createStyles((colors) => ({
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.card,
   },
+  compact: { minHeight: MIN_TOUCH_SIZE, paddingVertical: 0, borderRadius: RADIUS.full },
   label: { flexShrink: 1 },
   filled: { backgroundColor: colors.button },
   outlined: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.border },

@@ -29,7 +29,7 @@ export function Chip({ label, onPress, icon, isSelected }: ChipProps): ReactElem
         <AppText
           variant="captionStrong"
           color={isSelected ? 'onButton' : 'text'}
-          numberOfLines={1}
+          numberOfLines={2}
           style={styles.label}
         >
           {label}
@@ -40,7 +40,12 @@ export function Chip({ label, onPress, icon, isSelected }: ChipProps): ReactElem
 }
 
 const useStyles = createStyles((colors) => ({
-  target: { minHeight: MIN_TOUCH_SIZE, maxWidth: 280, justifyContent: 'center' },
+  target: {
+    minHeight: MIN_TOUCH_SIZE,
+    maxWidth: 280,
+    justifyContent: 'center',
+    paddingVertical: SPACING.xs,
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

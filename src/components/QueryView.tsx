@@ -16,7 +16,13 @@ export function LoadingState(): ReactElement {
   const t = useCommonMessages();
   const { colors } = useTheme();
   return (
-    <ActivityIndicator aria-label={t('loading')} color={colors.accent} style={styles.loading} />
+    <ActivityIndicator
+      accessible
+      // React Native translates `aria-*` props only in its basic components.
+      accessibilityLabel={t('loading')}
+      color={colors.accent}
+      style={styles.loading}
+    />
   );
 }
 

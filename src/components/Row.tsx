@@ -34,19 +34,21 @@ export function Row({
   const content = (
     <>
       {icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'accent'} />}
-      <View style={styles.labels}>
-        <AppText color={isDestructive ? 'danger' : 'text'}>{label}</AppText>
-        {description !== undefined && (
-          <AppText variant="caption" color="textSecondary">
-            {description}
+      <View style={styles.texts}>
+        <View style={styles.labels}>
+          <AppText color={isDestructive ? 'danger' : 'text'}>{label}</AppText>
+          {description !== undefined && (
+            <AppText variant="caption" color="textSecondary">
+              {description}
+            </AppText>
+          )}
+        </View>
+        {value !== undefined && (
+          <AppText color="textSecondary" numberOfLines={2} style={styles.value}>
+            {value}
           </AppText>
         )}
       </View>
-      {value !== undefined && (
-        <AppText color="textSecondary" numberOfLines={2} style={styles.value}>
-          {value}
-        </AppText>
-      )}
       {trailing}
     </>
   );
@@ -75,6 +77,15 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
   },
-  labels: { flex: 1, paddingVertical: 6 },
-  value: { maxWidth: '45%', textAlign: 'right' },
+  // A value that does not fit beside the labels moves below them.
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 12,
+    paddingVertical: 6,
+  },
+  labels: { flexGrow: 1, maxWidth: '100%' },
+  value: { maxWidth: '100%' },
 });

@@ -15,21 +15,14 @@ interface ToolbarProps {
   /** Further controls, above the buttons. */
   accessory?: ReactNode;
   role?: 'toolbar' | 'tablist';
-  /** The tab bar keeps clear of the home indicator, so a bar above it need not. */
-  isAboveTabBar?: boolean;
 }
 
 /** The bar at the bottom edge of a screen. */
-export function Toolbar({
-  children,
-  accessory,
-  role = 'toolbar',
-  isAboveTabBar,
-}: ToolbarProps): ReactElement {
+export function Toolbar({ children, accessory, role = 'toolbar' }: ToolbarProps): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
-    <View style={[styles.bar, { paddingBottom: isAboveTabBar ? 0 : bottom }]}>
+    <View style={[styles.bar, { paddingBottom: bottom }]}>
       {accessory}
       <ScrollView
         horizontal
@@ -93,7 +86,7 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   scrollContent: { flexGrow: 1 },
-  buttons: { flexGrow: 1, flexDirection: 'row', paddingHorizontal: SPACING.xs },
+  buttons: { flexGrow: 1, flexDirection: 'row' },
   button: {
     flexGrow: 1,
     minWidth: MIN_TOUCH_SIZE,

@@ -12,6 +12,7 @@ import type { Document } from '../../core/entities/Document';
 import type { Point, Size } from '../../core/geometry/shapes';
 import type { AnnotationListing } from '../../core/operations/listAnnotations';
 import { useRuntime } from '../../hooks/useRuntime';
+import { useSaveReadingPosition } from '../../hooks/useSaveReadingPosition';
 import { createAnnotationTool } from '../../use-cases/tools/createAnnotationTool';
 import type { Tool } from '../../use-cases/tools/Tool';
 import { useEditor, type Editor } from '../editor/useEditor';
@@ -58,6 +59,7 @@ export function useCanvasEditor(
   const [pageIndex, setPageIndex] = useState(
     clamp(Math.floor(props.pageNumber), 1, pageSizes.length) - 1,
   );
+  useSaveReadingPosition(props.document.id, pageIndex);
   const [selectedId, setSelectedId] = useState<string>();
   const canvasRef = useRef<CanvasHandle>(null);
   const editor = useEditor({

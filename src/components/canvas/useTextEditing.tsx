@@ -8,7 +8,7 @@ import { DEFAULT_FONT_ID } from '../../core/entities/FontAsset';
 import type { Point } from '../../core/geometry/shapes';
 import { useAction } from '../../hooks/useAction';
 import { renderTextImage } from '../../use-cases/documents/renderTextImage';
-import { useOpenSheet } from '../sheets/SheetProvider';
+import { useDialogs } from '../sheets/useDialogs';
 import { INK_PALETTE } from './palettes';
 import { TextForm, type TextFields } from './TextForm';
 import type { CanvasEditor } from './useCanvasEditor';
@@ -33,7 +33,7 @@ interface TextEditing {
 
 export function useTextEditing(editor: CanvasEditor): TextEditing {
   const t = useCanvasMessages();
-  const openSheet = useOpenSheet();
+  const dialogs = useDialogs();
   const [lastFields, setLastFields] = useState(DEFAULT_FIELDS);
   const { document, pageSize } = editor;
   const pageScale = getPageScale(pageSize);
@@ -52,7 +52,7 @@ export function useTextEditing(editor: CanvasEditor): TextEditing {
     return { ...editor.createIdentity(), kind: 'text', ...fields, ...box, fontSize };
   }
 
-  /** Dismissing the sheet keeps the text too. After Done, a failure opens the form again. */
+  /** Dismissing the sheet keeps the text too. */
   async function showForm(title: string, annotation: TextAnnotation): Promise<void> {
     const initialFields = {
       ...pick(annotation, ['text', 'fontId', 'color']),
@@ -62,7 +62,7 @@ export function useTextEditing(editor: CanvasEditor): TextEditing {
     const storeFields = (changedFields: TextFields): void => {
       fields = changedFields;
     };
-    const isDone = await openSheet<boolean>({
+    const isDone = await dialogs.openSheet<boolean>({
       title,
       render: (close) => (
         <TextForm initialFields={initialFields} onChange={storeFields} onDone={() => close(true)} />
@@ -75,7 +75,21 @@ export function useTextEditing(editor: CanvasEditor): TextEditing {
     if (text === '') {
       editor.removeAnnotations([annotation.id]);
     } else if (fields !== initialFields || !editor.state.includes(annotation)) {
-      layOutText.mutate(editedText, { onError: () => isDone && void showForm(title, editedText) });
+      // Reopening a form that the user dismissed would leave no way out.
+      const recoverText = isDone ? showForm : offerRetry;
+      layOutText.mutate(editedText, { onError: () => void recoverText(title, editedText) });
+    }
+  }
+
+  async function offerRetry(title: string, annotation: TextAnnotation): Promise<void> {
+    const isDiscarded = await dialogs.confirm({
+      title: t('textFailed'),
+      confirmLabel: t('discardText'),
+      cancelLabel: t('keepText'),
+      isDestructive: true,
+    });
+    if (!isDiscarded) {
+      await showForm(title, annotation);
     }
   }
 

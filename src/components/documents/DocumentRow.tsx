@@ -43,7 +43,7 @@ export function getDocumentItemProps({
 
 export function DocumentRow(props: DocumentItemProps): ReactElement {
   const { document, onPress, isSelected, trailing, children } = props;
-  const summary = `${useDocumentSummary(document)} · ${useFormatters().formatDate(document.updatedAt)}`;
+  const summary = useDocumentSummary(document, [useFormatters().formatDate(document.updatedAt)]);
   const content = (
     <>
       <DocumentCover document={document} bounds={COVER_BOUNDS} />

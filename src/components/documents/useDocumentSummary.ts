@@ -3,13 +3,23 @@ import { useCommonMessages } from '../../i18n/useCommonMessages';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useDocumentMessages } from './useDocumentMessages';
 
-/** Returns "3 pages · 1.2 MB". The pages of a locked import are unknown until its first unlock. */
-export function useDocumentSummary({ pageCount, sizeBytes, encrypted }: Document): string {
+const NO_BREAK_SPACE = '\u00a0';
+
+/**
+ * Returns "3 pages · 1.2 MB", followed by `extraFacts`. A line breaks only between facts. The pages
+ * of a locked import are unknown until its first unlock.
+ */
+export function useDocumentSummary(
+  { pageCount, sizeBytes, encrypted }: Document,
+  extraFacts: string[] = [],
+): string {
   const common = useCommonMessages();
   const t = useDocumentMessages();
-  const size = useFormatters().formatBytes(sizeBytes);
+  const facts = [useFormatters().formatBytes(sizeBytes), ...extraFacts];
   if (pageCount > 0) {
-    return `${common('pageCount', { count: pageCount })} · ${size}`;
+    facts.unshift(common('pageCount', { count: pageCount }));
+  } else if (encrypted) {
+    facts.unshift(t('locked'));
   }
-  return encrypted ? `${t('locked')} · ${size}` : size;
+  return facts.map((fact) => fact.replaceAll(' ', NO_BREAK_SPACE)).join(`${NO_BREAK_SPACE}· `);
 }

@@ -11,7 +11,7 @@ import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useCommonMessages } from '../../i18n/useCommonMessages';
 import { useErrorMessage } from '../../i18n/useErrorMessage';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/tokens';
+import { SPACING } from '../../theme/tokens';
 import { runToolJob } from '../../use-cases/tools/runToolJob';
 import type { Tool } from '../../use-cases/tools/Tool';
 import { Button } from '../Button';
@@ -106,11 +106,11 @@ export function EditorScreen<State>({
         />
         <View style={styles.trailing}>
           <Button
+            isCompact
             label={saveLabel ?? common('save')}
             isDisabled={!editor.hasChanges}
             isBusy={isFrozen}
             onPress={() => save.start(editor.state)}
-            style={styles.saveButton}
           />
         </View>
       </HeaderBar>
@@ -127,7 +127,6 @@ export function EditorScreen<State>({
 const styles = StyleSheet.create({
   leading: { flexGrow: 1, flexShrink: 1, width: 80 },
   trailing: { flexGrow: 1, minWidth: 80, alignItems: 'flex-end' },
-  saveButton: { minHeight: MIN_TOUCH_SIZE, paddingVertical: 0, borderRadius: RADIUS.full },
   error: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
   content: { flex: 1 },
   frozen: { pointerEvents: 'none' },

@@ -31,7 +31,9 @@ export function SliderRow({
     <View>
       <Row label={label} value={valueLabel} />
       <Slider
-        aria-label={label}
+        // React Native translates `aria-*` props only in its basic components.
+        accessibilityLabel={label}
+        accessibilityValue={{ text: valueLabel }}
         aria-valuemin={min}
         aria-valuemax={max}
         aria-valuenow={value}

@@ -3,6 +3,7 @@ import { Switch } from 'react-native';
 
 import { useTheme } from '../../theme/useTheme';
 import { Row, type RowProps } from '../Row';
+import { Touchable } from '../Touchable';
 
 interface SwitchRowProps extends Pick<RowProps, 'label' | 'description' | 'icon' | 'isDisabled'> {
   value: boolean;
@@ -13,7 +14,8 @@ export function SwitchRow({ value, onChange, isDisabled, ...row }: SwitchRowProp
   const { colors } = useTheme();
   const control = (
     <Switch
-      aria-label={row.label}
+      // React Native translates `aria-*` props only in its basic components.
+      accessibilityLabel={row.label}
       value={value}
       onValueChange={onChange}
       disabled={isDisabled}
@@ -21,5 +23,16 @@ export function SwitchRow({ value, onChange, isDisabled, ...row }: SwitchRowProp
       thumbColor={colors.onButton}
     />
   );
-  return <Row {...row} trailing={control} />;
+  // The whole row takes a tap, but only the switch is a control for a screen reader.
+  return (
+    <Touchable
+      role="none"
+      accessible={false}
+      tabIndex={-1}
+      disabled={isDisabled}
+      onPress={() => onChange(!value)}
+    >
+      <Row {...row} trailing={control} />
+    </Touchable>
+  );
 }

@@ -1,14 +1,5 @@
 import { sortBy } from 'es-toolkit';
-import Crop from 'lucide-react-native/icons/crop';
 import Crown from 'lucide-react-native/icons/crown';
-import EyeOff from 'lucide-react-native/icons/eye-off';
-import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
-import Layers from 'lucide-react-native/icons/layers';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import Stamp from 'lucide-react-native/icons/stamp';
-import Stethoscope from 'lucide-react-native/icons/stethoscope';
-import Tags from 'lucide-react-native/icons/tags';
-import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -23,21 +14,10 @@ import { TintedIcon } from '../Icon';
 import { navigateBack } from '../navigation';
 import { Row } from '../Row';
 import { ScrollScreen } from '../Screen';
+import { TOOL_CATALOG } from '../tools/toolCatalog';
 import { useToolNames } from '../tools/useToolNames';
 import { PurchaseButtons } from './PurchaseButtons';
 import { useProMessages } from './useProMessages';
-
-const PRO_TOOLS = [
-  { id: 'protect', icon: ShieldCheck },
-  { id: 'watermark', icon: Stamp },
-  { id: 'crop', icon: Crop },
-  { id: 'compare', icon: GitCompareArrows },
-  { id: 'sanitize', icon: EyeOff },
-  { id: 'batch', icon: Layers },
-  { id: 'diagnostics', icon: Stethoscope },
-  { id: 'aiMatch', icon: WandSparkles },
-  { id: 'autoTag', icon: Tags },
-] as const;
 
 interface PaywallProps {
   /** The locked tool that led here. It is listed first. */
@@ -49,7 +29,7 @@ export function Paywall({ requestedToolId }: PaywallProps): ReactElement {
   const common = useCommonMessages();
   const toolNames = useToolNames();
   const isPro = useIsPro();
-  const tools = sortBy(PRO_TOOLS, [({ id }) => id !== requestedToolId]);
+  const tools = sortBy(TOOL_CATALOG.pro, [({ id }) => id !== requestedToolId]);
   return (
     <ScrollScreen
       title={t('productName')}

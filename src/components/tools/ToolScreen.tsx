@@ -16,6 +16,7 @@ import { Notice } from '../Notice';
 import { ProGate } from '../pro/ProGate';
 import { ProgressCard } from '../ProgressCard';
 import { ScrollScreen } from '../Screen';
+import { ToolIntroduction } from './ToolIntroduction';
 import { ToolResultScreen } from './ToolResultScreen';
 import { ToolSourceCard } from './ToolSourceCard';
 import { useToolMessages } from './useToolMessages';
@@ -133,6 +134,7 @@ function UnlockedToolScreen<Options, Details>({
     <ScrollScreen title={title} footer={footer}>
       {rules.maxInputCount > 0 && <ToolSourceCard source={source} rules={rules} />}
       {isSourceReady && children}
+      {!isSourceReady && documents.length === 0 && <ToolIntroduction toolId={tool.id} />}
     </ScrollScreen>
   );
 }

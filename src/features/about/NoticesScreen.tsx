@@ -20,11 +20,13 @@ export function NoticesScreen(): ReactElement {
     text,
   }: (typeof notices)[number]): ReactElement {
     const render = (): ReactElement => <AppText variant="caption">{text}</AppText>;
+    const hasOtherNames = otherNames.length > 0;
+    const description = hasOtherNames ? otherNames.join(', ') : undefined;
     return (
       <Row
         label={name}
-        description={otherNames.length > 0 ? otherNames.join(', ') : undefined}
-        onPress={() => void openSheet({ title: name, render })}
+        description={hasOtherNames ? t('otherPackages', { count: otherNames.length }) : undefined}
+        onPress={() => void openSheet({ title: name, description, render })}
       />
     );
   }

@@ -1,15 +1,14 @@
 import FileIcon from 'lucide-react-native/icons/file';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
-import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 
 import { DocumentGate } from '../../components/documents/DocumentGate';
-import { EmptyState } from '../../components/EmptyState';
 import { GroupedCard } from '../../components/GroupedCard';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { ScrollScreen } from '../../components/Screen';
+import { ToolIntroduction } from '../../components/tools/ToolIntroduction';
 import { ToolSourceCard } from '../../components/tools/ToolSourceCard';
 import { useToolMessages } from '../../components/tools/useToolMessages';
 import { useToolNames } from '../../components/tools/useToolNames';
@@ -74,11 +73,7 @@ export function DiagnosticsScreen(): ReactElement {
           onPress={pickFile}
         />
       </GroupedCard>
-      <EmptyState
-        icon={Stethoscope}
-        title={toolNames('diagnosticsDescription')}
-        message={t('introduction')}
-      />
+      <ToolIntroduction toolId="diagnostics" message={t('introduction')} />
     </ScrollScreen>
   );
 }

@@ -1,9 +1,8 @@
-import Images from 'lucide-react-native/icons/images';
 import type { ReactElement } from 'react';
 
 import { DocumentGate } from '../../components/documents/DocumentGate';
-import { EmptyState } from '../../components/EmptyState';
 import { ScrollScreen } from '../../components/Screen';
+import { ToolIntroduction } from '../../components/tools/ToolIntroduction';
 import { ToolSourceCard } from '../../components/tools/ToolSourceCard';
 import { useToolNames } from '../../components/tools/useToolNames';
 import { useToolSource } from '../../components/tools/useToolSource';
@@ -22,11 +21,7 @@ export function ExtractScreen(): ReactElement {
     return (
       <ScrollScreen title={toolNames('extract')}>
         {sourceCard}
-        <EmptyState
-          icon={Images}
-          title={toolNames('extractDescription')}
-          message={t('introduction')}
-        />
+        <ToolIntroduction toolId="extract" message={t('introduction')} />
       </ScrollScreen>
     );
   }

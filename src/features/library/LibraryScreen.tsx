@@ -1,12 +1,13 @@
 import { xor } from 'es-toolkit';
-import { router } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
 import Files from 'lucide-react-native/icons/files';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Images from 'lucide-react-native/icons/images';
 import Import from 'lucide-react-native/icons/import';
 import Plus from 'lucide-react-native/icons/plus';
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -54,6 +55,8 @@ export function LibraryScreen(): ReactElement {
   const documents = filterDocuments(sortedDocuments, filter);
   const selectedDocuments = useDocumentsById(selectedIds);
   const isSelecting = selectedDocuments.length > 0;
+  // A tool that opens takes the selection with it.
+  useFocusEffect(useCallback(() => () => setSelectedIds([]), []));
 
   const importItems = [
     {
@@ -108,6 +111,7 @@ export function LibraryScreen(): ReactElement {
 
   return (
     <Screen>
+      <Tabs.Screen options={{ tabBarStyle: { display: isSelecting ? 'none' : 'flex' } }} />
       {isSelecting ? (
         <SelectionHeader
           selectedCount={selectedDocuments.length}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Header } from '../../components/Header';
 import { MeasuredView } from '../../components/MeasuredView';
 import { navigateBack } from '../../components/navigation';
@@ -50,22 +51,20 @@ export function CropCornersScreen({ pageId }: { pageId: string }): ReactElement 
         <AppText variant="caption" color="textSecondary" isCentered>
           {t('cropHint')}
         </AppText>
-        <View style={styles.presets}>
+        <ButtonRow>
           <Button
             variant="outlined"
             label={t('detectedEdges')}
             isDisabled={!page.detectedCorners || isEqual(page.corners, page.detectedCorners)}
             onPress={() => setCorners(page.detectedCorners)}
-            style={styles.preset}
           />
           <Button
             variant="outlined"
             label={t('wholePhoto')}
             isDisabled={!page.corners}
             onPress={() => setCorners(null)}
-            style={styles.preset}
           />
-        </View>
+        </ButtonRow>
         <Button label={common('done')} onPress={navigateBack} />
       </ScreenFooter>
     </Screen>
@@ -75,6 +74,4 @@ export function CropCornersScreen({ pageId }: { pageId: string }): ReactElement 
 const styles = StyleSheet.create({
   // The margin keeps the handles out of the area of Android's back gesture.
   editor: { flex: 1, paddingHorizontal: SPACING.sm },
-  presets: { flexDirection: 'row', gap: SPACING.sm },
-  preset: { flex: 1 },
 });

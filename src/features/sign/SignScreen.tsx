@@ -67,6 +67,15 @@ export function SignScreen(props: CanvasEditorProps): ReactElement {
     }
   }
 
+  /** With one signature there is nothing to choose. The toolbar still offers to draw another. */
+  function signAtPoint(point: Point): void {
+    if (signatures.length === 1) {
+      addPlacement(signatures[0], point);
+    } else {
+      void addSignature(point);
+    }
+  }
+
   function addDate(): void {
     const placements = editor.pageAnnotations.filter((item) => item.kind === 'signature');
     const placement = placements.find((item) => item === editor.selection) ?? placements.at(-1);
@@ -83,7 +92,7 @@ export function SignScreen(props: CanvasEditorProps): ReactElement {
       isBusy={isLayingOut}
       tool={{
         kind: 'select',
-        onTapPage: (point) => void addSignature(point),
+        onTapPage: signAtPoint,
         onEditText: editText,
       }}
       toolOptions={<ToolHint>{t('hint')}</ToolHint>}

@@ -1,21 +1,21 @@
-import { chunk } from 'es-toolkit';
+import { chunk, clamp } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Section } from '../../components/GroupedCard';
 import { TabScreen } from '../../components/Screen';
 import { TOOL_CATALOG, TOOL_SECTIONS } from '../../components/tools/toolCatalog';
-import { MAX_CONTENT_WIDTH, SPACING } from '../../theme/tokens';
+import { SPACING } from '../../theme/tokens';
 import { ToolTile } from './components/ToolTile';
 import { useToolsTabMessages } from './useToolsTabMessages';
 
 const MIN_TILE_WIDTH = 160;
+const MAX_COLUMN_COUNT = 3;
 
 export function ToolsScreen(): ReactElement {
   const t = useToolsTabMessages();
   const { width, fontScale } = useWindowDimensions();
-  const contentWidth = Math.min(width, MAX_CONTENT_WIDTH);
-  const columnCount = Math.max(1, Math.floor(contentWidth / (MIN_TILE_WIDTH * fontScale)));
+  const columnCount = clamp(Math.floor(width / (MIN_TILE_WIDTH * fontScale)), 1, MAX_COLUMN_COUNT);
   return (
     <TabScreen title={t('title')}>
       {TOOL_SECTIONS.map((section) => (

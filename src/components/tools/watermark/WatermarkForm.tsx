@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { Document } from '../../../core/entities/Document';
 import { watermarkLayoutSchema } from '../../../core/layOutWatermark';
@@ -7,6 +8,7 @@ import {
   MAX_WATERMARK_TEXT_LENGTH,
 } from '../../../core/operations/addWatermark';
 import { useErrorMessage } from '../../../i18n/useErrorMessage';
+import { SPACING } from '../../../theme/tokens';
 import { ColorSwatches, type Swatch } from '../../form/ColorSwatches';
 import { SegmentedControl } from '../../form/SegmentedControl';
 import { SelectRow } from '../../form/SelectRow';
@@ -40,7 +42,7 @@ export function WatermarkForm({ document, form }: WatermarkFormProps): ReactElem
   const { fields, style, pageRangeError, updateFields, updateStyle } = form;
   return (
     <>
-      <Section>
+      <View style={styles.content}>
         <SegmentedControl
           label={t('kind')}
           options={[
@@ -64,7 +66,7 @@ export function WatermarkForm({ document, form }: WatermarkFormProps): ReactElem
             onChange={(imageFile) => updateFields({ imageFile })}
           />
         )}
-      </Section>
+      </View>
       <Section>
         <WatermarkPreview key={document.id} document={document} form={form} />
         <GroupedCard>
@@ -135,3 +137,5 @@ function PercentSlider({ label, fraction, onChange }: PercentSliderProps): React
     />
   );
 }
+
+const styles = StyleSheet.create({ content: { gap: SPACING.md } });

@@ -3,12 +3,20 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
+import { MAX_BAR_FONT_SCALE } from '../../../components/Header';
 import { Touchable } from '../../../components/Touchable';
 import type { PageComparison } from '../../../core/operations/compareDocuments';
 import { createStyles } from '../../../theme/createStyles';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/tokens';
 import { useCompareMessages } from '../useCompareMessages';
 import { WORD_COUNT_COLUMNS } from '../wordCountColumns';
+
+const HEADER_TEXT_PROPS = {
+  variant: 'label',
+  color: 'textSecondary',
+  numberOfLines: 1,
+  maxFontSizeMultiplier: MAX_BAR_FONT_SCALE,
+} as const;
 
 interface PageTableProps {
   pages: PageComparison[];
@@ -46,11 +54,11 @@ export function PageTable({ pages, onSelect }: PageTableProps): ReactElement {
   return (
     <>
       <View aria-hidden style={styles.row}>
-        <AppText variant="captionStrong" color="textSecondary" style={styles.pageCell}>
+        <AppText {...HEADER_TEXT_PROPS} style={styles.pageCell}>
           {t('page')}
         </AppText>
         {WORD_COUNT_COLUMNS.map(({ key }) => (
-          <AppText key={key} variant="captionStrong" color="textSecondary" style={styles.countCell}>
+          <AppText key={key} {...HEADER_TEXT_PROPS} style={styles.countCell}>
             {t(key)}
           </AppText>
         ))}

@@ -71,6 +71,12 @@ export function CropFrame({ page, viewSize, box, onChange }: CropFrameProps): Re
     return { left: rect.x, top: rect.y, width: rect.width, height: rect.height };
   });
 
+  const edgeFractions = {
+    left: (box.x - paper.x) / paper.width,
+    top: (box.y - paper.y) / paper.height,
+    right: (box.x + box.width - paper.x) / paper.width,
+    bottom: (box.y + box.height - paper.y) / paper.height,
+  };
   const pageSize = { width: viewSize.width * scale, height: viewSize.height * scale };
   return (
     <View style={styles.stage}>
@@ -82,7 +88,12 @@ export function CropFrame({ page, viewSize, box, onChange }: CropFrameProps): Re
         <Animated.View style={[styles.outline, outlineStyle]} />
       </GestureDetector>
       {HANDLES.map((edges) => (
-        <FrameHandle key={edges.join()} controls={controls} edges={edges} />
+        <FrameHandle
+          key={edges.join()}
+          controls={controls}
+          edges={edges}
+          edgeFractions={edgeFractions}
+        />
       ))}
     </View>
   );

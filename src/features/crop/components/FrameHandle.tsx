@@ -15,9 +15,11 @@ interface FrameHandleProps {
   controls: FrameControls;
   /** One edge, or the two of a corner. */
   edges: Edge[];
+  /** The position of each edge, from 0 at the top left of the page to 1. */
+  edgeFractions: Record<Edge, number>;
 }
 
-export function FrameHandle({ controls, edges }: FrameHandleProps): ReactElement {
+export function FrameHandle({ controls, edges, edgeFractions }: FrameHandleProps): ReactElement {
   const t = useCropMessages();
   const styles = useStyles();
   const { frame, limits, onDrop } = controls;
@@ -36,6 +38,9 @@ export function FrameHandle({ controls, edges }: FrameHandleProps): ReactElement
     accessible: true,
     role: 'slider',
     'aria-label': t(`${edges[0]}Edge`),
+    'aria-valuemin': 0,
+    'aria-valuemax': 100,
+    'aria-valuenow': Math.round(edgeFractions[edges[0]] * 100),
     accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
     onAccessibilityAction: ({ nativeEvent }) => {
       const step = nativeEvent.actionName === 'increment' ? ADJUSTMENT_STEP : -ADJUSTMENT_STEP;

@@ -36,7 +36,9 @@ export function CroppedPage({ form, location, crop }: CroppedPageProps): ReactEl
     ],
   }));
   if (image.isPending) {
-    return <ActivityIndicator color={LIGHT_COLORS.accent} style={StyleSheet.absoluteFill} />;
+    return (
+      <ActivityIndicator aria-hidden color={LIGHT_COLORS.accent} style={StyleSheet.absoluteFill} />
+    );
   }
   const changedFields = form.fields.filter(
     (field) => field.location?.pageIndex === pageIndex && Object.hasOwn(form.changes, field.name),

@@ -40,7 +40,7 @@ export function FillEditor({
   startsWithAiMatch,
 }: FillEditorProps): ReactElement {
   const t = useFillMessages();
-  const offerNextSteps = useOfferNextSteps();
+  const offerNextSteps = useOfferNextSteps(fields);
   const requireProfile = useRequireProfile();
   const isKeyboardVisible = useIsKeyboardVisible();
   const listRef = useRef<FieldListHandle>(null);

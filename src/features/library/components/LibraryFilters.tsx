@@ -101,7 +101,7 @@ export function LibraryFilters({ filter, onChange }: LibraryFiltersProps): React
         </ScrollView>
       )}
       <View style={styles.heading}>
-        <AppText role="heading" variant="heading" numberOfLines={1} style={styles.title}>
+        <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
           {selectedFolder?.name ?? t('allDocuments')}
         </AppText>
         {selectedFolder && (

@@ -13,7 +13,7 @@ import { AppText } from '../../../components/AppText';
 import { useDeleteDocuments } from '../../../components/documents/useDeleteDocuments';
 import { useMoveDocuments } from '../../../components/documents/useMoveDocuments';
 import { useShareDocuments } from '../../../components/documents/useShareDocuments';
-import { HeaderBar } from '../../../components/Header';
+import { HeaderBar, MAX_BAR_FONT_SCALE } from '../../../components/Header';
 import { IconButton } from '../../../components/IconButton';
 import { Toolbar, ToolbarButton } from '../../../components/Toolbar';
 import { openTool, useToolMenu } from '../../../components/tools/useToolMenu';
@@ -39,7 +39,14 @@ export function SelectionHeader({
   return (
     <HeaderBar>
       <IconButton icon={X} label={common('cancel')} onPress={onClear} />
-      <AppText role="heading" variant="heading" numberOfLines={1} isCentered style={styles.title}>
+      <AppText
+        role="heading"
+        variant="heading"
+        numberOfLines={1}
+        isCentered
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.title}
+      >
         {common('selectedCount', { count: selectedCount })}
       </AppText>
       <IconButton icon={CheckCheck} label={common('selectAll')} onPress={onSelectAll} />
@@ -62,7 +69,7 @@ export function SelectionToolbar({ documents, onDone }: SelectionToolbarProps): 
   const deleteDocuments = useDeleteDocuments();
   const documentIds = documents.map(({ id }) => id);
   return (
-    <Toolbar isAboveTabBar>
+    <Toolbar>
       <ToolbarButton
         icon={FolderInput}
         label={t('move')}
@@ -73,10 +80,7 @@ export function SelectionToolbar({ documents, onDone }: SelectionToolbarProps): 
       <ToolbarButton
         icon={Merge}
         label={toolNames('merge')}
-        onPress={() => {
-          openTool('/tools/merge', documentIds);
-          onDone();
-        }}
+        onPress={() => openTool('/tools/merge', documentIds)}
       />
       <ToolbarButton
         icon={LayoutGrid}

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { GlassSurface } from '../../../components/GlassSurface';
+import { MAX_BAR_FONT_SCALE } from '../../../components/Header';
 import { useDialogs } from '../../../components/sheets/useDialogs';
 import { Touchable } from '../../../components/Touchable';
 import { useCommonMessages } from '../../../i18n/useCommonMessages';
@@ -48,7 +49,10 @@ export function PagePill({
       style={styles.target}
     >
       <GlassSurface style={styles.pill}>
-        <AppText variant="captionStrong">{`${pageIndex + 1} / ${pageCount}`}</AppText>
+        <AppText
+          variant="captionStrong"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >{`${pageIndex + 1} / ${pageCount}`}</AppText>
       </GlassSurface>
     </Touchable>
   );

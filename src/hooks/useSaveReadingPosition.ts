@@ -1,7 +1,7 @@
 import { debounce, noop } from 'es-toolkit';
 import { useEffect, useMemo } from 'react';
 
-import { useRuntime } from '../../../hooks/useRuntime';
+import { useRuntime } from './useRuntime';
 
 const SAVE_DELAY_MS = 400;
 
