@@ -1,0 +1,23 @@
+import type { Tour } from './Tour';
+
+const SCREEN_NAMES = ['Signatures', 'Profile', 'Fonts', 'Privacy policy', 'Open-source notices'];
+
+export async function tourSettings({ app, inspectScreen }: Tour): Promise<void> {
+  await app.openTab('Settings');
+  await inspectScreen('Settings', app.getByRole('heading', 'Appearance'));
+
+  await app.tapButton(/^Ownleaf Pro/);
+  await inspectScreen('Paywall', app.getByRole('button', /^Buy for/));
+  await app.tapButton('Back');
+
+  for (const screenName of SCREEN_NAMES) {
+    await app.tapButton(screenName);
+    await inspectScreen(screenName, app.getByRole('heading', screenName));
+    await app.tapButton(/^(Back|Cancel)$/);
+  }
+
+  await app.tapButton(/^AI Providers/);
+  await inspectScreen('AI Providers', app.getByRole('heading', 'Add a provider'));
+  await app.tapButton(/^LM Studio/);
+  await inspectScreen('provider form', app.getByRole('textbox', 'Base URL'));
+}
