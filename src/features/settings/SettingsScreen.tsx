@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { TabScreen } from '../../components/Screen';
-import { defineMessages } from '../../i18n/defineMessages';
 import { AboutSection } from './components/AboutSection';
 import { AiSection } from './components/AiSection';
 import { AppearanceSection } from './components/AppearanceSection';
@@ -9,14 +8,10 @@ import { ProSection } from './components/ProSection';
 import { ScanningSection } from './components/ScanningSection';
 import { SigningSection } from './components/SigningSection';
 import { StorageSection } from './components/StorageSection';
-
-const useMessages = defineMessages('settings', {
-  en: { title: 'Settings' },
-  es: { title: 'Ajustes' },
-});
+import { useSettingsMessages } from './useSettingsMessages';
 
 export function SettingsScreen(): ReactElement {
-  const t = useMessages();
+  const t = useSettingsMessages();
   return (
     <TabScreen title={t('title')}>
       <ProSection />

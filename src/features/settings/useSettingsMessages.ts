@@ -18,6 +18,7 @@ export const useSettingsMessages = defineMessages('settings', {
     signing: 'Signing and forms',
     system: 'System',
     theme: 'Theme',
+    title: 'Settings',
   },
   es: {
     ai: 'IA',
@@ -36,5 +37,6 @@ export const useSettingsMessages = defineMessages('settings', {
     signing: 'Firmas y formularios',
     system: 'Sistema',
     theme: 'Tema',
+    title: 'Ajustes',
   },
 });

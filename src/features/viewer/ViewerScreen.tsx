@@ -5,12 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../components/Screen';
 import type { Document } from '../../core/entities/Document';
 import type { PdfViewHandle } from '../../core/ports/PdfView';
+import { useSaveReadingPosition } from '../../hooks/useSaveReadingPosition';
 import { DocumentView } from './components/DocumentView';
 import { PagePill } from './components/PagePill';
 import { ThumbnailRail } from './components/ThumbnailRail';
 import { ViewerHeader } from './components/ViewerHeader';
 import { ViewerToolbar } from './components/ViewerToolbar';
-import { useSaveReadingPosition } from './data/useSaveReadingPosition';
+import { useFollowReadingPosition } from './data/useFollowReadingPosition';
 
 interface ViewerScreenProps {
   document: Document;
@@ -32,6 +33,7 @@ export function ViewerScreen({ document, pageNumber }: ViewerScreenProps): React
     setPageIndex(nextPageIndex);
     viewRef.current?.goToPage(nextPageIndex);
   }
+  useFollowReadingPosition(document, goToPage);
 
   const navigationProps = { document, pageIndex, onGoToPage: goToPage };
   const hasSeveralPages = document.pageCount > 1;
