@@ -1,8 +1,9 @@
 /** Bundles engine/ into one HTML asset that can reach no network. */
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { gzipSync } from 'node:zlib';
 
-import { build, type BuildOptions } from 'esbuild';
+import { build } from 'esbuild';
 
 import { ENGINE_HTML_PATH, PROJECT_DIRECTORY } from './paths';
 
@@ -19,7 +20,7 @@ const CONTENT_SECURITY_POLICY = [
   "form-action 'none'",
 ].join('; ');
 
-async function bundleScript(entryPoint: string, define?: BuildOptions['define']): Promise<string> {
+async function bundleScript(entryPoint: string, globalName?: string): Promise<string> {
   const { outputFiles } = await build({
     absWorkingDir: PROJECT_DIRECTORY,
     entryPoints: [entryPoint],
@@ -29,27 +30,37 @@ async function bundleScript(entryPoint: string, define?: BuildOptions['define'])
     target: ['safari16.4', 'chrome98'],
     minify: process.env.ENGINE_MINIFY !== 'false',
     legalComments: 'none',
-    loader: { '.wasm': 'base64' },
-    define,
+    globalName,
     logOverride: { 'empty-import-meta': 'silent' },
   });
-  return outputFiles[0].text;
+  // HTML, 4.12.1.3: "<!--" inside a script element changes where the parser ends it.
+  return outputFiles[0].text.replaceAll('<!--', '\\x3C!--');
+}
+
+/** The browser does not compile a data block, so it delays the engine's start very little. */
+function createDataBlock(id: string, text: string): string {
+  return `<script type="text/plain" id="${id}">${text}</script>`;
 }
 
 async function buildEngine(): Promise<void> {
-  const workerSource = await bundleScript('engine/webview/worker.ts');
-  const pageSource = await bundleScript('engine/webview/main.ts', {
-    WORKER_SOURCE: JSON.stringify(workerSource),
-  });
-  // HTML, 4.12.1.3: "<!--" inside a script element changes where the parser ends it.
-  const inlineSource = pageSource.replaceAll('<!--', '\\x3C!--');
+  const [mainSource, workerSource, pageThreadSource, pdfiumBinary] = await Promise.all([
+    bundleScript('engine/webview/main.ts'),
+    bundleScript('engine/webview/worker.ts'),
+    bundleScript('engine/webview/pageThread.ts', 'pageThread'),
+    readFile(require.resolve('@embedpdf/pdfium/pdfium.wasm')),
+  ]);
   const html = `<!doctype html>
 <html>
 <head>
 <meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">
 </head>
-<body><script>${inlineSource}</script></body>
+<body>
+${createDataBlock('workerSource', workerSource)}
+${createDataBlock('pageThreadSource', pageThreadSource)}
+${createDataBlock('pdfiumGzipBase64', gzipSync(pdfiumBinary).toString('base64'))}
+<script>${mainSource}</script>
+</body>
 </html>`;
   await mkdir(path.dirname(ENGINE_HTML_PATH), { recursive: true });
   await writeFile(ENGINE_HTML_PATH, html);

@@ -7,12 +7,15 @@ import {
   type EngineMessage,
   type EngineThread,
 } from '../../src/core/engine/protocol';
-import { pageHandlers } from '../operations/pageHandlers';
-import { OperationRunner } from '../runtime/OperationRunner';
-import { createPlatform } from './createPlatform';
+import type { OperationRunner } from '../runtime/OperationRunner';
 import { pageApi } from './pageApi';
+import type * as PageThread from './pageThread';
+import { readDataBlock } from './readDataBlock';
+import type { WorkerEnvelope } from './WorkerEnvelope';
 
 declare const ReactNativeWebView: { postMessage(message: string): void };
+/** Defined by the script in the data block `pageThreadSource`. */
+declare const pageThread: typeof PageThread;
 
 // `structuredClone` stands for the language level that the build targets (Chromium 98).
 const REQUIRED_FEATURES = [
@@ -23,9 +26,11 @@ const REQUIRED_FEATURES = [
 ];
 
 const workersByThread = new Map<EngineThread, Worker>();
-const pageRunner = new OperationRunner(pageHandlers, createPlatform(pageApi), postToApp);
 // A classic Worker from a Blob is the only kind that a `file://` page may start.
-const workerUrl = URL.createObjectURL(new Blob([WORKER_SOURCE], { type: 'text/javascript' }));
+const workerUrl = URL.createObjectURL(
+  new Blob([readDataBlock('workerSource')], { type: 'text/javascript' }),
+);
+let pageRunner: OperationRunner | undefined;
 
 function postToApp(message: EngineMessage): void {
   ReactNativeWebView.postMessage(JSON.stringify(message));
@@ -33,11 +38,10 @@ function postToApp(message: EngineMessage): void {
 
 function startWorker(thread: EngineThread): Worker {
   const worker = new Worker(workerUrl, { name: thread });
-  worker.addEventListener('message', ({ data }: MessageEvent<string | MessagePort>) => {
-    if (typeof data === 'string') {
-      ReactNativeWebView.postMessage(data);
-    } else {
-      expose(pageApi, data);
+  expose(pageApi, worker);
+  worker.addEventListener('message', ({ data }: MessageEvent<WorkerEnvelope<string>>) => {
+    if (data.payload !== undefined) {
+      ReactNativeWebView.postMessage(data.payload);
     }
   });
   worker.addEventListener('error', ({ message }) => {
@@ -45,6 +49,13 @@ function startWorker(thread: EngineThread): Worker {
   });
   workersByThread.set(thread, worker);
   return worker;
+}
+
+function startPageRunner(): OperationRunner {
+  const script = document.createElement('script');
+  script.text = readDataBlock('pageThreadSource');
+  document.head.append(script);
+  return pageThread.createRunner(postToApp);
 }
 
 function handleMessage(message: AppMessage): void {
@@ -55,10 +66,11 @@ function handleMessage(message: AppMessage): void {
     workersByThread.get(message.thread)?.terminate();
     workersByThread.delete(message.thread);
   } else if (message.thread === 'page') {
+    pageRunner ??= startPageRunner();
     pageRunner.handleMessage(message);
   } else {
     const worker = workersByThread.get(message.thread) ?? startWorker(message.thread);
-    worker.postMessage(message);
+    worker.postMessage({ payload: message });
   }
 }
 

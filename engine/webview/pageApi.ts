@@ -1,5 +1,6 @@
-import pdfiumBase64 from '@embedpdf/pdfium/pdfium.wasm';
 import { transfer } from 'comlink';
+
+import { readDataBlock } from './readDataBlock';
 
 /**
  * What the main thread does for the Workers. WebKit cannot read a Blob in a Worker of a `file://`
@@ -17,7 +18,9 @@ export const pageApi = {
   },
 
   async loadPdfiumBinary(): Promise<ArrayBuffer> {
-    const { buffer } = Uint8Array.fromBase64(pdfiumBase64);
+    const gzip = new Response(Uint8Array.fromBase64(readDataBlock('pdfiumGzipBase64')));
+    const binary = new Response(gzip.body?.pipeThrough(new DecompressionStream('gzip')));
+    const buffer = await binary.arrayBuffer();
     return transfer(buffer, [buffer]);
   },
 };

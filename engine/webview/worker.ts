@@ -6,15 +6,21 @@ import { workerHandlers } from '../operations/workerHandlers';
 import { OperationRunner } from '../runtime/OperationRunner';
 import { createPlatform } from './createPlatform';
 import type { PageApi } from './pageApi';
+import type { WorkerEnvelope } from './WorkerEnvelope';
 
-const { port1: workerPort, port2: pagePort } = new MessageChannel();
-self.postMessage(pagePort, { transfer: [pagePort] });
+// The DOM library types `self` as a Window; a Worker's scope has the messaging methods of a port.
+declare const self: MessagePort;
 
-const platform = createPlatform(wrap<PageApi>(workerPort));
+const platform = createPlatform(wrap<PageApi>(self));
 const runner = new OperationRunner(workerHandlers, platform, (message) => {
-  self.postMessage(JSON.stringify(message));
+  self.postMessage({ payload: JSON.stringify(message) });
 });
 
-self.addEventListener('message', (event: MessageEvent<RunMessage | ReplyMessage>) => {
-  runner.handleMessage(event.data);
-});
+self.addEventListener(
+  'message',
+  ({ data }: MessageEvent<WorkerEnvelope<RunMessage | ReplyMessage>>) => {
+    if (data.payload) {
+      runner.handleMessage(data.payload);
+    }
+  },
+);
