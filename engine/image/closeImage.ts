@@ -5,11 +5,14 @@ import type { Size } from '../../src/core/geometry/shapes';
  * Values have at most 30 bits.
  */
 export function closeImage(pixels: Int32Array, { width, height }: Size, radius: number): void {
-  const transposed = new Int32Array(pixels.length);
+  const paddedPixels = new Int32Array(pixels.length + 2 * width);
   function dilateAndInvert(): void {
     for (let iteration = 0; iteration < radius; iteration += 1) {
-      dilateRowsAndTranspose(pixels, transposed, width, height);
-      dilateRowsAndTranspose(transposed, pixels, height, width);
+      // Repeating the first and the last row gives every row two neighbours.
+      paddedPixels.set(pixels.subarray(0, width));
+      paddedPixels.set(pixels, width);
+      paddedPixels.set(pixels.subarray(-width), (height + 1) * width);
+      dilatePixels(paddedPixels, pixels, width);
     }
     invertPixels(pixels);
   }
@@ -18,21 +21,26 @@ export function closeImage(pixels: Int32Array, { width, height }: Size, radius: 
   dilateAndInvert();
 }
 
-function dilateRowsAndTranspose(
-  source: Int32Array,
-  target: Int32Array,
-  width: number,
-  height: number,
-): void {
-  for (let y = 0; y < height; y += 1) {
-    let previousPair = source[y * width];
-    for (let x = 0; x < width - 1; x += 1) {
-      const pair = getMaximum(source[y * width + x], source[y * width + x + 1]);
-      target[x * height + y] = getMaximum(previousPair, pair);
+/** Sets each pixel of `target` to the maximum of its 3x3 neighbourhood. */
+function dilatePixels(paddedSource: Int32Array, target: Int32Array, width: number): void {
+  for (let rowStart = 0; rowStart < target.length; rowStart += width) {
+    const lastIndex = rowStart + width - 1;
+    let column = getColumnMaximum(paddedSource, rowStart, width);
+    let previousPair = column;
+    for (let index = rowStart; index < lastIndex; index += 1) {
+      const nextColumn = getColumnMaximum(paddedSource, index + 1, width);
+      const pair = getMaximum(column, nextColumn);
+      target[index] = getMaximum(previousPair, pair);
+      column = nextColumn;
       previousPair = pair;
     }
-    target[(width - 1) * height + y] = previousPair;
+    target[lastIndex] = previousPair;
   }
+}
+
+function getColumnMaximum(pixels: Int32Array, topIndex: number, width: number): number {
+  const upperPair = getMaximum(pixels[topIndex], pixels[topIndex + width]);
+  return getMaximum(upperPair, pixels[topIndex + 2 * width]);
 }
 
 /** `Math.max` compiles to a branch, which sensor noise makes unpredictable. */

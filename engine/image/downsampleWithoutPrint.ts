@@ -54,17 +54,18 @@ function downsampleAndPack({ data, width, height }: RgbaImage, size: Size): Int3
   let pixelIndex = 0;
   for (let top = 0; top < rowOffsets.length; top += samplesPerAxis) {
     for (let left = 0; left < columnOffsets.length; left += samplesPerAxis) {
-      let red = 0;
+      // The sums of red and blue take 16 bits each.
+      let redAndBlue = 0;
       let green = 0;
-      let blue = 0;
       for (let row = top; row < top + samplesPerAxis; row += 1) {
         for (let column = left; column < left + samplesPerAxis; column += 1) {
           const sample = source[rowOffsets[row] + columnOffsets[column]];
-          red += sample & 255;
+          redAndBlue += sample & 0xff_00_ff;
           green += (sample >> 8) & 255;
-          blue += (sample >> 16) & 255;
         }
       }
+      const red = redAndBlue & 0xff_ff;
+      const blue = redAndBlue >> 16;
       const luma = (red + 2 * green + blue) * sampleWeight;
       const redDifference = 2 * ((red - green) * sampleWeight + 255);
       const blueDifference = 2 * ((blue - green) * sampleWeight + 255);
