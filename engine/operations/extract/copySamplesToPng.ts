@@ -5,12 +5,13 @@ import { decodeStreamIfIntact, getFilterNames } from '../../pdf/decodeStream';
 import { deflateRaster } from '../../pdf/images/deflateRaster';
 import { describeImage, toDisplayColorSpace } from '../../pdf/images/describeImage';
 import { getBytesPerRow, type RasterLayout } from '../../pdf/images/Raster';
+import { readRaster } from '../../pdf/images/readRaster';
 import { isString, lookupDicts, lookupItems, lookupNumber, lookupNumbers } from '../../pdf/lookups';
+import { transformBytes } from '../../pdf/transformBytes';
 import { createPngFile, type PngColors } from './createPngFile';
 import { readIccProfile } from './readIccProfile';
 
 const FIRST_PNG_PREDICTOR = 10;
-const INFLATE_CHUNK_BYTES = 65_536;
 const LAST_PNG_FILTER_TYPE = 4;
 const PNG_BIT_DEPTHS = { gray: [1, 2, 4, 8, 16], rgb: [8, 16], palette: [1, 2, 4, 8] };
 
@@ -35,11 +36,8 @@ export async function copySamplesToPng(image: PDFStream): Promise<Uint8Array | u
   if (hasPngPredictor(image, layout) && (await isValidImageData(image.getContents(), layout))) {
     return createPngFile(layout, image.getContents(), colors);
   }
-  const samples = decodeStreamIfIntact(image);
-  if (!samples || samples.length < getBytesPerRow(layout) * height) {
-    return undefined;
-  }
-  return createPngFile(layout, deflateRaster({ ...layout, samples }), colors);
+  const raster = await readRaster(image, layout);
+  return raster && createPngFile(layout, deflateRaster(raster), colors);
 }
 
 /** Reads an Indexed colour space over grey or RGB (ISO 32000-2, 8.6.6.3). */
@@ -87,31 +85,18 @@ function hasPngPredictor(image: PDFStream, layout: RasterLayout): boolean {
 async function isValidImageData(data: Uint8Array, layout: RasterLayout): Promise<boolean> {
   const rowLength = getBytesPerRow(layout) + 1;
   const expectedByteCount = rowLength * layout.height;
-  const source = new ReadableStream<BufferSource>({
-    start(controller) {
-      for (let offset = 0; offset < data.length; offset += INFLATE_CHUNK_BYTES) {
-        controller.enqueue(data.slice(offset, offset + INFLATE_CHUNK_BYTES));
-      }
-      controller.close();
-    },
-  });
   let byteCount = 0;
   let rowOffset = 0;
-  const validator = new WritableStream<Uint8Array>({
-    write(rows, controller) {
-      for (; rowOffset < byteCount + rows.length; rowOffset += rowLength) {
-        if (rowOffset >= expectedByteCount || rows[rowOffset - byteCount] > LAST_PNG_FILTER_TYPE) {
-          controller.error();
-        }
+  function checkRows(rows: Uint8Array): void {
+    for (; rowOffset < byteCount + rows.length; rowOffset += rowLength) {
+      if (rowOffset >= expectedByteCount || rows[rowOffset - byteCount] > LAST_PNG_FILTER_TYPE) {
+        throw new RangeError(`no valid row starts at rowOffset ${rowOffset}`);
       }
-      byteCount += rows.length;
-    },
-  });
-  return source
-    .pipeThrough(new DecompressionStream('deflate'))
-    .pipeTo(validator)
-    .then(
-      () => byteCount === expectedByteCount,
-      () => false,
-    );
+    }
+    byteCount += rows.length;
+  }
+  return transformBytes(data, new DecompressionStream('deflate'), checkRows).then(
+    () => byteCount === expectedByteCount,
+    () => false,
+  );
 }

@@ -8,8 +8,9 @@ import { createCanvasContext } from '../../runtime/canvas';
 import type { ImageCodec } from '../../runtime/ImageCodec';
 import { decodeStreamIfIntact } from '../decodeStream';
 import { lookupDicts, lookupNumber } from '../lookups';
+import { decodeJpegForSize } from './decodeJpegForSize';
 import { describeImage } from './describeImage';
-import { joinJpeg, JPEG_MARKER, readJpegLayout, splitJpeg, type JpegParts } from './jpegSegments';
+import { JPEG_MARKER, readJpegLayout, splitJpeg, type JpegParts } from './jpegSegments';
 
 // ICC.1, annex B.4: the identifier, the segment's number and the segment count precede the data.
 const ICC_IDENTIFIER = typedArrayFor('ICC_PROFILE\0');
@@ -58,24 +59,15 @@ export function replaceIccProfile(
 
 /** Re-encodes with the browser's codec, which runs off this thread. Throws `damagedImage`. */
 export async function scaleJpeg(
-  { segments, scans }: JpegParts,
+  jpeg: JpegParts,
   { width, height, quality }: Size & { quality: number },
   imageCodec: ImageCodec,
 ): Promise<Uint8Array> {
-  // The browser would apply the EXIF orientation, which a PDF ignores.
-  const jpeg = joinJpeg({
-    segments: segments.filter(({ marker }) => marker !== JPEG_MARKER.exif),
-    scans,
-  });
-  // Drawing scales bilinearly, which is faster but skips pixels below half the size.
-  const sourceWidth = readJpegLayout({ segments, scans })?.width ?? width;
-  const resizeOptions: ImageBitmapOptions =
-    sourceWidth > 2 * width
-      ? { resizeWidth: width, resizeHeight: height, resizeQuality: 'medium' }
-      : {};
-  const bitmap = await imageCodec.decodeImage(jpeg, resizeOptions).catch((error: unknown) => {
-    throw new AppError('damagedImage', String(error));
-  });
+  const bitmap = await decodeJpegForSize(jpeg, { width, height }, imageCodec).catch(
+    (error: unknown) => {
+      throw new AppError('damagedImage', String(error));
+    },
+  );
   const context = createCanvasContext(width, height);
   // The missing rows of a truncated JPEG are transparent, and would be encoded as black.
   context.fillStyle = 'white';
