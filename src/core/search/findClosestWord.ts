@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range, uniq } from 'es-toolkit';
 import Fuse from 'fuse.js';
 
 /** The share of a term's characters that may be wrong. */
@@ -6,7 +6,7 @@ export const MAX_ERROR_RATIO = 0.3;
 export const TRIGRAM_LENGTH = 3;
 
 const MAX_LENGTH_DIFFERENCE = 1;
-const WORD_SEPARATOR_PATTERN = /[ -@[-`{-¿\u2012-\u206f]+/;
+const WORD_CHARACTER = '[^ -@[-`{-¿\\u2012-\\u206f]';
 
 /** A short word or a number that differs in one character is a different one, not a typo. */
 export function isCorrectableTerm(term: string): boolean {
@@ -22,10 +22,10 @@ export function getTrigrams(term: string): string[] {
 /** Returns the word of the normalized `texts` that `term` most likely misspells. */
 export function findClosestWord(term: string, texts: string[]): string | undefined {
   const trigrams = getTrigrams(term);
-  const similarWords = texts
-    .flatMap((text) => text.split(WORD_SEPARATOR_PATTERN))
-    .filter((word) => Math.abs(word.length - term.length) <= MAX_LENGTH_DIFFERENCE)
+  const wordPattern = new RegExp(`${WORD_CHARACTER}{${term.length - MAX_LENGTH_DIFFERENCE},}`, 'g');
+  const similarWords = uniq(texts.join(' ').match(wordPattern) ?? [])
+    .filter((word) => word.length <= term.length + MAX_LENGTH_DIFFERENCE)
     .filter((word) => trigrams.some((trigram) => word.includes(trigram)));
-  const fuse = new Fuse([...new Set(similarWords)], { threshold: MAX_ERROR_RATIO });
+  const fuse = new Fuse(similarWords, { threshold: MAX_ERROR_RATIO });
   return fuse.search(term)[0]?.item;
 }

@@ -31,22 +31,27 @@ export function quoteFtsString(text: string): string {
 export async function findPages(database: Database, query: PageQuery): Promise<PageRow[]> {
   const { terms, documentIds, limit } = query;
   const selections = terms.map(
-    (term) => sql`SELECT document_id, page_index, 1 AS term_count, best_rank
-      FROM (${selectPagesContaining(term, documentIds)})`,
+    (term, termIndex) => sql`SELECT document_id, page_index, ${termIndex} AS term_index,
+      ${isIndexable(term) ? sql`rank` : 0} AS chunk_rank ${selectChunksContaining(term, documentIds)}`,
+  );
+  // The rank of a term that a page lacks is NULL, which makes the sum NULL.
+  const ranks = terms.map(
+    (_term, termIndex) => sql`min(chunk_rank) FILTER (WHERE term_index = ${termIndex})`,
   );
   if (terms.length > 1) {
-    selections.push(sql`SELECT document_id, page_index, 0, ${PHRASE_RANK}
-      FROM (${selectPagesContaining(terms.join(' '), documentIds)})`);
+    selections.push(sql`SELECT document_id, page_index, NULL, NULL
+      ${selectChunksContaining(terms.join(' '), documentIds)}`);
+    ranks.push(sql`max(term_index IS NULL) * ${PHRASE_RANK}`);
   }
   const ordering = query.order === 'relevance' ? sql`page_rank, page_index` : sql`page_index`;
 
   const rows = await database.values<[string, string, number, string]>(sql`
     SELECT document_id, revision_id, page_index, text
     FROM (
-      SELECT document_id, page_index, sum(best_rank) AS page_rank
+      SELECT document_id, page_index, ${sql.join(ranks, sql` + `)} AS page_rank
       FROM (${sql.join(selections, sql` UNION ALL `)})
-      GROUP BY document_id, page_index
-      HAVING sum(term_count) = ${terms.length}
+      GROUP BY page_index, document_id
+      HAVING page_rank IS NOT NULL
       ORDER BY ${ordering}
       LIMIT ${limit}
     )
@@ -73,15 +78,15 @@ export async function findSimilarChunks(
   return rows.flat();
 }
 
-function selectPagesContaining(text: string, documentIds: string[] | undefined): SQL {
-  // The trigram index cannot find shorter text, so that takes a scan.
-  if (Array.from(text).length < TRIGRAM_LENGTH) {
-    return sql`SELECT DISTINCT document_id, page_index, 0 AS best_rank FROM page_chunks
-      WHERE ${filterDocuments(documentIds)} AND instr(search_text, ${text}) > 0`;
-  }
-  return sql`SELECT document_id, page_index, min(rank) AS best_rank
-    ${selectMatchingChunks(quoteFtsString(text), documentIds)}
-    GROUP BY document_id, page_index`;
+/** The trigram index cannot find shorter text, so that takes a scan. */
+function isIndexable(text: string): boolean {
+  return Array.from(text).length >= TRIGRAM_LENGTH;
+}
+
+function selectChunksContaining(text: string, documentIds: string[] | undefined): SQL {
+  return isIndexable(text)
+    ? selectMatchingChunks(quoteFtsString(text), documentIds)
+    : sql`FROM page_chunks WHERE ${filterDocuments(documentIds)} AND instr(search_text, ${text}) > 0`;
 }
 
 /** Returns the FROM and WHERE clauses for the chunks that match an FTS5 expression. */
