@@ -19,6 +19,12 @@ export function getTrigrams(term: string): string[] {
   );
 }
 
+/** One wrong, missing or extra character leaves a half intact. */
+export function getHalves(term: string): string[] {
+  const length = Math.max(TRIGRAM_LENGTH, Math.floor(term.length / 2));
+  return [term.slice(0, length), term.slice(-length)];
+}
+
 /** Returns the word of the normalized `texts` that `term` most likely misspells. */
 export function findClosestWord(term: string, texts: string[]): string | undefined {
   const trigrams = getTrigrams(term);

@@ -1,6 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
 
-import { getTrigrams, TRIGRAM_LENGTH } from '../../core/search/findClosestWord';
+import { TRIGRAM_LENGTH } from '../../core/search/findClosestWord';
 import type { Database } from './openDatabase';
 
 // FTS5 ranks are negative BM25 scores, so lower is better. The whole phrase outranks any of them.
@@ -65,13 +65,13 @@ export async function findPages(database: Database, query: PageQuery): Promise<P
   }));
 }
 
-/** Returns the normalized text of the chunks that share the most trigrams with `term`. */
+/** Returns the normalized text of the chunks that best match `fragments`. */
 export async function findSimilarChunks(
   database: Database,
-  term: string,
+  fragments: string[],
   documentIds: string[] | undefined,
 ): Promise<string[]> {
-  const expression = getTrigrams(term).map(quoteFtsString).join(' OR ');
+  const expression = fragments.map(quoteFtsString).join(' OR ');
   const rows = await database.values<[string]>(sql`
     SELECT page_chunks.search_text ${selectMatchingChunks(expression, documentIds)}
     ORDER BY rank LIMIT ${SIMILAR_CHUNK_COUNT}`);

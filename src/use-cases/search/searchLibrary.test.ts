@@ -14,13 +14,13 @@ const PAGE_TEXTS = [
 ];
 
 /** Adds page texts directly, because the standard fonts cannot write all of them. */
-async function createLibrary() {
+async function createLibrary(pageTexts = PAGE_TEXTS) {
   const runtime = await startTestRuntime();
   const document = await importTestFile(
     runtime,
     await createTextPdf([''], { name: 'Rental Agreement.pdf' }),
   );
-  const pages = PAGE_TEXTS.map((text, pageIndex) => ({ pageIndex, text, fromOcr: false }));
+  const pages = pageTexts.map((text, pageIndex) => ({ pageIndex, text, fromOcr: false }));
   await runtime.storage.pageTexts.addPages(document, pages);
   return { runtime, document };
 }
@@ -97,4 +97,14 @@ describe('an unlocked protected document', () => {
 
     expect(await services.sqlExecutors.persistent('SELECT * FROM page_texts', [])).toEqual([]);
   });
+});
+
+it('corrects a typo in a common word when other words share its rare trigrams', async () => {
+  const commonPages = Array.from({ length: 30 }, () => 'distribution');
+  const rarePages = Array.from({ length: 12 }, () => 'turbulence');
+  const { runtime } = await createLibrary([...commonPages, ...rarePages]);
+
+  const { pages } = await searchLibrary(runtime, 'distrbution');
+
+  expect(pages.terms).toEqual(['distribution']);
 });

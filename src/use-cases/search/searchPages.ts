@@ -1,7 +1,12 @@
 import { isEqual } from 'es-toolkit';
 
 import type { Document } from '../../core/entities/Document';
-import { findClosestWord, isCorrectableTerm } from '../../core/search/findClosestWord';
+import {
+  findClosestWord,
+  getHalves,
+  getTrigrams,
+  isCorrectableTerm,
+} from '../../core/search/findClosestWord';
 import type { Database } from '../../storage/database/openDatabase';
 import { findPages, findSimilarChunks, type PageQuery } from '../../storage/database/searchQueries';
 import type { DocumentRuntime } from '../Runtime';
@@ -61,10 +66,17 @@ async function correctTerm(
   if (!isCorrectableTerm(term)) {
     return term;
   }
-  const texts = await queryDatabases(runtime, (database) =>
-    findSimilarChunks(database, term, query.documentIds),
-  );
-  return texts.some((text) => text.includes(term)) ? term : (findClosestWord(term, texts) ?? term);
+  // In a large library, the rare trigrams that a typo creates can outrank all those of the word.
+  for (const fragments of [getTrigrams(term), getHalves(term)]) {
+    const texts = await queryDatabases(runtime, (database) =>
+      findSimilarChunks(database, fragments, query.documentIds),
+    );
+    const word = texts.some((text) => text.includes(term)) ? term : findClosestWord(term, texts);
+    if (word) {
+      return word;
+    }
+  }
+  return term;
 }
 
 async function queryDatabases<Row>(
