@@ -25,6 +25,18 @@ test('keeps a wrapped cell in its row', async ({ exportText }) => {
   );
 });
 
+test('separates a figure from the text that nearly touches it', async ({ exportText }) => {
+  const file = await createLayoutPdf([
+    [700, 688, 676].flatMap((y) => [
+      { text: 'Bolt', y },
+      { text: '37', x: 200, y },
+      { text: 'kg', x: 213.5, y },
+    ]),
+  ]);
+
+  expect(await exportText(file, 'csv')).toBe('Bolt,37,kg\r\nBolt,37,kg\r\nBolt,37,kg');
+});
+
 test('puts a merged cell of a ruled table in its first row', async ({ exportText }) => {
   const texts = layOutRows([
     ['', 'Oslo'],

@@ -8,7 +8,7 @@ export const UNSPACED_SCRIPT_PATTERN = /[\p{Script=Han}\u3001-\u30ff\uff01-\uff6
 export const NUMERIC_PATTERN = /^[^\p{L}\d]*\d\P{L}*$/u;
 
 /** Word maps the bullets of Symbol and Wingdings to the Private Use Area. */
-export const BULLET_PATTERN = /^[•◦▪▫■□●○◆◇►▶▸‣⁃∙·➢➤✓✔*–\-\uf000-\uf0ff]$/;
+export const BULLET_PATTERN = /^[•◦▪▫■□●○◆◇►▶▸‣⁃∙·➢➤✓✔–\-\uf000-\uf0ff]$/;
 
 /** "1.", "b)", "(iv)" or "[12]". */
 export const ENUMERATOR_PATTERN = /^(\(?(\d{1,3}|[a-z]|[ivx]{2,4})[.)]|\[\d{1,3}\])$/;

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { countBy } from 'es-toolkit';
 
 import { BULLET_PATTERN } from '../textPatterns';
 import { getPlainText, type Paragraph } from './Block';
@@ -15,7 +15,12 @@ const CLAUSE_END_PATTERN = /[.,;。]$/;
 /** A heading is short, and larger than the body text or bold. Its size gives its level. */
 export function assignHeadingLevels(paragraphs: Paragraph[], bodyFontSize: number): void {
   const headings = paragraphs.filter((paragraph) => isHeading(paragraph, bodyFontSize));
-  const sizes = uniq(headings.map(({ fontSize }) => Math.round(fontSize)));
+  // The most used sizes define the levels, because a cover page alone can use up all six.
+  const countsBySize = countBy(headings, ({ fontSize }) => Math.round(fontSize));
+  const sizes = Object.keys(countsBySize)
+    .map(Number)
+    .sort((first, second) => countsBySize[second] - countsBySize[first])
+    .slice(0, MAX_HEADING_LEVEL);
   for (const heading of headings) {
     const largerSizes = sizes.filter((size) => size > Math.round(heading.fontSize));
     heading.headingLevel = Math.min(largerSizes.length + 1, MAX_HEADING_LEVEL);

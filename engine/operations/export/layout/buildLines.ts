@@ -8,7 +8,7 @@ export const MIN_COLUMN_GAP_EM = 0.7;
 const MAX_BULLET_GAP_EM = 3;
 const MIN_LINE_OVERLAP_RATIO = 0.55;
 const FONT_SIZE_TOLERANCE = 0.07;
-const DASH_PATTERN = /^[-–*✓✔]$/;
+const DASH_PATTERN = /^[-–✓✔]$/;
 
 /** Words of one line with no more than a space between them. */
 export interface Phrase extends Box {

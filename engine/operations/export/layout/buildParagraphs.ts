@@ -160,10 +160,9 @@ function getIndent(line: Line, frame: TextFrame): number {
 }
 
 function findMarker({ words }: Line): string | undefined {
-  const [text] = isRightToLeft(words)
-    ? getPlainText(createSpans([words])).split(' ')
-    : [words[0].text];
-  return words.length > 1 && isListMarker(text) ? text : undefined;
+  const leadingWords = isRightToLeft(words) ? words : words.slice(0, 2);
+  const [text, ...rest] = getPlainText(createSpans([leadingWords])).split(' ');
+  return rest.length > 0 && isListMarker(text) ? text : undefined;
 }
 
 function createParagraph(parts: Line[][], frame: TextFrame): Paragraph {
@@ -177,7 +176,7 @@ function createParagraph(parts: Line[][], frame: TextFrame): Paragraph {
   return {
     kind: 'paragraph',
     ...uniteBoxes(lines),
-    spans: marker === undefined ? spans : omitMarker(spans, marker),
+    spans: marker === undefined ? spans : omitPrefix(spans, `${marker} `.length),
     fontSize: lines[0].fontSize,
     lineCount: lines.length,
     marker,
@@ -185,7 +184,8 @@ function createParagraph(parts: Line[][], frame: TextFrame): Paragraph {
   };
 }
 
-function omitMarker([first, ...rest]: Span[], marker: string): Span[] {
-  const text = first.text.slice(marker.length).trimStart();
-  return text === '' ? rest : [{ ...first, text }, ...rest];
+function omitPrefix([first, ...rest]: Span[], length: number): Span[] {
+  return length < first.text.length
+    ? [{ ...first, text: first.text.slice(length) }, ...rest]
+    : omitPrefix(rest, length - first.text.length);
 }

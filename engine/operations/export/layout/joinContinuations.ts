@@ -14,26 +14,27 @@ const SENTENCE_MIDDLE_PATTERN = /^[\p{Ll}\p{Lo}]/u;
 
 /** Rejoins the paragraphs that the end of a column or a page divides. */
 export function joinDividedParagraphs(pages: PageLayout[], bodyFontSize: number): void {
-  let previous: Block | undefined;
+  let openParagraph: Paragraph | undefined;
   for (const [index, page] of pages.entries()) {
-    previous = followsPreviousPage(pages, index) ? previous : undefined;
+    openParagraph = followsPreviousPage(pages, index) ? openParagraph : undefined;
     const joinedBlocks = new Set<Block>();
     let previousBottom = Infinity;
     for (const block of listBodyBlocks(page)) {
-      if (block.kind === 'paragraph' && block.fontSize < MAX_FOOTNOTE_SIZE_RATIO * bodyFontSize) {
+      const paragraph = isRunningText(block) ? block : undefined;
+      if (openParagraph && isFootnote(block, Math.min(openParagraph.fontSize, bodyFontSize))) {
         continue;
       }
       const startsColumn = block.top < previousBottom;
       if (
         startsColumn &&
-        previous?.kind === 'paragraph' &&
-        block.kind === 'paragraph' &&
-        continuesParagraph(previous, block)
+        openParagraph &&
+        paragraph &&
+        continuesParagraph(openParagraph, paragraph)
       ) {
-        appendWrappedText(previous.spans, block.spans);
+        appendWrappedText(openParagraph.spans, paragraph.spans);
         joinedBlocks.add(block);
       } else {
-        previous = block;
+        openParagraph = paragraph;
       }
       previousBottom = block.bottom;
     }
@@ -71,15 +72,26 @@ function listBodyBlocks({ blocks }: PageLayout): Block[] {
   return blocks.filter((block) => block.kind === 'table' || !block.isPagination);
 }
 
-function continuesParagraph(previous: Paragraph, next: Paragraph): boolean {
-  const [previousText, nextText] = [getPlainText(previous.spans), getPlainText(next.spans)];
+function isRunningText(block: Block): block is Paragraph {
   return (
-    [previous, next].every(({ headingLevel, isCode }) => headingLevel === undefined && !isCode) &&
+    block.kind === 'paragraph' &&
+    block.headingLevel === undefined &&
+    !block.isCode &&
+    !getPlainText(block.spans).includes('\n')
+  );
+}
+
+function isFootnote(block: Block, textFontSize: number): boolean {
+  return block.kind === 'paragraph' && block.fontSize < MAX_FOOTNOTE_SIZE_RATIO * textFontSize;
+}
+
+function continuesParagraph(previous: Paragraph, next: Paragraph): boolean {
+  return (
     next.marker === undefined &&
     hasSameFontSize(previous, next) &&
-    !(previousText + nextText).includes('\n') &&
-    !SENTENCE_END_PATTERN.test(previousText) &&
-    (SENTENCE_MIDDLE_PATTERN.test(nextText) || Math.min(previous.lineCount, next.lineCount) > 1)
+    !SENTENCE_END_PATTERN.test(getPlainText(previous.spans)) &&
+    (SENTENCE_MIDDLE_PATTERN.test(getPlainText(next.spans)) ||
+      Math.min(previous.lineCount, next.lineCount) > 1)
   );
 }
 

@@ -63,14 +63,15 @@ function separatesTextColumns(gutter: Box, items: RegionItem[]): boolean {
   const rightNeighbors = rightRows.map((row) => row[0]);
   const widthEm = Math.min(getMedianWidthEm(leftNeighbors), getMedianWidthEm(rightNeighbors));
 
+  const isAligned = hasAlignedRows(leftNeighbors, rightNeighbors);
   const crossingCount = countCrossings(gutter, [...left, ...right]);
   const isPaintedByColumn = crossingCount <= Math.max(2, rowCount / 5);
   if (isPaintedByColumn) {
-    return widthEm > MAX_CELL_WIDTH_EM || !hasAlignedRows(leftNeighbors, rightNeighbors);
+    return widthEm > MAX_CELL_WIDTH_EM || (rowCount >= MIN_PROSE_LINE_COUNT && !isAligned);
   }
   const isPaintedByLine = crossingCount > 1.5 * rowCount;
   return (
-    isPaintedByLine &&
+    (isPaintedByLine || !isAligned) &&
     rowCount >= MIN_PROSE_LINE_COUNT &&
     [leftRows.map((row) => row[0]), left, right, rightRows.map((row) => row[row.length - 1])].every(
       (phrases) => getMedianWidthEm(phrases) > MIN_PROSE_WIDTH_EM,

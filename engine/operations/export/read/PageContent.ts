@@ -18,6 +18,8 @@ export interface Word extends Box {
   url: string | undefined;
   /** Ascends in the order in which the page paints its words. */
   paintIndex: number;
+  /** Whether the page moves to this word, instead of reaching it through a space character. */
+  isPositioned: boolean;
   isUpright: boolean;
 }
 

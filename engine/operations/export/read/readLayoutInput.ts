@@ -56,6 +56,7 @@ function createAnnotationWord(text: string, box: Box, words: Word[]): Word {
     style: REGULAR_STYLE,
     url: undefined,
     paintIndex: label?.paintIndex ?? 0,
+    isPositioned: true,
     isUpright: true,
   };
 }

@@ -81,6 +81,9 @@ export function readWords(
         style: getFontStyle(pdfium.FPDFTextObj_GetFont(textObject)),
         url: undefined,
         paintIndex,
+        isPositioned:
+          pdfium.FPDFText_IsGenerated(textPage, word.firstIndex - 1) === 1 &&
+          pdfium.FPDFText_GetTextObject(textPage, word.firstIndex - 2) !== textObject,
         isUpright,
       };
     });

@@ -10,6 +10,7 @@ import { mergeWrappedRows } from './mergeWrappedRows';
 import { splitAtTabStops } from './splitAtTabStops';
 
 const MAX_ROW_GAP_EM = 2.8;
+const MAX_ROW_SIZE_RATIO = 1.4;
 const MAX_HEADING_SIZE_RATIO = 1.15;
 const ALIGNMENT_TOLERANCE_EM = 0.3;
 const MIN_ALIGNED_RATIO = 0.75;
@@ -37,10 +38,8 @@ export function extractUnruledTables(
   for (const candidate of listCandidates(lines)) {
     const columns = findColumns(candidate);
     const lineRows = candidate.map((line) => distributeWords(line, columns));
-    // Short lines after the last row are notes, or the start of what follows.
-    const rows = dropRightWhile(
-      mergeWrappedRows(lineRows, rulings),
-      (row) => countFilledCells(row) < 2,
+    const rows = dropRightWhile(mergeWrappedRows(lineRows, rulings), (row) =>
+      isTrailingText(row, lineRows),
     );
     if (
       hasEnoughCells(rows) &&
@@ -86,7 +85,14 @@ function isDivided({ phrases }: Line): boolean {
 
 function continuesTable(line: Line, { lines, fullestLine }: Candidate): boolean {
   const previous = lines[lines.length - 1];
-  if (line.top - previous.bottom > MAX_ROW_GAP_EM * line.fontSize) {
+  const sizeRatio = Math.max(
+    line.fontSize / fullestLine.fontSize,
+    fullestLine.fontSize / line.fontSize,
+  );
+  if (
+    line.top - previous.bottom > MAX_ROW_GAP_EM * line.fontSize ||
+    (isDivided(line) && sizeRatio > MAX_ROW_SIZE_RATIO)
+  ) {
     return false;
   }
   const spanningPhrases = line.phrases.filter(
@@ -115,6 +121,19 @@ function startsNextTable(line: Line, { lines }: Candidate): boolean {
   const isInColumn = (phrase: Phrase): boolean =>
     lines.some(({ phrases }) => phrases.some((other) => areAligned(phrase, other)));
   return isDetached && (isHeader || !line.phrases.some(isInColumn));
+}
+
+/** A short line after the last row is a note or a footer, unless it lines up with a later column. */
+function isTrailingText(row: WordRow, lineRows: WordRow[]): boolean {
+  const columnIndex = row.findIndex((words) => words.length > 0);
+  const [word] = row[columnIndex];
+  const isInColumn = lineRows
+    .flatMap((other) => other[columnIndex].slice(0, 1))
+    .some(
+      (other) =>
+        other !== word && Math.abs(other.left - word.left) < ALIGNMENT_TOLERANCE_EM * word.fontSize,
+    );
+  return countFilledCells(row) === 1 && (columnIndex === 0 || !isInColumn);
 }
 
 function hasEnoughCells(rows: WordRow[]): boolean {

@@ -2,8 +2,9 @@ import { maxBy } from 'es-toolkit';
 
 import { getHorizontalOverlap, type Interval } from '../Box';
 import type { Line, Phrase } from '../layout/buildLines';
-import { splitBetween } from '../splitBetween';
+import type { Word } from '../read/PageContent';
 import { isNumeric, type WordRow } from './createTable';
+import { canDivideCells } from './splitAtTabStops';
 
 const MAX_HEADER_LINE_COUNT = 3;
 
@@ -23,10 +24,16 @@ export function findColumns(lines: Line[]): Interval[] {
       overlapped[0].right = Math.max(overlapped[0].right, right);
     }
   }
-  columns.sort((first, second) => first.left - second.left);
-  return splitBetween(columns, (previous, next) => !isOneColumn(previous, next, lines)).map(
-    (group) => ({ left: group[0].left, right: group[group.length - 1].right }),
-  );
+  const mergedColumns: Interval[] = [];
+  for (const column of columns.sort((first, second) => first.left - second.left)) {
+    const previous = mergedColumns.at(-1);
+    if (previous && isOneColumn(previous, column, lines)) {
+      previous.right = column.right;
+    } else {
+      mergedColumns.push(column);
+    }
+  }
+  return mergedColumns;
 }
 
 export function listOverlapped<Item extends Interval>(items: Item[], interval: Interval): Item[] {
@@ -53,7 +60,10 @@ export function distributeWords({ phrases }: Line, columns: Interval[]): WordRow
   const row: WordRow = columns.map(() => []);
   for (const phrase of phrases) {
     const overlapped = listOverlapped(columns, phrase);
-    const candidates = isSeveralCells(phrase, overlapped) ? overlapped : overlapped.slice(0, 1);
+    const candidates =
+      overlapped.length > 1 && isSeveralCells(phrase, overlapped)
+        ? overlapped
+        : overlapped.slice(0, 1);
     for (const word of phrase.words) {
       const column = maxBy(candidates, (candidate) => getHorizontalOverlap(candidate, word));
       row[column ? columns.indexOf(column) : 0].push(word);
@@ -62,10 +72,15 @@ export function distributeWords({ phrases }: Line, columns: Interval[]): WordRow
   return row;
 }
 
-/** Tells a figure that nearly touches its neighbour from a title across columns. */
+/** Tells cells that nearly touch from a title across columns. */
 function isSeveralCells({ words }: Phrase, columns: Interval[]): boolean {
+  const cells = columns.map((column) => listOverlapped(words, column));
+  const hasGapBefore = ([word]: Word[]): boolean => {
+    const index = words.indexOf(word);
+    return index > 0 && canDivideCells(words[index - 1], word);
+  };
   return (
     words.every((word) => listOverlapped(columns, word).length <= 1) &&
-    columns.some((column) => isNumeric(listOverlapped(words, column)))
+    (cells.some(isNumeric) || cells.slice(1).every(hasGapBefore))
   );
 }

@@ -28,10 +28,17 @@ export function mergeWrappedRows(lineRows: WordRow[], rulings: Box[]): WordRow[]
       .map(({ gapEm }) => gapEm),
   );
 
+  const lineGapEm = Math.min(
+    ...boundaries.map(({ gapEm }) => gapEm).filter((gapEm) => gapEm > -MIN_ROW_PADDING_EM),
+  );
+
   const rows = [lineRows[0]];
   for (const [index, { line, gapEm, isRuled }] of boundaries.entries()) {
     const row = rows[rows.length - 1];
-    const isTight = hasRuledRows || gapEm < rowGapEm - MIN_ROW_PADDING_EM;
+    // Rulings can also frame groups of rows, which their padding then divides.
+    const isTight = hasRuledRows
+      ? countFilledCells(line) === 1 || gapEm < lineGapEm + MIN_ROW_PADDING_EM
+      : gapEm < rowGapEm - MIN_ROW_PADDING_EM;
     const canMerge =
       !isRuled && gapEm < MAX_WRAPPED_LINE_GAP_EM && !hasFiguresInSameColumn(row, line);
     // The first line of a vertically centred row holds only its tallest cell.
@@ -62,12 +69,13 @@ function hasFiguresInSameColumn(row: WordRow, line: WordRow): boolean {
   return line.some((words, index) => isNumeric(words) && isNumeric(row[index]));
 }
 
-/** Wrapped text fills only some of its row's cells, and opens no entry in the first column. */
+/** Wrapped text fills only some of its row's cells, and follows more than a single word. */
 function continuesCells(row: WordRow, line: WordRow): boolean {
-  const firstWord = line[0].at(0);
+  const cells = line.filter((words) => words.length > 0);
+  const isSingleInnerCell = cells.length === 1 && line[0].length === 0;
   return (
-    countFilledCells(line) < countFilledCells(row) &&
-    line.every((words, index) => words.length === 0 || row[index].length > 0) &&
-    (!firstWord || LOWERCASE_START_PATTERN.test(firstWord.text))
+    cells.length < countFilledCells(row) &&
+    line.every((words, index) => words.length === 0 || row[index].length > 1) &&
+    (isSingleInnerCell || cells.some(([word]) => LOWERCASE_START_PATTERN.test(word.text)))
   );
 }
