@@ -1,4 +1,4 @@
-import { grayscale } from '@cantoo/pdf-lib';
+import { degrees, grayscale } from '@cantoo/pdf-lib';
 
 import { exportDocument } from '../../../src/core/operations/exportDocument';
 import { previewExport } from '../../../src/core/operations/previewExport';
@@ -35,6 +35,24 @@ test('separates a figure from the text that nearly touches it', async ({ exportT
   ]);
 
   expect(await exportText(file, 'csv')).toBe('Bolt,37,kg\r\nBolt,37,kg\r\nBolt,37,kg');
+});
+
+test('takes sideways labels for the header row', async ({ exportText }) => {
+  const file = await createLayoutPdf(
+    [
+      layOutRows([
+        ['Rent', '9', '0'],
+        ['Fee', '5', '0'],
+      ]),
+    ],
+    (document) => {
+      const options = { y: 715, size: 10, rotate: degrees(90) };
+      document.getPage(0).drawText('Debit', { ...options, x: 198 });
+      document.getPage(0).drawText('Credit', { ...options, x: 318 });
+    },
+  );
+
+  expect(await exportText(file, 'csv')).toBe(',Debit,Credit\r\nRent,9,0\r\nFee,5,0');
 });
 
 test('puts a merged cell of a ruled table in its first row', async ({ exportText }) => {

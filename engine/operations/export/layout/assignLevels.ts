@@ -50,11 +50,12 @@ function isHeading(
     return false;
   }
   const text = getPlainText(spans);
-  const isBold = spans.every((span) => span.isBold);
+  const isBold =
+    spans.every((span) => span.isBold) && fontSize >= MIN_BOLD_HEADING_SIZE_RATIO * bodyFontSize;
+  const isLarge = fontSize >= MIN_HEADING_SIZE_RATIO * bodyFontSize;
   return (
-    fontSize >= (isBold ? MIN_BOLD_HEADING_SIZE_RATIO : MIN_HEADING_SIZE_RATIO) * bodyFontSize &&
+    (CLAUSE_END_PATTERN.test(text) ? isBold && isLarge : isBold || isLarge) &&
     text.length <= MAX_HEADING_LENGTH &&
-    WORD_PATTERN.test(text) &&
-    !CLAUSE_END_PATTERN.test(text)
+    WORD_PATTERN.test(text)
   );
 }

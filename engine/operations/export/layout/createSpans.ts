@@ -9,7 +9,8 @@ const MAX_SUPERSCRIPT_SIZE_RATIO = 0.85;
 const MIN_SUPERSCRIPT_RISE_EM = 0.25;
 const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 const MIN_UNSPACED_SCRIPT_GAP_EM = 0.4;
-const LINE_END_HYPHEN_PATTERN = /(?<=\p{L})[-\u2010\u00ad]$/u;
+const COMBINING_MARK_PATTERN = /^\p{M}+$/u;
+const LINE_END_HYPHEN_PATTERN = /(?<=\p{L})[-\u2010]$/u;
 const LINE_END_JOINER_PATTERN = /\S[-–—/]$/;
 
 /** Joins the words of wrapped lines, each given from left to right, into running text. */
@@ -63,6 +64,9 @@ function appendSpan(spans: Span[], span: Span): void {
 }
 
 function hasSpaceBetween(word: Word, nextWord: Word): boolean {
+  if (COMBINING_MARK_PATTERN.test(nextWord.text)) {
+    return false;
+  }
   const gap = Math.max(nextWord.left - word.right, word.left - nextWord.right);
   const gapEm = gap / Math.max(word.fontSize, nextWord.fontSize);
   if (isUnspaced(word.text, nextWord.text)) {
@@ -77,7 +81,7 @@ function hasSpaceBetween(word: Word, nextWord: Word): boolean {
   return isDividedBySpace || Math.abs(gapEm) > MIN_SPACE_EM;
 }
 
-function isSuperscript(word: Word, neighbor: Word | undefined): boolean {
+export function isSuperscript(word: Word, neighbor: Word | undefined): boolean {
   return (
     neighbor !== undefined &&
     word.isUpright &&

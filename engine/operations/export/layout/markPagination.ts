@@ -5,7 +5,7 @@ const MARGIN_RATIO = 0.12;
 // LaTeX prints its page numbers this far up.
 const PAGE_NUMBER_MARGIN_RATIO = 0.2;
 const MAX_LINE_COUNT = 3;
-const MAX_FONT_SIZE_RATIO = 1.25;
+const MAX_FONT_SIZE_RATIO = 1.35;
 // Left and right pages can have different headers.
 const NEIGHBOR_DISTANCE = 2;
 const NUMBER_PATTERN = /\d+/g;

@@ -21,7 +21,8 @@ const ASCENT_EM = 0.8;
 const MAX_SKEW_DEG = 10;
 const MAX_HEIGHT_EM = 4;
 const DOUBLE_BYTES = 8;
-const LATIN_LIGATURE_PATTERN = /[\ufb00-\ufb06]/g;
+// The soft hyphen and the Latin ligatures.
+const GLYPH_VARIANT_PATTERN = /[\u00ad\ufb00-\ufb06]/g;
 
 /** Each matrix makes text of its angle upright. */
 const ORIENTATIONS: { angleDeg: number; matrix: Matrix }[] = [
@@ -76,7 +77,7 @@ export function readWords(
         top: box.top,
         right: box.right,
         bottom: box.bottom,
-        text: expandLigatures(text) + (word.isHyphenated ? '-' : ''),
+        text: normalizeText(text) + (word.isHyphenated ? '-' : ''),
         fontSize,
         style: getFontStyle(pdfium.FPDFTextObj_GetFont(textObject)),
         url: undefined,
@@ -91,8 +92,11 @@ export function readWords(
   return { words, pdfToLayout };
 }
 
-function expandLigatures(text: string): string {
-  return text.replace(LATIN_LIGATURE_PATTERN, (ligature) => ligature.normalize('NFKC'));
+/** A soft hyphen that a page paints is as visible as any other hyphen. */
+function normalizeText(text: string): string {
+  return text.replace(GLYPH_VARIANT_PATTERN, (variant) =>
+    variant === '\u00ad' ? '-' : variant.normalize('NFKC'),
+  );
 }
 
 /** Vertical Chinese or Japanese reads like horizontal text on a page that is turned clockwise. */

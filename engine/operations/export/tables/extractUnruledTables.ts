@@ -3,6 +3,7 @@ import { dropRightWhile, median } from 'es-toolkit';
 import { getWidth, listGaps, type Box, type Interval } from '../Box';
 import type { Table } from '../layout/Block';
 import { hasSameFontSize, isBold, type Line, type Phrase } from '../layout/buildLines';
+import { isSuperscript } from '../layout/createSpans';
 import { isListMarker } from '../textPatterns';
 import { countFilledCells, createTable, isNumeric, type WordRow } from './createTable';
 import { distributeWords, findColumns, listOverlapped } from './findColumns';
@@ -74,13 +75,18 @@ function listCandidates(lines: Line[]): Line[][] {
   return candidates.map((entry) => entry.lines).filter((run) => run.filter(isDivided).length > 1);
 }
 
-/** The gap between a list marker or a clause number and its text divides no cells. */
+/** The gap after the number of a list item, a clause or a footnote divides no cells. */
 function isDivided({ phrases }: Line): boolean {
   if (phrases.length !== 2) {
     return phrases.length > 2;
   }
-  const label = phrases[0].words.map(({ text }) => text).join('');
-  return !(isListMarker(label) || CLAUSE_NUMBER_PATTERN.test(label)) || isNumeric(phrases[1].words);
+  const [first, second] = phrases;
+  const label = first.words.map(({ text }) => text).join('');
+  const isMarker =
+    isListMarker(label) ||
+    CLAUSE_NUMBER_PATTERN.test(label) ||
+    isSuperscript(first.words[0], second.words[0]);
+  return !isMarker || isNumeric(second.words);
 }
 
 function continuesTable(line: Line, { lines, fullestLine }: Candidate): boolean {
