@@ -32,9 +32,13 @@ export interface TextPageWord extends PageWord {
   lastIndex: number;
   /** Of the baseline in view space, clockwise. */
   angleDeg: number;
+  /** The FPDF_PAGEOBJECT of the first character. It has one font, size and baseline. */
+  textObject: number;
 }
 
-export type WordRange = Omit<TextPageWord, 'box' | 'fontSize' | 'angleDeg'>;
+type TextObjectMetrics = Pick<TextPageWord, 'fontSize' | 'angleDeg'>;
+
+export type WordRange = Omit<TextPageWord, 'box' | 'fontSize' | 'angleDeg' | 'textObject'>;
 
 /** Returns a page's words in reading order. PDFium ignores /UserUnit, so the caller passes it. */
 export function readPageWords(page: PdfiumPage, userUnit = 1): PageWord[] {
@@ -55,16 +59,33 @@ export function measureWords(
       pdfium.FPDFText_GetLooseCharBox(textPage, index, pointer);
       return decodeRect(pdfium, pointer);
     };
-    return ranges.map((word) => {
-      const { text, endsLine, isHyphenated, firstIndex, lastIndex } = word;
+    const readMetrics = (index: number): TextObjectMetrics => {
+      pdfium.FPDFText_GetMatrix(textPage, index, pointer);
+      const [a, b, c, d] = multiplyMatrices(decodeMatrix(pdfium, pointer), pdfToView);
+      return {
+        fontSize: Math.abs(pdfium.FPDFText_GetFontSize(textPage, index)) * Math.hypot(c, d),
+        angleDeg: (Math.atan2(b, a) * 180) / Math.PI,
+      };
+    };
+    const metricsByTextObject = new Map<number, TextObjectMetrics>();
+    return ranges.map(({ text, endsLine, isHyphenated, firstIndex, lastIndex }) => {
       const pdfBox = uniteRects([readCharacterBox(firstIndex), readCharacterBox(lastIndex)]);
       const box = transformRect(pdfToView, pdfBox);
-      pdfium.FPDFText_GetMatrix(textPage, firstIndex, pointer);
-      const [a, b, c, d] = multiplyMatrices(decodeMatrix(pdfium, pointer), pdfToView);
-      const fontSize =
-        Math.abs(pdfium.FPDFText_GetFontSize(textPage, firstIndex)) * Math.hypot(c, d);
-      const angleDeg = (Math.atan2(b, a) * 180) / Math.PI;
-      return { text, box, fontSize, endsLine, isHyphenated, firstIndex, lastIndex, angleDeg };
+      const textObject = pdfium.FPDFText_GetTextObject(textPage, firstIndex);
+      const metrics = metricsByTextObject.get(textObject) ?? readMetrics(firstIndex);
+      metricsByTextObject.set(textObject, metrics);
+      const { fontSize, angleDeg } = metrics;
+      return {
+        text,
+        box,
+        fontSize,
+        endsLine,
+        isHyphenated,
+        firstIndex,
+        lastIndex,
+        angleDeg,
+        textObject,
+      };
     });
   });
 }

@@ -12,7 +12,7 @@ import type { PdfiumPage } from '../../../pdf/pdfium/PdfiumDocument';
 import { findWordRanges, measureWords, type TextPageWord } from '../../../pdf/pdfium/readPageWords';
 import { getHeight, toBox } from '../Box';
 import { RIGHT_TO_LEFT_PATTERN, UNSPACED_SCRIPT_PATTERN } from '../textPatterns';
-import type { Word } from './PageContent';
+import type { FontStyle, Word } from './PageContent';
 import { readFontStyle } from './readFontStyle';
 import { readVisualText } from './readVisualText';
 import { splitAtFontChanges } from './splitAtFontChanges';
@@ -23,6 +23,12 @@ const MAX_HEIGHT_EM = 4;
 const DOUBLE_BYTES = 8;
 // The soft hyphen and the Latin ligatures.
 const GLYPH_VARIANT_PATTERN = /[\u00ad\ufb00-\ufb06]/g;
+
+/** What the words of one text object share. */
+interface TextRun {
+  baseline: number;
+  style: FontStyle;
+}
 
 /** Each matrix makes text of its angle upright. */
 const ORIENTATIONS: { angleDeg: number; matrix: Matrix }[] = [
@@ -50,28 +56,34 @@ export function readWords(
   const getFontStyle = memoize((font: number) => readFontStyle(pdfium, font));
 
   const words = withBuffer(pdfium, 2 * DOUBLE_BYTES, (pointer) => {
-    function readBaseline(index: number): number {
-      pdfium.FPDFText_GetCharOrigin(textPage, index, pointer, pointer + DOUBLE_BYTES);
+    const runsByTextObject = new Map<number, TextRun>();
+    function readRun({ firstIndex, textObject }: TextPageWord): TextRun {
+      pdfium.FPDFText_GetCharOrigin(textPage, firstIndex, pointer, pointer + DOUBLE_BYTES);
       const x = pdfium.pdfium.HEAPF64[pointer / DOUBLE_BYTES];
       const y = pdfium.pdfium.HEAPF64[pointer / DOUBLE_BYTES + 1];
-      return transformPoint(pdfToLayout, { x, y }).y;
+      return {
+        baseline: transformPoint(pdfToLayout, { x, y }).y,
+        style: getFontStyle(pdfium.FPDFTextObj_GetFont(textObject)),
+      };
     }
 
     return pageWords.map((word, paintIndex): Word => {
+      const startsRun = !runsByTextObject.has(word.textObject);
+      const run = runsByTextObject.get(word.textObject) ?? readRun(word);
+      runsByTextObject.set(word.textObject, run);
       const isUpright = hasAngle(word, orientation.angleDeg);
       const box = toBox(transformRect(orientation.matrix, word.box));
       let { fontSize } = word;
       if (isUpright && !isVerticalWriting(word)) {
         // The size of a Type 3 font says nothing about the size of its glyphs.
         fontSize = getHeight(box) > MAX_HEIGHT_EM * fontSize ? getHeight(box) : fontSize;
-        box.top = readBaseline(word.firstIndex) - ASCENT_EM * fontSize;
+        box.top = run.baseline - ASCENT_EM * fontSize;
         box.bottom = box.top + fontSize;
       }
       const text =
         hasRightToLeftText && isUpright
           ? readVisualText(pdfium, textPage, word, pdfToLayout)
           : word.text;
-      const textObject = pdfium.FPDFText_GetTextObject(textPage, word.firstIndex);
       return {
         left: box.left,
         top: box.top,
@@ -79,12 +91,10 @@ export function readWords(
         bottom: box.bottom,
         text: normalizeText(text) + (word.isHyphenated ? '-' : ''),
         fontSize,
-        style: getFontStyle(pdfium.FPDFTextObj_GetFont(textObject)),
+        style: run.style,
         url: undefined,
         paintIndex,
-        isPositioned:
-          pdfium.FPDFText_IsGenerated(textPage, word.firstIndex - 1) === 1 &&
-          pdfium.FPDFText_GetTextObject(textPage, word.firstIndex - 2) !== textObject,
+        isPositioned: startsRun && pdfium.FPDFText_IsGenerated(textPage, word.firstIndex - 1) === 1,
         isUpright,
       };
     });
