@@ -10,6 +10,7 @@ const MIN_RECALL = 0.97;
 
 /** Layout analysis loses no text: the export has the letters and digits that poppler finds. */
 export const check: PdfCheck = {
+  // Poppler also reads stamps, button captions and unselected options, which the export omits.
   target: 0.95,
   countAssertions: ({ expected, passwords }) =>
     expected.wordCount >= MIN_WORD_COUNT && passwords?.owner !== null ? 1 : 0,
