@@ -8,22 +8,12 @@ export function transformPoint([a, b, c, d, e, f]: Matrix, { x, y }: Point): Poi
 }
 
 /** Returns the bounding box of the transformed corners of `rect`. */
-export function transformRect(matrix: Matrix, { x, y, width, height }: Rect): Rect {
-  const corners = [
-    { x, y },
-    { x: x + width, y },
-    { x, y: y + height },
-    { x: x + width, y: y + height },
-  ].map((corner) => transformPoint(matrix, corner));
-  const xValues = corners.map((corner) => corner.x);
-  const yValues = corners.map((corner) => corner.y);
-  const minX = Math.min(...xValues);
-  const minY = Math.min(...yValues);
+export function transformRect([a, b, c, d, e, f]: Matrix, { x, y, width, height }: Rect): Rect {
   return {
-    x: minX,
-    y: minY,
-    width: Math.max(...xValues) - minX,
-    height: Math.max(...yValues) - minY,
+    x: a * x + c * y + e + Math.min(0, a * width) + Math.min(0, c * height),
+    y: b * x + d * y + f + Math.min(0, b * width) + Math.min(0, d * height),
+    width: Math.abs(a * width) + Math.abs(c * height),
+    height: Math.abs(b * width) + Math.abs(d * height),
   };
 }
 
