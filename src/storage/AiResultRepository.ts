@@ -30,12 +30,13 @@ export class AiResultRepository {
   }
 
   async saveSummary(summary: Summary): Promise<void> {
-    await this.documents.writeDerivedData(summary.documentId, (_document, database) =>
-      database
+    await this.documents.writeDerivedData(summary.documentId, (_document, database) => {
+      this.documents.assertNotErased(summary.documentId, summary.revisionId);
+      return database
         .insert(summaries)
         .values(summary)
-        .onConflictDoUpdate({ target: summaries.documentId, set: summary }),
-    );
+        .onConflictDoUpdate({ target: summaries.documentId, set: summary });
+    });
   }
 
   /** Returns the language that a page of the document was last translated into. */
@@ -59,12 +60,14 @@ export class AiResultRepository {
 
   async addTranslation(
     { documentId, languageCode }: TranslationKey,
-    sourceText: string,
-    text: string,
+    { revisionId, sourceText, text }: { revisionId: string; sourceText: string; text: string },
   ): Promise<void> {
-    await this.documents.writeDerivedData(documentId, (_document, database) =>
-      database.insert(pageTranslations).values({ documentId, languageCode, sourceText, text }),
-    );
+    await this.documents.writeDerivedData(documentId, (_document, database) => {
+      this.documents.assertNotErased(documentId, revisionId);
+      return database
+        .insert(pageTranslations)
+        .values({ documentId, languageCode, sourceText, text });
+    });
   }
 
   async deleteTranslations(key: TranslationKey): Promise<void> {

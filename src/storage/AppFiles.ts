@@ -1,13 +1,23 @@
-import { noop } from 'es-toolkit';
+import { compact, noop } from 'es-toolkit';
 
 import type { Document, Revision } from '../core/entities/Document';
 import { toSafeFileName } from '../core/fileNames';
 import type { FileStore } from '../core/ports/FileStore';
 
+/** Where the Expo modules of these names write their results, under the cache directory. */
+const NATIVE_OUTPUT_DIRECTORY_NAMES = [
+  'Camera',
+  'DocumentPicker',
+  'ImageManipulator',
+  'ImagePicker',
+  'Print',
+];
+
 /** The layout of the app's files. */
 export class AppFiles {
   readonly documentsDirectoryUri: string;
   readonly draftsDirectoryUri: string;
+  readonly fontsDirectoryUri: string;
   readonly thumbnailsDirectoryUri: string;
   /** Files that were made for other apps, which may read them after the share sheet has closed. */
   readonly exportsDirectoryUri: string;
@@ -20,6 +30,7 @@ export class AppFiles {
     this.createId = createId;
     this.documentsDirectoryUri = `${fileStore.documentDirectoryUri}documents/`;
     this.draftsDirectoryUri = `${fileStore.documentDirectoryUri}drafts/`;
+    this.fontsDirectoryUri = `${fileStore.documentDirectoryUri}fonts/`;
     this.thumbnailsDirectoryUri = `${fileStore.cacheDirectoryUri}thumbnails/`;
     this.exportsDirectoryUri = `${fileStore.cacheDirectoryUri}exports/`;
     this.tempDirectoryUri = `${fileStore.cacheDirectoryUri}temp/`;
@@ -61,18 +72,35 @@ export class AppFiles {
     }
   }
 
-  /** Deletes the PDFs and covers of a document that its record no longer refers to. */
-  async deleteUnusedFiles(document: Document): Promise<void> {
-    const usedUris = [document, document.originalRevision, document.previousRevision]
-      .filter((revision) => revision !== null)
-      .map((revision) => this.getRevisionUri(revision))
-      .concat(this.getCoverUri(document));
-    for (const parentUri of [this.documentsDirectoryUri, this.thumbnailsDirectoryUri]) {
-      const directoryUri = `${parentUri}${document.id}/`;
-      for (const fileName of await this.fileStore.listDirectory(directoryUri)) {
-        if (!usedUris.includes(directoryUri + fileName)) {
-          await this.fileStore.deleteEntry(directoryUri + fileName);
-        }
+  /** Deletes what an earlier launch left. Call it before anything creates a temp file. */
+  async deleteTempFiles(): Promise<void> {
+    const { fileStore } = this;
+    const directoryUris = [
+      this.tempDirectoryUri,
+      this.exportsDirectoryUri,
+      ...NATIVE_OUTPUT_DIRECTORY_NAMES.map((name) => fileStore.cacheDirectoryUri + name),
+    ];
+    await Promise.allSettled(directoryUris.map((uri) => fileStore.deleteEntry(uri)));
+  }
+
+  /** Deletes the PDFs and covers that neither the record nor `retainedRevision` refers to. */
+  async deleteUnusedFiles(document: Document, retainedRevision?: Revision): Promise<void> {
+    const { id, originalRevision, previousRevision } = document;
+    const revisions = compact([document, originalRevision, previousRevision, retainedRevision]);
+    await this.deleteEntriesExcept(
+      `${this.documentsDirectoryUri}${id}/`,
+      revisions.map((revision) => this.getRevisionUri(revision)),
+    );
+    await this.deleteEntriesExcept(`${this.thumbnailsDirectoryUri}${id}/`, [
+      this.getCoverUri(document),
+    ]);
+  }
+
+  /** `directoryUri` ends with a slash. */
+  async deleteEntriesExcept(directoryUri: string, usedUris: string[]): Promise<void> {
+    for (const fileName of await this.fileStore.listDirectory(directoryUri)) {
+      if (!usedUris.includes(directoryUri + fileName)) {
+        await this.fileStore.deleteEntry(directoryUri + fileName);
       }
     }
   }

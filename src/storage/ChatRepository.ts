@@ -26,21 +26,23 @@ export class ChatRepository {
     return rows.length > 0 ? { ...rows[0].thread, messages } : null;
   }
 
-  /** Creates the thread or updates its provider. */
+  /** Creates the thread or updates its provider. An answer names the revision that it quotes. */
   async addMessage(
     { id, documentId, providerId }: Omit<ChatThread, 'messages'>,
     message: Omit<ChatMessage, 'id' | 'at'>,
+    quotedRevisionId?: string,
   ): Promise<void> {
     const at = new Date().toISOString();
-    await this.documents.writeDerivedData(documentId, (_document, database) =>
-      database.batch([
+    await this.documents.writeDerivedData(documentId, ({ revisionId }, database) => {
+      this.documents.assertNotErased(documentId, quotedRevisionId ?? revisionId);
+      return database.batch([
         database
           .insert(chatThreads)
           .values({ id, documentId, providerId })
           .onConflictDoUpdate({ target: chatThreads.documentId, set: { providerId } }),
         database.insert(chatMessages).values({ ...message, threadId: id, at }),
-      ]),
-    );
+      ]);
+    });
   }
 
   /** Adds a whole thread, with the times of its messages, to a document that has none. */

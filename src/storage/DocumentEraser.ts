@@ -1,8 +1,8 @@
-import type { Document } from '../core/entities/Document';
+import { toAppError } from '../core/AppError';
+import type { Document, Revision } from '../core/entities/Document';
 import type { FileStore } from '../core/ports/FileStore';
 import type { AppFiles } from './AppFiles';
 import type { Databases } from './database/Databases';
-import { deletePageTexts } from './database/deletePageTexts';
 import type { RecordStore } from './RecordStore';
 
 interface Dependencies {
@@ -30,19 +30,16 @@ export class DocumentEraser {
   }
 
   async startDeletion(documentId: string): Promise<void> {
-    const { fileStore, files, documentStore, deletionStore } = this.dependencies;
-    await deletionStore.putRecord({ id: documentId });
-    try {
-      await documentStore.deleteRecord(documentId);
-    } catch (error) {
-      // The document is still listed and editable, so the next launch must not delete it.
-      await deletionStore.deleteRecord(documentId);
-      throw error;
-    }
+    const { fileStore, files, documentStore } = this.dependencies;
+    await this.recordDeletion(documentId);
+    // The next launch would finish the deletion, so the document must not stay editable.
+    documentStore.unloadRecord(documentId);
+    // Files go first: on a full disk, deleting a record or a row needs the space that they free.
     await fileStore.deleteEntry(files.documentsDirectoryUri + documentId);
     await fileStore.deleteEntry(files.thumbnailsDirectoryUri + documentId);
     await fileStore.deleteEntry(files.exportsDirectoryUri);
     await this.deleteRowsAndDrafts(documentId);
+    await documentStore.deleteRecord(documentId);
   }
 
   async finishDeletions(documentIds: string[]): Promise<void> {
@@ -52,20 +49,34 @@ export class DocumentEraser {
   }
 
   /** Deletes unused revisions, and carries out the purge that the record asks for. */
-  async eraseObsoleteData(document: Document): Promise<void> {
+  async eraseObsoleteData(document: Document, retainedRevision?: Revision): Promise<void> {
     const { fileStore, files, databases, documentStore } = this.dependencies;
-    await files.deleteUnusedFiles(document);
+    await files.deleteUnusedFiles(document, retainedRevision);
     if (!document.isPurgePending) {
       return;
     }
     await fileStore.deleteEntry(files.exportsDirectoryUri);
-    if (document.encrypted) {
-      await this.deleteRowsAndDrafts(document.id);
-    } else {
-      await deletePageTexts(databases.persistent, document.id);
-    }
+    // Chats, summaries, translations and drafts quote the earlier revisions.
+    await this.deleteRowsAndDrafts(document.id);
     await databases.eraseDeletedContent();
     await documentStore.putRecord({ ...document, isPurgePending: false });
+  }
+
+  private async recordDeletion(documentId: string): Promise<void> {
+    const { fileStore, files, deletionStore } = this.dependencies;
+    if (deletionStore.findRecord(documentId)) {
+      return;
+    }
+    try {
+      await deletionStore.putRecord({ id: documentId });
+    } catch (error) {
+      if (toAppError(error).code !== 'diskFull') {
+        throw error;
+      }
+      // Deleting documents is how the user frees space, so it has to work without any.
+      await fileStore.deleteEntry(files.documentsDirectoryUri + documentId);
+      await deletionStore.putRecord({ id: documentId });
+    }
   }
 
   private async deleteRowsAndDrafts(documentId: string): Promise<void> {

@@ -24,12 +24,18 @@ export class DocumentRecovery {
   /** Finishes recorded deletions and purges. Quick when there are none. */
   async finishErasures(): Promise<void> {
     const { documents, eraser } = this.dependencies;
-    await documents.deleteDocuments(eraser.listUnfinishedDeletions());
-    for (const document of documents.listDocuments()) {
-      if (document.isPurgePending) {
-        await documents.lockDocument(document.id, () => eraser.eraseObsoleteData(document));
-      }
-    }
+    const purges = documents
+      .listDocuments()
+      .filter(({ isPurgePending }) => isPurgePending)
+      .map(({ id }) =>
+        documents.lockDocument(id, async () =>
+          eraser.eraseObsoleteData(await this.ensureIntactFile(documents.getDocument(id))),
+        ),
+      );
+    const erasures = [...purges, documents.deleteDocuments(eraser.listUnfinishedDeletions())];
+    // A failure is reported only after the other erasures have ended.
+    await Promise.allSettled(erasures);
+    await Promise.all(erasures);
   }
 
   /** Lists again each directory that has no readable record, and deletes uncommitted revisions. */
@@ -39,12 +45,32 @@ export class DocumentRecovery {
       await documents.lockDocument(documentId, async () => {
         const document = documents.findDocument(documentId);
         if (document) {
-          await files.deleteUnusedFiles(document);
+          await files.deleteUnusedFiles(await this.ensureIntactFile(document));
         } else if (!eraser.listUnfinishedDeletions().includes(documentId)) {
           await this.recoverDirectory(documentId, recoveredTitle);
         }
       });
     }
+  }
+
+  /**
+   * A power cut can persist a record and lose the unflushed data of its file. The document then
+   * returns to its latest other revision, which a clean-up would otherwise delete.
+   */
+  private async ensureIntactFile(document: Document): Promise<Document> {
+    const { fileStore, files, documentStore } = this.dependencies;
+    const sizeBytes = await fileStore.getFileSize(files.getRevisionUri(document));
+    if (sizeBytes !== null && sizeBytes >= document.sizeBytes) {
+      return document;
+    }
+    const revisions = await this.listRevisions(document.id);
+    const revision = revisions.findLast(({ revisionId }) => revisionId !== document.revisionId);
+    if (!revision) {
+      return document;
+    }
+    const record = { ...document, ...revision, previousRevision: null, isPurgePending: false };
+    await documentStore.putRecord(record);
+    return record;
   }
 
   private async recoverDirectory(documentId: string, title: string): Promise<void> {

@@ -11,6 +11,8 @@ import type { Database } from './database/openDatabase';
 import type { DocumentEraser } from './DocumentEraser';
 import type { RecordStore } from './RecordStore';
 
+const SCAN_SOURCES: Document['source'][] = ['scan', 'idScan'];
+
 /** A finished PDF in a temp file, which a commit moves into the Library. */
 export interface PendingPdf {
   uri: string;
@@ -41,6 +43,8 @@ export class DocumentRepository {
   readonly records: RecordStore<Document>['records'];
   private readonly dependencies: Dependencies;
   private readonly mutexesByDocumentId = new Map<string, Mutex>();
+  /** The revisions that were replaced since both the launch and the document's last purge. */
+  private readonly replacedRevisionIdsByDocumentId = new Map<string, string[]>();
 
   constructor(dependencies: Dependencies) {
     this.dependencies = dependencies;
@@ -68,6 +72,15 @@ export class DocumentRepository {
     return document;
   }
 
+  /**
+   * Throws like `getDocument` when a deletion or purge has erased the content of `revisionId`.
+   * Slow work calls it before storing what it derived from that revision.
+   */
+  assertNotErased(documentId: string, revisionId: string): void {
+    const isReplaced = this.replacedRevisionIdsByDocumentId.get(documentId)?.includes(revisionId);
+    this.getDocument(documentId, isReplaced ? undefined : revisionId);
+  }
+
   createDocument(fields: NewDocument, pdf: PendingPdf): Promise<Document> {
     return this.lockDocument(fields.id, () =>
       this.commitFile(fields.id, pdf, (revision) => createDocumentRecord(fields, revision)),
@@ -82,9 +95,11 @@ export class DocumentRepository {
     return this.lockDocument(documentId, async () => {
       const current = this.getDocument(documentId, expectedRevisionId);
       const document = await this.commitFile(documentId, pdf, (revision) =>
-        applyRevision(current, revision, historyMode, new Date()),
+        this.replaceRevision(current, revision, historyMode),
       );
-      return this.cleanUpAfterCommit(document);
+      // OCR amends in the background, while a share or print may be reading the replaced file. The
+      // next change or launch deletes it.
+      return this.cleanUpAfterCommit(document, historyMode === 'amend' ? current : undefined);
     });
   }
 
@@ -99,7 +114,11 @@ export class DocumentRepository {
       if (!revision) {
         throw new AppError('revisionConflict', `documentId ${documentId} has no ${revisionKey}`);
       }
-      const document = applyRevision(current, revision, 'save', new Date());
+      const document = {
+        ...this.replaceRevision(current, revision, 'save'),
+        // An earlier revision of a scan can predate its text layer.
+        ocrStatus: SCAN_SOURCES.includes(current.source) ? 'pending' : current.ocrStatus,
+      };
       await this.dependencies.store.putRecord(document);
       return this.cleanUpAfterCommit(document);
     });
@@ -159,6 +178,16 @@ export class DocumentRepository {
     return mutex.runExclusive(task);
   }
 
+  private replaceRevision(current: Document, revision: Revision, mode: HistoryMode): Document {
+    const document = applyRevision(current, revision, mode, new Date());
+    const replacedIds = this.replacedRevisionIdsByDocumentId.get(current.id) ?? [];
+    this.replacedRevisionIdsByDocumentId.set(
+      current.id,
+      document.isPurgePending ? [] : [...replacedIds, current.revisionId],
+    );
+    return document;
+  }
+
   private async commitFile(
     documentId: string,
     { uri, sizeBytes, pdfSummary }: PendingPdf,
@@ -180,8 +209,11 @@ export class DocumentRepository {
   }
 
   /** The change is committed, so a failure here is not its failure. The next launch repeats it. */
-  private async cleanUpAfterCommit(document: Document): Promise<Document> {
-    await this.dependencies.eraser.eraseObsoleteData(document).catch(noop);
+  private async cleanUpAfterCommit(
+    document: Document,
+    retainedRevision?: Revision,
+  ): Promise<Document> {
+    await this.dependencies.eraser.eraseObsoleteData(document, retainedRevision).catch(noop);
     return this.getDocument(document.id);
   }
 }

@@ -51,6 +51,11 @@ export class RecordStore<Entity extends { id: string }> {
 
   async deleteRecord(id: string): Promise<void> {
     await this.keyValueStore.deleteValue(this.keyPrefix + id);
+    this.unloadRecord(id);
+  }
+
+  /** Removes a record from memory only. */
+  unloadRecord(id: string): void {
     this.recordsById.delete(id);
     this.publishRecords();
   }

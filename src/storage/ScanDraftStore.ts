@@ -18,15 +18,17 @@ export class ScanDraftStore {
   readonly draft: Observable<ScanDraft>;
   private readonly store: ValueStore<ScanDraft>;
   private readonly fileStore: FileStore;
+  private readonly files: AppFiles;
   private readonly directoryUri: string;
   /** Keeps a clean-up from deleting a photo whose page is about to be recorded. */
   private readonly photoMutex = new Mutex();
 
-  private constructor(store: ValueStore<ScanDraft>, fileStore: FileStore, directoryUri: string) {
+  private constructor(store: ValueStore<ScanDraft>, fileStore: FileStore, files: AppFiles) {
     this.draft = store.value;
     this.store = store;
     this.fileStore = fileStore;
-    this.directoryUri = directoryUri;
+    this.files = files;
+    this.directoryUri = `${files.draftsDirectoryUri}scan/`;
   }
 
   static async open(
@@ -39,7 +41,7 @@ export class ScanDraftStore {
       scanDraftSchema,
       EMPTY_SCAN_DRAFT,
     );
-    return new ScanDraftStore(store, fileStore, `${files.draftsDirectoryUri}scan/`);
+    return new ScanDraftStore(store, fileStore, files);
   }
 
   getPhoto({ id, photoSizeBytes }: ScanPage): LocalFile {
@@ -77,19 +79,19 @@ export class ScanDraftStore {
     );
   }
 
-  private changePhotos(change: () => Promise<void>): Promise<void> {
-    // The next change repeats a failed clean-up.
-    return this.photoMutex.runExclusive(() =>
-      change().finally(() => this.deleteUnusedPhotos().catch(noop)),
-    );
+  deleteUnusedPhotos(): Promise<void> {
+    return this.photoMutex.runExclusive(() => {
+      const usedUris = this.draft.getValue().pages.map((page) => this.getPhoto(page).uri);
+      return this.files.deleteEntriesExcept(this.directoryUri, usedUris);
+    });
   }
 
-  private async deleteUnusedPhotos(): Promise<void> {
-    const usedUris = new Set(this.draft.getValue().pages.map((page) => this.getPhoto(page).uri));
-    for (const fileName of await this.fileStore.listDirectory(this.directoryUri)) {
-      if (!usedUris.has(this.directoryUri + fileName)) {
-        await this.fileStore.deleteEntry(this.directoryUri + fileName);
-      }
+  private async changePhotos(change: () => Promise<void>): Promise<void> {
+    try {
+      await this.photoMutex.runExclusive(change);
+    } finally {
+      // The next change or launch repeats a failed clean-up.
+      await this.deleteUnusedPhotos().catch(noop);
     }
   }
 }

@@ -22,7 +22,7 @@ export class DocumentIndexer {
   private readonly runtime: DocumentRuntime;
   private readonly indexedRevisionIds: Set<string>;
   private readonly failureCountsByRevisionId = new Map<string, number>();
-  private readonly runsByRevisionId = new Map<string, Promise<void>>();
+  private readonly runsByDocumentId = new Map<string, Promise<void>>();
   private isProcessingQueue = false;
 
   constructor(runtime: DocumentRuntime, indexedRevisionIds: string[]) {
@@ -83,11 +83,14 @@ export class DocumentIndexer {
     return this.failureCountsByRevisionId.get(revisionId) ?? 0;
   }
 
-  /** Joins the run that is under way for this revision. A newer revision ends it without error. */
+  /**
+   * Joins the document's run if one is under way, because a second would clear the pages of the
+   * first. A newer revision ends a run without error.
+   */
   private indexOnce(document: Document): Promise<void> {
     const { revisionId } = document;
     const run =
-      this.runsByRevisionId.get(revisionId) ??
+      this.runsByDocumentId.get(document.id) ??
       this.indexRevision(document)
         .catch((error: unknown) => {
           const current = this.runtime.storage.documents.getDocument(document.id);
@@ -95,8 +98,8 @@ export class DocumentIndexer {
             throw error;
           }
         })
-        .finally(() => this.runsByRevisionId.delete(revisionId));
-    this.runsByRevisionId.set(revisionId, run);
+        .finally(() => this.runsByDocumentId.delete(document.id));
+    this.runsByDocumentId.set(document.id, run);
     return run;
   }
 

@@ -27,12 +27,17 @@ export async function unlockDocument(
   for (const password of new Set([typedPassword, typedPassword.normalize('NFKC')])) {
     const inspection = await inspectWithPassword(runtime, document, password);
     if (inspection && (kind === 'user' || inspection.hasOwnerAccess)) {
-      await documents.updateDocument(
-        documentId,
-        pdfSummarySchema.parse(inspection),
-        document.revisionId,
-      );
-      await passwordAttempts.deleteRecord(documentId);
+      // A full disk must not keep a document locked. The indexer repeats a missing summary.
+      await Promise.allSettled([
+        documents.updateDocument(
+          documentId,
+          pdfSummarySchema.parse(inspection),
+          document.revisionId,
+        ),
+        passwordAttempts.deleteRecord(documentId),
+      ]);
+      // Throws when Protect has changed the password meanwhile.
+      documents.assertNotErased(documentId, document.revisionId);
       runtime.passwords.setPassword(documentId, password);
       return;
     }

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 
+import type { AppError } from '../../core/AppError';
 import type { Operation } from '../../core/engine/defineOperation';
 import type { Document } from '../../core/entities/Document';
 import type { LocalFile } from '../../core/ports/FileStore';
@@ -20,12 +21,17 @@ interface NewDocumentOutput {
 }
 
 /** Replaces the file of `document`. A digitally signed document gets a copy instead. */
-interface RevisionOutput {
+export interface RevisionOutput {
   kind: 'revision';
   file: OutputFile;
   document: Document;
   /** Defaults to `save`. */
   historyMode?: HistoryMode;
+  /**
+   * Receives the failure of this commit, which then does not fail the job. A job with several
+   * revisions needs it, because a committed revision is not rolled back.
+   */
+  onCommitError?: (error: AppError) => void;
 }
 
 /** A file for sharing that does not enter the Library. */

@@ -61,3 +61,34 @@ it('saves nothing when it is cancelled after the first document', async () => {
   await expect(job).rejects.toMatchObject({ code: 'cancelled' });
   expect(runtime.storage.documents.listDocuments()).toHaveLength(3);
 });
+
+it('fails only the document that is deleted before its original is replaced', async () => {
+  const { runtime, inputIds } = await setUpBatch();
+
+  const { details } = await runToolJob(runtime, batchTool, {
+    inputIds,
+    options: { ...OPTIONS, replacesOriginal: true },
+    onProgress: (fraction) =>
+      fraction === 1 && void runtime.storage.documents.deleteDocuments([inputIds[1]]),
+  });
+
+  expect(details.map(({ error }) => error?.code)).toEqual([
+    undefined,
+    'documentNotFound',
+    undefined,
+  ]);
+});
+
+it('ignores Cancel once the first original is replaced', async () => {
+  const { runtime, inputIds } = await setUpBatch();
+  const controller = new AbortController();
+  runtime.storage.documents.records.subscribe(() => controller.abort());
+
+  const { documents } = await runToolJob(runtime, batchTool, {
+    inputIds,
+    options: { ...OPTIONS, replacesOriginal: true },
+    signal: controller.signal,
+  });
+
+  expect(documents).toHaveLength(3);
+});

@@ -24,7 +24,10 @@ export const batchTool: Tool<BatchOptions, BatchOutcome[]> = {
     for (const [index, input] of job.documents.entries()) {
       try {
         const documentOutputs = await processDocument(job, index);
-        outputs.push(...documentOutputs);
+        const onCommitError = (error: AppError): void => {
+          outcomes[index] = { input, error };
+        };
+        outputs.push(...documentOutputs.map((output) => ({ ...output, onCommitError })));
         outcomes.push({ input, outputSizeBytes: documentOutputs.at(0)?.file.sizeBytes });
       } catch (error) {
         throwIfCancelled(job.signal);

@@ -1,4 +1,6 @@
-import { throwIfCancelled } from '../../core/AppError';
+import { noop } from 'es-toolkit';
+
+import { throwIfCancelled, toAppError } from '../../core/AppError';
 import { toTitle, toUniqueTitle, type Document } from '../../core/entities/Document';
 import type { LocalFile } from '../../core/ports/FileStore';
 import type { OutputFile } from '../../engine-client/EngineClient';
@@ -6,14 +8,15 @@ import type { PendingPdf } from '../../storage/DocumentRepository';
 import { summarizePdf } from '../documents/summarizePdf';
 import { createFolder } from '../folders';
 import type { Runtime } from '../Runtime';
-import type { ToolExecution, ToolJobContext, ToolOutput, ToolResult } from './Tool';
+import type { RevisionOutput, ToolExecution, ToolJobContext, ToolOutput, ToolResult } from './Tool';
 
 /** Moves a job's temp files into the Library and marks the job as done. */
 export async function commitToolOutputs<Details>(
   jobId: string,
-  { runtime, documents: inputs, signal }: ToolJobContext<unknown>,
+  job: ToolJobContext<unknown>,
   execution: ToolExecution<Details>,
 ): Promise<ToolResult<Details>> {
+  const { runtime, documents: inputs, signal } = job;
   const { storage, services } = runtime;
   const outputs = execution.outputs.map(convertSignedRevisionToCopy);
   const documentIds = outputs.map(() => services.createId());
@@ -29,17 +32,16 @@ export async function commitToolOutputs<Details>(
 
   const usedTitles = new Set(storage.documents.listDocuments().map(({ title }) => title));
   const documents: Document[] = [];
-  const exportedFiles: LocalFile[] = [];
+  let hasRevision = false;
   for (const [index, output] of outputs.entries()) {
-    throwIfCancelled(signal);
-    if (output.kind === 'export') {
-      exportedFiles.push(await moveToExports(runtime, output.file));
-    } else if (output.kind === 'revision') {
-      const { document, historyMode = 'save' } = output;
-      const pdf = await toPendingPdf(runtime, output.file);
-      const conditions = { expectedRevisionId: document.revisionId, historyMode };
-      documents.push(await storage.documents.commitRevision(document.id, pdf, conditions));
-    } else {
+    // A revision is not rolled back, so Cancel comes too late after the first one.
+    if (!hasRevision) {
+      throwIfCancelled(signal);
+    }
+    if (output.kind === 'revision') {
+      hasRevision = true;
+      documents.push(...(await commitRevisionOutput(runtime, output)));
+    } else if (output.kind === 'newDocument') {
       const { source, ocrStatus, folderId = defaultFolderId } = output;
       const title = toUniqueTitle(toTitle(output.title), usedTitles);
       usedTitles.add(title);
@@ -48,6 +50,7 @@ export async function commitToolOutputs<Details>(
       documents.push(await storage.documents.createDocument(fields, pdf));
     }
   }
+  const exportedFiles = await moveToExports(job, outputs);
 
   try {
     const outputIds = documents.map(({ id }) => id);
@@ -60,6 +63,24 @@ export async function commitToolOutputs<Details>(
   }
   const isSignedCopy = execution.outputs.some(isSignedRevision);
   return { documents, exportedFiles, isSignedCopy, details: execution.details };
+}
+
+/** Returns the changed document, or none when `onCommitError` took the failure. */
+async function commitRevisionOutput(
+  runtime: Runtime,
+  { document, file, historyMode = 'save', onCommitError }: RevisionOutput,
+): Promise<Document[]> {
+  try {
+    const pdf = await toPendingPdf(runtime, file);
+    const conditions = { expectedRevisionId: document.revisionId, historyMode };
+    return [await runtime.storage.documents.commitRevision(document.id, pdf, conditions)];
+  } catch (error) {
+    if (!onCommitError) {
+      throw error;
+    }
+    onCommitError(toAppError(error));
+    return [];
+  }
 }
 
 function isSignedRevision(output: ToolOutput): boolean {
@@ -80,11 +101,28 @@ async function toPendingPdf(runtime: Runtime, file: OutputFile): Promise<Pending
   return { ...file, pdfSummary: file.pdfSummary ?? (await summarizePdf(runtime, file)) };
 }
 
+/** Moves all `export` outputs, or none. */
 async function moveToExports(
-  { services, storage }: Runtime,
-  { uri, name, sizeBytes }: OutputFile,
-): Promise<LocalFile> {
-  const exportUri = storage.files.createExportUri(name);
-  await services.fileStore.moveFile(uri, exportUri);
-  return { uri: exportUri, name, sizeBytes };
+  { runtime: { services, storage }, documents: inputs, signal }: ToolJobContext<unknown>,
+  outputs: ToolOutput[],
+): Promise<LocalFile[]> {
+  const exportedFiles: LocalFile[] = [];
+  try {
+    for (const { file } of outputs.filter(({ kind }) => kind === 'export')) {
+      throwIfCancelled(signal);
+      const uri = storage.files.createExportUri(file.name);
+      await services.fileStore.moveFile(file.uri, uri);
+      exportedFiles.push({ uri, name: file.name, sizeBytes: file.sizeBytes });
+      // An erasure that began before the move may have cleared the exports already.
+      for (const { id, revisionId } of inputs) {
+        storage.documents.assertNotErased(id, revisionId);
+      }
+    }
+    return exportedFiles;
+  } catch (error) {
+    for (const { uri } of exportedFiles) {
+      await services.fileStore.deleteEntry(uri).catch(noop);
+    }
+    throw error;
+  }
 }

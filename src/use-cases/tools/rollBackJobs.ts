@@ -1,3 +1,5 @@
+import { noop } from 'es-toolkit';
+
 import type { ErrorCode } from '../../core/errorCodes';
 import type { Storage } from '../../storage/Storage';
 import { deleteFolder } from '../folders';
@@ -14,7 +16,11 @@ export async function rollBackJob(
   }
   // A directory without its record counts too: recovery would otherwise list it.
   const directoryNames = new Set(await storage.files.listDocumentDirectories());
-  await storage.documents.deleteDocuments(job.outputIds.filter((id) => directoryNames.has(id)));
+  const documentIds = job.outputIds
+    .filter((id) => directoryNames.has(id))
+    // After a failed rollback the outputs stay in the Library, where the user can edit them.
+    .filter((id) => !storage.documents.findDocument(id)?.previousRevision);
+  await storage.documents.deleteDocuments(documentIds);
   for (const folderId of job.outputIds.filter((id) => storage.folders.findRecord(id))) {
     await deleteFolder(storage, folderId);
   }
@@ -26,7 +32,8 @@ export async function rollBackJob(
 }
 
 export async function rollBackInterruptedJobs(storage: Storage): Promise<void> {
-  await storage.toolJobs.deleteFinishedJobs();
+  // On a full disk this fails, and the rollbacks are what frees space.
+  await storage.toolJobs.deleteFinishedJobs().catch(noop);
   for (const job of await storage.toolJobs.listJobs()) {
     await rollBackJob(storage, job.id, 'jobInterrupted');
   }

@@ -3,6 +3,7 @@ import { isPlainObject, noop, sumBy } from 'es-toolkit';
 import { AppError, throwIfCancelled, toAppError } from '../../core/AppError';
 import type { ToolJob } from '../../core/entities/ToolJob';
 import { MAX_JOB_INPUT_BYTES, toMegabytes } from '../../core/limits';
+import { rejectOnAbort } from '../../core/rejectOnAbort';
 import { getToolRules, type ToolId } from '../../core/tools';
 import { runOnDocuments } from '../documents/runOnDocuments';
 import type { Runtime } from '../Runtime';
@@ -43,6 +44,7 @@ export async function runToolJob<Options, Details>(
       outputIds: [],
       error: null,
     });
+    await rejectOnAbort(runtime.jobQueue.waitForUnlock(), request.signal);
     return await runtime.jobQueue.runExclusive(() =>
       storage.files.withTempDirectory(async (tempDirectoryUri) => {
         throwIfCancelled(request.signal);
