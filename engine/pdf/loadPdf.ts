@@ -5,7 +5,7 @@ import { createFileError } from '../runtime/createFileError';
 import type { InputFile, OperationContext } from '../runtime/OperationContext';
 import type { EditablePdf } from './EditablePdf';
 import { isPermitted, type Permission } from './encryption/isPermitted';
-import { assertPageCountWithinLimit, hasEndOfFileMarker, readPdfBytes } from './fileChecks';
+import { hasEndOfFileMarker, readPdfBytes } from './fileChecks';
 import { normalizePageTree } from './normalizePageTree';
 import { parsePdf, type ParsedPdf } from './syntax/parsePdf';
 import { readFileBody } from './syntax/readFileBody';
@@ -28,14 +28,12 @@ export async function loadPdf(
   }
   const [ignoreEncryption, updateMetadata, preserveXfa] = [false, false, true];
   const document = new PDFDocument(context, ignoreEncryption, updateMetadata, preserveXfa);
-  assertPageCountWithinLimit(file, document.getPageCount());
   return { document, encryption };
 }
 
 async function parseOrRecover(bytes: Uint8Array, file: InputFile): Promise<ParsedPdf> {
-  const password = file.password ?? '';
   try {
-    return (await parseIntactPdf(bytes, password)) ?? (await recoverPdf(bytes, password));
+    return (await parseIntactPdf(bytes, file)) ?? (await recoverPdf(bytes, file));
   } catch (error) {
     const { code, message, details } = toAppError(error);
     throw createFileError(code, file, message, details);
@@ -43,10 +41,10 @@ async function parseOrRecover(bytes: Uint8Array, file: InputFile): Promise<Parse
 }
 
 /** Returns `undefined` when the cross-reference does not lead to every page. */
-async function parseIntactPdf(bytes: Uint8Array, password: string): Promise<ParsedPdf | undefined> {
+async function parseIntactPdf(bytes: Uint8Array, file: InputFile): Promise<ParsedPdf | undefined> {
   try {
-    const parsedPdf = await parsePdf(bytes, password, readFileBody);
-    const { pageCount, missingPageCount } = normalizePageTree(parsedPdf.context);
+    const parsedPdf = await parsePdf(bytes, file.password ?? '', readFileBody);
+    const { pageCount, missingPageCount } = normalizePageTree(parsedPdf.context, file);
     return pageCount > 0 && missingPageCount === 0 ? parsedPdf : undefined;
   } catch (error) {
     if (hasErrorCode(error, 'damagedPdf')) {
@@ -56,9 +54,9 @@ async function parseIntactPdf(bytes: Uint8Array, password: string): Promise<Pars
   }
 }
 
-async function recoverPdf(bytes: Uint8Array, password: string): Promise<ParsedPdf> {
-  const parsedPdf = await parsePdf(bytes, password, recoverFileBody);
-  const { pageCount, missingPageCount } = normalizePageTree(parsedPdf.context);
+async function recoverPdf(bytes: Uint8Array, file: InputFile): Promise<ParsedPdf> {
+  const parsedPdf = await parsePdf(bytes, file.password ?? '', recoverFileBody);
+  const { pageCount, missingPageCount } = normalizePageTree(parsedPdf.context, file);
   const isTruncated = !hasEndOfFileMarker(bytes);
   if (pageCount === missingPageCount || (isTruncated && missingPageCount > 0)) {
     const message = `pageCount is ${pageCount} and missingPageCount is ${missingPageCount}`;

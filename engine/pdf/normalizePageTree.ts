@@ -11,6 +11,8 @@ import {
   type PDFObject,
 } from '@cantoo/pdf-lib';
 
+import type { InputFile } from '../runtime/OperationContext';
+import { assertPageCountWithinLimit } from './fileChecks';
 import { DEFAULT_MEDIA_BOX, lookupRect } from './getPageGeometry';
 import { lookupArray, lookupDict, lookupName, lookupNumber } from './lookups';
 
@@ -36,8 +38,9 @@ export interface PageTreeReport {
 /**
  * Replaces the page tree with a flat one whose pages hold their inherited attributes, and repairs
  * what would make pdf-lib throw. A missing page becomes blank, so that indexes match PDFium's.
+ * Throws `tooManyPages` before it builds any page.
  */
-export function normalizePageTree(context: PDFContext): PageTreeReport {
+export function normalizePageTree(context: PDFContext, file: InputFile): PageTreeReport {
   const catalog = installCatalog(context);
   if (!catalog) {
     return { pageCount: 0, missingPageCount: 0 };
@@ -47,6 +50,7 @@ export function normalizePageTree(context: PDFContext): PageTreeReport {
   const leaves = detachLeaves(catalog).filter(
     (leaf, index) => index < declaredCount || isPresent(leaf),
   );
+  assertPageCountWithinLimit(file, leaves.length);
   const missingPageCount = leaves.filter((leaf) => !isPresent(leaf)).length;
 
   const tree = PDFPageTree.withContext(context);
@@ -64,6 +68,10 @@ export function normalizePageTree(context: PDFContext): PageTreeReport {
   }
   tree.set(PDFName.of('Count'), PDFNumber.of(leaves.length));
   catalog.set(PDFName.of('Pages'), treeRef);
+  // A page tree that lists the catalog as one of its nodes has replaced or deleted that object.
+  if (context.lookup(context.trailerInfo.Root) !== catalog) {
+    context.trailerInfo.Root = context.register(catalog);
+  }
   return { pageCount: leaves.length, missingPageCount };
 }
 

@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { Platform } from 'react-native';
 
 import { MemoryFileStore } from '../../test/fakes/MemoryFileStore';
 import { createExpoFilePicker } from './createExpoFilePicker';
@@ -25,6 +26,18 @@ it('measures a file whose provider reports no size', async () => {
   const files = await createExpoFilePicker(fileStore).pickFiles(OPTIONS);
 
   expect(files).toEqual([{ uri: 'file:///cache/copy', name: 'Lease.pdf', sizeBytes: 5 }]);
+});
+
+it('deletes the second copy that iOS makes of a picked file', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  const fileStore = new MemoryFileStore();
+  await fileStore.writeText('file:///tmp/app.ownleaf.pdf-Inbox/Lease.pdf', '12345');
+  await fileStore.writeText('file:///cache/copy', '12345');
+  getDocumentAsync.mockResolvedValue({ assets: [{ uri: 'file:///cache/copy' }] });
+
+  await createExpoFilePicker(fileStore).pickFiles(OPTIONS);
+
+  expect(fileStore.listUris()).toEqual(['file:///cache/copy']);
 });
 
 it('opens one picker on a double tap', async () => {

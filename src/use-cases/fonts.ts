@@ -39,6 +39,13 @@ export async function deleteFont(runtime: DocumentRuntime, font: FontAsset): Pro
   await runtime.services.fileStore.deleteEntry(getFontUri(runtime, font));
 }
 
+/** Deletes what an interrupted import or deletion left. No import may run meanwhile. */
+export function deleteUnusedFontFiles(runtime: DocumentRuntime): Promise<void> {
+  const { files, fonts } = runtime.storage;
+  const usedUris = fonts.listRecords().map((font) => getFontUri(runtime, font));
+  return files.deleteEntriesExcept(files.fontsDirectoryUri, usedUris);
+}
+
 /** Returns the imported fonts among `fontIds` as engine inputs, each named by its id. */
 export function listFontFiles(runtime: DocumentRuntime, fontIds: string[]): LocalFile[] {
   return runtime.storage.fonts

@@ -4,6 +4,7 @@ import type { Services } from '../core/ports/Services';
 import { EngineClient } from '../engine-client/EngineClient';
 import { openStorage } from '../storage/Storage';
 import { deleteOrphanedKeys } from './ai/providers';
+import { deleteUnusedFontFiles } from './fonts';
 import { DocumentIndexer } from './indexing/DocumentIndexer';
 import { OcrQueue } from './ocr/OcrQueue';
 import { PasswordVault } from './passwords/PasswordVault';
@@ -22,8 +23,9 @@ export async function startRuntime(services: Services): Promise<Runtime> {
 
   // Each step is repeated at the next launch, so a failure (a full disk) must not block this one.
   await Promise.allSettled([
-    services.fileStore.deleteEntry(storage.files.tempDirectoryUri),
-    services.fileStore.deleteEntry(storage.files.exportsDirectoryUri),
+    storage.files.deleteTempFiles(),
+    storage.scanDraft.deleteUnusedPhotos(),
+    deleteUnusedFontFiles(documentRuntime),
     storage.recovery.finishErasures(),
     rollBackInterruptedJobs(storage),
   ]);

@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { parentPort, type MessagePort } from 'node:worker_threads';
 
 import '../../engine/webview/polyfills';
+import { configure } from '@zip.js/zip.js/index-native.js';
 import { encode as encodePng } from 'fast-png';
 
 import { workerHandlers } from '../../engine/operations/workerHandlers';
@@ -13,6 +14,9 @@ import {
   type EngineMessage,
   type EngineThread,
 } from '../../src/core/engine/protocol';
+
+// Here a terminated request only stalls, and it would keep its slot in zip.js's pool for good.
+configure({ maxWorkers: Number.MAX_SAFE_INTEGER });
 
 function rejectCanvasUse(): Promise<never> {
   return Promise.reject(new Error('Node has no canvas: test this operation in a *.spec.ts file'));

@@ -37,7 +37,7 @@ export const diagnoseDocumentHandler = implementOperation(
       ? checkStreams(fileStructure, pdf, (fraction) => context.reportProgress(fraction))
       : [];
     const findings: Findings = pdf
-      ? inspectObjects(pdf, bytes)
+      ? inspectObjects(file, pdf, bytes)
       : { problems: [createProblem('unsupportedEncryption')], fonts: [], structure: null };
 
     const [errors, warnings] = partition(
@@ -82,10 +82,14 @@ async function parseIfSupported(
   }
 }
 
-function inspectObjects({ context, encryption }: ParsedPdf, bytes: Uint8Array): Findings {
+function inspectObjects(
+  file: InputFile,
+  { context, encryption }: ParsedPdf,
+  bytes: Uint8Array,
+): Findings {
   // `normalizePageTree` deletes the inner nodes of the page tree, which were not missing.
   const definedRefs = new Set(context.enumerateIndirectObjects().map(([ref]) => ref));
-  const { pageCount, missingPageCount } = normalizePageTree(context);
+  const { pageCount, missingPageCount } = normalizePageTree(context, file);
   if (pageCount === missingPageCount) {
     return { problems: [createProblem('noPages')], fonts: [], structure: null };
   }

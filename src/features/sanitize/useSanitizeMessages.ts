@@ -11,7 +11,7 @@ export const useSanitizeMessages = defineMessages('sanitize', {
     commentAuthor_other: 'Authors and dates of {{count, number}} comments',
     confirmReplace: 'Replace the original?',
     confirmReplaceDescription:
-      'The original and its earlier versions are erased from this phone. This cannot be undone.',
+      'The original is erased from this phone, with its earlier versions, chats, summaries and translations. This cannot be undone.',
     copySuffix: 'sanitized',
     exif_one: 'Camera or editing data in {{count, number}} image',
     exif_other: 'Camera or editing data in {{count, number}} images',
@@ -56,7 +56,7 @@ export const useSanitizeMessages = defineMessages('sanitize', {
     commentAuthor_other: 'Autores y fechas de {{count, number}} comentarios',
     confirmReplace: '¿Sustituir el original?',
     confirmReplaceDescription:
-      'El original y sus versiones anteriores se borran de este teléfono. No se puede deshacer.',
+      'El original se borra de este teléfono, con sus versiones anteriores, chats, resúmenes y traducciones. No se puede deshacer.',
     copySuffix: 'limpio',
     exif_one: 'Datos de cámara o edición en {{count, number}} imagen',
     exif_other: 'Datos de cámara o edición en {{count, number}} imágenes',

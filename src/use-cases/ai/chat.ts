@@ -42,6 +42,7 @@ export async function answerLastQuestion(
   }
   const question = lastMessage.text;
   const earlierTurns = listTurns(thread.messages);
+  const { revisionId } = runtime.storage.documents.getDocument(documentId);
 
   const model = await connectToModel(runtime, options);
   const { query, languageSample } = await createSearchQuery(
@@ -67,6 +68,7 @@ export async function answerLastQuestion(
   await runtime.storage.chats.addMessage(
     { ...thread, providerId: options.providerId },
     { role: 'assistant', text, pages: findCitedPages(text, excerpts), isCutOff, sentContent },
+    revisionId,
   );
 }
 

@@ -59,6 +59,7 @@ export async function translateDocument(
   request: TranslationRequest,
 ): Promise<void> {
   const { onStateChange } = request;
+  const { revisionId } = runtime.storage.documents.getDocument(request.documentId);
   const waitingPages = (await loadTranslation(runtime, request))
     .filter(({ state }) => state.status === 'waiting')
     .filter(({ pageIndex }) => request.pageIndex === undefined || pageIndex === request.pageIndex);
@@ -70,7 +71,7 @@ export async function translateDocument(
     onStateChange?.(sourceText, { status: 'translating' });
     try {
       const text = await translateText(model, sourceText, getLanguage(request.languageCode));
-      await runtime.storage.aiResults.addTranslation(request, sourceText, text);
+      await runtime.storage.aiResults.addTranslation(request, { revisionId, sourceText, text });
       consecutiveFailureCount = 0;
       onStateChange?.(sourceText, { status: 'done', text });
     } catch (cause) {
