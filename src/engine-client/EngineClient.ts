@@ -46,12 +46,13 @@ type ResultMessage = Extract<EngineMessage, { type: 'result' }>;
 
 /** Runs engine operations, one at a time per thread. */
 export class EngineClient {
-  readonly connection = new EngineConnection();
+  readonly connection: EngineConnection;
   private readonly services: EngineServices;
   private readonly queues = { render: new Mutex(), job: new Mutex(), page: new Mutex() };
   private requestCount = 0;
 
-  constructor(services: EngineServices) {
+  constructor(services: EngineServices, handshakeTimeoutMs?: number) {
+    this.connection = new EngineConnection(handshakeTimeoutMs);
     this.services = services;
   }
 

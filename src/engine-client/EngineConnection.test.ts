@@ -12,11 +12,11 @@ function connect(connection: EngineConnection) {
 async function createTimedOutConnection() {
   const connection = new EngineConnection();
   const outcome = connect(connection);
-  jest.advanceTimersByTime(30_000);
+  jest.advanceTimersByTime(45_000);
   return { connection, outcome: await outcome };
 }
 
-it('fails with engineStartFailed when the WebView is silent for 30 seconds', async () => {
+it('fails with engineStartFailed when the WebView is silent for 45 seconds', async () => {
   const { outcome } = await createTimedOutConnection();
 
   expect(outcome).toBe('engineStartFailed');

@@ -6,7 +6,7 @@ import { startForegroundTimer } from '../core/foregroundTimer';
 import { Observable } from '../core/Observable';
 import type { EngineHostProps } from '../core/ports/EngineHost';
 
-const HANDSHAKE_TIMEOUT_MS = 30_000;
+const DEFAULT_HANDSHAKE_TIMEOUT_MS = 45_000;
 
 /** The props for one mount of `EngineHost`. A new `hostId` requires a new mount. */
 export interface HostMount extends EngineHostProps {
@@ -20,11 +20,16 @@ export class EngineConnection {
   /** Null until the first request, so that the app's launch never waits for the engine. */
   readonly hostMount = new Observable<HostMount | null>(null);
   private readonly listeners = new Set<(event: ConnectionEvent) => void>();
+  private readonly handshakeTimeoutMs: number;
   private handshake: Promise<void> | undefined;
   private postToHost: ((message: string) => void) | undefined;
   private mountCount = 0;
   /** Set from a handshake's timeout until a later host answers. */
   private timeoutError: AppError | undefined;
+
+  constructor(handshakeTimeoutMs = DEFAULT_HANDSHAKE_TIMEOUT_MS) {
+    this.handshakeTimeoutMs = handshakeTimeoutMs;
+  }
 
   /** Mounts the host if none is running, and resolves when the engine accepts requests. */
   connect(): Promise<void> {
@@ -53,8 +58,8 @@ export class EngineConnection {
   }
 
   private startHandshake(): Promise<void> {
-    const cancelTimer = startForegroundTimer(HANDSHAKE_TIMEOUT_MS, () => {
-      const message = `the host did not answer within ${HANDSHAKE_TIMEOUT_MS} ms`;
+    const cancelTimer = startForegroundTimer(this.handshakeTimeoutMs, () => {
+      const message = `the host did not answer within handshakeTimeoutMs ${this.handshakeTimeoutMs}`;
       this.timeoutError = new AppError('engineStartFailed', message);
       this.disconnect();
     });
@@ -91,7 +96,10 @@ export class EngineConnection {
           this.handshake = undefined;
           this.postToHost = undefined;
           this.hostMount.setValue(null);
-          onFailure(new AppError('engineStartFailed', `host ${hostId} ended before the handshake`));
+          onFailure(
+            this.timeoutError ??
+              new AppError('engineStartFailed', `host ${hostId} ended before the handshake`),
+          );
           this.emitEvent({ type: 'disconnected' });
         }
       },
