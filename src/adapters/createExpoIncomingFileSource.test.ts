@@ -38,6 +38,11 @@ async function openUrl(url: string) {
   await flushTasks();
 }
 
+beforeEach(() => {
+  jest.clearAllMocks();
+  getSharedPayloads.mockReturnValue([]);
+});
+
 it('delivers the file that launched the app once', async () => {
   const { source, listener, receivedFiles } = await launchApp(FILE_URI);
 
@@ -62,6 +67,14 @@ it('delivers the files of a share without its web address, then clears it', asyn
 
   expect(receivedFiles).toMatchObject([{ uri: FILE_URI }]);
   expect(clearSharedPayloads).toHaveBeenCalledTimes(1);
+});
+
+it('delivers a share that did not open the app at the next launch', async () => {
+  getSharedPayloads.mockReturnValue([{ value: FILE_URI }]);
+
+  const { receivedFiles } = await launchApp(null);
+
+  expect(receivedFiles).toMatchObject([{ uri: FILE_URI }]);
 });
 
 it('ignores a link to a screen', async () => {

@@ -20,13 +20,17 @@ export function createExpoIncomingFileSource(fileStore: FileStore): IncomingFile
   const deliveryQueue = new Mutex();
   let isLaunchHandled = false;
 
+  async function deliverShare(listener: Listener): Promise<void> {
+    // `getResolvedSharedPayloadsAsync` would request any web address among the payloads.
+    const uris = getSharedPayloads()
+      .map(({ value }) => value)
+      .filter((value) => value.startsWith(FILE_URI_PREFIX));
+    await listener(await Promise.all(uris.map(describeFile))).finally(clearSharedPayloads);
+  }
+
   async function deliverUrl(url: string, listener: Listener): Promise<void> {
     if (isShareUrl(url)) {
-      // `getResolvedSharedPayloadsAsync` would request any web address among the payloads.
-      const uris = getSharedPayloads()
-        .map(({ value }) => value)
-        .filter((value) => value.startsWith(FILE_URI_PREFIX));
-      await listener(await Promise.all(uris.map(describeFile))).finally(clearSharedPayloads);
+      await deliverShare(listener);
     } else if (url.startsWith(FILE_URI_PREFIX)) {
       await listener([await describeFile(url)]).finally(() => deleteInboxCopy(url));
     }
@@ -42,6 +46,8 @@ export function createExpoIncomingFileSource(fileStore: FileStore): IncomingFile
     for (const fileName of await fileStore.listDirectory(inboxUri)) {
       await deleteInboxCopy(encodeURIComponent(fileName));
     }
+    // A share stays pending on iOS when its extension could not open the app.
+    await deliverShare(listener);
   }
 
   async function deleteInboxCopy(uri: string): Promise<void> {

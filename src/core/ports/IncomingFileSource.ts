@@ -8,8 +8,8 @@ export interface IncomingFile {
 /** The files that other apps open with Ownleaf or share to it. */
 export interface IncomingFileSource {
   /**
-   * Calls `listener` for each delivery, including the one that launched the app. The files are
-   * readable until its promise settles. Returns the function that unsubscribes.
+   * Calls `listener` for each delivery, including the one that launched the app. Its files, if any,
+   * are readable until its promise settles. Returns the function that unsubscribes.
    */
   subscribe(listener: (files: IncomingFile[]) => Promise<unknown>): () => void;
 }
