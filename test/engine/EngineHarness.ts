@@ -59,7 +59,8 @@ export function createEngineHarness(
 ): EngineHarness {
   const fileStore = new MemoryFileStore();
   const assetStore = createFakeAssetStore(fileStore);
-  const client = new EngineClient({ fileStore, assetStore, createId: randomUUID });
+  // The handshake includes the browser's start here, so it gets no timeout of its own.
+  const client = new EngineClient({ fileStore, assetStore, createId: randomUUID }, Infinity);
 
   return {
     close: startHost(client.connection),
