@@ -10,6 +10,13 @@ test('reads the stored size and the orientation', () => {
   expect(parseJpeg(bytes)).toMatchObject({ width: 60, height: 80, orientation: 6 });
 });
 
+test('drops a comment that follows a scan', () => {
+  const comment = Buffer.from('\xff\xfe\x00\x08Secret', 'latin1');
+  const jpeg = Buffer.concat([bytes.subarray(0, -2), comment, bytes.subarray(-2)]);
+
+  expect(parseJpeg(jpeg)?.bytesWithoutMetadata).toEqual(parseJpeg(bytes)?.bytesWithoutMetadata);
+});
+
 test('rejects a truncated file', () => {
   expect(parseJpeg(bytes.subarray(0, -20))).toBeUndefined();
 });

@@ -2,18 +2,13 @@ import { arrayAsString, mergeUint8Arrays } from '@cantoo/pdf-lib';
 
 import type { Size } from '../../src/core/geometry/shapes';
 import {
-  joinJpeg,
   JPEG_MARKER,
   readJpegLayout,
   splitJpeg,
   type JpegSegment,
 } from '../pdf/images/jpegSegments';
+import { replaceJpegMetadata } from './replaceJpegMetadata';
 
-// ITU-T T.81, table B.1.
-const END_OF_IMAGE = 0xd9;
-const FIRST_RESTART = 0xd0;
-const LAST_RESTART = 0xd7;
-const FIRST_APPLICATION = 0xe0;
 /** Says whether the components are YCbCr or RGB, so a decoder needs it. */
 const ADOBE_APPLICATION = 0xee;
 
@@ -37,46 +32,28 @@ export interface ParsedJpeg extends Size {
 export function parseJpeg(bytes: Uint8Array): ParsedJpeg | undefined {
   const parts = splitJpeg(bytes);
   const layout = parts && readJpegLayout(parts);
-  const scans = parts && removeTrailer(parts.scans);
-  if (!layout || !scans) {
+  if (!layout) {
     return undefined;
   }
   const { width, height, bitsPerComponent, channelCount } = layout;
   if (bitsPerComponent !== 8 || width * height === 0 || ![1, 3].includes(channelCount)) {
     return undefined;
   }
-  const [tiff] = findPayloads(parts.segments, JPEG_MARKER.exif, EXIF_SIGNATURE);
-  const segments = parts.segments.filter(
-    ({ marker }) => marker < FIRST_APPLICATION || marker === ADOBE_APPLICATION,
+  const stripped = replaceJpegMetadata(bytes, (segment, marker) =>
+    marker === ADOBE_APPLICATION ? segment : undefined,
   );
+  if (stripped.isTruncated) {
+    return undefined;
+  }
+  const [tiff] = findPayloads(parts.segments, JPEG_MARKER.exif, EXIF_SIGNATURE);
   return {
     width,
     height,
     isGray: channelCount === 1,
     orientation: (tiff && readOrientation(tiff)) ?? 1,
     iccProfile: readRgbProfile(parts.segments),
-    bytesWithoutMetadata: joinJpeg({ segments, scans }),
+    bytesWithoutMetadata: stripped.bytes,
   };
-}
-
-/**
- * Cuts off the video or further images, with their own metadata, that phones append. Returns
- * undefined for a truncated file.
- */
-function removeTrailer(scans: Uint8Array): Uint8Array | undefined {
-  let offset = 0;
-  while (offset !== -1) {
-    const marker = scans[offset + 1];
-    if (marker === END_OF_IMAGE) {
-      return scans.subarray(0, offset + 2);
-    }
-    // A stuffed zero, a fill byte and a restart marker have no length after them.
-    const isRestart = marker >= FIRST_RESTART && marker <= LAST_RESTART;
-    const hasLength = marker !== 0 && marker !== 0xff && !isRestart;
-    const byteCount = hasLength ? 2 + ((scans[offset + 2] << 8) | scans[offset + 3]) : 1;
-    offset = scans.indexOf(0xff, offset + byteCount);
-  }
-  return undefined;
 }
 
 function findPayloads(segments: JpegSegment[], marker: number, signature: string): Uint8Array[] {

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { inspectFont } from '../../../src/core/operations/inspectFont';
 import { expect, test } from '../../../test/engine/engineTest';
+import { createCffFont } from '../../../test/fixtures/createCffFont';
 
 const FONT_BYTES = readFileSync(
   require.resolve('@expo-google-fonts/carlito/700Bold/Carlito_700Bold.ttf'),
@@ -11,6 +12,12 @@ test('names a font by its family and style', { tag: '@webkit' }, async ({ engine
   const { result } = await engine.run(inspectFont, [{ name: 'a.ttf', bytes: FONT_BYTES }], {});
 
   expect(result).toEqual({ family: 'Carlito Bold', format: 'ttf' });
+});
+
+test('recognizes a font with CFF outlines', async ({ engine }) => {
+  const { result } = await engine.run(inspectFont, [{ name: 'a.otf', bytes: createCffFont() }], {});
+
+  expect(result).toEqual({ family: 'Blocks', format: 'otf' });
 });
 
 for (const [description, bytes] of Object.entries({

@@ -10,8 +10,10 @@ import { writeAnnotations } from '../../../src/core/operations/writeAnnotations'
 import type { EngineHarness, TestFile } from '../../../test/engine/EngineHarness';
 import { expect, test } from '../../../test/engine/engineTest';
 import { createPlacement, createStroke, createText } from '../../../test/fixtures/annotations';
+import { createCffFont } from '../../../test/fixtures/createCffFont';
 import { createProtectedPdf, createTextPdf } from '../../../test/fixtures/createTextPdf';
 import { countMisplacedPixels } from '../../../test/readers/annotationPreview';
+import { dumpObjects } from '../../../test/readers/dumpObjects';
 import { countDarkPixels, decodeImage, getPixel } from '../../../test/readers/images';
 import { openWithPdfjs, readPages, renderWithPdfjs } from '../../../test/readers/pdfjs';
 
@@ -118,6 +120,16 @@ for (const texts of [
   });
 }
 
+test('draws the outlines of a CFF font', async ({ engine }) => {
+  const inputs = [await createTextPdf(['']), { name: 'blocks', bytes: createCffFont() }];
+  const text = createText({ text: 'B', fontId: 'blocks', fontSize: 80 });
+
+  const output = await annotate(engine, inputs, [text]);
+
+  // A block of 20×40 points.
+  expect(countDarkPixels(await renderWithPdfjs(output))).toBe(800);
+});
+
 test('leaves the text under a highlight dark', async ({ engine }) => {
   const file = await createTextPdf([''], {
     customize: (document) => document.getPage(0).drawSquare({ x: 70, y: 700, size: 12 }),
@@ -163,6 +175,27 @@ test('lists a signature where another program moved it', async ({ engine }) => {
   const annotations = await readOwn(engine, { ...file, bytes: await document.save() });
 
   expect(annotations).toMatchObject([{ x: 10, y: 759, width: 100, height: 33 }]);
+});
+
+test('removes the rich text that another program added when the text changes', async ({
+  engine,
+}) => {
+  const file = await annotate(
+    engine,
+    [await createTextPdf([''])],
+    [createText({ text: 'Secret' })],
+  );
+  const document = await PDFDocument.load(file.bytes);
+  const freeText = document.getPage(0).node.Annots()?.lookup(0, PDFDict);
+  freeText?.set(PDFName.of('RC'), PDFString.of('<p>Secret</p>'));
+
+  const output = await annotate(
+    engine,
+    [{ ...file, bytes: await document.save() }],
+    [createText()],
+  );
+
+  expect(await dumpObjects(output)).not.toContain('Secret');
 });
 
 test('removes its own annotation and keeps that of another program', async ({ engine }) => {

@@ -21,6 +21,7 @@ import {
   type AnnotationEntry,
 } from '../../pdf/annotations/pageAnnotations';
 import { readOwnAnnotations, type OwnAnnotation } from '../../pdf/annotations/readOwnAnnotations';
+import { deleteEntries } from '../../pdf/deleteEntries';
 import { getPageGeometry } from '../../pdf/getPageGeometry';
 import { loadPdf } from '../../pdf/loadPdf';
 import { lookupDict, lookupName } from '../../pdf/lookups';
@@ -87,6 +88,10 @@ async function writePageAnnotations(
     const saved = context.savedAnnotations.get(annotation.id);
     // Updating the saved dictionary keeps what other programs attached to it, such as replies.
     const dict = saved?.dict ?? pdfContext.obj({ Type: 'Annot' });
+    // Readers prefer the rich text of /RC, which holds the earlier text, to /Contents.
+    if (annotation.kind === 'text') {
+      deleteEntries(dict, ['RC']);
+    }
     const commonEntries = pdfContext.obj({
       NM: PDFHexString.fromText(annotation.id),
       F: ANNOTATION_FLAGS.print,

@@ -61,8 +61,8 @@ async function cropAnnotation(
       annotation.set(PDFName.of('AP'), annotation.context.obj({ N: croppedAppearance }));
     }
     if (croppedAppearance || !isMostlyInside) {
-      // Its value, text or points would still hold what was cut off.
-      convertToStamp(annotation, page);
+      // Its value, text, points or tag would still hold what was cut off.
+      convertToStamp(annotation, page, region.log);
     }
     return true;
   } catch (error) {

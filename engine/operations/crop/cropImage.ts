@@ -16,6 +16,7 @@ import { getBytesPerRow } from '../../pdf/images/Raster';
 import { lookupNumber, lookupStream } from '../../pdf/lookups';
 import type { OperationContext } from '../../runtime/OperationContext';
 import { blankRaster, findKeptSpans, findMostFrequentByte, type Span } from './blankRaster';
+import { decodeJpegSamples, isNonRgbJpeg } from './decodeJpegSamples';
 
 const JPEG_ENCODING = { format: 'jpeg', quality: 0.9 } as const;
 // ISO 32000-2, table 10.
@@ -47,11 +48,8 @@ export async function cropImage(
   }
 
   async function blankStream(stream: PDFStream): Promise<PDFRawStream> {
-    const streamDescription = describeImage(stream);
-    const spans = findKeptSpans(streamDescription, ctm, box);
-    const result = streamDescription.codec
-      ? await blankDecodedPixels(stream, spans, stream === mask, context)
-      : blankSamples(stream, spans);
+    const spans = findKeptSpans(describeImage(stream), ctm, box);
+    const result = await blankImage(stream, spans, stream === mask, context);
     copyEntries(stream, result, APPEARANCE_KEYS);
     return result;
   }
@@ -68,15 +66,29 @@ export async function cropImage(
   return result;
 }
 
+async function blankImage(
+  image: PDFStream,
+  spans: Span[],
+  isMask: boolean,
+  context: OperationContext,
+): Promise<PDFRawStream> {
+  if (isNonRgbJpeg(image)) {
+    return blankSamples(image, await decodeJpegSamples(image, context), spans);
+  }
+  return describeImage(image).codec
+    ? blankDecodedPixels(image, spans, isMask, context)
+    : blankSamples(image, decodeStream(image), spans);
+}
+
 /** Loses nothing, whatever the colour space and the bit depth. */
-function blankSamples(image: PDFStream, spans: Span[]): PDFRawStream {
+function blankSamples(image: PDFStream, decodedBytes: Uint8Array, spans: Span[]): PDFRawStream {
   const { dict } = image;
   const { width, height, isStencil } = describeImage(image);
   const bitsPerComponent = isStencil ? 1 : (lookupNumber(dict, 'BitsPerComponent') ?? 1);
   const channelCount = getBitsPerPixel(dict) / bitsPerComponent;
   const layout = { width, height, channelCount, bitsPerComponent };
   const byteCount = getBytesPerRow(layout) * height;
-  const samples = decodeStream(image).slice(0, byteCount);
+  const samples = decodedBytes.slice(0, byteCount);
   if (samples.length !== byteCount) {
     throw new AppError('damagedImage', `image has ${samples.length} of ${byteCount} bytes`);
   }

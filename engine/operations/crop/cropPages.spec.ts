@@ -11,7 +11,9 @@ import {
   toFormSyntax,
   toTextSyntax,
 } from '../../../test/fixtures/createContentPdf';
+import { createImagePdf, toImageSyntax } from '../../../test/fixtures/createImagePdf';
 import { toStreamSyntax } from '../../../test/fixtures/createRawPdf';
+import { createSolidJpeg } from '../../../test/fixtures/createSolidJpeg';
 import { createTextPdf } from '../../../test/fixtures/createTextPdf';
 import { dumpObjects } from '../../../test/readers/dumpObjects';
 import { countDarkPixels, getPixel } from '../../../test/readers/images';
@@ -149,6 +151,14 @@ const FILES_WITH_SECRET = {
       5: toFormSyntax(KEPT_AND_SECRET, '/Resources <</Font <</F1 <</BaseFont /Helvetica>>>>>>'),
     },
   }),
+  'the tag of a text box that the edge cuts': createContentPdf('', {
+    catalog: '/StructTreeRoot <</K <</S /Annot /K <</Type /OBJR /Obj 6 0 R>> /Alt (Secret)>>>>',
+    page: '/Annots [6 0 R]',
+    objects: {
+      5: toFormSyntax(KEPT_AND_SECRET, '/Resources <</Font <</F1 <</BaseFont /Helvetica>>>>>>'),
+      6: '<</Subtype /FreeText /Rect [0 0 200 200] /AP <</N 5 0 R>>>>',
+    },
+  }),
 };
 
 for (const [description, file] of Object.entries(FILES_WITH_SECRET)) {
@@ -232,6 +242,37 @@ test('blanks the outside pixels of a JPEG scan', { tag: '@webkit' }, async ({ en
   // The 100 kept columns, and a copy of the last one.
   expect([countDarkPixels(image), getPixel(image, 50, 50)]).toEqual([20_200, [0, 0, 0, 255]]);
 });
+
+const NON_RGB_IMAGES = {
+  CMYK: { entries: '/ColorSpace /DeviceCMYK', components: [200, 40, 120, 60] },
+  'inverted CMYK': {
+    entries: '/ColorSpace /DeviceCMYK /Decode [1 0 1 0 1 0 1 0]',
+    components: [55, 215, 135, 195],
+  },
+  Lab: {
+    entries: '/ColorSpace [/Lab <</WhitePoint [0.96 1 0.82] /Range [-50 50 -50 50]>>]',
+    components: [150, 220, 60],
+  },
+};
+
+for (const [description, { entries, components }] of Object.entries(NON_RGB_IMAGES)) {
+  const jpegEntries = `${entries} /BitsPerComponent 8 /Filter /DCTDecode`;
+  const file = createImagePdf([toImageSyntax(8, 8, jpegEntries, createSolidJpeg(components))]);
+
+  test(`keeps the colour of a cut JPEG in ${description}`, async ({ engine }) => {
+    const output = await keepLeftHalf(engine, file);
+
+    const expectedColor = getPixel(await renderWithPdfjs(file), 50, 50);
+    expect(getPixel(await renderWithPdfjs(output), 50, 50)).toEqual(expectedColor);
+  });
+
+  test(`blanks the outside pixels of a JPEG in ${description}`, async ({ engine }) => {
+    const output = await keepLeftHalf(engine, file);
+
+    const image = await renderWithPdfjs(await restoreMediaBox(output));
+    expect(getPixel(image, 190, 50)).not.toEqual(getPixel(image, 50, 50));
+  });
+}
 
 test('rasterizes a page whose cut text has no widths, with a text layer', async ({ engine }) => {
   const content = 'BT /F1 20 Tf 60 100 Td <516c958b79d85bc6> Tj ET';

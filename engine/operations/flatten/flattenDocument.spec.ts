@@ -6,6 +6,7 @@ import { writeAnnotations } from '../../../src/core/operations/writeAnnotations'
 import type { EngineHarness, TestFile } from '../../../test/engine/EngineHarness';
 import { expect, test } from '../../../test/engine/engineTest';
 import { createPlacement, createStroke, createText } from '../../../test/fixtures/annotations';
+import { createContentPdf, toFormSyntax } from '../../../test/fixtures/createContentPdf';
 import { createTextPdf } from '../../../test/fixtures/createTextPdf';
 import { readPages, readPageTexts, renderWithPdfjs } from '../../../test/readers/pdfjs';
 
@@ -109,6 +110,19 @@ test('draws a value whose appearance the file leaves to the reader', async ({ en
   });
 
   expect(await readPageTexts(await flatten(engine, file, 'all'))).toEqual(['Lease Grace']);
+});
+
+test('removes the pop-up of a flattened annotation', async ({ engine }) => {
+  const file = createContentPdf('', {
+    page: '/Annots [5 0 R 6 0 R]',
+    objects: {
+      5: '<</Subtype /Square /Rect [0 0 50 50] /AP <</N 7 0 R>> /Popup 6 0 R>>',
+      6: '<</Subtype /Popup /Rect [60 0 160 50] /Parent 5 0 R>>',
+      7: toFormSyntax('0 0 200 200 re f'),
+    },
+  });
+
+  expect(await readSubtypes(await flatten(engine, file, 'all'))).toEqual([]);
 });
 
 test('keeps links when it flattens everything', async ({ engine }) => {

@@ -130,6 +130,19 @@ test('labels a radio group with its question and its options with their text', a
   });
 });
 
+test('keeps the export values of a radio group that lost its first button', async ({ engine }) => {
+  const [field] = await listFields(engine, (form) => {
+    const kids = [form.createToggleWidget('1', 200), form.createToggleWidget('2', 300)];
+    const Opt = ['Post', 'Courier', 'Pickup'].map(toText);
+    form.addField('r1', { FT: 'Btn', Ff: FIELD_FLAGS.radio, Opt }, kids);
+  });
+
+  expect(field.options).toEqual([
+    { value: '1', label: 'Courier' },
+    { value: '2', label: 'Pickup' },
+  ]);
+});
+
 test('takes the label and the date format from the XFA template', async ({ engine }) => {
   const [field] = await listFields(engine, (form) => {
     form.addField('top[0].#subform[0].f1[1]');

@@ -44,10 +44,13 @@ export function readOptions(field: Field): FieldOption[] {
     return uniqBy(choices, ({ value }) => value);
   }
   // A toggle's /Opt holds one readable export value per widget, whose states are then numbers.
-  const options = listOnStates(field).map((state, index) => ({
-    value: state.decodeText(),
-    label: choices.at(index)?.label ?? state.decodeText(),
-  }));
+  // Once Crop or Flatten has removed a widget, only those numbers still index /Opt.
+  const hasAllWidgets = choices.length <= field.widgets.length;
+  const options = listOnStates(field).map((state, widgetIndex) => {
+    const value = state.decodeText();
+    const choiceIndex = !hasAllWidgets && /^\d+$/.test(value) ? Number(value) : widgetIndex;
+    return { value, label: choices.at(choiceIndex)?.label ?? value };
+  });
   return uniqBy(options, ({ value }) => value);
 }
 

@@ -33,7 +33,7 @@ export function removeLinks(job: SanitizeJob): void {
       }
       // What a link shows is visible content, and stays.
       if (lookupDict(link, 'AP')) {
-        convertToStamp(link, page);
+        convertToStamp(link, page, log);
       }
     }
     removeAnnotations(page, isLink, log);

@@ -84,6 +84,11 @@ const FILES_BY_KIND = {
   },
   links: {
     'a link': createPdfWithAnnotation(`/Subtype /Link /A ${ADDRESS}`),
+    'the tag of a link with a border': createContentPdf('', {
+      catalog: '/StructTreeRoot <</K <</S /Link /K <</Type /OBJR /Obj 5 0 R>> /Alt (Secret)>>>>',
+      page: '/Annots [5 0 R]',
+      objects: { 5: '<</Subtype /Link /Rect [0 0 50 50] /Border [0 0 1]>>' },
+    }),
     'the address of a bookmark': createPdfWithCatalog(`/Outlines <</First <</A ${ADDRESS}>>>>`),
   },
   scripts: {

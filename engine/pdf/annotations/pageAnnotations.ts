@@ -1,4 +1,5 @@
 import { PDFDict, PDFName, PDFRef, type PDFObject, type PDFPage } from '@cantoo/pdf-lib';
+import { partition } from 'es-toolkit';
 
 import { lookupArray, lookupDict } from '../lookups';
 
@@ -31,13 +32,14 @@ export function setAnnotationEntries({ node }: PDFPage, entries: AnnotationEntry
 
 /** Deletes annotations with their pop-ups. A reply becomes an independent comment. */
 export function deleteAnnotations(page: PDFPage, dicts: ReadonlySet<PDFDict | undefined>): void {
-  const keptEntries: AnnotationEntry[] = [];
-  for (const entry of listAnnotationEntries(page)) {
-    if (!dicts.has(entry.dict) && !dicts.has(lookupDict(entry.dict, 'Parent'))) {
-      keptEntries.push(entry);
-    } else if (entry.item instanceof PDFRef) {
+  const [deletedEntries, keptEntries] = partition(
+    listAnnotationEntries(page),
+    ({ dict }) => dicts.has(dict) || dicts.has(lookupDict(dict, 'Parent')),
+  );
+  for (const { item } of deletedEntries) {
+    if (item instanceof PDFRef) {
       // The structure tree can refer to the annotation too, which would keep it in the file.
-      page.node.context.delete(entry.item);
+      page.node.context.delete(item);
     }
   }
   for (const { dict } of keptEntries) {

@@ -51,7 +51,8 @@ export function removeAnnotations(
 }
 
 /** Reduces an annotation to what it shows now, without its value, target, media or geometry. */
-export function convertToStamp(annotation: PDFDict, page: PDFPage): void {
+export function convertToStamp(annotation: PDFDict, page: PDFPage, log: RemovalLog): void {
+  log.addObject(annotation);
   if (lookupName(annotation, 'Subtype') === 'Widget') {
     detachWidget(annotation, page);
   }

@@ -29,8 +29,7 @@ const WORD_PATTERN = /<word xMin="(.+?)" yMin="(.+?)" xMax="(.+?)" yMax="(.+?)">
 const BLANK_ROW_RATIO = 0.1;
 
 export const check: PdfCheck = {
-  // A cut JPEG in the Lab colour space gets PDFium's colours, which differ from poppler's.
-  target: 0.99,
+  target: 1,
   countAssertions: countCheckedPages,
   async findProblems(input) {
     const problems: string[] = [];

@@ -1,0 +1,75 @@
+import { PDFName, type PDFContext, type PDFObject, type PDFStream } from '@cantoo/pdf-lib';
+
+import { decodeStreamIfIntact } from '../../pdf/decodeStream';
+import { deleteEntries } from '../../pdf/deleteEntries';
+import { decodeImageStream } from '../../pdf/images/decodeImageStream';
+import { describeImage } from '../../pdf/images/describeImage';
+import { getBitsPerPixel } from '../../pdf/images/getBitsPerPixel';
+import { readJpegLayout, splitJpeg } from '../../pdf/images/jpegSegments';
+import { CHANNEL, packPixels } from '../../pdf/images/packPixels';
+import type { RgbaImage } from '../../runtime/ImageCodec';
+import type { OperationContext } from '../../runtime/OperationContext';
+
+const BITS_PER_COMPONENT = 8;
+const CMYK_COMPONENT_COUNT = 4;
+// PostScript functions (ISO 32000-2, 7.10.5) from four components to red, green and blue.
+const FIRST_THREE_COMPONENTS = '{ pop }';
+const FOURTH_COMPONENT_AS_RED = '{ 4 1 roll pop }';
+
+/** Whether the image is a colour JPEG, such as CMYK or Lab, that readers convert to RGB differently. */
+export function isNonRgbJpeg(image: PDFStream): boolean {
+  const { codec, displayColorSpace } = describeImage(image);
+  if (codec !== 'jpeg' || displayColorSpace) {
+    return false;
+  }
+  const bytes = decodeStreamIfIntact(image);
+  const parts = bytes && splitJpeg(bytes);
+  const channelCount = (parts && readJpegLayout(parts))?.channelCount ?? 0;
+  return [3, 4].includes(channelCount) && channelCount === countComponents(image);
+}
+
+/**
+ * Returns the unconverted samples of an image for which `isNonRgbJpeg` holds. PDFium outputs only
+ * RGB, so it decodes the image in a colour space that passes the components through.
+ */
+export async function decodeJpegSamples(
+  image: PDFStream,
+  context: OperationContext,
+): Promise<Uint8Array> {
+  function decodeInColorSpace(colorSpace: PDFObject): Promise<RgbaImage> {
+    const copy = image.clone();
+    deleteEntries(copy.dict, ['Decode']);
+    copy.dict.set(PDFName.of('ColorSpace'), colorSpace);
+    return decodeImageStream(copy, context, { ignoresMasks: true });
+  }
+
+  if (countComponents(image) !== CMYK_COMPONENT_COUNT) {
+    const pixels = await decodeInColorSpace(PDFName.of('DeviceRGB'));
+    return packPixels(pixels, [CHANNEL.red, CHANNEL.green, CHANNEL.blue]).samples;
+  }
+  const pdfContext = image.dict.context;
+  const { data } = await decodeInColorSpace(createDeviceN(FIRST_THREE_COMPONENTS, pdfContext));
+  const fourth = await decodeInColorSpace(createDeviceN(FOURTH_COMPONENT_AS_RED, pdfContext));
+  for (let offset = 0; offset < data.length; offset += CMYK_COMPONENT_COUNT) {
+    data[offset + CHANNEL.alpha] = fourth.data[offset + CHANNEL.red];
+  }
+  return new Uint8Array(data.buffer);
+}
+
+function countComponents({ dict }: PDFStream): number {
+  return getBitsPerPixel(dict) / BITS_PER_COMPONENT;
+}
+
+function createDeviceN(program: string, context: PDFContext): PDFObject {
+  const tintTransform = context.stream(program, {
+    FunctionType: 4,
+    Domain: [0, 1, 0, 1, 0, 1, 0, 1],
+    Range: [0, 1, 0, 1, 0, 1],
+  });
+  return context.obj([
+    'DeviceN',
+    ['C', 'M', 'Y', 'K'],
+    'DeviceRGB',
+    context.register(tintTransform),
+  ]);
+}
