@@ -5,6 +5,7 @@ import { getTextContent } from '../../../src/core/annotations/textContent';
 import { isStroke, type Annotation } from '../../../src/core/entities/Annotation';
 import { writeAnnotations } from '../../../src/core/operations/writeAnnotations';
 import { assertPageIndex } from '../../../src/core/pageRanges';
+import { lookupOwnKind } from '../../pdf/annotations/annotationLookups';
 import { createSignatureEntries, createTextEntries } from '../../pdf/annotations/createBoxEntries';
 import { createStrokeEntries } from '../../pdf/annotations/createStrokeEntries';
 import {
@@ -16,7 +17,6 @@ import {
   ANNOTATION_FLAGS,
   deleteAnnotations,
   listAnnotationEntries,
-  PRIVATE_DATA_KEY,
   setAnnotationEntries,
   type AnnotationEntry,
 } from '../../pdf/annotations/pageAnnotations';
@@ -24,7 +24,6 @@ import { readOwnAnnotations, type OwnAnnotation } from '../../pdf/annotations/re
 import { deleteEntries } from '../../pdf/deleteEntries';
 import { getPageGeometry } from '../../pdf/getPageGeometry';
 import { loadPdf } from '../../pdf/loadPdf';
-import { lookupDict, lookupName } from '../../pdf/lookups';
 import { savePdf } from '../../pdf/savePdf';
 import { FontEmbedder } from '../../pdf/text/FontEmbedder';
 import { implementOperation } from '../../runtime/implementOperation';
@@ -133,5 +132,5 @@ async function createKindEntries(
 }
 
 function getLayerIndex({ dict }: AnnotationEntry): number {
-  return LAYER_INDEX_BY_KIND.get(lookupName(lookupDict(dict, PRIVATE_DATA_KEY), 'Kind')) ?? 0;
+  return LAYER_INDEX_BY_KIND.get(lookupOwnKind(dict)) ?? 0;
 }

@@ -1,17 +1,13 @@
 import { PDFName, type PDFDict, type PDFPage, type PDFRef, type PDFStream } from '@cantoo/pdf-lib';
 
-import { transformRect, type Matrix } from '../../../src/core/geometry/matrix';
 import { containsPoint, getOverlap, getRectCenter } from '../../../src/core/geometry/rectOverlap';
 import type { Rect } from '../../../src/core/geometry/shapes';
+import { isPopup, lookupAppearance } from '../../pdf/annotations/annotationLookups';
+import { getAppearanceMatrix } from '../../pdf/annotations/getAppearanceMatrix';
 import { INITIAL_GRAPHICS_STATE } from '../../pdf/content/GraphicsTracker';
 import { lookupRect } from '../../pdf/getPageGeometry';
 import { lookupDicts, lookupName } from '../../pdf/lookups';
-import {
-  convertToStamp,
-  isPopup,
-  lookupAppearance,
-  removeAnnotations,
-} from '../../pdf/removal/removeAnnotations';
+import { convertToStamp, removeAnnotations } from '../../pdf/removal/removeAnnotations';
 import { ContentCropper, getFormMatrix } from './ContentCropper';
 import { isUnsplittable, type CropRegion } from './CropRegion';
 
@@ -73,17 +69,13 @@ async function cropAnnotation(
   }
 }
 
-/** ISO 32000-2, 12.5.5: the transformed bounding box is stretched over the annotation's `rect`. */
 async function cropAppearance(
   appearance: PDFStream,
   rect: Rect,
   region: CropRegion,
 ): Promise<PDFRef | undefined> {
-  const formBox = lookupRect(appearance.dict, 'BBox') ?? rect;
-  const { x, y, width, height } = transformRect(getFormMatrix(appearance), formBox);
-  const [xScale, yScale] = [rect.width / width, rect.height / height];
-  const stretch: Matrix = [xScale, 0, 0, yScale, rect.x - x * xScale, rect.y - y * yScale];
-  const state = { ...INITIAL_GRAPHICS_STATE, ctm: getFormMatrix(appearance, stretch) };
+  const ctm = getFormMatrix(appearance, getAppearanceMatrix(appearance, rect));
+  const state = { ...INITIAL_GRAPHICS_STATE, ctm };
   // PDFium finds words only in the page's own content.
   const cropper = new ContentCropper({ ...region, getWordRects: () => [] });
   return (await cropper.cropForm(appearance, state)).ref;

@@ -8,12 +8,14 @@ import { getOverlap, intersectRects } from '../../../src/core/geometry/rectOverl
 import type { Rect } from '../../../src/core/geometry/shapes';
 import { cropPages } from '../../../src/core/operations/cropPages';
 import { resolvePageIndexes } from '../../../src/core/pageRanges';
+import { deleteXfa } from '../../pdf/acroForm';
+import { toPdfRect } from '../../pdf/annotations/createForm';
 import { ContentEditor } from '../../pdf/content/ContentEditor';
 import { deleteEntries } from '../../pdf/deleteEntries';
 import { formatNumbers } from '../../pdf/formatNumbers';
 import { getPageGeometry } from '../../pdf/getPageGeometry';
 import { loadPdf } from '../../pdf/loadPdf';
-import { lookupArray, lookupDict, lookupValue } from '../../pdf/lookups';
+import { lookupArray, lookupValue } from '../../pdf/lookups';
 import { openWithPdfium } from '../../pdf/pdfium/openWithPdfium';
 import { RemovalLog } from '../../pdf/removal/RemovalLog';
 import { savePdf } from '../../pdf/savePdf';
@@ -69,7 +71,7 @@ export const cropPagesHandler = implementOperation(cropPages, async (options, co
   removePageThumbnails(document.catalog);
   if (!lookupValue(document.catalog, 'NeedsRendering')) {
     // The XFA of a static form repeats the text of its pages.
-    deleteEntries(lookupDict(document.catalog, 'AcroForm'), ['XFA']);
+    deleteXfa(document);
   }
   await savePdf(pdf, file.name, context);
   return { rasterizedPageCount };
@@ -98,9 +100,8 @@ async function cropPageContent({ node }: PDFPage, region: CropRegion): Promise<R
 
 function resizePage({ node }: PDFPage, mediaBox: Rect, keptBox: Rect): void {
   const { context } = node;
-  const { x, y, width, height } = mediaBox;
   deleteEntries(node, OUTDATED_PAGE_KEYS);
-  node.set(PDFName.MediaBox, context.obj([x, y, x + width, y + height]));
+  node.set(PDFName.MediaBox, context.obj(toPdfRect(mediaBox)));
   if (getOverlap(mediaBox, keptBox) !== 'inside') {
     // The padding must not reveal what lay beyond the old edge.
     const clip = `${formatNumbers(keptBox.x, keptBox.y, keptBox.width, keptBox.height)} re W n\n`;

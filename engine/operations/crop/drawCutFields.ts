@@ -1,15 +1,16 @@
-import { PDFBool, type PDFDict, type PDFDocument, type PDFPage } from '@cantoo/pdf-lib';
+import type { PDFDict, PDFDocument, PDFPage } from '@cantoo/pdf-lib';
 
 import { getOverlap } from '../../../src/core/geometry/rectOverlap';
 import type { Rect } from '../../../src/core/geometry/shapes';
+import { needsAppearances } from '../../pdf/acroForm';
+import { lookupAppearance } from '../../pdf/annotations/annotationLookups';
 import { lookupRect } from '../../pdf/getPageGeometry';
-import { lookupDicts, lookupValue } from '../../pdf/lookups';
-import { lookupAppearance } from '../../pdf/removal/removeAnnotations';
+import { lookupDicts } from '../../pdf/lookups';
 import { FontEmbedder } from '../../pdf/text/FontEmbedder';
 import type { OperationContext } from '../../runtime/OperationContext';
 import { writeTextAppearances } from '../forms/appearance/writeTextAppearances';
 import { isToggle, takesValue } from '../forms/Field';
-import { lookupForm, readFields } from '../forms/readFields';
+import { readFields } from '../forms/readFields';
 
 /**
  * Draws the fields that an edge cuts where the file leaves that to the reader. Only an appearance
@@ -20,12 +21,12 @@ export async function drawCutFields(
   boxesByPage: Map<PDFPage, Rect>,
   context: OperationContext,
 ): Promise<void> {
-  const needsAppearances = lookupValue(lookupForm(document), 'NeedAppearances') === PDFBool.True;
+  const areAllStale = needsAppearances(document);
   const undrawnAnnotations = new Set<PDFDict>();
   for (const [{ node }, box] of boxesByPage) {
     for (const annotation of lookupDicts(node, 'Annots')) {
       const isCut = getOverlap(lookupRect(annotation, 'Rect') ?? box, box) === 'crossing';
-      if (isCut && (needsAppearances || !lookupAppearance(annotation))) {
+      if (isCut && (areAllStale || !lookupAppearance(annotation))) {
         undrawnAnnotations.add(annotation);
       }
     }

@@ -5,6 +5,7 @@ import { getViewSize } from '../../../src/core/geometry/pageGeometry';
 import type { PdfStructure } from '../../../src/core/operations/diagnoseDocument';
 import { PERMISSION_NAMES } from '../../../src/core/protection';
 import { toSingleLine } from '../../../src/core/toSingleLine';
+import { hasXfa } from '../../pdf/acroForm';
 import type { EditablePdf } from '../../pdf/EditablePdf';
 import type { Encryption } from '../../pdf/encryption/Encryption';
 import { isPermitted } from '../../pdf/encryption/isPermitted';
@@ -18,7 +19,7 @@ import {
   lookupValue,
 } from '../../pdf/lookups';
 import { lookupInherited } from '../forms/Field';
-import { lookupForm, readFields } from '../forms/readFields';
+import { readFields } from '../forms/readFields';
 
 const MAX_PROGRAM_NAME_LENGTH = 200;
 const VERSION_PATTERN = /^\d\.\d$/;
@@ -43,7 +44,7 @@ export function describeStructure({
     pageSizes: groupPageSizes(document),
     encryption: encryption ? describeEncryption(encryption) : null,
     fieldCount: fields.length,
-    hasXfa: lookupValue(lookupForm(document), 'XFA') !== undefined,
+    hasXfa: hasXfa(document),
     signatureCount: fields.filter((field) =>
       lookupValue(lookupInherited(field, 'V', lookupDict), 'ByteRange'),
     ).length,

@@ -3,6 +3,7 @@ import { memoize } from 'es-toolkit';
 
 import type { FontUsage } from '../../../src/core/operations/diagnoseDocument';
 import { toSingleLine } from '../../../src/core/toSingleLine';
+import { lookupAppearance } from '../../pdf/annotations/annotationLookups';
 import { ResourcePruner } from '../../pdf/copier/ResourcePruner';
 import { lookupDict, lookupDicts, lookupName, lookupStream } from '../../pdf/lookups';
 import { lookupValues } from '../../pdf/lookupValues';
@@ -35,13 +36,9 @@ export function listFonts(pages: PDFPage[]): FontUsage[] {
 }
 
 function listShownAppearances(pageNode: PDFDict): PDFStream[] {
-  return lookupDicts(pageNode, 'Annots').flatMap((annotation) => {
-    const appearances = lookupDict(annotation, 'AP');
-    const state = lookupName(annotation, 'AS') ?? 'Off';
-    return (
-      lookupStream(appearances, 'N') ?? lookupStream(lookupDict(appearances, 'N'), state) ?? []
-    );
-  });
+  return lookupDicts(pageNode, 'Annots').flatMap(
+    (annotation) => lookupAppearance(annotation) ?? [],
+  );
 }
 
 function findFonts(

@@ -1,22 +1,18 @@
 import { PDFDict, PDFName, PDFRef, PDFStream, type PDFObject, type PDFPage } from '@cantoo/pdf-lib';
 
-import { multiplyMatrices, transformRect, type Matrix } from '../../../src/core/geometry/matrix';
+import { multiplyMatrices, type Matrix } from '../../../src/core/geometry/matrix';
 import { rotatePoint } from '../../../src/core/geometry/rotatedBox';
 import type { Rect } from '../../../src/core/geometry/shapes';
-import { ANNOTATION_FLAGS } from '../../pdf/annotations/pageAnnotations';
+import { lookupForm } from '../../pdf/acroForm';
+import { hasAnnotationFlag, isShownOnScreen } from '../../pdf/annotations/annotationLookups';
+import { getAppearanceMatrix } from '../../pdf/annotations/getAppearanceMatrix';
 import { addPageResource } from '../../pdf/appendPageContent';
 import { formatNumbers } from '../../pdf/formatNumbers';
 import { getPageGeometry, lookupRect } from '../../pdf/getPageGeometry';
-import {
-  lookupDict,
-  lookupName,
-  lookupNumber,
-  lookupNumbers,
-  lookupValue,
-} from '../../pdf/lookups';
+import { lookupDict, lookupName, lookupValue } from '../../pdf/lookups';
 
 /** Returns the reference to the normal appearance of an annotation's current state. */
-export function findAppearance(annotation: PDFDict): PDFObject | undefined {
+export function findAppearanceRef(annotation: PDFDict): PDFObject | undefined {
   const appearances = lookupDict(annotation, 'AP');
   const states = lookupValue(appearances, 'N');
   if (states instanceof PDFDict) {
@@ -26,33 +22,27 @@ export function findAppearance(annotation: PDFDict): PDFObject | undefined {
   return states && appearances?.get(PDFName.of('N'));
 }
 
-export function hasFlag(annotation: PDFDict, flags: number): boolean {
-  return ((lookupNumber(annotation, 'F') ?? 0) & flags) !== 0;
-}
-
 /** Returns the operators that paint an annotation as a reader does (ISO 32000-2, 12.5.5). */
 export function drawAppearance(page: PDFPage, annotation: PDFDict): string {
   const { context } = annotation;
-  const ref = findAppearance(annotation);
+  const ref = findAppearanceRef(annotation);
   const form = context.lookup(ref);
-  const isHidden = hasFlag(annotation, ANNOTATION_FLAGS.hidden | ANNOTATION_FLAGS.noView);
-  if (isHidden || !(ref instanceof PDFRef) || !(form instanceof PDFStream)) {
+  if (!isShownOnScreen(annotation) || !(ref instanceof PDFRef) || !(form instanceof PDFStream)) {
     return '';
   }
   const rect = lookupRect(annotation, 'Rect');
-  const bounds = getTransformedBox(form.dict);
-  if (!rect || !bounds) {
+  if (!rect || !lookupRect(form.dict, 'BBox')) {
+    return '';
+  }
+  const staysUpright = hasAnnotationFlag(annotation, 'noRotate');
+  const matrix = multiplyMatrices(
+    getAppearanceMatrix(form, rect),
+    getRotationAboutTopLeft(rect, staysUpright ? getPageGeometry(page).rotation : 0),
+  );
+  if (!matrix.every(Number.isFinite)) {
     return '';
   }
   completeForm(page, form.dict);
-
-  const [scaleX, scaleY] = [rect.width / bounds.width, rect.height / bounds.height];
-  const top = bounds.y + bounds.height;
-  const fromTopLeft: Matrix = [scaleX, 0, 0, scaleY, -bounds.x * scaleX, -top * scaleY];
-  const staysUpright = hasFlag(annotation, ANNOTATION_FLAGS.noRotate);
-  const axis = rotatePoint({ x: 1, y: 0 }, staysUpright ? getPageGeometry(page).rotation : 0);
-  const toPage: Matrix = [axis.x, axis.y, -axis.y, axis.x, rect.x, rect.y + rect.height];
-  const matrix = multiplyMatrices(fromTopLeft, toPage);
 
   let operators = `${formatNumbers(...matrix)} cm ${addPageResource(page, 'XObject', ref)} Do`;
   // Readers multiply a highlight even if its appearance does not say so.
@@ -68,17 +58,16 @@ export function drawAppearance(page: PDFPage, annotation: PDFDict): string {
   return `q ${operators} Q\n`;
 }
 
-function getTransformedBox(form: PDFDict): Rect | undefined {
-  const box = lookupRect(form, 'BBox');
-  const [a = 1, b = 0, c = 0, d = 1, e = 0, f = 0] = lookupNumbers(form, 'Matrix');
-  const bounds = box && transformRect([a, b, c, d, e, f], box);
-  return bounds && bounds.width > 0 && bounds.height > 0 ? bounds : undefined;
+function getRotationAboutTopLeft({ x, y, height }: Rect, rotationDeg: number): Matrix {
+  const top = y + height;
+  const axis = rotatePoint({ x: 1, y: 0 }, rotationDeg);
+  return multiplyMatrices([1, 0, 0, 1, -x, -top], [axis.x, axis.y, -axis.y, axis.x, x, top]);
 }
 
 /** Adds what readers assume of an appearance but require of an XObject. */
 function completeForm(page: PDFPage, form: PDFDict): void {
   form.set(PDFName.of('Subtype'), PDFName.of('Form'));
-  const defaultResources = lookupDict(page.doc.catalog, 'AcroForm')?.get(PDFName.of('DR'));
+  const defaultResources = lookupForm(page.doc)?.get(PDFName.of('DR'));
   if (defaultResources && !lookupDict(form, 'Resources')) {
     form.set(PDFName.Resources, defaultResources);
   }

@@ -1,12 +1,12 @@
-import { PDFBool, type PDFDict, type PDFDocument } from '@cantoo/pdf-lib';
+import type { PDFDict, PDFDocument } from '@cantoo/pdf-lib';
 
-import { lookupDict, lookupValue } from '../../pdf/lookups';
+import { needsAppearances } from '../../pdf/acroForm';
+import { lookupDict } from '../../pdf/lookups';
 import { FontEmbedder } from '../../pdf/text/FontEmbedder';
 import type { OperationContext } from '../../runtime/OperationContext';
-import { writeTextAppearances } from '../forms/appearance/writeTextAppearances';
-import { writeToggleAppearances } from '../forms/appearance/writeToggleAppearances';
-import { isToggle, takesValue } from '../forms/Field';
-import { lookupForm, readFields } from '../forms/readFields';
+import { writeAppearances } from '../forms/appearance/writeAppearances';
+import { takesValue } from '../forms/Field';
+import { readFields } from '../forms/readFields';
 
 /** Draws those of `widgets` that the file leaves to the reader, whose values would be lost. */
 export async function drawStaleFields(
@@ -14,7 +14,7 @@ export async function drawStaleFields(
   widgets: PDFDict[],
   context: OperationContext,
 ): Promise<void> {
-  const areAllStale = lookupValue(lookupForm(document), 'NeedAppearances') === PDFBool.True;
+  const areAllStale = needsAppearances(document);
   const staleWidgets = new Set(
     widgets.filter((widget) => areAllStale || !lookupDict(widget, 'AP')),
   );
@@ -23,10 +23,6 @@ export async function drawStaleFields(
     .filter((field) => field.widgets.some((widget) => staleWidgets.has(widget)));
   const fonts = new FontEmbedder(document, context);
   for (const field of staleFields) {
-    if (isToggle(field)) {
-      writeToggleAppearances(field);
-    } else {
-      await writeTextAppearances(field, fonts);
-    }
+    await writeAppearances(field, fonts);
   }
 }

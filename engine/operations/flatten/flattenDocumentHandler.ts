@@ -1,6 +1,7 @@
 import { PDFName, type PDFDict } from '@cantoo/pdf-lib';
 
 import { flattenDocument } from '../../../src/core/operations/flattenDocument';
+import { isWidget } from '../../pdf/annotations/annotationLookups';
 import { deleteAnnotations } from '../../pdf/annotations/pageAnnotations';
 import { appendPageContent } from '../../pdf/appendPageContent';
 import { loadPdf } from '../../pdf/loadPdf';
@@ -10,7 +11,7 @@ import { implementOperation } from '../../runtime/implementOperation';
 import { drawAppearance } from './drawAppearance';
 import { drawStaleFields } from './drawStaleFields';
 import { removeFields } from './removeFields';
-import { canFlatten, isWidget, selectSignatures } from './selectAnnotations';
+import { canFlatten, selectSignatures } from './selectAnnotations';
 
 export const flattenDocumentHandler = implementOperation(
   flattenDocument,
@@ -43,7 +44,7 @@ export const flattenDocumentHandler = implementOperation(
       }
     }
     if (widgets.length > 0) {
-      removeFields(pdf.document.catalog);
+      removeFields(pdf.document);
     }
     if (scope === 'all') {
       // A certification would refer to a signature field that is gone.

@@ -1,15 +1,16 @@
-import { PDFDict, PDFName } from '@cantoo/pdf-lib';
+import { PDFDict, PDFName, type PDFDocument } from '@cantoo/pdf-lib';
 
-import { lookupArray, lookupDict } from '../../pdf/lookups';
+import { deleteXfa, lookupForm } from '../../pdf/acroForm';
+import { lookupArray } from '../../pdf/lookups';
 
 /** Removes from the form the fields whose widgets have all been deleted from the document. */
-export function removeFields(catalog: PDFDict): void {
-  const form = lookupDict(catalog, 'AcroForm');
+export function removeFields(document: PDFDocument): void {
+  const form = lookupForm(document);
   if (!form) {
     return;
   }
   // An XFA reader would lay out the removed fields again.
-  form.delete(PDFName.of('XFA'));
+  deleteXfa(document);
   const keptFields = new Set<PDFDict>();
   const visitedFields = new Set<PDFDict>();
 
@@ -24,7 +25,7 @@ export function removeFields(catalog: PDFDict): void {
   };
 
   if (filterFields(form, 'Fields', keepField) === 0) {
-    catalog.delete(PDFName.of('AcroForm'));
+    document.catalog.delete(PDFName.of('AcroForm'));
   } else if (lookupArray(form, 'CO')) {
     filterFields(form, 'CO', (field) => keptFields.has(field));
   }

@@ -1,10 +1,10 @@
 import type { PDFDict } from '@cantoo/pdf-lib';
 
 import { getOverlap } from '../../../src/core/geometry/rectOverlap';
-import { ANNOTATION_FLAGS, PRIVATE_DATA_KEY } from '../../pdf/annotations/pageAnnotations';
+import { isShownOnScreen, isWidget, lookupOwnKind } from '../../pdf/annotations/annotationLookups';
 import { lookupRect } from '../../pdf/getPageGeometry';
 import { lookupDict, lookupName, lookupNumbers } from '../../pdf/lookups';
-import { findAppearance, hasFlag } from './drawAppearance';
+import { findAppearanceRef } from './drawAppearance';
 
 // The appearance of any other subtype, such as a link, a note or an attachment, is not its content.
 const DRAWN_SUBTYPES = new Set<string | undefined>([
@@ -31,8 +31,8 @@ export function canFlatten(annotation: PDFDict): boolean {
   }
   return (
     DRAWN_SUBTYPES.has(lookupName(annotation, 'Subtype')) &&
-    findAppearance(annotation) !== undefined &&
-    !hasFlag(annotation, ANNOTATION_FLAGS.hidden | ANNOTATION_FLAGS.noView)
+    findAppearanceRef(annotation) !== undefined &&
+    isShownOnScreen(annotation)
   );
 }
 
@@ -43,9 +43,8 @@ export function canFlatten(annotation: PDFDict): boolean {
 export function selectSignatures(annotations: PDFDict[]): PDFDict[] {
   const selection: PDFDict[] = [];
   for (const annotation of [...annotations].reverse()) {
-    const isSignature =
-      lookupName(lookupDict(annotation, PRIVATE_DATA_KEY), 'Kind') === 'signature';
-    const isBeneath = selection.some((selected) => overlaps(selected, annotation));
+    const isSignature = lookupOwnKind(annotation) === 'signature';
+    const isBeneath = selection.some((selected) => areOverlapping(selected, annotation));
     if (canFlatten(annotation) && (isSignature || (isBeneath && canCover(annotation)))) {
       selection.unshift(annotation);
     }
@@ -53,15 +52,11 @@ export function selectSignatures(annotations: PDFDict[]): PDFDict[] {
   return selection;
 }
 
-export function isWidget(annotation: PDFDict): boolean {
-  return lookupName(annotation, 'Subtype') === 'Widget';
-}
-
 function canCover(annotation: PDFDict): boolean {
   return !isWidget(annotation) || lookupNumbers(lookupDict(annotation, 'MK'), 'BG').length > 0;
 }
 
-function overlaps(firstAnnotation: PDFDict, secondAnnotation: PDFDict): boolean {
+function areOverlapping(firstAnnotation: PDFDict, secondAnnotation: PDFDict): boolean {
   const first = lookupRect(firstAnnotation, 'Rect');
   const second = lookupRect(secondAnnotation, 'Rect');
   return first !== undefined && second !== undefined && getOverlap(first, second) !== 'outside';

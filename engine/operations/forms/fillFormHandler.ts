@@ -1,49 +1,46 @@
-import { PDFBool, PDFHexString, PDFName, type PDFDocument } from '@cantoo/pdf-lib';
+import { PDFHexString, PDFName, type PDFDocument } from '@cantoo/pdf-lib';
 import { isEqual } from 'es-toolkit';
 
 import { AppError } from '../../../src/core/AppError';
 import type { FieldValue } from '../../../src/core/entities/FormField';
 import { toSelection } from '../../../src/core/forms/fieldValues';
 import { fillForm } from '../../../src/core/operations/fillForm';
+import { deleteXfa, hasXfa, lookupForm, needsAppearances } from '../../pdf/acroForm';
 import { loadPdf } from '../../pdf/loadPdf';
-import { lookupDict, lookupValue } from '../../pdf/lookups';
+import { lookupDict } from '../../pdf/lookups';
 import { savePdf } from '../../pdf/savePdf';
 import { FontEmbedder } from '../../pdf/text/FontEmbedder';
 import { implementOperation } from '../../runtime/implementOperation';
-import { writeTextAppearances } from './appearance/writeTextAppearances';
-import { writeToggleAppearances } from './appearance/writeToggleAppearances';
+import { writeAppearances } from './appearance/writeAppearances';
 import { isToggle, takesValue, type Field } from './Field';
 import { readTooltips } from './labels/readTooltips';
-import { lookupForm, readFields } from './readFields';
+import { readFields } from './readFields';
 import { readFieldValue, readOptions } from './readFieldValue';
 import { writeFieldValue } from './writeFieldValue';
 
 export const fillFormHandler = implementOperation(fillForm, async ({ values }, context) => {
   const file = context.getInputFile();
   const pdf = await loadPdf(file, context, 'fillForms');
-  const form = lookupForm(pdf.document);
   const fields = readFields(pdf.document);
   const changedFields = writeValues(fields, values);
 
   // NeedAppearances makes readers redraw every field in the form's own font, which lacks most
   // scripts. Removing it makes us responsible for the fields that did not change as well.
-  const needsAppearances = lookupValue(form, 'NeedAppearances') === PDFBool.True;
-  form?.delete(PDFName.of('NeedAppearances'));
+  const areAllStale = needsAppearances(pdf.document);
+  lookupForm(pdf.document)?.delete(PDFName.of('NeedAppearances'));
   const staleFields = fields
     .filter(takesValue)
-    .filter((field) => needsAppearances || changedFields.has(field) || hasUndrawnValue(field));
+    .filter((field) => areAllStale || changedFields.has(field) || hasUndrawnValue(field));
 
   const fonts = new FontEmbedder(pdf.document, context);
   for (const [index, field] of staleFields.entries()) {
-    if (isToggle(field)) {
-      writeToggleAppearances(field);
-    } else {
-      await writeTextAppearances(field, fonts);
-    }
+    await writeAppearances(field, fonts);
     context.reportProgress(index / staleFields.length);
   }
-  if (fields.length > 0 && lookupValue(form, 'XFA')) {
-    removeXfa(pdf.document, fields);
+  if (fields.length > 0 && hasXfa(pdf.document)) {
+    // Acrobat would show the XFA's old data.
+    copyXfaCaptions(pdf.document, fields);
+    deleteXfa(pdf.document);
   }
   await savePdf(pdf, file.name, context);
   return {};
@@ -82,11 +79,9 @@ function hasUndrawnValue(field: Field): boolean {
   return lacksAppearance && toSelection(readFieldValue(field)).length > 0;
 }
 
-/** Acrobat would show the XFA's old data. Its captions move to /TU, so that the labels survive. */
-function removeXfa(document: PDFDocument, fields: Field[]): void {
+/** Writes the captions to /TU, so that the labels outlast the XFA. */
+function copyXfaCaptions(document: PDFDocument, fields: Field[]): void {
   for (const [field, tooltip] of readTooltips(document, fields)) {
     field.dicts[0].set(PDFName.of('TU'), PDFHexString.fromText(tooltip));
   }
-  lookupForm(document)?.delete(PDFName.of('XFA'));
-  document.catalog.delete(PDFName.of('NeedsRendering'));
 }

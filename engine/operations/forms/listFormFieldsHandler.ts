@@ -3,14 +3,14 @@ import { groupBy, uniq } from 'es-toolkit';
 import type { FormField } from '../../../src/core/entities/FormField';
 import { sortInReadingOrder } from '../../../src/core/forms/sortInReadingOrder';
 import { listFormFields } from '../../../src/core/operations/listFormFields';
+import { hasXfa } from '../../pdf/acroForm';
 import { loadPdf } from '../../pdf/loadPdf';
-import { lookupValue } from '../../pdf/lookups';
 import { implementOperation } from '../../runtime/implementOperation';
 import { describeField } from './describeField';
 import { readPrintedTexts } from './labels/readPrintedTexts';
 import { readTooltips } from './labels/readTooltips';
 import { locateWidgets } from './locateWidgets';
-import { lookupForm, readFields } from './readFields';
+import { readFields } from './readFields';
 
 const XFA_INDEX_PATTERN = /\[\d+\]$/;
 
@@ -29,7 +29,7 @@ export const listFormFieldsHandler = implementOperation(
     assignExclusiveGroups(formFields);
     return {
       fields: sortInReadingOrder(formFields),
-      hasXfa: lookupValue(lookupForm(document), 'XFA') !== undefined,
+      hasXfa: hasXfa(document),
     };
   },
 );

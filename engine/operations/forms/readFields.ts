@@ -1,13 +1,11 @@
 import type { PDFDict, PDFDocument } from '@cantoo/pdf-lib';
 
+import { lookupForm } from '../../pdf/acroForm';
+import { isWidget } from '../../pdf/annotations/annotationLookups';
 import { lookupDict, lookupDicts, lookupName, lookupText } from '../../pdf/lookups';
 import { lookupInherited, type Field } from './Field';
 
 const MAX_TREE_DEPTH = 64;
-
-export function lookupForm(document: PDFDocument): PDFDict | undefined {
-  return lookupDict(document.catalog, 'AcroForm');
-}
 
 export function lookupWidgets(page: PDFDict): PDFDict[] {
   return lookupDicts(page, 'Annots').filter(isWidget);
@@ -73,8 +71,4 @@ function listAncestors(node: PDFDict): PDFDict[] {
     parent = lookupDict(parent, 'Parent');
   }
   return ancestors;
-}
-
-function isWidget(dict: PDFDict): boolean {
-  return lookupName(dict, 'Subtype') === 'Widget';
 }

@@ -8,10 +8,11 @@ import { listReachableObjects } from '../../pdf/removal/listReachableObjects';
 import { RemovalLog } from '../../pdf/removal/RemovalLog';
 import { countRevisions } from '../../pdf/syntax/countRevisions';
 import type { OperationContext } from '../../runtime/OperationContext';
-import { removeLinks, removeScripts } from './removeActions';
 import { removeAttachments } from './removeAttachments';
 import { removeHiddenLayers } from './removeHiddenLayers';
+import { removeLinks } from './removeLinks';
 import { removeMetadata } from './removeMetadata';
+import { removeScripts } from './removeScripts';
 import type { SanitizeJob } from './SanitizeJob';
 
 const MAX_EXAMPLE_LENGTH = 80;

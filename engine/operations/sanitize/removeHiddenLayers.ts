@@ -9,6 +9,7 @@ import {
   lookupText,
   lookupValue,
 } from '../../pdf/lookups';
+import { lookupValues } from '../../pdf/lookupValues';
 import { removeAnnotations } from '../../pdf/removal/removeAnnotations';
 import { HiddenContentRemover } from './HiddenContentRemover';
 import { LayerVisibility } from './LayerVisibility';
@@ -56,8 +57,7 @@ export function removeHiddenLayers(job: SanitizeJob): void {
 /** Returns forms, appearances, patterns and the glyphs of Type 3 fonts. */
 function listContentStreams({ dicts, streams }: SanitizeJob): PDFStream[] {
   const glyphs = dicts
-    .flatMap((dict) => lookupDict(dict, 'CharProcs') ?? [])
-    .flatMap((procedures) => procedures.keys().map((name) => procedures.lookup(name)))
+    .flatMap((dict) => lookupValues(lookupDict(dict, 'CharProcs')))
     .filter((glyph) => glyph instanceof PDFStream);
   return [...streams.filter(({ dict }) => lookupValue(dict, 'BBox')), ...glyphs];
 }

@@ -2,18 +2,13 @@ import { PDFDict, PDFName } from '@cantoo/pdf-lib';
 import { memoize } from 'es-toolkit';
 
 import type { Finding } from '../../../src/core/hiddenData';
+import { lookupForm } from '../../pdf/acroForm';
+import { isWidget } from '../../pdf/annotations/annotationLookups';
 import { PRIVATE_DATA_KEY } from '../../pdf/annotations/pageAnnotations';
 import { deleteEntries } from '../../pdf/deleteEntries';
-import {
-  decodeTextString,
-  lookupDict,
-  lookupDicts,
-  lookupName,
-  lookupText,
-  lookupValue,
-} from '../../pdf/lookups';
-import { removeXfa } from './removeActions';
+import { decodeTextString, lookupDicts, lookupText, lookupValue } from '../../pdf/lookups';
 import { removeImageMetadata } from './removeImageMetadata';
+import { removeXfa } from './removeXfa';
 import type { SanitizeJob } from './SanitizeJob';
 
 const TYPES_BY_KEY = new Map<string, Finding['type']>([
@@ -101,7 +96,7 @@ function removeDocumentInfo({ document: { context }, dicts, addFinding }: Saniti
 }
 
 /** Rewriting the file invalidates a signature, which still names its signer. */
-function removeSignatures({ document: { catalog }, dicts, addFinding }: SanitizeJob): void {
+function removeSignatures({ document, dicts, addFinding }: SanitizeJob): void {
   for (const dict of dicts) {
     const value = dict.lookup(FIELD_VALUE);
     if (value instanceof PDFDict && lookupValue(value, 'ByteRange')) {
@@ -109,8 +104,8 @@ function removeSignatures({ document: { catalog }, dicts, addFinding }: Sanitize
       dict.delete(FIELD_VALUE);
     }
   }
-  deleteEntries(catalog, ['Perms', 'DSS']);
-  deleteEntries(lookupDict(catalog, 'AcroForm'), ['SigFlags']);
+  deleteEntries(document.catalog, ['Perms', 'DSS']);
+  deleteEntries(lookupForm(document), ['SigFlags']);
 }
 
 function removeOtherKeys(dict: PDFDict, keys: string[], { addFinding }: SanitizeJob): void {
@@ -124,7 +119,7 @@ function removeOtherKeys(dict: PDFDict, keys: string[], { addFinding }: Sanitize
 
 function removeAuthorship(annotation: PDFDict, { addFinding }: SanitizeJob): void {
   // The /T of a widget is the name of its field.
-  const authorKeys = lookupName(annotation, 'Subtype') === 'Widget' ? [] : ['T'];
+  const authorKeys = isWidget(annotation) ? [] : ['T'];
   const author = authorKeys.length > 0 ? lookupText(annotation, 'T') : undefined;
   if (deleteEntries(annotation, [...authorKeys, 'M', 'CreationDate']) > 0) {
     addFinding('commentAuthor', author);

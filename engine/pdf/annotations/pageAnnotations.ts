@@ -7,7 +7,7 @@ import { lookupArray, lookupDict } from '../lookups';
 export const PRIVATE_DATA_KEY = 'Ownleaf';
 
 /** ISO 32000-2, table 167. */
-export const ANNOTATION_FLAGS = { hidden: 2, print: 4, noRotate: 16, noView: 32 };
+export const ANNOTATION_FLAGS = { hidden: 2, print: 4, noRotate: 16, noView: 32, readOnly: 64 };
 
 export interface AnnotationEntry {
   /** The item of /Annots: a reference or, rarely, the dictionary itself. */

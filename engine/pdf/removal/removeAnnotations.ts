@@ -1,24 +1,12 @@
-import {
-  PDFDict,
-  PDFName,
-  PDFNumber,
-  type PDFObject,
-  type PDFPage,
-  type PDFStream,
-} from '@cantoo/pdf-lib';
+import { PDFDict, PDFName, PDFNumber, type PDFObject, type PDFPage } from '@cantoo/pdf-lib';
 
-import { deleteEntries, deleteItems } from '../deleteEntries';
-import {
-  lookupDict,
-  lookupDicts,
-  lookupName,
-  lookupNumber,
-  lookupStream,
-  lookupValue,
-} from '../lookups';
+import { deleteXfa, lookupForm } from '../acroForm';
+import { isPopup, isWidget, lookupAppearance } from '../annotations/annotationLookups';
+import { ANNOTATION_FLAGS } from '../annotations/pageAnnotations';
+import { deleteItems } from '../deleteEntries';
+import { lookupDict, lookupDicts, lookupNumber, lookupValue } from '../lookups';
 import type { RemovalLog } from './RemovalLog';
 
-const READ_ONLY_FLAG = 1 << 6;
 const STAMP_KEYS = ['Type', 'Rect', 'OC', 'CA', 'BM'];
 
 /** Removes the matching annotations of a page, with their pop-ups, replies and form fields. */
@@ -40,7 +28,7 @@ export function removeAnnotations(
   for (const annotation of removedAnnotations) {
     dependents.get(annotation)?.forEach((dependent) => removedAnnotations.add(dependent));
     log.addObject(annotation);
-    if (lookupName(annotation, 'Subtype') === 'Widget') {
+    if (isWidget(annotation)) {
       detachWidget(annotation, page);
       keepEntries(annotation, []);
     }
@@ -53,10 +41,10 @@ export function removeAnnotations(
 /** Reduces an annotation to what it shows now, without its value, target, media or geometry. */
 export function convertToStamp(annotation: PDFDict, page: PDFPage, log: RemovalLog): void {
   log.addObject(annotation);
-  if (lookupName(annotation, 'Subtype') === 'Widget') {
+  if (isWidget(annotation)) {
     detachWidget(annotation, page);
   }
-  const flags = (lookupNumber(annotation, 'F') ?? 0) | READ_ONLY_FLAG;
+  const flags = (lookupNumber(annotation, 'F') ?? 0) | ANNOTATION_FLAGS.readOnly;
   const { context } = annotation;
   // Readers draw a default picture for a stamp without an appearance.
   const appearance = lookupAppearance(annotation) ?? context.formXObject([]);
@@ -66,22 +54,11 @@ export function convertToStamp(annotation: PDFDict, page: PDFPage, log: RemovalL
   annotation.set(PDFName.of('AP'), context.obj({ N: appearance }));
 }
 
-/** Returns the normal appearance for the annotation's current state. */
-export function lookupAppearance(annotation: PDFDict): PDFStream | undefined {
-  const appearances = lookupDict(annotation, 'AP');
-  const stateName = lookupName(annotation, 'AS') ?? 'Off';
-  return lookupStream(appearances, 'N') ?? lookupStream(lookupDict(appearances, 'N'), stateName);
-}
-
-export function isPopup(annotation: PDFDict): boolean {
-  return lookupName(annotation, 'Subtype') === 'Popup';
-}
-
 /** Takes a widget out of the form, and with it each field that has no other widget. */
 function detachWidget(widget: PDFDict, { doc }: PDFPage): void {
-  const form = lookupDict(doc.catalog, 'AcroForm');
+  const form = lookupForm(doc);
   // XFA holds a second copy of every value.
-  deleteEntries(form, ['XFA']);
+  deleteXfa(doc);
   const detachedFields = new Set([widget]);
   for (const field of detachedFields) {
     const isField = (item: PDFObject | undefined): boolean => item === field;

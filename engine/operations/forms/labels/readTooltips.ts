@@ -2,9 +2,9 @@ import type { PDFDocument } from '@cantoo/pdf-lib';
 import { once } from 'es-toolkit';
 
 import { tidyFieldName } from '../../../../src/core/forms/fieldNames';
+import { lookupForm } from '../../../pdf/acroForm';
 import { lookupText } from '../../../pdf/lookups';
 import { isToggle, type Field } from '../Field';
-import { lookupForm } from '../readFields';
 import { readXfaCaptions, toXfaPath } from './readXfaCaptions';
 
 // Editors copy the field's name into /TU, as in "f1_01[0]", "zipCode" or "Check Box 3".

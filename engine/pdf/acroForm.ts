@@ -1,0 +1,22 @@
+import { PDFBool, type PDFDict, type PDFDocument } from '@cantoo/pdf-lib';
+
+import { deleteEntries } from './deleteEntries';
+import { lookupDict, lookupValue } from './lookups';
+
+export function lookupForm(document: PDFDocument): PDFDict | undefined {
+  return lookupDict(document.catalog, 'AcroForm');
+}
+
+/** Whether the file leaves it to the reader to draw every field. */
+export function needsAppearances(document: PDFDocument): boolean {
+  return lookupValue(lookupForm(document), 'NeedAppearances') === PDFBool.True;
+}
+
+export function hasXfa(document: PDFDocument): boolean {
+  return lookupValue(lookupForm(document), 'XFA') !== undefined;
+}
+
+export function deleteXfa(document: PDFDocument): void {
+  deleteEntries(lookupForm(document), ['XFA']);
+  deleteEntries(document.catalog, ['NeedsRendering']);
+}
