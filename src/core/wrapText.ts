@@ -3,7 +3,7 @@ const LINE_BREAK_PATTERN = /\r\n|[\n\r\u2028\u2029]/;
 const WORD_PATTERN = /[\u2e80-\u9fff][、。，]? *|[^ \u2e80-\u9fff-]+-* *|[ -]+/g;
 const CHARACTER_PATTERN = /\P{M}\p{M}*|\p{M}+/gu;
 
-export function splitLines(text: string): string[] {
+function splitLines(text: string): string[] {
   return text.split(LINE_BREAK_PATTERN);
 }
 

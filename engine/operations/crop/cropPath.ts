@@ -27,8 +27,8 @@ interface Segment {
 type OutcodeFunction = (points: Point[]) => number;
 
 /**
- * Removes the subpaths outside `box`, and straightens the detours of the others. Neither changes a
- * fill or a clip inside `box`. `path` ends with its painting operation.
+ * Removes the subpaths outside `box`, and collapses the outside segments of the others. Neither
+ * changes a fill or a clip inside `box`. `path` ends with its painting operation.
  */
 export function cropPath(
   editor: ContentEditor,
@@ -42,7 +42,7 @@ export function cropPath(
   let keptCount = 0;
   for (const subpath of subpaths) {
     if (getOutcode(subpath.flatMap(({ points }) => points)) === 0) {
-      straightenDetours(editor, subpath, getOutcode);
+      collapseOutsideSegments(editor, subpath, getOutcode);
       keptCount += 1;
     } else {
       subpath.forEach(({ operation }) => editor.removeOperation(operation));
@@ -115,21 +115,21 @@ function getPoints(operation: ContentOperation): Point[] {
 }
 
 /** Replaces each sequence of segments that stays beyond one side of the box with one line. */
-function straightenDetours(
+function collapseOutsideSegments(
   editor: ContentEditor,
   [firstSegment, ...segments]: Segment[],
   getOutcode: OutcodeFunction,
 ): void {
   const startPoint = firstSegment.points[firstSegment.points.length - 1];
   let previous = { operation: firstSegment.operation, endPoint: startPoint };
-  let detourOutcode = 0;
+  let sequenceOutcode = 0;
   for (const { operation, points } of segments) {
     const endPoint = points.at(-1) ?? startPoint;
     const outcode = operation.operator === 'h' ? 0 : getOutcode([previous.endPoint, ...points]);
-    if ((outcode & detourOutcode) === 0) {
-      detourOutcode = outcode;
+    if ((outcode & sequenceOutcode) === 0) {
+      sequenceOutcode = outcode;
     } else {
-      detourOutcode &= outcode;
+      sequenceOutcode &= outcode;
       editor.removeOperation(previous.operation);
       editor.replaceOperation(operation, `${formatNumbers(endPoint.x, endPoint.y)} l`);
     }

@@ -12,7 +12,7 @@ import {
   isToggle,
   type Field,
 } from './Field';
-import { chooseLabel, tidyLabel } from './labels/chooseLabel';
+import { chooseLabel, normalizeLabel } from './labels/chooseLabel';
 import { getStandaloneLabel, type PrintedText } from './labels/findPrintedTexts';
 import { readFieldFormat } from './readFieldFormat';
 import { listOnStates, readFieldValue, readOptions } from './readFieldValue';
@@ -68,7 +68,7 @@ function labelGroupOptions(field: Field, { locations, printedTexts }: FieldSourc
   const widgetValues = listOnStates(field).map((state) => state.decodeText());
   const buttons = readOptions(field).map((option) => {
     const widget = field.widgets[widgetValues.indexOf(option.value)];
-    const printedLabel = tidyLabel(printedTexts.get(widget)?.label ?? option.label);
+    const printedLabel = normalizeLabel(printedTexts.get(widget)?.label ?? option.label);
     return { ...option, printedLabel, location: locations.get(widget) ?? null };
   });
   const areDistinct = new Set(buttons.map((button) => button.printedLabel)).size === buttons.length;

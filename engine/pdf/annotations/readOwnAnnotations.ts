@@ -5,6 +5,7 @@ import { formatHexColor } from '../../../src/core/colors';
 import { annotationSchema, type Annotation } from '../../../src/core/entities/Annotation';
 import { transformPoint, transformRect } from '../../../src/core/geometry/matrix';
 import { getPdfToViewMatrix, type PageGeometry } from '../../../src/core/geometry/pageGeometry';
+import { getDistance, interpolatePoints } from '../../../src/core/geometry/quadrilateral';
 import {
   getBoundingRect,
   getCenter,
@@ -109,9 +110,9 @@ function readQuadrilateral(dict: PDFDict, geometry: PageGeometry): object | unde
     return undefined;
   }
   const [topStart, topEnd, bottomStart, bottomEnd] = corners;
-  const start = { x: (topStart.x + bottomStart.x) / 2, y: (topStart.y + bottomStart.y) / 2 };
-  const end = { x: (topEnd.x + bottomEnd.x) / 2, y: (topEnd.y + bottomEnd.y) / 2 };
-  return createLine([start, end], 2 * Math.hypot(topStart.x - start.x, topStart.y - start.y));
+  const start = interpolatePoints(topStart, bottomStart, 1 / 2);
+  const end = interpolatePoints(topEnd, bottomEnd, 1 / 2);
+  return createLine([start, end], getDistance(topStart, bottomStart));
 }
 
 /** Fits the rotated content into /Rect, as a reader does with the appearance. */

@@ -60,7 +60,7 @@ export function renderWithPoppler(
 }
 
 /** Returns the share of colour samples that visibly differ, and 1 for images of different sizes. */
-export function getDifferenceRatio(expected: PageImage, actual: PageImage): number {
+function getDifferenceRatio(expected: PageImage, actual: PageImage): number {
   if (expected.width !== actual.width || expected.height !== actual.height) {
     return 1;
   }

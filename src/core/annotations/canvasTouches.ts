@@ -1,3 +1,4 @@
+import { getDistance } from '../geometry/quadrilateral';
 /** What touches do on the page canvas. These functions run on the UI thread. */
 import { containsPoint, getCenter, toBoxPoint, type RotatedBox } from '../geometry/rotatedBox';
 import type { Point } from '../geometry/shapes';
@@ -37,11 +38,6 @@ export interface TouchState {
   draggedBox: IdentifiedBox | undefined;
   /** Once a stylus has been used, only it draws. */
   hasUsedStylus: boolean;
-}
-
-function getDistance(from: Point, to: Point): number {
-  'worklet';
-  return Math.hypot(to.x - from.x, to.y - from.y);
 }
 
 function getMidpoint([first, second = first]: Point[]): Point {

@@ -1,6 +1,7 @@
 import { meanBy, minBy } from 'es-toolkit';
 
 import type { Stroke } from '../entities/Annotation';
+import { getRectCenter } from '../geometry/rectOverlap';
 import type { Rect } from '../geometry/shapes';
 import { uniteRects } from '../geometry/uniteRects';
 import type { TextLine } from '../operations/listTextLines';
@@ -37,7 +38,7 @@ function snapToHorizontalLine(points: StrokePoint[], lines: Rect[][]): StrokeSha
   const bounds = getPointBounds(points, 0);
   const right = bounds.x + bounds.width;
   const meanY = meanBy(points, ([, y]) => y);
-  const getDistance = (word: Rect): number => Math.abs(getCenterY(word) - meanY);
+  const getDistance = (word: Rect): number => Math.abs(getRectCenter(word).y - meanY);
   const crossedWords = lines
     .filter((words) => isHorizontal(uniteRects(words)))
     .flat()
@@ -52,15 +53,16 @@ function snapToHorizontalLine(points: StrokePoint[], lines: Rect[][]): StrokeSha
   }
   const band = uniteRects(
     crossedWords.filter(
-      (word) => Math.abs(getCenterY(word) - getCenterY(nearestWord)) < nearestWord.height / 3,
+      (word) =>
+        Math.abs(getRectCenter(word).y - getRectCenter(nearestWord).y) < nearestWord.height / 3,
     ),
   );
   const maxExtension = band.height * MAX_WORD_EXTENSION;
   const bandRight = band.x + band.width;
   return {
     points: [
-      [bounds.x - band.x > maxExtension ? bounds.x : band.x, getCenterY(band)],
-      [bandRight - right > maxExtension ? right : bandRight, getCenterY(band)],
+      [bounds.x - band.x > maxExtension ? bounds.x : band.x, getRectCenter(band).y],
+      [bandRight - right > maxExtension ? right : bandRight, getRectCenter(band).y],
     ],
     width: band.height,
   };
@@ -68,10 +70,6 @@ function snapToHorizontalLine(points: StrokePoint[], lines: Rect[][]): StrokeSha
 
 function isHorizontal({ width, height }: Rect): boolean {
   return width >= height;
-}
-
-function getCenterY({ y, height }: Rect): number {
-  return y + height / 2;
 }
 
 function transposePoint([x, y]: StrokePoint): StrokePoint {

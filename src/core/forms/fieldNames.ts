@@ -15,7 +15,7 @@ export function separateWords(identifier: string): string {
 }
 
 /** Returns the innermost part of a field's name that has a meaning, in words, or '' if none has. */
-export function tidyFieldName(fieldName: string): string {
+export function humanizeFieldName(fieldName: string): string {
   for (const partialName of fieldName.split('.').reverse()) {
     const words = separateWords(partialName).split(' ');
     const text = words.filter((word) => !GENERIC_WORD_PATTERN.test(word)).join(' ');

@@ -6,6 +6,7 @@
  * - PDF space is the page's default user space: before /Rotate and /UserUnit, with y pointing up.
  */
 import { invertMatrix, type Matrix } from './matrix';
+import { normalizeDegrees } from './rotatedBox';
 import type { Rect, Size } from './shapes';
 
 const ROTATIONS = [0, 90, 180, 270] as const;
@@ -22,8 +23,7 @@ export interface PageGeometry {
 
 /** Maps any multiple of 90 into 0-270. Readers ignore every other angle. */
 export function normalizeRotation(degrees: number): Rotation {
-  const positiveDegrees = ((degrees % 360) + 360) % 360;
-  return ROTATIONS.find((rotation) => rotation === positiveDegrees) ?? 0;
+  return ROTATIONS.find((rotation) => rotation === normalizeDegrees(degrees)) ?? 0;
 }
 
 export function getViewSize({ visibleBox, rotation, userUnit }: PageGeometry): Size {

@@ -15,6 +15,7 @@ export function mapCorners<Input, Output>(
 }
 
 export function getDistance(start: Point, end: Point): number {
+  'worklet';
   return Math.hypot(end.x - start.x, end.y - start.y);
 }
 

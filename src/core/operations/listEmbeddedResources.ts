@@ -45,7 +45,6 @@ export const listEmbeddedResources = defineOperation({
   }),
 });
 
-export type ResourceError = z.infer<typeof resourceErrorSchema>;
 export type EmbeddedImage = z.infer<typeof embeddedImageSchema>;
 export type Attachment = z.infer<typeof attachmentSchema>;
 export type EmbeddedResources = z.infer<typeof listEmbeddedResources.resultSchema>;

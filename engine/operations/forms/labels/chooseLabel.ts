@@ -1,5 +1,5 @@
 import type { FormField } from '../../../../src/core/entities/FormField';
-import { tidyFieldName } from '../../../../src/core/forms/fieldNames';
+import { humanizeFieldName } from '../../../../src/core/forms/fieldNames';
 
 const MAX_UNSPLIT_LENGTH = 160;
 const MAX_TEXT_LENGTH = 3000;
@@ -22,8 +22,8 @@ export function chooseLabel({
   tooltip,
   printedLabel,
 }: LabelSources): Pick<FormField, 'label' | 'instructions'> {
-  const readableName = tidyFieldName(name);
-  const text = tidyLabel(tooltip ?? printedLabel ?? readableName);
+  const readableName = humanizeFieldName(name);
+  const text = normalizeLabel(tooltip ?? printedLabel ?? readableName);
 
   // Acrobat derives tooltips such as "HOME" from the page, where the name is "Telephone_Home".
   if (VAGUE_LABEL_PATTERN.test(text) && readableName !== '') {
@@ -46,7 +46,7 @@ export function chooseLabel({
 }
 
 /** Removes what authors add for screen readers: "Page 1. Z I P code. " gives "ZIP code". */
-export function tidyLabel(text: string): string {
+export function normalizeLabel(text: string): string {
   return text
     .slice(-MAX_TEXT_LENGTH)
     .replace(/\s+/g, ' ')

@@ -1,6 +1,7 @@
 import { compact } from 'es-toolkit';
 
 import { isOnSameRow } from '../../../../src/core/forms/sortInReadingOrder';
+import { getRectCenter } from '../../../../src/core/geometry/rectOverlap';
 import type { Rect } from '../../../../src/core/geometry/shapes';
 import type { PageWord } from '../../../pdf/pdfium/readPageWords';
 import { groupIntoPhrases, type Phrase } from './groupIntoPhrases';
@@ -69,10 +70,11 @@ export function getStandaloneLabel({ label, question }: PrintedText): string | u
 function hasCaptionsBelow(phrases: Phrase[], targets: LabelTarget[]): boolean {
   const textTargets = targets.filter(({ isToggle }) => !isToggle);
   const targetsWithCaptionBelow = textTargets.filter(({ rect }) => {
-    const below = findCheapest(phrases, MAX_LABEL_COST, ({ box }) => getBelowCost(box, rect));
+    const below = findMinCostPhrase(phrases, MAX_LABEL_COST, ({ box }) => getBelowCost(box, rect));
     const maxAboveCost = below && getBelowCost(below.box, rect) + 2;
     return (
-      maxAboveCost && !findCheapest(phrases, maxAboveCost, ({ box }) => getAboveCost(box, rect))
+      maxAboveCost &&
+      !findMinCostPhrase(phrases, maxAboveCost, ({ box }) => getAboveCost(box, rect))
     );
   });
   return targetsWithCaptionBelow.length > textTargets.length / 2;
@@ -82,9 +84,9 @@ function findLabel(
   { rect, isToggle, hasReadableName }: LabelTarget,
   page: PageLayout,
 ): Phrase | undefined {
-  const { rowStart, columnStart } = findNeighbourEdges(rect, page.targets);
+  const { rowStart, columnStart } = findNeighborEdges(rect, page.targets);
   const maxCost = hasReadableName && !isToggle ? MAX_ADJACENT_COST : MAX_LABEL_COST;
-  return findCheapest(page.phrases, maxCost, ({ text, box, fontSize }) => {
+  return findMinCostPhrase(page.phrases, maxCost, ({ text, box, fontSize }) => {
     const isTitle = hasReadableName && fontSize > MAX_CAPTION_FONT_SIZE_PT;
     const leftCost = box.x < rowStart ? Infinity : getLeftCost(box, rect);
     const aboveCost =
@@ -100,14 +102,14 @@ function findLabel(
 }
 
 /** Text beyond the previous widget of the row or of the column belongs to that widget. */
-function findNeighbourEdges(
+function findNeighborEdges(
   rect: Rect,
   targets: LabelTarget[],
 ): { rowStart: number; columnStart: number } {
   let rowStart = -Infinity;
   let columnStart = -Infinity;
   for (const { rect: other } of targets) {
-    const [centerX, centerY] = [other.x + other.width / 2, other.y + other.height / 2];
+    const { x: centerX, y: centerY } = getRectCenter(other);
     if (other.x < rect.x && isOnSameRow(other, rect)) {
       rowStart = Math.max(rowStart, centerX);
     } else if (centerY < rect.y && centerX > rect.x && centerX < rect.x + rect.width) {
@@ -128,43 +130,45 @@ function findCellLabel(rect: Rect, { phrases, targets }: PageLayout): string | u
   if (!isCell || !hasRow) {
     return undefined;
   }
-  const rowHeader = findCheapest(phrases, Infinity, ({ box }) => getLeftCost(box, rect));
+  const rowHeader = findMinCostPhrase(phrases, Infinity, ({ box }) => getLeftCost(box, rect));
   const narrowPhrases = phrases.filter(
     ({ box }) => box.width < rect.width + MAX_HEADING_OUTDENT_PT,
   );
-  const columnHeader = findCheapest(narrowPhrases, Infinity, ({ box }) => getAboveCost(box, rect));
+  const columnHeader = findMinCostPhrase(narrowPhrases, Infinity, ({ box }) =>
+    getAboveCost(box, rect),
+  );
   return columnHeader && compact([rowHeader?.text, columnHeader.text]).join(' – ');
 }
 
 function findQuestion(phrases: Phrase[], rect: Rect): Phrase | undefined {
   const widenedRect = { ...rect, width: rect.width * 2 };
-  return findCheapest(phrases, MAX_LABEL_COST, ({ box }) =>
+  return findMinCostPhrase(phrases, MAX_LABEL_COST, ({ box }) =>
     Math.min(getLeftCost(box, rect), getAboveCost(box, widenedRect)),
   );
 }
 
 function findHeading(headings: Phrase[], rect: Rect, label?: Phrase): Phrase | undefined {
   const left = Math.min(rect.x, label?.box.x ?? rect.x) - MAX_HEADING_OUTDENT_PT;
-  return findCheapest(headings, MAX_HEADING_GAP_PT, ({ box, fontSize }) => {
+  return findMinCostPhrase(headings, MAX_HEADING_GAP_PT, ({ box, fontSize }) => {
     const isInColumn = box.x + box.width > left && box.x < rect.x + rect.width;
-    const isAbove = box.y + box.height / 2 < rect.y;
+    const isAbove = getRectCenter(box).y < rect.y;
     return isInColumn && isAbove && fontSize >= (label?.fontSize ?? 0) ? rect.y - box.y : Infinity;
   });
 }
 
-function findCheapest(
+function findMinCostPhrase(
   phrases: Phrase[],
   maxCost: number,
   getCost: (phrase: Phrase) => number,
 ): Phrase | undefined {
-  let cheapestPhrase: Phrase | undefined;
-  let lowestCost = maxCost;
+  let minCostPhrase: Phrase | undefined;
+  let minCost = maxCost;
   for (const phrase of phrases) {
     const cost = getCost(phrase);
-    if (cost < lowestCost) {
-      cheapestPhrase = phrase;
-      lowestCost = cost;
+    if (cost < minCost) {
+      minCostPhrase = phrase;
+      minCost = cost;
     }
   }
-  return cheapestPhrase;
+  return minCostPhrase;
 }

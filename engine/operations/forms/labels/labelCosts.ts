@@ -1,5 +1,6 @@
 /** A cost is a weighted distance in points between printed text (`box`) and a widget (`rect`). */
 import { isOnSameRow } from '../../../../src/core/forms/sortInReadingOrder';
+import { getRectCenter } from '../../../../src/core/geometry/rectOverlap';
 import type { Rect } from '../../../../src/core/geometry/shapes';
 
 export const MAX_LEFT_COST = 9;
@@ -26,13 +27,13 @@ export function getRightCost(box: Rect, rect: Rect): number {
 
 /** Includes a caption that is printed inside the upper half of the widget. */
 export function getAboveCost(box: Rect, rect: Rect): number {
-  const isAbove = box.y + box.height / 2 < rect.y + rect.height / 2;
+  const isAbove = getRectCenter(box).y < getRectCenter(rect).y;
   const gap = Math.max(0, rect.y - (box.y + box.height));
   return isAbove ? gap + getMisalignmentCost(box, rect) : Infinity;
 }
 
 export function getBelowCost(box: Rect, rect: Rect): number {
-  const isBelow = box.y + box.height / 2 >= rect.y + rect.height / 2;
+  const isBelow = getRectCenter(box).y >= getRectCenter(rect).y;
   const gap = Math.max(0, box.y - (rect.y + rect.height));
   return isBelow && gap <= MAX_BELOW_GAP_PT ? gap + getMisalignmentCost(box, rect) : Infinity;
 }
@@ -43,6 +44,6 @@ function getMisalignmentCost(box: Rect, rect: Rect): number {
     return Infinity;
   }
   const edgeOffset = Math.abs(box.x - rect.x);
-  const centerOffset = Math.abs(box.x + box.width / 2 - (rect.x + rect.width / 2));
+  const centerOffset = Math.abs(getRectCenter(box).x - getRectCenter(rect).x);
   return Math.min(edgeOffset, centerOffset) * MISALIGNMENT_WEIGHT;
 }

@@ -2,7 +2,7 @@ import type { PDFDict, PDFDocument } from '@cantoo/pdf-lib';
 import { groupBy } from 'es-toolkit';
 
 import type { FieldLocation } from '../../../../src/core/entities/FormField';
-import { tidyFieldName } from '../../../../src/core/forms/fieldNames';
+import { humanizeFieldName } from '../../../../src/core/forms/fieldNames';
 import { getPageGeometry } from '../../../pdf/getPageGeometry';
 import { openWithPdfium } from '../../../pdf/pdfium/openWithPdfium';
 import { readPageWords } from '../../../pdf/pdfium/readPageWords';
@@ -18,7 +18,10 @@ export async function readPrintedTexts(
   context: OperationContext,
 ): Promise<Map<PDFDict, PrintedText>> {
   const targets = fields.flatMap((field) => {
-    const traits = { isToggle: isToggle(field), hasReadableName: tidyFieldName(field.name) !== '' };
+    const traits = {
+      isToggle: isToggle(field),
+      hasReadableName: humanizeFieldName(field.name) !== '',
+    };
     return field.widgets.flatMap((widget) => {
       const location = locations.get(widget);
       return location ? { ...location, ...traits, widget } : [];

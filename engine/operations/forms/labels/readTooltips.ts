@@ -1,7 +1,7 @@
 import type { PDFDocument } from '@cantoo/pdf-lib';
 import { once } from 'es-toolkit';
 
-import { tidyFieldName } from '../../../../src/core/forms/fieldNames';
+import { humanizeFieldName } from '../../../../src/core/forms/fieldNames';
 import { lookupForm } from '../../../pdf/acroForm';
 import { lookupText } from '../../../pdf/lookups';
 import { isToggle, type Field } from '../Field';
@@ -30,5 +30,5 @@ function readOwnTooltip(field: Field): string {
     isToggle(field) && field.widgets.length > 1 ? field.dicts : [...field.dicts, ...field.widgets];
   const tooltip = dicts.map((dict) => lookupText(dict, 'TU')?.trim()).find(Boolean) ?? '';
   const isName = IDENTIFIER_PATTERN.test(tooltip) || PLACEHOLDER_PATTERN.test(tooltip);
-  return isName ? tidyFieldName(tooltip) : tooltip;
+  return isName ? humanizeFieldName(tooltip) : tooltip;
 }

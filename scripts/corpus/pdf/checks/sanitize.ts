@@ -36,7 +36,7 @@ export const check: PdfCheck = {
         fieldCount + outlineItemCount === 0 ||
         isEqual(readKeptFeatures(output), readKeptFeatures(source));
       return [
-        ...findLeftovers(dump),
+        ...findRemainingData(dump),
         ...findings.map(({ type }) => `a second run finds ${type}`),
         ...(entry.file.startsWith('layers')
           ? await compareWithoutLayers(input)
@@ -78,7 +78,7 @@ async function compareWithoutLayers({
   return isEqual(actual.outputFiles, expected.outputFiles) ? [] : ['the pages differ'];
 }
 
-function findLeftovers(dump: string): string[] {
+function findRemainingData(dump: string): string[] {
   const dictionaries = dump.replace(STREAM_DATA_PATTERN, '\n');
   const matches = [
     ...Object.values(DICTIONARY_PATTERNS).map((pattern) => pattern.exec(dictionaries)),
