@@ -92,12 +92,17 @@ for (const angle of [0, 90, 180, 270]) {
 }
 
 for (const text of ['Łukasz Петров', '₹', '山田太郎です', 'مرحبا بالعالم']) {
-  test(`keeps and draws the text "${text}"`, { tag: '@webkit' }, async ({ engine }) => {
+  test(`stores the text "${text}"`, async ({ engine }) => {
+    const output = await annotate(engine, [await createTextPdf([''])], [createText({ text })]);
+
+    expect(await readWithPdfjs(output)).toMatchObject([{ contentsObj: { str: text } }]);
+  });
+
+  test(`draws the text "${text}"`, { tag: '@webkit' }, async ({ engine }) => {
     const annotations = [createText({ text })];
 
     const output = await annotate(engine, [await createTextPdf([''])], annotations);
 
-    expect(await readWithPdfjs(output)).toMatchObject([{ contentsObj: { str: text } }]);
     expect(await compareWithPreview(engine, output, annotations)).toBe(0);
   });
 }

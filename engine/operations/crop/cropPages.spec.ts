@@ -1,22 +1,19 @@
-import { PDFDocument } from '@cantoo/pdf-lib';
-import { createCanvas } from '@napi-rs/canvas';
 import fc from 'fast-check';
 
 import { cropPages } from '../../../src/core/operations/cropPages';
 import { readPageSizes } from '../../../src/core/operations/readPageSizes';
-import type { EngineHarness, TestFile } from '../../../test/engine/EngineHarness';
+import type { TestFile } from '../../../test/engine/EngineHarness';
 import { expect, test } from '../../../test/engine/engineTest';
+import { keepLeftHalf } from '../../../test/engine/keepLeftHalf';
 import {
   createContentPdf,
   toFormSyntax,
   toTextSyntax,
 } from '../../../test/fixtures/createContentPdf';
-import { createImagePdf, toImageSyntax } from '../../../test/fixtures/createImagePdf';
 import { toStreamSyntax } from '../../../test/fixtures/createRawPdf';
-import { createSolidJpeg } from '../../../test/fixtures/createSolidJpeg';
 import { createTextPdf } from '../../../test/fixtures/createTextPdf';
 import { dumpObjects } from '../../../test/readers/dumpObjects';
-import { countDarkPixels, getPixel } from '../../../test/readers/images';
+import { countDarkPixels } from '../../../test/readers/images';
 import { readPages, readPageTexts, renderWithPdfjs } from '../../../test/readers/pdfjs';
 
 const KEPT_AND_SECRET = toTextSyntax('Kept', 10, 100) + toTextSyntax('Secret', 120, 100);
@@ -25,18 +22,6 @@ const JAPANESE_FONT = `<</Type /Font /Subtype /Type0 /BaseFont /HeiseiMin-W3 /En
   /DescendantFonts [<</Type /Font /Subtype /CIDFontType0 /BaseFont /HeiseiMin-W3 /W [1 95 500]
   /FontDescriptor <</Type /FontDescriptor /FontName /HeiseiMin-W3 /Flags 6 /Ascent 880 /Descent -120>>
   /CIDSystemInfo <</Registry (Adobe) /Ordering (Japan1) /Supplement 2>>>>]>>`;
-
-async function keepLeftHalf(engine: EngineHarness, file: TestFile) {
-  const { outputFiles, result } = await engine.run(cropPages, [file], { margins: { right: 100 } });
-  return { ...outputFiles[0], ...result };
-}
-
-/** What someone does to see whether the cropped-away content is still there. */
-async function restoreMediaBox(file: TestFile): Promise<TestFile> {
-  const document = await PDFDocument.load(file.bytes);
-  document.getPage(0).setMediaBox(0, 0, 200, 200);
-  return { name: file.name, bytes: await document.save() };
-}
 
 async function readViewportSizes(file: TestFile) {
   const viewports = (await readPages(file)).map((page) => page.getViewport({ scale: 1 }));
@@ -226,53 +211,6 @@ test('shows the sliver of a cut line without keeping its text', async ({ engine 
   expect(await readPageTexts(outputFiles[0])).toEqual(['']);
   expect(countDarkPixels(await renderWithPdfjs(outputFiles[0]))).toBeGreaterThan(200);
 });
-
-test('blanks the outside pixels of a JPEG scan', { tag: '@webkit' }, async ({ engine }) => {
-  const blackJpeg = createCanvas(200, 200).toBuffer('image/jpeg').toString('latin1');
-  const entries = `/Subtype /Image /Width 200 /Height 200 /ColorSpace /DeviceRGB
-    /BitsPerComponent 8 /Filter /DCTDecode`;
-  const file = createContentPdf('0 200 -200 0 200 0 cm /X Do', {
-    resources: '/XObject <</X 5 0 R>>',
-    objects: { 5: toStreamSyntax(blackJpeg, entries) },
-  });
-
-  const output = await keepLeftHalf(engine, file);
-
-  const image = await renderWithPdfjs(await restoreMediaBox(output));
-  // The 100 kept columns, and a copy of the last one.
-  expect([countDarkPixels(image), getPixel(image, 50, 50)]).toEqual([20_200, [0, 0, 0, 255]]);
-});
-
-const NON_RGB_IMAGES = {
-  CMYK: { entries: '/ColorSpace /DeviceCMYK', components: [200, 40, 120, 60] },
-  'inverted CMYK': {
-    entries: '/ColorSpace /DeviceCMYK /Decode [1 0 1 0 1 0 1 0]',
-    components: [55, 215, 135, 195],
-  },
-  Lab: {
-    entries: '/ColorSpace [/Lab <</WhitePoint [0.96 1 0.82] /Range [-50 50 -50 50]>>]',
-    components: [150, 220, 60],
-  },
-};
-
-for (const [description, { entries, components }] of Object.entries(NON_RGB_IMAGES)) {
-  const jpegEntries = `${entries} /BitsPerComponent 8 /Filter /DCTDecode`;
-  const file = createImagePdf([toImageSyntax(8, 8, jpegEntries, createSolidJpeg(components))]);
-
-  test(`keeps the colour of a cut JPEG in ${description}`, async ({ engine }) => {
-    const output = await keepLeftHalf(engine, file);
-
-    const expectedColor = getPixel(await renderWithPdfjs(file), 50, 50);
-    expect(getPixel(await renderWithPdfjs(output), 50, 50)).toEqual(expectedColor);
-  });
-
-  test(`blanks the outside pixels of a JPEG in ${description}`, async ({ engine }) => {
-    const output = await keepLeftHalf(engine, file);
-
-    const image = await renderWithPdfjs(await restoreMediaBox(output));
-    expect(getPixel(image, 190, 50)).not.toEqual(getPixel(image, 50, 50));
-  });
-}
 
 test('rasterizes a page whose cut text has no widths, with a text layer', async ({ engine }) => {
   const content = 'BT /F1 20 Tf 60 100 Td <516c958b79d85bc6> Tj ET';

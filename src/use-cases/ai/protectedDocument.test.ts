@@ -35,13 +35,21 @@ it('stores nothing of its chat, summary or translation', async () => {
   expect(await readStoredText(runtime.services)).not.toMatch(/diagnosis|narcolepsy/);
 });
 
+const SUMMARY = { title: 'Summary', format: 'markdown', languageCode: null, sections: [] };
+
 it('protects a saved result with the password of its source', async () => {
   const { runtime, documentId } = await startWithUnlockedDocument();
-  const result = { title: 'Summary', format: 'markdown', languageCode: null, sections: [] };
 
-  const { id, encrypted } = await saveResultAsPdf(runtime, documentId, result);
+  const { id, encrypted } = await saveResultAsPdf(runtime, documentId, SUMMARY);
 
   expect(encrypted).toBe(true);
   await expect(unlockDocument(runtime, id, 'user')).resolves.toBeUndefined();
+});
+
+it('leaves no unprotected copy of a saved result in the cache', async () => {
+  const { runtime, documentId } = await startWithUnlockedDocument();
+
+  await saveResultAsPdf(runtime, documentId, SUMMARY);
+
   expect(runtime.services.fileStore.listUris().filter((uri) => /cache/.test(uri))).toEqual([]);
 });
