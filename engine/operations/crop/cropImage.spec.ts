@@ -1,6 +1,5 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
 import { createCanvas } from '@napi-rs/canvas';
-import fc from 'fast-check';
 
 import type { TestFile } from '../../../test/engine/EngineHarness';
 import { expect, test } from '../../../test/engine/engineTest';
@@ -8,9 +7,9 @@ import { keepLeftHalf } from '../../../test/engine/keepLeftHalf';
 import { createContentPdf } from '../../../test/fixtures/createContentPdf';
 import { createImagePdf, toImageSyntax } from '../../../test/fixtures/createImagePdf';
 import { toStreamSyntax } from '../../../test/fixtures/createRawPdf';
-import { createSolidJpeg } from '../../../test/fixtures/createSolidJpeg';
 import { countDarkPixels, getPixel } from '../../../test/readers/images';
 import { renderWithPdfjs } from '../../../test/readers/pdfjs';
+import { encodeUntransformedJpeg } from '../../image/encodeUntransformedJpeg';
 
 /** What someone does to see whether the cropped-away content is still there. */
 async function restoreMediaBox(file: TestFile): Promise<TestFile> {
@@ -48,20 +47,25 @@ const NON_RGB_IMAGES = {
 };
 
 for (const [description, { entries, components }] of Object.entries(NON_RGB_IMAGES)) {
+  const samples = Buffer.alloc(32 * 8 * components.length, Buffer.from(components));
+  const layout = { width: 32, height: 8, channelCount: components.length, bitsPerComponent: 8 };
+  const jpeg = encodeUntransformedJpeg({ ...layout, samples });
   const jpegEntries = `${entries} /BitsPerComponent 8 /Filter /DCTDecode`;
-  const file = createImagePdf([toImageSyntax(8, 8, jpegEntries, createSolidJpeg(components))]);
+  const file = createImagePdf([toImageSyntax(32, 8, jpegEntries, jpeg)]);
 
   test(`keeps the colour of a cut JPEG in ${description}`, async ({ engine }) => {
     const output = await keepLeftHalf(engine, file);
 
-    const expectedColor = getPixel(await renderWithPdfjs(file), 50, 50);
-    expect(getPixel(await renderWithPdfjs(output), 50, 50)).toEqual(expectedColor);
+    const expectedColor = getPixel(await renderWithPdfjs(file), 20, 50);
+    expect(getPixel(await renderWithPdfjs(output), 20, 50)).toEqual(expectedColor);
   });
 
   test(`blanks the outside pixels of a JPEG in ${description}`, async ({ engine }) => {
     const output = await keepLeftHalf(engine, file);
 
     const image = await renderWithPdfjs(await restoreMediaBox(output));
-    expect(getPixel(image, 190, 50)).not.toEqual(getPixel(image, 50, 50));
+    const [keptColor, outsideColor] = [getPixel(image, 20, 50), getPixel(image, 190, 50)];
+    const differences = keptColor.map((sample, index) => Math.abs(sample - outsideColor[index]));
+    expect(Math.max(...differences)).toBeGreaterThan(30);
   });
 }

@@ -5,6 +5,7 @@ import { AppError } from '../../../src/core/AppError';
 import type { Matrix } from '../../../src/core/geometry/matrix';
 import type { Rect } from '../../../src/core/geometry/shapes';
 import { MAX_CANVAS_PIXELS } from '../../../src/core/limits';
+import { encodeUntransformedJpeg } from '../../image/encodeUntransformedJpeg';
 import { decodeStream } from '../../pdf/decodeStream';
 import { decodeImageStream, findSizeError } from '../../pdf/images/decodeImageStream';
 import { deflateRaster } from '../../pdf/images/deflateRaster';
@@ -73,22 +74,22 @@ async function blankImage(
   context: OperationContext,
 ): Promise<PDFRawStream> {
   if (isNonRgbJpeg(image)) {
-    return blankSamples(image, await decodeJpegSamples(image, context), spans);
+    return blankNonRgbJpeg(image, spans, context);
   }
   return describeImage(image).codec
     ? blankDecodedPixels(image, spans, isMask, context)
-    : blankSamples(image, decodeStream(image), spans);
+    : blankSamples(image, spans);
 }
 
 /** Loses nothing, whatever the colour space and the bit depth. */
-function blankSamples(image: PDFStream, decodedBytes: Uint8Array, spans: Span[]): PDFRawStream {
+function blankSamples(image: PDFStream, spans: Span[]): PDFRawStream {
   const { dict } = image;
   const { width, height, isStencil } = describeImage(image);
   const bitsPerComponent = isStencil ? 1 : (lookupNumber(dict, 'BitsPerComponent') ?? 1);
   const channelCount = getBitsPerPixel(dict) / bitsPerComponent;
   const layout = { width, height, channelCount, bitsPerComponent };
   const byteCount = getBytesPerRow(layout) * height;
-  const samples = decodedBytes.slice(0, byteCount);
+  const samples = decodeStream(image).slice(0, byteCount);
   if (samples.length !== byteCount) {
     throw new AppError('damagedImage', `image has ${samples.length} of ${byteCount} bytes`);
   }
@@ -110,6 +111,21 @@ function blankSamples(image: PDFStream, decodedBytes: Uint8Array, spans: Span[])
     },
   });
   copyEntries(image, result, SAMPLE_KEYS);
+  return result;
+}
+
+/** Keeps the colour space, so that each reader shows the colours that it showed before. */
+async function blankNonRgbJpeg(
+  image: PDFStream,
+  spans: Span[],
+  context: OperationContext,
+): Promise<PDFRawStream> {
+  const raster = await decodeJpegSamples(image, context);
+  blankRaster(raster, spans, findMostFrequentByte(raster.samples));
+  const pdfContext = image.dict.context;
+  const result = createJpegStream(encodeUntransformedJpeg(raster), raster, pdfContext);
+  result.dict.set(PDFName.of('DecodeParms'), pdfContext.obj({ ColorTransform: 0 }));
+  copyEntries(image, result, ['ColorSpace', 'Decode']);
   return result;
 }
 

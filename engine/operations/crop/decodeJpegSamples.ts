@@ -7,6 +7,7 @@ import { describeImage } from '../../pdf/images/describeImage';
 import { getBitsPerPixel } from '../../pdf/images/getBitsPerPixel';
 import { readJpegLayout, splitJpeg } from '../../pdf/images/jpegSegments';
 import { CHANNEL, packPixels } from '../../pdf/images/packPixels';
+import type { Raster } from '../../pdf/images/Raster';
 import type { RgbaImage } from '../../runtime/ImageCodec';
 import type { OperationContext } from '../../runtime/OperationContext';
 
@@ -16,10 +17,10 @@ const CMYK_COMPONENT_COUNT = 4;
 const FIRST_THREE_COMPONENTS = '{ pop }';
 const FOURTH_COMPONENT_AS_RED = '{ 4 1 roll pop }';
 
-/** Whether the image is a colour JPEG, such as CMYK or Lab, that readers convert to RGB differently. */
+/** Whether the image is a JPEG in colours, such as CMYK or Lab, that readers convert differently. */
 export function isNonRgbJpeg(image: PDFStream): boolean {
-  const { codec, displayColorSpace } = describeImage(image);
-  if (codec !== 'jpeg' || displayColorSpace) {
+  const { codec, displayColorSpace, hasColorKey } = describeImage(image);
+  if (codec !== 'jpeg' || displayColorSpace || hasColorKey) {
     return false;
   }
   const bytes = decodeStreamIfIntact(image);
@@ -35,7 +36,7 @@ export function isNonRgbJpeg(image: PDFStream): boolean {
 export async function decodeJpegSamples(
   image: PDFStream,
   context: OperationContext,
-): Promise<Uint8Array> {
+): Promise<Raster> {
   function decodeInColorSpace(colorSpace: PDFObject): Promise<RgbaImage> {
     const copy = image.clone();
     deleteEntries(copy.dict, ['Decode']);
@@ -45,15 +46,18 @@ export async function decodeJpegSamples(
 
   if (countComponents(image) !== CMYK_COMPONENT_COUNT) {
     const pixels = await decodeInColorSpace(PDFName.of('DeviceRGB'));
-    return packPixels(pixels, [CHANNEL.red, CHANNEL.green, CHANNEL.blue]).samples;
+    return packPixels(pixels, [CHANNEL.red, CHANNEL.green, CHANNEL.blue]);
   }
   const pdfContext = image.dict.context;
-  const { data } = await decodeInColorSpace(createDeviceN(FIRST_THREE_COMPONENTS, pdfContext));
+  const { data, width, height } = await decodeInColorSpace(
+    createDeviceN(FIRST_THREE_COMPONENTS, pdfContext),
+  );
   const fourth = await decodeInColorSpace(createDeviceN(FOURTH_COMPONENT_AS_RED, pdfContext));
   for (let offset = 0; offset < data.length; offset += CMYK_COMPONENT_COUNT) {
     data[offset + CHANNEL.alpha] = fourth.data[offset + CHANNEL.red];
   }
-  return new Uint8Array(data.buffer);
+  const layout = { channelCount: CMYK_COMPONENT_COUNT, bitsPerComponent: BITS_PER_COMPONENT };
+  return { ...layout, width, height, samples: new Uint8Array(data.buffer) };
 }
 
 function countComponents({ dict }: PDFStream): number {
