@@ -124,6 +124,17 @@ test('leaves out text outside the crop box', async ({ exportText }) => {
   expect(await exportText(file, 'txt')).toBe('Visible');
 });
 
+test('leaves out text on a hidden layer', async ({ exportText }) => {
+  const content = `${toTextSyntax('Visible', 20, 50)} /OC /Notes BDC ${toTextSyntax('Hidden', 20, 150)} EMC`;
+  const file = createContentPdf(content, {
+    catalog: '/OCProperties <</OCGs [5 0 R] /D <</OFF [5 0 R]>>>>',
+    resources: '/Properties <</Notes 5 0 R>>',
+    objects: { 5: '<</Type /OCG /Name (Notes)>>' },
+  });
+
+  expect(await exportText(file, 'txt')).toBe('Visible');
+});
+
 test('lists the pages without text', async ({ engine }) => {
   const file = await createTextPdf(['First', '', 'Third']);
 

@@ -1,13 +1,9 @@
 import { AppError } from '../../../../src/core/AppError';
 import { resolvePageIndexes } from '../../../../src/core/pageRanges';
-import { loadPdf } from '../../../pdf/loadPdf';
-import { openWithPdfium } from '../../../pdf/pdfium/openWithPdfium';
 import type { OperationContext } from '../../../runtime/OperationContext';
+import { openVisibleContent } from './openVisibleContent';
 import type { PageContent } from './PageContent';
 import { readLayoutInput } from './readLayoutInput';
-
-// ISO 32000-2, table 22, bit 5.
-const COPY_PERMISSION_FLAG = 1 << 4;
 
 export interface IndexedPage extends PageContent {
   pageIndex: number;
@@ -22,17 +18,11 @@ interface PageSource {
   pageIndexesWithoutText: number[];
 }
 
-/** Throws `ownerPasswordRequired` when the input file withholds the permission to copy. */
 export async function readPages(
   requestedPageIndexes: number[] | undefined,
   context: OperationContext,
 ): Promise<PageSource> {
-  const file = context.getInputFile();
-  const document = await openWithPdfium(file, context);
-  if ((document.pdfium.FPDF_GetDocPermissions(document.handle) & COPY_PERMISSION_FLAG) === 0) {
-    // `loadPdf` decides for every tool, but it parses the whole file.
-    await loadPdf(file, context, 'copy');
-  }
+  const document = await openVisibleContent(context);
   const pageIndexes = resolvePageIndexes(requestedPageIndexes, document.pageCount);
   const pageIndexesWithoutText: number[] = [];
 
