@@ -6,8 +6,10 @@ import { createFolder, moveDocuments } from '../../src/use-cases/folders';
 import { importFont } from '../../src/use-cases/fonts';
 import { addScanPagesFromPhotos } from '../../src/use-cases/scanning/addScanPage';
 import { saveScan } from '../../src/use-cases/scanning/saveScan';
+import { protectTool } from '../../src/use-cases/tools/protectTool';
 import { createBackupFile, restoreBackupFile } from '../backups';
 import { createRawPdf, MINIMAL_OBJECTS } from '../fixtures/createRawPdf';
+import { createProtectedPdf } from '../fixtures/createTextPdf';
 import { importTestFile, startTestRuntime } from '../testRuntime';
 import { describeStorage } from './support/describeStorage';
 import { injectError, injectFullDisk, injectProcessDeath } from './support/faults';
@@ -16,9 +18,9 @@ import {
   createTestLibrary,
   deleteDocument,
   deleteFirstPage,
-  protectDocument,
   revertLastSave,
   runBackgroundOcr,
+  runTool,
   sanitizeDocument,
   splitIntoPages,
 } from './support/testLibrary';
@@ -28,6 +30,7 @@ const NEW_PAGE = 'new, pageCount 1';
 
 let initialDevice;
 let backupFile;
+let protectedFile;
 
 function importPdf(runtime) {
   return importTestFile(runtime, createRawPdf(MINIMAL_OBJECTS));
@@ -41,6 +44,19 @@ function addPhotoToScan(runtime) {
 
 function saveScanDraft(runtime) {
   return saveScan(runtime, { title: 'Scan', folderId: null, pageSize: 'a4' });
+}
+
+/** Runs Protect with a prepared engine output, because deriving AES-256 keys is slow by design. */
+function protectWithPreparedFile(runtime) {
+  const bytes = Buffer.from(protectedFile.bytes);
+  async function execute(job) {
+    const uri = `${job.tempDirectoryUri}protected.pdf`;
+    await runtime.services.fileStore.appendBase64(uri, bytes.toString('base64'));
+    const pdfSummary = { pageCount: 3, encrypted: true, hasDigitalSignature: false };
+    const outputFiles = [{ uri, sizeBytes: bytes.length, pdfSummary }];
+    return protectTool.execute({ ...job, runOperation: async () => ({ outputFiles }) });
+  }
+  return runTool(runtime, { ...protectTool, execute }, { protection: {}, replacesOriginal: true });
 }
 
 function restoreTwoDocuments(runtime) {
@@ -63,6 +79,7 @@ async function createBackupOfTwoDocuments() {
 }
 
 beforeAll(async () => {
+  protectedFile = await createProtectedPdf(['1', '2', '3']);
   backupFile = await createBackupOfTwoDocuments();
   const { device, runtime } = await createTestLibrary();
   await addPhotoToScan(runtime);
@@ -78,7 +95,7 @@ describe.each([
     ['an import', importPdf, [OLD_FILE, NEW_PAGE]],
     ['an edit', deleteFirstPage, ['new, pageCount 2']],
     ['OCR', runBackgroundOcr, ['new, pageCount 3']],
-    ['Protect', protectDocument, ['new, pageCount 3, encrypted']],
+    ['Protect', protectWithPreparedFile, ['new, pageCount 3, encrypted']],
     ['Sanitize', sanitizeDocument, ['new, pageCount 3']],
     ['a revert', revertLastSave, ['old, pageCount 4']],
     ['a new scan page', addPhotoToScan, [OLD_FILE]],
