@@ -2,6 +2,7 @@ import { expect, test } from '@playwright/test';
 import fc from 'fast-check';
 
 import { addExif, createQuadrantImage } from '../../test/fixtures/createQuadrantImage';
+import { mutateBytes } from '../../test/fixtures/mutateBytes';
 import { parseJpeg } from './parseJpeg';
 
 const { bytes } = addExif(createQuadrantImage({ width: 60, height: 80 }), 6);
@@ -25,11 +26,7 @@ test('returns a valid orientation or nothing for a corrupted header', () => {
   const mutations = fc.array(fc.tuple(fc.nat(120), fc.nat(255)), { minLength: 1, maxLength: 4 });
 
   const property = fc.property(mutations, (changes) => {
-    const corruptedBytes = Uint8Array.from(bytes);
-    for (const [offset, value] of changes) {
-      corruptedBytes[offset] = value;
-    }
-    const orientation = parseJpeg(corruptedBytes)?.orientation ?? 1;
+    const orientation = parseJpeg(mutateBytes(bytes, changes))?.orientation ?? 1;
     return orientation >= 1 && orientation <= 8;
   });
 

@@ -12,6 +12,7 @@ import {
 } from '../../../test/fixtures/createContentPdf';
 import { toStreamSyntax } from '../../../test/fixtures/createRawPdf';
 import { createTextPdf } from '../../../test/fixtures/createTextPdf';
+import { mutateBytes } from '../../../test/fixtures/mutateBytes';
 import { dumpObjects } from '../../../test/readers/dumpObjects';
 import { countDarkPixels } from '../../../test/readers/images';
 import { readPages, readPageTexts, renderWithPdfjs } from '../../../test/readers/pdfjs';
@@ -254,10 +255,7 @@ test('crops a mutated page or reports it as damaged', async ({ engine }) => {
   const mutations = fc.array(fc.tuple(offsets, fc.constantFrom(...Buffer.from('09-. /[<('))));
 
   for (const changes of fc.sample(mutations, { seed: 1, numRuns: 40 })) {
-    const file = { name: 'mutated.pdf', bytes: Uint8Array.from(bytes) };
-    for (const [offset, byte] of changes) {
-      file.bytes[offset] = byte;
-    }
+    const file = { name: 'mutated.pdf', bytes: mutateBytes(bytes, changes) };
 
     const outcome = await keepLeftHalf(engine, file).then(
       () => 'cropped',

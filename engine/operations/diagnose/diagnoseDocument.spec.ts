@@ -13,6 +13,7 @@ import {
   toPageSyntax,
 } from '../../../test/fixtures/createImagePdf';
 import { createRawPdf, MINIMAL_OBJECTS, toStreamSyntax } from '../../../test/fixtures/createRawPdf';
+import { mutateBytes } from '../../../test/fixtures/mutateBytes';
 
 const INTACT_TEXT = Buffer.from(createRawPdf(MINIMAL_OBJECTS).bytes).toString('latin1');
 
@@ -181,10 +182,8 @@ test('reports on any mutation of a file', async ({ engine }) => {
     maxLength: 8,
   });
   const property = fc.asyncProperty(mutations, async (changes) => {
-    const file = toFile(INTACT_TEXT);
-    for (const [offset, byte] of changes) {
-      file.bytes[offset] = byte;
-    }
+    const { name, bytes } = toFile(INTACT_TEXT);
+    const file = { name, bytes: mutateBytes(bytes, changes) };
     const { structure, errorCount } = await diagnoseFile(engine, file);
     return structure !== null || errorCount > 0;
   });

@@ -2,6 +2,7 @@ import { createCanvas } from '@napi-rs/canvas';
 import { expect, test } from '@playwright/test';
 import fc from 'fast-check';
 
+import { mutateBytes } from '../../../test/fixtures/mutateBytes';
 import { stripJpegMetadata, stripJpxMetadata } from './stripImageMetadata';
 
 const JPEG = createCanvas(8, 8).toBuffer('image/jpeg');
@@ -21,11 +22,7 @@ test('returns bytes for any mutated image', () => {
   const mutations = fc.array(fc.tuple(fc.nat(JPEG.length - 1), fc.constantFrom(0, 1, 0xe1, 0xff)));
 
   const property = fc.property(mutations, fc.nat(JPEG.length), (changes, length) => {
-    const bytes = Uint8Array.from(JPEG);
-    for (const [offset, byte] of changes) {
-      bytes[offset] = byte;
-    }
-    const image = bytes.subarray(0, length);
+    const image = mutateBytes(JPEG, changes).subarray(0, length);
     return [stripJpegMetadata(image), stripJpxMetadata(image)].every(ArrayBuffer.isView);
   });
 

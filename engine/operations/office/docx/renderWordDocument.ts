@@ -7,7 +7,7 @@ import {
   getChildren,
   getNumber,
   getString,
-  isSwitchedOn,
+  isToggleEnabled,
   type OptionalElement,
 } from '../package/xml';
 import type { RenderContext } from '../RenderContext';
@@ -90,7 +90,7 @@ export async function renderWordDocument(root: Element, context: RenderContext):
     footnotes: documentContext.notes.footnote.containers,
     defaultTabPx:
       parseLengthPx(getString(getChild(settings, 'defaultTabStop'), 'val')) || PX_PER_INCH / 2,
-    hasEvenPageHeaders: isSwitchedOn(getChild(settings, 'evenAndOddHeaders')),
+    hasEvenPageHeaders: isToggleEnabled(getChild(settings, 'evenAndOddHeaders')),
     pageColor: `#${getString(getChild(root, 'background'), 'color') ?? 'FFFFFF'}`,
   };
   const pages = new Paginator(sections, layoutSettings).paginate((fraction, pageCount) => {

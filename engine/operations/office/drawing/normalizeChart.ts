@@ -7,7 +7,7 @@ import {
   getChildren,
   getDescendants,
   getString,
-  isSwitchedOn,
+  isToggleEnabled,
   parseNumber,
 } from '../package/xml';
 
@@ -49,7 +49,7 @@ function formatCategories(chart: Element): void {
       value.textContent = formatValue(
         parseNumber(value.textContent) ?? value.textContent,
         formatCode,
-        isSwitchedOn(getChild(chart, 'date1904')),
+        isToggleEnabled(getChild(chart, 'date1904')),
       ).text;
     }
     const reference = createXmlElement('<strRef><strCache/></strRef>');

@@ -1,5 +1,9 @@
 import { codePoint as findDingbat } from 'dingbat-to-unicode';
 
+export const DEFAULT_FONT_NAME = 'Calibri';
+/** The size of a superscript or subscript, relative to its text. */
+export const SCRIPT_SIZE_RATIO = 0.65;
+
 // The first match applies. Without a generic family, a missing font is drawn with a serif one.
 const FALLBACK_FAMILIES: [RegExp, string][] = [
   [/calibri|carlito|candara|corbel|gill sans|tw cen/i, 'Carlito, sans-serif'],

@@ -1,3 +1,4 @@
+import { DEFAULT_FONT_NAME } from '../html/fonts';
 import type { RenderContext } from '../RenderContext';
 import { getChild, getChildren, getString } from './xml';
 
@@ -9,7 +10,6 @@ export interface Theme {
   xml: string;
 }
 
-const DEFAULT_FONT_NAME = 'Calibri';
 const DEFAULT_COLORS = {
   dk1: '000000',
   lt1: 'FFFFFF',

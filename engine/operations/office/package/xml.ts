@@ -64,7 +64,7 @@ export function getBoolean(element: OptionalElement, name: string): boolean | un
 }
 
 /** Reads an element such as `<b/>` or `<b val="0"/>`, which is on unless its value says otherwise. */
-export function isSwitchedOn(element: OptionalElement): boolean {
+export function isToggleEnabled(element: OptionalElement): boolean {
   return Boolean(element) && (getBoolean(element, 'val') ?? true);
 }
 

@@ -1,5 +1,5 @@
 import { createElement } from '../../html/elements';
-import { getChild, getChildren, getNumber, getString, isSwitchedOn } from '../../package/xml';
+import { getChild, getChildren, getNumber, getString, isToggleEnabled } from '../../package/xml';
 
 export interface Field {
   instruction: string;
@@ -32,7 +32,9 @@ export function getFieldHref({ instruction }: Field): string | undefined {
 export function getFormFieldText(fieldStart: Element): string {
   const checkBox = getChild(fieldStart, 'ffData', 'checkBox');
   if (checkBox) {
-    return isSwitchedOn(getChild(checkBox, 'checked') ?? getChild(checkBox, 'default')) ? '☒' : '☐';
+    return isToggleEnabled(getChild(checkBox, 'checked') ?? getChild(checkBox, 'default'))
+      ? '☒'
+      : '☐';
   }
   const dropDown = getChild(fieldStart, 'ffData', 'ddList');
   const selectedIndex = getNumber(getChild(dropDown, 'result'), 'val') ?? 0;

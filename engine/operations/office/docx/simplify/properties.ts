@@ -97,20 +97,3 @@ export function writeBorder(side: string, border: Attributes | undefined): strin
   const sz = String(Math.max(MIN_BORDER_EIGHTHS_OF_POINT, parseNumber(border?.sz) ?? 0));
   return writeProperty(side, border && { color: 'auto', ...border, sz });
 }
-
-/** Returns the RRGGBB colour that a `shd` property paints, blending a percentage pattern. */
-export function getShadingColor(shading: Attributes | undefined): string | undefined {
-  const { val: pattern = '', color = 'auto', fill = 'auto' } = shading ?? {};
-  const coverage = pattern === 'solid' ? 1 : (parseNumber(pattern.replace('pct', '')) ?? 0) / 100;
-  if (pattern === 'nil' || (fill === 'auto' && coverage === 0)) {
-    return undefined;
-  }
-  const readChannel = (hex: string, offset: number): number =>
-    Number.parseInt(hex.replace('#', '').slice(offset, offset + 2), 16);
-  const channels = [0, 2, 4].map((offset) => {
-    const foreground = color === 'auto' ? 0 : readChannel(color, offset);
-    const background = fill === 'auto' ? 255 : readChannel(fill, offset);
-    return Math.round(foreground * coverage + background * (1 - coverage));
-  });
-  return channels.map((channel) => channel.toString(16).padStart(2, '0')).join('');
-}

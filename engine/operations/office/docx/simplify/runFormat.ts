@@ -1,8 +1,7 @@
-import { getLineHeight, isSymbolFont, toFontFamily } from '../../html/fonts';
+import { getLineHeight, isSymbolFont, SCRIPT_SIZE_RATIO, toFontFamily } from '../../html/fonts';
 import type { Theme } from '../../package/readTheme';
 import { parseNumber } from '../../package/xml';
 import {
-  getShadingColor,
   isEnabled,
   parseLengthPx,
   writeBorder,
@@ -10,6 +9,7 @@ import {
   writeProperty,
   type Properties,
 } from './properties';
+import { getShadingColor } from './shading';
 import type { StoryContext } from './StoryContext';
 
 export interface Font {
@@ -18,12 +18,10 @@ export interface Font {
 }
 
 const DEFAULT_FONT: Font = { name: 'Times New Roman', sizePt: 10 };
-const SCRIPT_SIZE_RATIO = 0.65;
 const SCRIPT_OFFSETS: Partial<Record<string, string>> = { superscript: '-.5em', subscript: '.2em' };
 const EAST_ASIAN_PATTERN = /[\u2E80-\u9FFF\uAC00-\uD7AF]/;
 // Word gives lines of East Asian text extra leading.
 const EAST_ASIAN_LINE_HEIGHT = 1.3;
-const DARK_LUMA = 60;
 const RENDERED_PROPERTY_NAMES = [
   'b',
   'i',
@@ -56,17 +54,6 @@ export function toCssFont({ name, sizePt }: Font, text = ''): string {
   const lineHeight = EAST_ASIAN_PATTERN.test(text) ? EAST_ASIAN_LINE_HEIGHT : getLineHeight(name);
   const family = toFontFamily(isSymbolFont(name) ? DEFAULT_FONT.name : name);
   return `${sizePt}pt/max(var(--min-line), var(--line-factor) * ${lineHeight}em) ${family}`;
-}
-
-/** Word draws text of automatic colour in white on a dark background. */
-export function getAutomaticTextColor(backgroundHex: string | undefined): string | undefined {
-  if (!backgroundHex) {
-    return undefined;
-  }
-  const [red, green, blue] = [0, 2, 4].map((offset) =>
-    Number.parseInt(backgroundHex.slice(offset, offset + 2), 16),
-  );
-  return 0.299 * red + 0.587 * green + 0.114 * blue < DARK_LUMA ? 'white' : 'black';
 }
 
 /** Writes the `rPr` of a run. Its class holds the formatting that docx-preview lacks. */

@@ -15,14 +15,14 @@ import {
   type ParagraphSiblings,
 } from './paragraphFormat';
 import {
-  getShadingColor,
   isEnabled,
   mergeProperties,
   readProperties,
   writeBorder,
   type Properties,
 } from './properties';
-import { getAutomaticTextColor, getFont, toCssFont, type Font } from './runFormat';
+import { getFont, toCssFont, type Font } from './runFormat';
+import { getAutomaticTextColor, getShadingColor } from './shading';
 import type { StoryContext } from './StoryContext';
 import { writeMath } from './writeMath';
 import {

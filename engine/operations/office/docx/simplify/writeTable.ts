@@ -4,7 +4,6 @@ import { toPx, type Style } from '../../html/elements';
 import { getChild, getChildren, getString, parseNumber } from '../../package/xml';
 import { BORDER_SIDES } from './paragraphFormat';
 import {
-  getShadingColor,
   isEnabled,
   mergeProperties,
   parseLengthPx,
@@ -12,7 +11,7 @@ import {
   writeBorder,
   type Properties,
 } from './properties';
-import { getAutomaticTextColor } from './runFormat';
+import { getAutomaticTextColor, getShadingColor } from './shading';
 import type { StoryContext } from './StoryContext';
 import {
   DEFAULT_CELL_MARGINS,

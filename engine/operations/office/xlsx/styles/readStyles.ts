@@ -1,7 +1,7 @@
 import { isUndefined, omitBy } from 'es-toolkit';
 
 import type { Style } from '../../html/elements';
-import { isSymbolFont, toFontFamily } from '../../html/fonts';
+import { DEFAULT_FONT_NAME, isSymbolFont, SCRIPT_SIZE_RATIO, toFontFamily } from '../../html/fonts';
 import { getBuiltInNumberFormat } from '../../package/numberFormats';
 import {
   getBoolean,
@@ -9,7 +9,7 @@ import {
   getChildren,
   getNumber,
   getString,
-  isSwitchedOn,
+  isToggleEnabled,
   type OptionalElement,
 } from '../../package/xml';
 import { mixColors, type Palette } from './Palette';
@@ -44,7 +44,6 @@ export interface WorkbookStyles {
   differentialStyles: CellStyle[];
 }
 
-const DEFAULT_FONT_NAME = 'Calibri';
 const DEFAULT_FONT_SIZE_PT = 11;
 const BORDER_LINES: Partial<Record<string, string>> = {
   thin: '1px solid',
@@ -73,7 +72,6 @@ const SCRIPT_ALIGNMENTS: Partial<Record<string, string>> = {
   superscript: 'super',
   subscript: 'sub',
 };
-const SCRIPT_SIZE_RATIO = 0.65;
 
 /** Reads a `font` or `rPr`. What it does not state is left to the layers below. */
 export function readFontStyle(font: OptionalElement, palette: Palette): Style {
@@ -82,7 +80,7 @@ export function readFontStyle(font: OptionalElement, palette: Palette): Style {
   const isUnderlined = getChild(font, 'u') && getValue('u') !== 'none';
   const decorations = [
     isUnderlined && 'underline',
-    isSwitchedOn(getChild(font, 'strike')) && 'line-through',
+    isToggleEnabled(getChild(font, 'strike')) && 'line-through',
   ];
   const name = getValue('name') ?? getValue('rFont');
   const sizePt = getNumber(getChild(font, 'sz'), 'val');
@@ -90,8 +88,8 @@ export function readFontStyle(font: OptionalElement, palette: Palette): Style {
   const style = {
     fontFamily: name && !isSymbolFont(name) ? toFontFamily(name) : undefined,
     fontSize: sizePt ? `${sizePt * (verticalAlign ? SCRIPT_SIZE_RATIO : 1)}pt` : undefined,
-    fontWeight: isSwitchedOn(getChild(font, 'b')) ? 'bold' : undefined,
-    fontStyle: isSwitchedOn(getChild(font, 'i')) ? 'italic' : undefined,
+    fontWeight: isToggleEnabled(getChild(font, 'b')) ? 'bold' : undefined,
+    fontStyle: isToggleEnabled(getChild(font, 'i')) ? 'italic' : undefined,
     textDecoration: decorations.filter(Boolean).join(' ') || undefined,
     color: palette.readColor(getChild(font, 'color')),
     verticalAlign,
