@@ -16,6 +16,14 @@ export async function tourSettings({ app, inspectScreen }: Tour): Promise<void> 
     await app.tapButton(/^(Back|Cancel)$/);
   }
 
+  await app.tapButton(/^Backup and restore/);
+  await inspectScreen('Backup', app.getByRole('heading', 'Backup and restore'));
+  await app.tapButton('Back');
+
+  await app.tapButton('Manage storage');
+  await inspectScreen('Storage', app.getByRole('button', 'Delete all data'));
+  await app.tapButton('Back');
+
   await app.tapButton(/^AI Providers/);
   await inspectScreen('AI Providers', app.getByRole('heading', 'Add a provider'));
   await app.tapButton(/^LM Studio/);
