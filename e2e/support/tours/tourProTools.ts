@@ -23,7 +23,7 @@ export async function tourProTools({ app, inspectScreen }: Tour): Promise<void> 
   }
 
   await app.openTool('Batch', TITLES);
-  await inspectScreen('Batch', app.getByRole('radio', 'Watermark'));
+  await inspectScreen('Batch', app.getByRole('img', 'After'));
   await app.tapButton('Run');
   await inspectScreen('batch summary', app.getByRole('button', 'Back to options'));
   await app.tapButton('Back');

@@ -51,7 +51,7 @@ export function DocumentRow(props: DocumentItemProps): ReactElement {
         <AppText variant="bodyStrong" numberOfLines={2}>
           {document.title}
         </AppText>
-        <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+        <AppText variant="caption" color="textSecondary">
           {summary}
         </AppText>
         {children}

@@ -47,6 +47,7 @@ export function SegmentedControl<const Value>({
 const useStyles = createStyles((colors) => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: 2,
     borderRadius: RADIUS.card,
     borderWidth: StyleSheet.hairlineWidth,

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { SegmentedControl } from '../../components/form/SegmentedControl';
 import { GroupedCard, Section } from '../../components/GroupedCard';
+import { CompressionPreview } from '../../components/tools/compress/CompressionPreview';
 import { CompressOptionsForm } from '../../components/tools/compress/CompressOptionsForm';
 import { useCompressMessages } from '../../components/tools/compress/useCompressMessages';
 import { ReplaceOriginalRow } from '../../components/tools/ReplaceOriginalRow';
@@ -11,6 +12,7 @@ import { useToolSource } from '../../components/tools/useToolSource';
 import { useWatermarkForm } from '../../components/tools/watermark/useWatermarkForm';
 import { WatermarkForm } from '../../components/tools/watermark/WatermarkForm';
 import { DEFAULT_IMAGE_QUALITY, type ImageQuality } from '../../core/compressionLevels';
+import { MAX_JOB_INPUT_BYTES } from '../../core/limits';
 import { batchTool, type BatchOptions } from '../../use-cases/tools/batchTool';
 import { BatchSummary } from './components/BatchSummary';
 import { useBatchMessages } from './useBatchMessages';
@@ -55,6 +57,17 @@ export function BatchScreen(): ReactElement {
       {toolId === 'compress' && (
         <CompressOptionsForm imageQuality={imageQuality} onChange={setImageQuality} />
       )}
+      {toolId === 'compress' &&
+        previewedDocument &&
+        previewedDocument.sizeBytes <= MAX_JOB_INPUT_BYTES && (
+          <Section caption={t('preview')}>
+            <CompressionPreview
+              key={previewedDocument.id}
+              document={previewedDocument}
+              imageQuality={imageQuality}
+            />
+          </Section>
+        )}
       {toolId === 'watermark' && previewedDocument && (
         <WatermarkForm document={previewedDocument} form={watermarkForm} />
       )}

@@ -1,7 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
 import { GroupedCard } from '../../components/GroupedCard';
+import { CompressionPreview } from '../../components/tools/compress/CompressionPreview';
 import { CompressOptionsForm } from '../../components/tools/compress/CompressOptionsForm';
+import { SizeComparison } from '../../components/tools/compress/SizeComparison';
 import { useCompressMessages } from '../../components/tools/compress/useCompressMessages';
 import { ReplaceOriginalRow } from '../../components/tools/ReplaceOriginalRow';
 import { ToolScreen } from '../../components/tools/ToolScreen';
@@ -10,8 +12,6 @@ import { useToolSource } from '../../components/tools/useToolSource';
 import { DEFAULT_IMAGE_QUALITY, type ImageQuality } from '../../core/compressionLevels';
 import { MAX_JOB_INPUT_BYTES } from '../../core/limits';
 import { compressTool } from '../../use-cases/tools/compressTool';
-import { CompressionPreview } from './components/CompressionPreview';
-import { SizeComparison } from './components/SizeComparison';
 
 export function CompressScreen(): ReactElement {
   const t = useCompressMessages();

@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 
-import { ProgressCard } from '../../../components/ProgressCard';
-import { ErrorState, QueryView } from '../../../components/QueryView';
-import { useCompressMessages } from '../../../components/tools/compress/useCompressMessages';
-import { PagePreview } from '../../../components/tools/PagePreview';
 import type { ImageQuality } from '../../../core/compressionLevels';
 import type { Document } from '../../../core/entities/Document';
-import { useCompressionPreview } from '../data/useCompressionPreview';
+import { ProgressCard } from '../../ProgressCard';
+import { ErrorState, QueryView } from '../../QueryView';
+import { PagePreview } from '../PagePreview';
 import { PageComparison } from './PageComparison';
 import { SizeComparison } from './SizeComparison';
+import { useCompressionPreview } from './useCompressionPreview';
+import { useCompressMessages } from './useCompressMessages';
 
 const PREVIEW_HEIGHT_RATIO = 0.3;
 

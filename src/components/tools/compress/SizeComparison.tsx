@@ -2,13 +2,13 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/GroupedCard';
-import { Icon } from '../../../components/Icon';
-import { useCompressMessages } from '../../../components/tools/compress/useCompressMessages';
 import type { CompressionSizes } from '../../../core/operations/compressDocument';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { SPACING } from '../../../theme/tokens';
+import { AppText } from '../../AppText';
+import { Card } from '../../GroupedCard';
+import { Icon } from '../../Icon';
+import { useCompressMessages } from './useCompressMessages';
 
 export function SizeComparison({
   originalSizeBytes,

@@ -4,11 +4,11 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { AppText } from '../../../components/AppText';
-import { Chip } from '../../../components/Chip';
-import { useCompressMessages } from '../../../components/tools/compress/useCompressMessages';
 import { fitSize, type Point, type Size } from '../../../core/geometry/shapes';
 import { PAPER_COLOR, SPACING } from '../../../theme/tokens';
+import { AppText } from '../../AppText';
+import { Chip } from '../../Chip';
+import { useCompressMessages } from './useCompressMessages';
 
 const MAGNIFICATION = 4;
 const SIDES = ['before', 'after'] as const;
