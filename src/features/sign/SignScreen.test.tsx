@@ -20,6 +20,19 @@ it('places a saved signature on the page', async () => {
   expect(await screen.findByRole('button', { name: 'Placed signature' })).toBeOnTheScreen();
 });
 
+it('keeps the text of a dismissed form when its layout fails', async () => {
+  const runtime = await startTestRuntime();
+  await renderCanvasEditor(runtime, 'sign');
+  jest.spyOn(runtime.services.assetStore, 'getAssetUri').mockRejectedValue(new Error('No font'));
+  await userEvent.press(screen.getByRole('button', { name: 'Text' }));
+  await userEvent.paste(await screen.findByLabelText('Text'), 'Madrid');
+
+  await userEvent.press(screen.getByRole('button', { name: 'Close' }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Keep editing' }));
+
+  expect(await screen.findByDisplayValue('Madrid')).toBeOnTheScreen();
+});
+
 it('opens an empty pad from the list of signatures', async () => {
   await renderApp(createFakeServices(), '/settings/signatures');
 
