@@ -16,6 +16,8 @@ export const SLASH = 0x2f;
 export const DIGIT_ZERO = 0x30;
 const PERCENT_SIGN = 0x25;
 const MAX_CALL_ARGUMENTS = 8192;
+// Up to this length, appending characters is faster than creating a view of the bytes.
+const MAX_SHORT_TEXT_LENGTH = 12;
 
 export function isWhitespace(byte: number): boolean {
   return BYTE_CLASSES[byte] === WHITESPACE;
@@ -119,6 +121,12 @@ export class Scanner {
   /** Returns one character per byte. TextDecoder cannot: its "latin1" is Windows-1252. */
   getText(start: number, end: number): string {
     let text = '';
+    if (end - start <= MAX_SHORT_TEXT_LENGTH) {
+      for (let offset = start; offset < Math.min(end, this.bytes.length); offset += 1) {
+        text += String.fromCharCode(this.bytes[offset]);
+      }
+      return text;
+    }
     for (let offset = start; offset < end; offset += MAX_CALL_ARGUMENTS) {
       const chunk = this.bytes.subarray(offset, Math.min(offset + MAX_CALL_ARGUMENTS, end));
       text += String(Reflect.apply(String.fromCharCode, undefined, chunk));
