@@ -11,7 +11,7 @@ export function useDocuments(): readonly Document[] {
 /** Returns the documents that still exist, in the order of `documentIds`. */
 export function useDocumentsById(documentIds: string[]): Document[] {
   const { documents } = useRuntime().storage;
-  useObservable(documents.records);
+  useObservable(documents.records, documentIds.length > 0);
   return documentIds.flatMap((documentId) => documents.findDocument(documentId) ?? []);
 }
 

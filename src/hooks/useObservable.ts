@@ -1,7 +1,14 @@
+import { noop } from 'es-toolkit';
 import { useSyncExternalStore } from 'react';
 
 import type { Observable } from '../core/Observable';
 
-export function useObservable<Value>({ subscribe, getValue }: Observable<Value>): Value {
-  return useSyncExternalStore(subscribe, getValue);
+const skipSubscription = (): (() => void) => noop;
+
+/** Without `isSubscribed`, each render still reads the current value, but a change causes none. */
+export function useObservable<Value>(
+  { subscribe, getValue }: Observable<Value>,
+  isSubscribed = true,
+): Value {
+  return useSyncExternalStore(isSubscribed ? subscribe : skipSubscription, getValue);
 }

@@ -20,7 +20,7 @@ import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { useDialogs } from '../../components/sheets/useDialogs';
 import { filterDocuments, sortDocuments } from '../../core/libraryFilter';
-import { useDocuments, useDocumentsById } from '../../hooks/useDocuments';
+import { useDocumentsById } from '../../hooks/useDocuments';
 import { useFolders } from '../../hooks/useFolders';
 import { useSettings } from '../../hooks/useSettings';
 import { SPACING } from '../../theme/tokens';
@@ -32,6 +32,7 @@ import { OcrFailureNotice } from './components/OcrStatus';
 import { SearchResults } from './components/SearchResults';
 import { SelectionHeader, SelectionToolbar } from './components/SelectionBars';
 import { useFolderActions } from './data/useFolderActions';
+import { useLibraryDocuments } from './data/useLibraryDocuments';
 import { useLibraryFilter } from './data/useLibraryFilter';
 import { useLibraryMessages } from './useLibraryMessages';
 
@@ -45,7 +46,7 @@ export function LibraryScreen(): ReactElement {
   const [query, setQuery] = useState('');
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
 
-  const allDocuments = useDocuments();
+  const allDocuments = useLibraryDocuments();
   const isLibraryEmpty = useFolders().length === 0 && allDocuments.length === 0;
   const { librarySortKey } = useSettings();
   const sortedDocuments = useMemo(

@@ -15,11 +15,11 @@ import { IconButton } from '../../../components/IconButton';
 import { useDialogs } from '../../../components/sheets/useDialogs';
 import { LIBRARY_SORT_KEYS } from '../../../core/entities/Settings';
 import { listTags, type LibraryFilter } from '../../../core/libraryFilter';
-import { useDocuments } from '../../../hooks/useDocuments';
 import { useFolders } from '../../../hooks/useFolders';
 import { useSettings, useUpdateSettings } from '../../../hooks/useSettings';
 import { SPACING } from '../../../theme/tokens';
 import { useFolderActions } from '../data/useFolderActions';
+import { useLibraryDocuments } from '../data/useLibraryDocuments';
 import { useLibraryMessages } from '../useLibraryMessages';
 import { FolderCard } from './FolderCard';
 
@@ -35,7 +35,7 @@ export function LibraryFilters({ filter, onChange }: LibraryFiltersProps): React
   const { showFolderMenu } = useFolderActions();
   const { libraryLayout, librarySortKey } = useSettings();
   const updateSettings = useUpdateSettings();
-  const documents = useDocuments();
+  const documents = useLibraryDocuments();
   const folders = useFolders();
 
   const tags = listTags(documents);
