@@ -1,4 +1,4 @@
-export const DEFAULT_PREVIEW_PORT = 8081;
+const DEFAULT_PREVIEW_PORT = 8081;
 
 /** The stand-in servers listen on the ports that follow the preview's. */
 export function getServerPorts(previewPort: number): { printer: number; fakeProvider: number } {

@@ -2,7 +2,7 @@ import { AppError } from '../core/AppError';
 import type { KeyValueStore } from '../core/ports/KeyValueStore';
 
 /** Covers the records, the database and the file layout. Raise it with every migration. */
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 const FORMAT_VERSION_KEY = 'formatVersion';
 

@@ -10,7 +10,11 @@ import { decodeStream } from '../../pdf/decodeStream';
 import { decodeImageStream, findSizeError } from '../../pdf/images/decodeImageStream';
 import { deflateRaster } from '../../pdf/images/deflateRaster';
 import { describeImage } from '../../pdf/images/describeImage';
-import { createJpegStream, encodeImageStream } from '../../pdf/images/encodeImageStream';
+import {
+  PNG_OPTIMUM_PREDICTOR,
+  createJpegStream,
+  encodeImageStream,
+} from '../../pdf/images/encodeImageStream';
 import { getBitsPerPixel } from '../../pdf/images/getBitsPerPixel';
 import { CHANNEL, isOpaque, packPixels } from '../../pdf/images/packPixels';
 import { getBytesPerRow } from '../../pdf/images/Raster';
@@ -20,8 +24,6 @@ import { blankRaster, findKeptSpans, findMostFrequentByte, type Span } from './b
 import { decodeJpegSamples, isNonRgbJpeg } from './decodeJpegSamples';
 
 const JPEG_ENCODING = { format: 'jpeg', quality: 0.9 } as const;
-// ISO 32000-2, table 10.
-const PNG_OPTIMUM_PREDICTOR = 15;
 const OPAQUE_WHITE = 0xff;
 const TRANSPARENT = 0;
 const APPEARANCE_KEYS = ['Interpolate', 'Intent', 'OC'];

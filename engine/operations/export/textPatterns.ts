@@ -11,7 +11,7 @@ export const NUMERIC_PATTERN = /^[^\p{L}\d]*\d\P{L}*$/u;
 export const BULLET_PATTERN = /^[•◦▪▫■□●○◆◇►▶▸‣⁃∙·➢➤✓✔–\-\uf000-\uf0ff]$/;
 
 /** "1.", "b)", "(iv)" or "[12]". */
-export const ENUMERATOR_PATTERN = /^(\(?(\d{1,3}|[a-z]|[ivx]{2,4})[.)]|\[\d{1,3}\])$/;
+const ENUMERATOR_PATTERN = /^(\(?(\d{1,3}|[a-z]|[ivx]{2,4})[.)]|\[\d{1,3}\])$/;
 
 export const SENTENCE_END_PATTERN = /[.!?:。！？؟]["'”’)]? ?\p{No}{0,3}$/u;
 

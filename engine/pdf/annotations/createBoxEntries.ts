@@ -22,7 +22,8 @@ import {
   normalizeRotation,
   type PageGeometry,
 } from '../../../src/core/geometry/pageGeometry';
-import { getCenter, rotatePoint } from '../../../src/core/geometry/rotatedBox';
+import { getRectCenter } from '../../../src/core/geometry/rectOverlap';
+import { rotatePoint } from '../../../src/core/geometry/rotatedBox';
 import { formatNumbers } from '../formatNumbers';
 import { createForm, strokeSvgPath, toPdfRect, type ContentForm } from './createForm';
 import { TEXT_FORM_FONT_SIZE } from './createTextForm';
@@ -94,7 +95,7 @@ function placeContent(
   geometry: PageGeometry,
 ): PlacedContent {
   const [width, height] = [content.width * scale, content.height * scale];
-  const center = getCenter({ x, y, width, height });
+  const center = getRectCenter({ x, y, width, height });
   const axis = rotatePoint({ x: 1, y: 0 }, rotationDeg);
   const contentToBox: Matrix = [scale, 0, 0, -scale, -width / 2, height / 2];
   const boxToView: Matrix = [axis.x, axis.y, -axis.y, axis.x, center.x, center.y];

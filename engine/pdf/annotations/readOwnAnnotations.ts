@@ -6,9 +6,9 @@ import { annotationSchema, type Annotation } from '../../../src/core/entities/An
 import { transformPoint, transformRect } from '../../../src/core/geometry/matrix';
 import { getPdfToViewMatrix, type PageGeometry } from '../../../src/core/geometry/pageGeometry';
 import { getDistance, interpolatePoints } from '../../../src/core/geometry/quadrilateral';
+import { getRectCenter } from '../../../src/core/geometry/rectOverlap';
 import {
   getBoundingRect,
-  getCenter,
   normalizeDegrees,
   placeBox,
   type RotatedBox,
@@ -126,7 +126,7 @@ function readBox(dict: PDFDict, geometry: PageGeometry): RotatedBox | undefined 
   const angle = (lookupNumber(privateData, 'RotationDeg') ?? 0) + geometry.rotation;
   const box = { ...contentBox, rotationDeg: round(normalizeDegrees(angle), DECIMAL_PLACES) };
   const viewRect = transformRect(getPdfToViewMatrix(geometry), rect);
-  return placeBox(box, getCenter(viewRect), viewRect.width / getBoundingRect(box).width);
+  return placeBox(box, getRectCenter(viewRect), viewRect.width / getBoundingRect(box).width);
 }
 
 function readSvgPath(privateData: PDFDict | undefined): string {

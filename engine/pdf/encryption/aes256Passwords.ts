@@ -1,7 +1,3 @@
-/**
- * Revisions 5 and 6 of the standard security handler (ISO 32000-2, 7.6.4.3.3 and 7.6.4.4.7 to
- * 7.6.4.4.9). The password hash runs on Web Crypto, which is many times faster than pdf-lib's.
- */
 import {
   AES256Cipher,
   mergeUint8Arrays,
@@ -11,11 +7,15 @@ import {
 } from '@cantoo/pdf-lib';
 import { sum } from 'es-toolkit';
 
+/**
+ * Revisions 5 and 6 of the standard security handler (ISO 32000-2, 7.6.4.3.3 and 7.6.4.4.7 to
+ * 7.6.4.4.9). The password hash runs on Web Crypto, which is many times faster than pdf-lib's.
+ */
+import { MAX_PASSWORD_BYTES } from '../../../src/core/toPdfPassword';
 import { lookupBytes, lookupNumber } from '../lookups';
 import type { FileAccess } from './FileAccess';
 import { AES_BLOCK_BYTES, importAesKey } from './ObjectCipher';
 
-const MAX_PASSWORD_BYTES = 127;
 const HASH_BYTES = 32;
 const SALT_BYTES = 8;
 // The O and U entries hold a hash, the salt that it was made with, and the salt of the key.

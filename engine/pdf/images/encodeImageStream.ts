@@ -7,7 +7,7 @@ import { CHANNEL, findColorChannels, isOpaque, packPixels } from './packPixels';
 import type { Raster } from './Raster';
 
 // ISO 32000-2, table 10: each row names its own PNG filter.
-const PNG_OPTIMUM_PREDICTOR = 15;
+export const PNG_OPTIMUM_PREDICTOR = 15;
 
 /**
  * Returns a lossless image XObject, not yet registered: bilevel, grey or RGB, whichever holds the

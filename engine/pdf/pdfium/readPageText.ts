@@ -2,9 +2,9 @@ import { decodeUtf16, readUtf16String, withBuffer } from './memory';
 import type { PdfiumPage } from './PdfiumDocument';
 
 // Constants of fpdf_annot.h, fpdf_formfill.h and fpdfview.h.
-const LINK_SUBTYPE = 2;
+export const LINK_SUBTYPE = 2;
 const POPUP_SUBTYPE = 16;
-const WIDGET_SUBTYPE = 20;
+export const WIDGET_SUBTYPE = 20;
 const HIDDEN_ANNOTATION_FLAG = 1 << 1;
 const PASSWORD_FIELD_FLAG = 1 << 13;
 const COMBO_BOX_FIELD_TYPE = 4;

@@ -19,7 +19,7 @@ const RIGHT_TO_LEFT_PATTERN = /[\p{sc=Arabic}\p{sc=Hebrew}]/u;
 const LEFT_TO_RIGHT_RUN_OR_CHARACTER_PATTERN = /[\p{N}\p{sc=Latin}]+(?:[.,:/]\p{N}+)*|./gsu;
 
 /** Characters from left to right, stretched between two positions on the baseline. */
-export interface TextRun {
+interface TextRun {
   characters: string[];
   start: number;
   end: number;

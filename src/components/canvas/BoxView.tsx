@@ -7,7 +7,7 @@ import type { IdentifiedBox } from '../../core/annotations/canvasTouches';
 import { getTextContent } from '../../core/annotations/textContent';
 import type { BoxAnnotation, TextAnnotation } from '../../core/entities/Annotation';
 import type { Document } from '../../core/entities/Document';
-import { getCenter } from '../../core/geometry/rotatedBox';
+import { getRectCenter } from '../../core/geometry/rectOverlap';
 import { fitSize } from '../../core/geometry/shapes';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useCommonMessages } from '../../i18n/useCommonMessages';
@@ -47,7 +47,7 @@ export function BoxView({
   const size = fitSize(annotation, { width: LAYOUT_LENGTH, height: LAYOUT_LENGTH });
   const placementStyle = useAnimatedStyle(() => {
     const box = liveBox.get();
-    const center = getCenter(box);
+    const center = getRectCenter(box);
     return {
       transform: [
         { translateX: center.x * fitScale - size.width / 2 },

@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { getFitScale, getVisibleRect } from '../../core/annotations/viewport';
 import { isBoxAnnotation, isStroke } from '../../core/entities/Annotation';
-import { getCenter } from '../../core/geometry/rotatedBox';
+import { getRectCenter } from '../../core/geometry/rectOverlap';
 import type { Size } from '../../core/geometry/shapes';
 import { usePageImage } from '../../hooks/usePageImage';
 import { useCommonMessages } from '../../i18n/useCommonMessages';
@@ -78,7 +78,7 @@ export function PageCanvas({ editor, tool, edits, canvasSize }: PageCanvasProps)
       ],
     };
   });
-  useImperativeHandle(canvasRef, () => ({ getVisibleCenter: () => getCenter(visibleRect) }));
+  useImperativeHandle(canvasRef, () => ({ getVisibleCenter: () => getRectCenter(visibleRect) }));
 
   if (pageImage.isError) {
     return <ErrorState error={pageImage.error} onRetry={() => void pageImage.refetch()} />;

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
-import { getCenter } from '../../core/geometry/rotatedBox';
+import { getRectCenter } from '../../core/geometry/rectOverlap';
 import type { Rect } from '../../core/geometry/shapes';
 
 interface SharpViewProps {
@@ -18,7 +18,7 @@ interface SharpViewProps {
  * out at its size on screen and scaled down, so that it ends up with one pixel per screen pixel.
  */
 export function SharpView({ rect, zoom, mixBlendMode, children }: SharpViewProps): ReactElement {
-  const center = getCenter(rect);
+  const center = getRectCenter(rect);
   const width = rect.width * zoom;
   const height = rect.height * zoom;
   // Layout rounds `left` and `top` to pixels, an error that the zoom would multiply.

@@ -23,7 +23,7 @@ export interface CanvasEditorProps {
   pageNumber: number;
 }
 
-export interface CanvasHandle {
+interface CanvasHandle {
   /** Returns the middle of the part of the page that is on screen. */
   getVisibleCenter: () => Point;
 }

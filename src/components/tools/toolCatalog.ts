@@ -24,7 +24,7 @@ import type { IconComponent } from '../Icon';
 export const TOOL_SECTIONS = ['convert', 'organize', 'optimize', 'pro'] as const;
 
 /** The tools that have a screen of their own, unlike the Viewer's editors. */
-export type CatalogToolId = Exclude<ToolId, 'annotate' | 'sign' | 'fill' | 'organize'>;
+type CatalogToolId = Exclude<ToolId, 'annotate' | 'sign' | 'fill' | 'organize'>;
 
 export interface CatalogEntry {
   id: CatalogToolId | 'fonts';

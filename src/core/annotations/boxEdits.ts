@@ -1,5 +1,6 @@
 import type { BoxAnnotation } from '../entities/Annotation';
-import { getCenter, normalizeDegrees, placeBox, type RotatedBox } from '../geometry/rotatedBox';
+import { getRectCenter } from '../geometry/rectOverlap';
+import { normalizeDegrees, placeBox, type RotatedBox } from '../geometry/rotatedBox';
 import type { Point, Rect, Size } from '../geometry/shapes';
 
 const MIN_BOX_LENGTH = 12;
@@ -16,7 +17,7 @@ export interface BoxChange {
 export function changeBox(box: RotatedBox, change: BoxChange, pageSize: Size): RotatedBox {
   'worklet';
   const { offset = { x: 0, y: 0 }, scale = 1, angleDeg = 0 } = change;
-  const { x, y } = getCenter(box);
+  const { x, y } = getRectCenter(box);
   const center = {
     x: Math.min(Math.max(x + offset.x, 0), pageSize.width),
     y: Math.min(Math.max(y + offset.y, 0), pageSize.height),

@@ -1,6 +1,7 @@
 import { getDistance } from '../geometry/quadrilateral';
+import { getRectCenter } from '../geometry/rectOverlap';
 /** What touches do on the page canvas. These functions run on the UI thread. */
-import { containsPoint, getCenter, toBoxPoint, type RotatedBox } from '../geometry/rotatedBox';
+import { containsPoint, toBoxPoint, type RotatedBox } from '../geometry/rotatedBox';
 import type { Point } from '../geometry/shapes';
 import { changeBox } from './boxEdits';
 import { moveViewport, toPagePoint, type CanvasLayout, type Viewport } from './viewport';
@@ -150,7 +151,7 @@ export function moveTouches(
     return { ...movedState, viewport: moveViewport(viewport, scene, { from, to, zoomFactor }) };
   }
 
-  const center = getCenter(draggedBox.box);
+  const center = getRectCenter(draggedBox.box);
   const start = toPagePoint(viewport, from);
   const end = toPagePoint(viewport, to);
   const { scale, angleDeg } = compareLines([center, start], [center, end]);

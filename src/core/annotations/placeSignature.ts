@@ -1,7 +1,8 @@
 import { minBy } from 'es-toolkit';
 
 import type { SignaturePlacement } from '../entities/Annotation';
-import { getBoundingRect, getCenter } from '../geometry/rotatedBox';
+import { getRectCenter } from '../geometry/rectOverlap';
+import { getBoundingRect } from '../geometry/rotatedBox';
 import { fitSize, type Point, type Rect, type Size } from '../geometry/shapes';
 import type { TextLine } from '../operations/listTextLines';
 import { getPageScale, shiftOntoPage } from './boxEdits';
@@ -33,7 +34,7 @@ export function getDatePosition(
   const scale = getPageScale(pageSize);
   const gap = DATE_GAP * scale;
   const { x, y, width, height } = getBoundingRect(placement);
-  const getOffset = ({ box }: TextLine[number]): number => y + height / 2 - getCenter(box).y;
+  const getOffset = ({ box }: TextLine[number]): number => y + height / 2 - getRectCenter(box).y;
   const labels = lines.flat().filter(({ text }) => DATE_LABEL_PATTERN.test(text));
   const label = minBy(labels, (word) => Math.abs(getOffset(word)));
 
@@ -43,9 +44,9 @@ export function getDatePosition(
   }
   const { box } = label;
   if (label.text.endsWith(':')) {
-    return { x: box.x + box.width + gap, y: getCenter(box).y };
+    return { x: box.x + box.width + gap, y: getRectCenter(box).y };
   }
   // The blank is on the same side of its caption as the signature is.
   const distance = (box.height + DATE_HEIGHT * scale) / 2;
-  return { x: box.x, y: getCenter(box).y + (getOffset(label) > 0 ? distance : -distance) };
+  return { x: box.x, y: getRectCenter(box).y + (getOffset(label) > 0 ? distance : -distance) };
 }

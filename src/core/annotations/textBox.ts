@@ -1,5 +1,6 @@
 import type { TextAnnotation } from '../entities/Annotation';
-import { getCenter, placeBox, rotatePoint, type RotatedBox } from '../geometry/rotatedBox';
+import { getRectCenter } from '../geometry/rectOverlap';
+import { placeBox, rotatePoint, type RotatedBox } from '../geometry/rotatedBox';
 import type { Point, Size } from '../geometry/shapes';
 import { shiftOntoPage } from './boxEdits';
 
@@ -36,7 +37,7 @@ export function resizeTextBox(
   const height = heightEm * annotation.fontSize;
   const growth = { x: (width - annotation.width) / 2, y: (height - annotation.height) / 2 };
   const offset = rotatePoint(growth, annotation.rotationDeg);
-  const { x, y } = getCenter(annotation);
+  const { x, y } = getRectCenter(annotation);
   const box = placeBox({ ...annotation, width, height }, { x: x + offset.x, y: y + offset.y }, 1);
   return { ...annotation, ...(box.rotationDeg === 0 ? shiftOntoPage(box, pageSize) : box) };
 }

@@ -29,6 +29,7 @@ export function intersectRects(first: Rect, second: Rect): Rect {
 }
 
 export function getRectCenter({ x, y, width, height }: Rect): Point {
+  'worklet';
   return { x: x + width / 2, y: y + height / 2 };
 }
 

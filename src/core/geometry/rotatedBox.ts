@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { getRectCenter } from './rectOverlap';
 import { pointSchema, type Point, type Rect } from './shapes';
 
 /** A rectangle that is then rotated clockwise about its centre. */
@@ -10,11 +11,6 @@ export const rotatedBoxSchema = pointSchema.extend({
 });
 
 export type RotatedBox = z.infer<typeof rotatedBoxSchema>;
-
-export function getCenter({ x, y, width, height }: Rect): Point {
-  'worklet';
-  return { x: x + width / 2, y: y + height / 2 };
-}
 
 /** Rotates about the origin: clockwise where y points down. */
 export function rotatePoint({ x, y }: Point, rotationDeg: number): Point {
@@ -29,7 +25,7 @@ export function rotatePoint({ x, y }: Point, rotationDeg: number): Point {
 /** Returns the position of `point` from the centre of `box`, along the box's own axes. */
 export function toBoxPoint(box: RotatedBox, point: Point): Point {
   'worklet';
-  const center = getCenter(box);
+  const center = getRectCenter(box);
   return rotatePoint({ x: point.x - center.x, y: point.y - center.y }, -box.rotationDeg);
 }
 
@@ -43,7 +39,7 @@ export function getBoundingRect(box: RotatedBox): Rect {
   const axis = rotatePoint({ x: 1, y: 0 }, box.rotationDeg);
   const width = Math.abs(box.width * axis.x) + Math.abs(box.height * axis.y);
   const height = Math.abs(box.width * axis.y) + Math.abs(box.height * axis.x);
-  const center = getCenter(box);
+  const center = getRectCenter(box);
   return { x: center.x - width / 2, y: center.y - height / 2, width, height };
 }
 

@@ -17,7 +17,7 @@ import { grantPro } from '../../testRuntime';
 import { TestDevice } from './TestDevice';
 
 export const DOCUMENT_ID = 'lease';
-export const PROVIDER_ID = 'provider';
+const PROVIDER_ID = 'provider';
 /** On the first page of the original, which a later revision has lost. No other data has it. */
 export const UNIQUE_WORD = 'zqxjvkw';
 

@@ -2,13 +2,11 @@ import { transformRect, type Matrix } from '../../../../src/core/geometry/matrix
 import { withBuffer } from '../../../pdf/pdfium/memory';
 import { readRect } from '../../../pdf/pdfium/pageRects';
 import type { PdfiumDocument, PdfiumPage } from '../../../pdf/pdfium/PdfiumDocument';
-import { readAnnotationText } from '../../../pdf/pdfium/readPageText';
+import { WIDGET_SUBTYPE, LINK_SUBTYPE, readAnnotationText } from '../../../pdf/pdfium/readPageText';
 import { toBox, type Box } from '../Box';
 
 // Constants of fpdf_annot.h.
-const LINK_SUBTYPE = 2;
 const FREE_TEXT_SUBTYPE = 3;
-const WIDGET_SUBTYPE = 20;
 
 // Other schemes can run scripts or open local files from the exported document.
 const EXPORTED_URL_PATTERN = /^(https?|ftp|mailto|tel):/i;
