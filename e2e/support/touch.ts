@@ -1,9 +1,11 @@
 import type { Locator, Page } from '@playwright/test';
-import { range } from 'es-toolkit';
+import { delay, range } from 'es-toolkit';
 
 import type { Point } from '../../src/core/geometry/shapes';
 
 const STEPS_PER_MOVE = 8;
+/** Chromium takes a finger that lifts sooner for a fling, and spends the next tap on stopping it. */
+const RELEASE_DELAY_MS = 150;
 
 export interface Touch {
   /** Moves each finger in a straight line to its point. */
@@ -44,6 +46,7 @@ export async function startTouch(page: Page, ...startPoints: Point[]): Promise<T
       currentPoints = points;
     },
     async release() {
+      await delay(RELEASE_DELAY_MS);
       await dispatchTouch('touchEnd', []);
     },
   };
