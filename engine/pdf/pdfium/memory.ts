@@ -6,7 +6,7 @@ const UTF16_DECODER = new TextDecoder('utf-16le');
 const UTF16_TERMINATOR_BYTES = 2;
 
 /** Allocates on PDFium's heap. The caller frees the pointer with `freeMemory`. */
-export function allocateMemory({ pdfium }: WrappedPdfiumModule, byteCount: number): number {
+function allocateMemory({ pdfium }: WrappedPdfiumModule, byteCount: number): number {
   const pointer = pdfium.wasmExports.malloc(byteCount);
   if (pointer === 0) {
     throw new AppError('outOfMemory', `cannot allocate byteCount ${byteCount} on the PDFium heap`);

@@ -27,7 +27,7 @@ export function createSnippet(pageText: string, terms: string[]): TextSegment[] 
 }
 
 /** Splits `text` into the segments that match one of the normalized `terms` and the rest. */
-export function highlightTerms(text: string, terms: string[]): TextSegment[] {
+function highlightTerms(text: string, terms: string[]): TextSegment[] {
   const segments: TextSegment[] = [];
   let position = 0;
   for (const match of foldCharacters(text).matchAll(createPattern(terms))) {

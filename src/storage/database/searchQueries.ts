@@ -24,7 +24,7 @@ export interface PageRow {
 }
 
 /** Quotes text as an FTS5 string, in which no character is an operator. */
-export function quoteFtsString(text: string): string {
+function quoteFtsString(text: string): string {
   return `"${text.replaceAll('"', '""')}"`;
 }
 
@@ -90,7 +90,7 @@ function selectChunksContaining(text: string, documentIds: string[] | undefined)
 }
 
 /** Returns the FROM and WHERE clauses for the chunks that match an FTS5 expression. */
-export function selectMatchingChunks(expression: string, documentIds: string[] | undefined): SQL {
+function selectMatchingChunks(expression: string, documentIds: string[] | undefined): SQL {
   // CROSS JOIN makes the index the outer loop, so that the expression is evaluated once.
   return sql`FROM chunk_index CROSS JOIN page_chunks ON page_chunks.id = chunk_index.rowid
     WHERE chunk_index MATCH ${expression} AND ${filterDocuments(documentIds)}`;
