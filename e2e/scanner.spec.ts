@@ -134,6 +134,7 @@ test('puts both sides of an ID card on one page', async ({ app }) => {
     distanceMm: 110,
     lines: [],
   });
+  await feedCamera(app.page, card);
   await app.openTab('Scan');
   await app.getByRole('switch', 'ID mode').tap();
 

@@ -1,6 +1,6 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { QueryView } from '../../components/QueryView';
@@ -27,6 +27,9 @@ export function ScannerScreen(): ReactElement {
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [chosenIdFormat, setIdFormat] = useState<IdFormat | null>(null);
+
+  // Another app may have released the camera by the time the user returns to this tab.
+  useFocusEffect(useCallback(() => setHasCameraFailed(false), []));
 
   const retakenPage = pages.find(({ id }) => id === retakenPageId);
   const idFormat = retakenPage ? retakenPage.idFormat : chosenIdFormat;
