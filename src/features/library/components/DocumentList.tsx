@@ -1,10 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
+import { chunk } from 'es-toolkit';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { DocumentRow } from '../../../components/documents/DocumentRow';
 import { useDocumentMenu } from '../../../components/documents/useDocumentMenu';
@@ -58,7 +59,7 @@ export function DocumentList({
     ]);
   }
 
-  function renderDocument(document: Document): ReactElement {
+  function renderDocument(document: Document, columnIndex: number): ReactElement {
     const itemProps = {
       document,
       isSelected: selectedIds?.includes(document.id),
@@ -78,19 +79,20 @@ export function DocumentList({
       children: <DocumentStatus document={document} />,
     };
     return isGrid ? (
-      <DocumentTile {...itemProps} width={listWidth / columnCount} />
+      <DocumentTile key={columnIndex} {...itemProps} width={listWidth / columnCount} />
     ) : (
-      <DocumentRow {...itemProps} />
+      <DocumentRow key={columnIndex} {...itemProps} />
     );
   }
 
   return (
     <FlashList
       key={columnCount}
-      data={documents}
-      numColumns={columnCount}
-      keyExtractor={(document) => document.id}
-      renderItem={({ item }) => renderDocument(item)}
+      // Each item is a whole row: with `numColumns`, tiles of unequal height overlap the next row.
+      data={chunk(documents, columnCount)}
+      renderItem={({ item }) => (
+        <View style={isGrid && styles.gridRow}>{item.map(renderDocument)}</View>
+      )}
       // Otherwise a new first document would appear above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
@@ -110,5 +112,6 @@ export function DocumentList({
 
 const styles = StyleSheet.create({
   grid: { paddingHorizontal: LIST_PADDING, paddingBottom: SPACING.md },
+  gridRow: { flexDirection: 'row' },
   gridHeader: { marginHorizontal: -LIST_PADDING },
 });

@@ -28,7 +28,7 @@ export function DocumentTile({
   const frameSize = width - 2 * TILE_PADDING;
   const coverSize = frameSize - 2 * COVER_MARGIN;
   return (
-    <View style={styles.tile}>
+    <View style={[styles.tile, { width }]}>
       <Touchable {...getDocumentItemProps(item)} accessibilityHint={`${summary}, ${date}`}>
         <View style={[styles.frame, { height: frameSize }, isSelected && styles.selectedFrame]}>
           <DocumentCover document={document} bounds={{ width: coverSize, height: coverSize }} />
