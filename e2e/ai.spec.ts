@@ -127,7 +127,7 @@ test('a provider passes Test with a key and a model from its list', async ({ app
 });
 
 test('a summary in another script is saved as a PDF', async ({ app, provider }) => {
-  setReply(provider, 'Залог <b>1900</b> 欧元');
+  setReply(provider, 'Залог <b>1900</b> ευρώ');
   await addProvider(app, provider.baseUrl);
   await openAiFeature(app, 'Summary');
   await app.tapButton('Summarize');
@@ -136,7 +136,7 @@ test('a summary in another script is saved as a PDF', async ({ app, provider }) 
   await app.tapButton('Save as PDF');
 
   const [pageText] = await readPageTexts(await app.receiveSharedFile());
-  expect(pageText.replace(/\s/g, '')).toContain('Залог<b>1900</b>欧元');
+  expect(pageText.replace(/\s/g, '')).toContain('Залог<b>1900</b>ευρώ');
 });
 
 test('a translation resumes after a quota error and a relaunch', async ({ app, provider }) => {
