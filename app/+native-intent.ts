@@ -1,4 +1,4 @@
-import { isIncomingFileUrl } from '../src/core/incomingUrls';
+import { isIncomingFileUrl } from '../src/core/files/incomingUrls';
 
 /** `IncomingFileHandler` receives the files. A running app stays on its screen meanwhile. */
 export function redirectSystemPath({

@@ -2,9 +2,8 @@ import type { Browser } from '@playwright/test';
 import { Mutex } from 'async-mutex';
 import { memoize } from 'es-toolkit';
 
+import { POINTS_PER_INCH } from '../src/core/geometry/lengthUnits';
 import type { HtmlPrintJob } from '../src/core/ports/Printer';
-
-const POINTS_PER_INCH = 72;
 
 const printQueue = new Mutex();
 

@@ -15,7 +15,7 @@ import { z } from 'zod';
 
 import { AppError, toAppError } from '../src/core/AppError';
 import type { Operation } from '../src/core/engine/defineOperation';
-import { toUniqueFileNames } from '../src/core/fileNames';
+import { toUniqueFileNames } from '../src/core/files/fileNames';
 import { convertOfficeDocument } from '../src/core/operations/convertOfficeDocument';
 import { convertOfficeToPdf } from '../test/engine/convertOfficeToPdf';
 import {

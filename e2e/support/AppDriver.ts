@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import type { Locator, Page } from '@playwright/test';
 
-import { getMimeType } from '../../src/core/getMimeType';
+import { getMimeType } from '../../src/core/files/getMimeType';
 import type { TestFile } from '../../test/engine/EngineHarness';
 
 /** The steps that many tests share, done by touch as a user does them. */

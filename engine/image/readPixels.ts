@@ -1,4 +1,4 @@
-import { limitPixelCount } from '../../src/core/imageScaling';
+import { limitPixelCount } from '../../src/core/images/imageScaling';
 import { MAX_CANVAS_PIXELS } from '../../src/core/limits';
 import { createCanvasContext, releaseCanvas } from '../runtime/canvas';
 import type { RgbaImage } from '../runtime/ImageCodec';

@@ -1,5 +1,5 @@
-import { splitFileName, toSafeFileName } from '../../src/core/fileNames';
-import { truncateUtf8 } from '../../src/core/truncateUtf8';
+import { splitFileName, toSafeFileName } from '../../src/core/files/fileNames';
+import { truncateUtf8 } from '../../src/core/text/truncateUtf8';
 
 // Leaves room for a suffix within the length limit of a file name.
 const MAX_STEM_BYTES = 100;

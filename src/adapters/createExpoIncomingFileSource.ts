@@ -5,7 +5,7 @@ import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
 import { Platform } from 'react-native';
 
 import { requireContentInfo } from '../../modules/content-info';
-import { isShareUrl } from '../core/incomingUrls';
+import { isShareUrl } from '../core/files/incomingUrls';
 import type { FileStore } from '../core/ports/FileStore';
 import type { IncomingFile, IncomingFileSource } from '../core/ports/IncomingFileSource';
 

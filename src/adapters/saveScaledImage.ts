@@ -1,6 +1,10 @@
 import { ImageManipulator, SaveFormat, type ImageResult } from 'expo-image-manipulator';
 
-import { canBeTransparent, limitPixelCount, SCALED_JPEG_QUALITY } from '../core/imageScaling';
+import {
+  canBeTransparent,
+  limitPixelCount,
+  SCALED_JPEG_QUALITY,
+} from '../core/images/imageScaling';
 import type { FileStore } from '../core/ports/FileStore';
 import type { ImageFile } from '../core/ports/ImageScaler';
 

@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import type { z } from 'zod';
 
 import { AppError, throwIfCancelled, toAppError } from '../core/AppError';
+import { rejectOnAbort } from '../core/async/rejectOnAbort';
 import type { Operation } from '../core/engine/defineOperation';
 import {
   CHUNK_SIZE_BYTES,
@@ -13,7 +14,6 @@ import {
   type RunMessage,
 } from '../core/engine/protocol';
 import type { Services } from '../core/ports/Services';
-import { rejectOnAbort } from '../core/rejectOnAbort';
 import { EngineConnection } from './EngineConnection';
 import { createFileSink, createMemorySink, type OutputSink } from './OutputSink';
 

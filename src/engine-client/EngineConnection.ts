@@ -1,9 +1,9 @@
 import { noop } from 'es-toolkit';
 
 import { AppError } from '../core/AppError';
+import { startForegroundTimer } from '../core/async/foregroundTimer';
+import { Observable } from '../core/async/Observable';
 import { engineMessageSchema, type AppMessage, type EngineMessage } from '../core/engine/protocol';
-import { startForegroundTimer } from '../core/foregroundTimer';
-import { Observable } from '../core/Observable';
 import type { EngineHostProps } from '../core/ports/EngineHost';
 
 const DEFAULT_HANDSHAKE_TIMEOUT_MS = 45_000;

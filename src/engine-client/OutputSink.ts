@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-import { getMimeType } from '../core/getMimeType';
+import { getMimeType } from '../core/files/getMimeType';
 import type { FileStore } from '../core/ports/FileStore';
 
 /** Receives the base64 chunks of one request's output files. */

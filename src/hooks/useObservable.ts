@@ -1,7 +1,7 @@
 import { noop } from 'es-toolkit';
 import { useSyncExternalStore } from 'react';
 
-import type { Observable } from '../core/Observable';
+import type { Observable } from '../core/async/Observable';
 
 const skipSubscription = (): (() => void) => noop;
 

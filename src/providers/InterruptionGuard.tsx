@@ -3,7 +3,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, type ReactElement } from 'react';
 import { AppState } from 'react-native';
 
-import { setAppInBackground } from '../core/foregroundTimer';
+import { setAppInBackground } from '../core/async/foregroundTimer';
 import { TASK_MUTATION_KEY } from '../hooks/useCancellableTask';
 import { useObservable } from '../hooks/useObservable';
 import { useRuntime } from '../hooks/useRuntime';

@@ -1,7 +1,7 @@
 import { compact, noop } from 'es-toolkit';
 
 import type { Document, Revision } from '../core/entities/Document';
-import { toSafeFileName } from '../core/fileNames';
+import { toSafeFileName } from '../core/files/fileNames';
 import type { FileStore } from '../core/ports/FileStore';
 
 /** Where the Expo modules of these names write their results, under the cache directory. */

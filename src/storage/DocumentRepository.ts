@@ -3,8 +3,8 @@ import { noop } from 'es-toolkit';
 
 import { AppError } from '../core/AppError';
 import type { Document, PdfSummary, Revision } from '../core/entities/Document';
+import { applyRevision, type HistoryMode } from '../core/library/revisionHistory';
 import type { Services } from '../core/ports/Services';
-import { applyRevision, type HistoryMode } from '../core/revisionHistory';
 import type { AppFiles } from './AppFiles';
 import type { Databases } from './database/Databases';
 import type { Database } from './database/openDatabase';

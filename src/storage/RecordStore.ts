@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 
-import { Observable } from '../core/Observable';
+import { Observable } from '../core/async/Observable';
 import type { KeyValueStore } from '../core/ports/KeyValueStore';
 import { parseStoredValue, writeStoredValue } from './storedValues';
 

@@ -1,13 +1,13 @@
 import { Mutex } from 'async-mutex';
 import { noop } from 'es-toolkit';
 
+import type { Observable } from '../core/async/Observable';
 import {
   EMPTY_SCAN_DRAFT,
   scanDraftSchema,
   type ScanDraft,
   type ScanPage,
 } from '../core/entities/ScanDraft';
-import type { Observable } from '../core/Observable';
 import type { FileStore, LocalFile } from '../core/ports/FileStore';
 import type { Services } from '../core/ports/Services';
 import type { AppFiles } from './AppFiles';

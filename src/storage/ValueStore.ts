@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import type { z } from 'zod';
 
-import { Observable } from '../core/Observable';
+import { Observable } from '../core/async/Observable';
 import type { KeyValueStore } from '../core/ports/KeyValueStore';
 import { parseStoredValue, writeStoredValue } from './storedValues';
 

@@ -1,5 +1,5 @@
 import { folderSchema, MAX_FOLDER_NAME_LENGTH, type Folder } from '../core/entities/Folder';
-import { toSingleLine } from '../core/toSingleLine';
+import { toSingleLine } from '../core/text/toSingleLine';
 import type { Storage } from '../storage/Storage';
 
 export async function createFolder(storage: Storage, id: string, name: string): Promise<Folder> {

@@ -3,7 +3,7 @@ import {
   signatureSchema,
   type Signature,
 } from '../core/entities/Signature';
-import { toSingleLine } from '../core/toSingleLine';
+import { toSingleLine } from '../core/text/toSingleLine';
 import type { DocumentRuntime } from './Runtime';
 
 export type SignatureFields = Pick<Signature, 'name' | 'svgPath' | 'color'>;

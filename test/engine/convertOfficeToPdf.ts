@@ -2,7 +2,7 @@ import type { Browser } from '@playwright/test';
 import type { z } from 'zod';
 
 import { printWithChromium } from '../../scripts/printWithChromium';
-import { splitFileName } from '../../src/core/fileNames';
+import { splitFileName } from '../../src/core/files/fileNames';
 import {
   convertOfficeDocument,
   type OfficeResult,

@@ -1,12 +1,12 @@
 import { composeReply } from '../../dev/fake-provider/composeReply';
 import { throwIfCancelled } from '../../src/core/AppError';
+import { rejectOnAbort } from '../../src/core/async/rejectOnAbort';
 import type {
   ChatProvider,
   Completion,
   PromptMessage,
   ProviderConnection,
 } from '../../src/core/ports/ChatProvider';
-import { rejectOnAbort } from '../../src/core/rejectOnAbort';
 
 type Reply = string | Completion;
 

@@ -9,7 +9,7 @@ import { z } from 'zod';
 
 import { annotationSchema } from '../../src/core/entities/Annotation';
 import { fillStateSchema } from '../../src/core/forms/fillState';
-import { pageArrangementSchema } from '../../src/core/pageArrangement';
+import { pageArrangementSchema } from '../../src/core/pages/pageArrangement';
 import { listFontFiles } from '../../src/use-cases/fonts';
 import { unlockDocument } from '../../src/use-cases/passwords/unlockDocument';
 import { searchLibrary } from '../../src/use-cases/search/searchLibrary';

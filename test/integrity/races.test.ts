@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
-import { listPages } from '../../src/core/pageArrangement';
+import { listPages } from '../../src/core/pages/pageArrangement';
 import { unlockDocument } from '../../src/use-cases/passwords/unlockDocument';
 import { shareDocuments } from '../../src/use-cases/sharing/shareDocuments';
 import { organizeTool } from '../../src/use-cases/tools/organizeTool';

@@ -3,7 +3,7 @@ import {
   canBeTransparent,
   limitPixelCount,
   SCALED_JPEG_QUALITY,
-} from '../../../src/core/imageScaling';
+} from '../../../src/core/images/imageScaling';
 import type { ImageFile, ImageScaler } from '../../../src/core/ports/ImageScaler';
 import type { BrowserFileStore } from './createBrowserFileStore';
 

@@ -1,10 +1,10 @@
 import type { Font } from '@cantoo/fontkit';
 
 import { MAX_FONT_BYTES } from '../../../src/core/entities/FontAsset';
-import { splitFileName } from '../../../src/core/fileNames';
+import { splitFileName } from '../../../src/core/files/fileNames';
 import { toMegabytes } from '../../../src/core/limits';
 import { inspectFont } from '../../../src/core/operations/inspectFont';
-import { toSingleLine } from '../../../src/core/toSingleLine';
+import { toSingleLine } from '../../../src/core/text/toSingleLine';
 import { parseFont } from '../../pdf/text/parseFont';
 import { createFileError } from '../../runtime/createFileError';
 import { implementOperation } from '../../runtime/implementOperation';

@@ -1,5 +1,5 @@
 import { listTextLines } from '../../../src/core/operations/listTextLines';
-import { assertPageIndex } from '../../../src/core/pageRanges';
+import { assertPageIndex } from '../../../src/core/pages/pageRanges';
 import { openWithPdfium } from '../../pdf/pdfium/openWithPdfium';
 import { groupIntoLines, readPageWords } from '../../pdf/pdfium/readPageWords';
 import { implementOperation } from '../../runtime/implementOperation';

@@ -4,7 +4,7 @@ import { sortBy } from 'es-toolkit';
 import { getTextContent } from '../../../src/core/annotations/textContent';
 import { isStroke, type Annotation } from '../../../src/core/entities/Annotation';
 import { writeAnnotations } from '../../../src/core/operations/writeAnnotations';
-import { assertPageIndex } from '../../../src/core/pageRanges';
+import { assertPageIndex } from '../../../src/core/pages/pageRanges';
 import { lookupOwnKind } from '../../pdf/annotations/annotationLookups';
 import { createSignatureEntries, createTextEntries } from '../../pdf/annotations/createBoxEntries';
 import { createStrokeEntries } from '../../pdf/annotations/createStrokeEntries';

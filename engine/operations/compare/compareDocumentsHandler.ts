@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 
 import { compareDocuments } from '../../../src/core/operations/compareDocuments';
-import { resolvePageIndexes } from '../../../src/core/pageRanges';
+import { resolvePageIndexes } from '../../../src/core/pages/pageRanges';
 import { openWithPdfium } from '../../pdf/pdfium/openWithPdfium';
 import type { PdfiumDocument } from '../../pdf/pdfium/PdfiumDocument';
 import { implementOperation } from '../../runtime/implementOperation';

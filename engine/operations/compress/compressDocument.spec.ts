@@ -1,7 +1,7 @@
 import { PDFDocument, PDFName, PDFRawStream } from '@cantoo/pdf-lib';
 import { range } from 'es-toolkit';
 
-import type { ImageQuality } from '../../../src/core/compressionLevels';
+import type { ImageQuality } from '../../../src/core/images/compressionLevels';
 import { compressDocument } from '../../../src/core/operations/compressDocument';
 import { encryptDocument } from '../../../src/core/operations/encryptDocument';
 import { previewCompression } from '../../../src/core/operations/previewCompression';

@@ -1,5 +1,5 @@
-import type { ImageQuality } from '../../../src/core/compressionLevels';
 import type { PdfSummary } from '../../../src/core/entities/Document';
+import type { ImageQuality } from '../../../src/core/images/compressionLevels';
 import type { CompressionSizes } from '../../../src/core/operations/compressDocument';
 import { FileResultCache } from '../../pdf/FileResultCache';
 import { findReachableStreams } from '../../pdf/findReachableObjects';

@@ -1,5 +1,5 @@
 import { previewCompression } from '../../../src/core/operations/previewCompression';
-import { assertPageIndex } from '../../../src/core/pageRanges';
+import { assertPageIndex } from '../../../src/core/pages/pageRanges';
 import { openWithPdfium } from '../../pdf/pdfium/openWithPdfium';
 import { renderPage } from '../../pdf/pdfium/renderPage';
 import { implementOperation } from '../../runtime/implementOperation';

@@ -1,8 +1,8 @@
 import { PDFName, type PDFStream } from '@cantoo/pdf-lib';
 import { compact, isEqual, sumBy } from 'es-toolkit';
 
-import { MAX_IMAGE_SIZES_PX, type ImageQuality } from '../../../src/core/compressionLevels';
 import type { Size } from '../../../src/core/geometry/shapes';
+import { MAX_IMAGE_SIZES_PX, type ImageQuality } from '../../../src/core/images/compressionLevels';
 import { decodeImageStream } from '../../pdf/images/decodeImageStream';
 import { describeImage } from '../../pdf/images/describeImage';
 import { createJpegStream, encodeImageStream } from '../../pdf/images/encodeImageStream';

@@ -2,7 +2,7 @@ import { PDFName, type PDFContext, type PDFRef, type PDFStream } from '@cantoo/p
 import { Semaphore } from 'async-mutex';
 
 import { hasErrorCode } from '../../../src/core/AppError';
-import type { ImageQuality } from '../../../src/core/compressionLevels';
+import type { ImageQuality } from '../../../src/core/images/compressionLevels';
 import { MAX_DECODED_IMAGE_PIXELS } from '../../../src/core/limits';
 import { findReachableStreams } from '../../pdf/findReachableObjects';
 import { findSizeError } from '../../pdf/images/decodeImageStream';

@@ -1,13 +1,13 @@
 import { PDFName, type PDFPage } from '@cantoo/pdf-lib';
 import { once, uniq } from 'es-toolkit';
 
-import { findCropError, getCropBox, type CropArea } from '../../../src/core/cropArea';
+import { findCropError, getCropBox, type CropArea } from '../../../src/core/geometry/cropArea';
 import { transformRect } from '../../../src/core/geometry/matrix';
 import { getViewSize, getViewToPdfMatrix } from '../../../src/core/geometry/pageGeometry';
 import { getOverlap, intersectRects } from '../../../src/core/geometry/rectOverlap';
 import type { Rect } from '../../../src/core/geometry/shapes';
 import { cropPages } from '../../../src/core/operations/cropPages';
-import { resolvePageIndexes } from '../../../src/core/pageRanges';
+import { resolvePageIndexes } from '../../../src/core/pages/pageRanges';
 import { deleteXfa } from '../../pdf/acroForm';
 import { toPdfRect } from '../../pdf/annotations/createForm';
 import { ContentEditor } from '../../pdf/content/ContentEditor';

@@ -3,8 +3,8 @@ import { groupBy } from 'es-toolkit';
 
 import { getViewSize } from '../../../src/core/geometry/pageGeometry';
 import type { PdfStructure } from '../../../src/core/operations/diagnoseDocument';
-import { PERMISSION_NAMES } from '../../../src/core/protection';
-import { toSingleLine } from '../../../src/core/toSingleLine';
+import { PERMISSION_NAMES } from '../../../src/core/protection/protection';
+import { toSingleLine } from '../../../src/core/text/toSingleLine';
 import { hasXfa } from '../../pdf/acroForm';
 import type { EditablePdf } from '../../pdf/EditablePdf';
 import type { Encryption } from '../../pdf/encryption/Encryption';

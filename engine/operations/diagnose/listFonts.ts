@@ -2,7 +2,7 @@ import { PDFDict, PDFStream, type PDFPage } from '@cantoo/pdf-lib';
 import { memoize } from 'es-toolkit';
 
 import type { FontUsage } from '../../../src/core/operations/diagnoseDocument';
-import { toSingleLine } from '../../../src/core/toSingleLine';
+import { toSingleLine } from '../../../src/core/text/toSingleLine';
 import { lookupAppearance } from '../../pdf/annotations/annotationLookups';
 import { ResourcePruner } from '../../pdf/copier/ResourcePruner';
 import { lookupDict, lookupDicts, lookupName, lookupStream } from '../../pdf/lookups';

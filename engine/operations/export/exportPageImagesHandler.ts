@@ -1,6 +1,7 @@
+import { POINTS_PER_INCH } from '../../../src/core/geometry/lengthUnits';
 import { getViewSize } from '../../../src/core/geometry/pageGeometry';
 import { exportPageImages } from '../../../src/core/operations/exportPageImages';
-import { resolvePageIndexes } from '../../../src/core/pageRanges';
+import { resolvePageIndexes } from '../../../src/core/pages/pageRanges';
 import { getPageGeometry } from '../../pdf/getPageGeometry';
 import { loadPdf } from '../../pdf/loadPdf';
 import { openWithPdfium } from '../../pdf/pdfium/openWithPdfium';
@@ -9,7 +10,6 @@ import { implementOperation } from '../../runtime/implementOperation';
 import { formatFileNumber, getOutputStem } from '../../runtime/outputNames';
 import { recordResolution } from './recordResolution';
 
-const POINTS_PER_INCH = 72;
 const JPEG_QUALITY = 0.9;
 const EXTENSIONS_BY_FORMAT = { jpeg: 'jpg', png: 'png' };
 

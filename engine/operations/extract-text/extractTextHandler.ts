@@ -1,5 +1,5 @@
 import { extractText } from '../../../src/core/operations/extractText';
-import { resolvePageIndexes } from '../../../src/core/pageRanges';
+import { resolvePageIndexes } from '../../../src/core/pages/pageRanges';
 import { openWithPdfium } from '../../pdf/pdfium/openWithPdfium';
 import { readPageText } from '../../pdf/pdfium/readPageText';
 import { implementOperation } from '../../runtime/implementOperation';

@@ -2,10 +2,10 @@ import { parseDate, PDFDict, PDFName, type PDFDocument, type PDFStream } from '@
 import { attempt, compact } from 'es-toolkit';
 import mime from 'mime';
 
-import { splitFileName, toUniqueFileNames } from '../../../src/core/fileNames';
-import { getMimeType } from '../../../src/core/getMimeType';
+import { splitFileName, toUniqueFileNames } from '../../../src/core/files/fileNames';
+import { getMimeType } from '../../../src/core/files/getMimeType';
 import type { Attachment } from '../../../src/core/operations/listEmbeddedResources';
-import { toSingleLine } from '../../../src/core/toSingleLine';
+import { toSingleLine } from '../../../src/core/text/toSingleLine';
 import { readNameTreeEntries } from '../../pdf/copier/keyedTrees';
 import { findReachableObjects, visitDirectValues } from '../../pdf/findReachableObjects';
 import {

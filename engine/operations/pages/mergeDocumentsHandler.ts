@@ -1,6 +1,6 @@
 import { AppError } from '../../../src/core/AppError';
 import { mergeDocuments } from '../../../src/core/operations/mergeDocuments';
-import { getToolRules } from '../../../src/core/tools';
+import { getToolRules } from '../../../src/core/tools/tools';
 import { copyPages } from '../../pdf/copier/copyPages';
 import { SourceDocument } from '../../pdf/copier/SourceDocument';
 import { createPdf } from '../../pdf/createPdf';

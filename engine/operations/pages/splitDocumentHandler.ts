@@ -1,9 +1,9 @@
 import { sumBy } from 'es-toolkit';
 
-import { splitFileName } from '../../../src/core/fileNames';
-import { listSplitParts } from '../../../src/core/listSplitParts';
+import { splitFileName } from '../../../src/core/files/fileNames';
 import { splitDocument } from '../../../src/core/operations/splitDocument';
-import { truncateUtf8 } from '../../../src/core/truncateUtf8';
+import { listSplitParts } from '../../../src/core/pages/listSplitParts';
+import { truncateUtf8 } from '../../../src/core/text/truncateUtf8';
 import { copyPages } from '../../pdf/copier/copyPages';
 import { SourceDocument } from '../../pdf/copier/SourceDocument';
 import { createPdf } from '../../pdf/createPdf';

@@ -2,7 +2,7 @@ import { PDFHeader, PDFName, type PDFDocument } from '@cantoo/pdf-lib';
 
 import { AppError } from '../../../src/core/AppError';
 import { encryptDocument } from '../../../src/core/operations/encryptDocument';
-import { toPdfPassword } from '../../../src/core/toPdfPassword';
+import { toPdfPassword } from '../../../src/core/protection/toPdfPassword';
 import { createEncryption } from '../../pdf/encryption/createEncryption';
 import { lookupDict } from '../../pdf/lookups';
 import { loadPdfium } from '../../pdf/pdfium/loadPdfium';

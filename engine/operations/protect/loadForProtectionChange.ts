@@ -1,4 +1,4 @@
-import { PERMISSION_NAMES } from '../../../src/core/protection';
+import { PERMISSION_NAMES } from '../../../src/core/protection/protection';
 import type { EditablePdf } from '../../pdf/EditablePdf';
 import { isPermitted } from '../../pdf/encryption/isPermitted';
 import { loadPdf } from '../../pdf/loadPdf';

@@ -1,7 +1,7 @@
 import { chunk } from 'es-toolkit';
 
 import { renderPages } from '../../../src/core/operations/renderPages';
-import { resolvePageIndexes } from '../../../src/core/pageRanges';
+import { resolvePageIndexes } from '../../../src/core/pages/pageRanges';
 import { openWithPdfium } from '../../pdf/pdfium/openWithPdfium';
 import { renderPage } from '../../pdf/pdfium/renderPage';
 import { implementOperation } from '../../runtime/implementOperation';

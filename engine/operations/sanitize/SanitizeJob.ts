@@ -1,6 +1,6 @@
 import type { PDFDocument } from '@cantoo/pdf-lib';
 
-import type { Finding } from '../../../src/core/hiddenData';
+import type { Finding } from '../../../src/core/tools/hiddenData';
 import type { ReachableObjects } from '../../pdf/removal/listReachableObjects';
 import type { RemovalLog } from '../../pdf/removal/RemovalLog';
 

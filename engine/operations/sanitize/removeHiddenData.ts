@@ -1,8 +1,12 @@
 import type { PDFDocument } from '@cantoo/pdf-lib';
 import { union } from 'es-toolkit';
 
-import { MAX_EXAMPLE_COUNT, type Finding, type HiddenDataKind } from '../../../src/core/hiddenData';
-import { toSingleLine } from '../../../src/core/toSingleLine';
+import { toSingleLine } from '../../../src/core/text/toSingleLine';
+import {
+  MAX_EXAMPLE_COUNT,
+  type Finding,
+  type HiddenDataKind,
+} from '../../../src/core/tools/hiddenData';
 import { readPdfBytes } from '../../pdf/fileChecks';
 import { listReachableObjects } from '../../pdf/removal/listReachableObjects';
 import { RemovalLog } from '../../pdf/removal/RemovalLog';

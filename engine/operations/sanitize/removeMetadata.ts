@@ -1,7 +1,7 @@
 import { PDFDict, PDFName } from '@cantoo/pdf-lib';
 import { memoize } from 'es-toolkit';
 
-import type { Finding } from '../../../src/core/hiddenData';
+import type { Finding } from '../../../src/core/tools/hiddenData';
 import { lookupForm } from '../../pdf/acroForm';
 import { isWidget } from '../../pdf/annotations/annotationLookups';
 import { PRIVATE_DATA_KEY } from '../../pdf/annotations/pageAnnotations';

@@ -1,8 +1,8 @@
 import { createCanvas } from '@napi-rs/canvas';
 
-import { hiddenDataKindSchema } from '../../../src/core/hiddenData';
 import { findHiddenData } from '../../../src/core/operations/findHiddenData';
 import { sanitizeDocument } from '../../../src/core/operations/sanitizeDocument';
+import { hiddenDataKindSchema } from '../../../src/core/tools/hiddenData';
 import { expect, test } from '../../../test/engine/engineTest';
 import {
   createContentPdf,

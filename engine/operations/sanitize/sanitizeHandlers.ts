@@ -1,6 +1,6 @@
-import { hiddenDataKindSchema } from '../../../src/core/hiddenData';
 import { findHiddenData } from '../../../src/core/operations/findHiddenData';
 import { sanitizeDocument } from '../../../src/core/operations/sanitizeDocument';
+import { hiddenDataKindSchema } from '../../../src/core/tools/hiddenData';
 import { loadPdf } from '../../pdf/loadPdf';
 import { savePdf } from '../../pdf/savePdf';
 import { implementOperation } from '../../runtime/implementOperation';

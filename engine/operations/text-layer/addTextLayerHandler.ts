@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 
 import { addTextLayer } from '../../../src/core/operations/addTextLayer';
-import { resolvePageIndexes } from '../../../src/core/pageRanges';
+import { resolvePageIndexes } from '../../../src/core/pages/pageRanges';
 import { getPageGeometry } from '../../pdf/getPageGeometry';
 import { loadPdf } from '../../pdf/loadPdf';
 import { openWithPdfium } from '../../pdf/pdfium/openWithPdfium';

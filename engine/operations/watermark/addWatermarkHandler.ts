@@ -7,9 +7,9 @@ import {
   type PageGeometry,
 } from '../../../src/core/geometry/pageGeometry';
 import type { Size } from '../../../src/core/geometry/shapes';
-import { layOutWatermark, type WatermarkLayout } from '../../../src/core/layOutWatermark';
 import { addWatermark } from '../../../src/core/operations/addWatermark';
-import { resolvePageIndexes } from '../../../src/core/pageRanges';
+import { resolvePageIndexes } from '../../../src/core/pages/pageRanges';
+import { layOutWatermark, type WatermarkLayout } from '../../../src/core/tools/layOutWatermark';
 import { addPageResource, appendPageContent } from '../../pdf/appendPageContent';
 import { formatNumbers } from '../../pdf/formatNumbers';
 import { getPageGeometry } from '../../pdf/getPageGeometry';

@@ -1,7 +1,7 @@
 import { ZipWriter } from '@zip.js/zip.js/index-native.js';
 import { sumBy } from 'es-toolkit';
 
-import { toUniqueFileNames } from '../../../src/core/fileNames';
+import { toUniqueFileNames } from '../../../src/core/files/fileNames';
 import { createZip } from '../../../src/core/operations/createZip';
 import { implementOperation } from '../../runtime/implementOperation';
 import { InputFileReader } from './InputFileReader';

@@ -12,7 +12,7 @@ import {
 } from '../../../src/core/annotations/textContent';
 import { parseHexColor } from '../../../src/core/colors';
 import { bundledFontIdSchema } from '../../../src/core/entities/FontAsset';
-import { wrapText } from '../../../src/core/wrapText';
+import { wrapText } from '../../../src/core/text/wrapText';
 import type { OperationContext } from '../../runtime/OperationContext';
 import { lookupRect } from '../getPageGeometry';
 import { lookupDict, lookupStream } from '../lookups';

@@ -9,7 +9,7 @@ import {
 } from '@cantoo/pdf-lib';
 
 import { getViewSize, normalizeRotation } from '../../../src/core/geometry/pageGeometry';
-import { assertPageIndex } from '../../../src/core/pageRanges';
+import { assertPageIndex } from '../../../src/core/pages/pageRanges';
 import { getPageGeometry } from '../getPageGeometry';
 import { lookupDict, lookupNumber } from '../lookups';
 import {

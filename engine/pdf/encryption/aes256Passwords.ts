@@ -11,7 +11,7 @@ import { sum } from 'es-toolkit';
  * Revisions 5 and 6 of the standard security handler (ISO 32000-2, 7.6.4.3.3 and 7.6.4.4.7 to
  * 7.6.4.4.9). The password hash runs on Web Crypto, which is many times faster than pdf-lib's.
  */
-import { MAX_PASSWORD_BYTES } from '../../../src/core/toPdfPassword';
+import { MAX_PASSWORD_BYTES } from '../../../src/core/protection/toPdfPassword';
 import { lookupBytes, lookupNumber } from '../lookups';
 import type { FileAccess } from './FileAccess';
 import { AES_BLOCK_BYTES, importAesKey } from './ObjectCipher';

@@ -1,6 +1,6 @@
 import type { PDFContext } from '@cantoo/pdf-lib';
 
-import type { Permissions } from '../../../src/core/protection';
+import type { Permissions } from '../../../src/core/protection/protection';
 import { createAes256Dictionary } from './aes256Passwords';
 import type { Encryption } from './Encryption';
 import { encodePermissions } from './isPermitted';

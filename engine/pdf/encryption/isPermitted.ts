@@ -1,4 +1,4 @@
-import { PERMISSION_NAMES, type Permissions } from '../../../src/core/protection';
+import { PERMISSION_NAMES, type Permissions } from '../../../src/core/protection/protection';
 import { lookupNumber } from '../lookups';
 import type { Encryption } from './Encryption';
 

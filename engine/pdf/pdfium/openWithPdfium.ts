@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 
 import type { ErrorCode } from '../../../src/core/errorCodes';
-import { toPdfPassword } from '../../../src/core/toPdfPassword';
+import { toPdfPassword } from '../../../src/core/protection/toPdfPassword';
 import { createFileError } from '../../runtime/createFileError';
 import type { InputFile, OperationContext } from '../../runtime/OperationContext';
 import { assertPageCountWithinLimit, hasEndOfFileMarker, readPdfBytes } from '../fileChecks';

@@ -4,7 +4,7 @@ import { findProviderError } from '../../core/ai/findProviderError';
 import { isLocalServer } from '../../core/ai/providerKinds';
 import type { ProviderResponse } from '../../core/ai/ProviderResponse';
 import { AppError, throwIfCancelled } from '../../core/AppError';
-import { startForegroundTimer } from '../../core/foregroundTimer';
+import { startForegroundTimer } from '../../core/async/foregroundTimer';
 import type { ProviderConnection } from '../../core/ports/ChatProvider';
 
 export interface ProviderRequest {

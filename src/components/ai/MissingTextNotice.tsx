@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Document } from '../../core/entities/Document';
-import { formatPageRanges } from '../../core/formatPageRanges';
+import { formatPageRanges } from '../../core/pages/formatPageRanges';
 import { usePagesWithoutText } from '../../hooks/usePagesWithoutText';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 
 import { AppError } from '../../core/AppError';
-import { getRemainingLockoutMs } from '../../core/passwordLockout';
+import { getRemainingLockoutMs } from '../../core/protection/passwordLockout';
 import { useObservable } from '../../hooks/useObservable';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useErrorMessage } from '../../i18n/useErrorMessage';

@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { includesTag, listTags, normalizeTags } from '../../core/libraryFilter';
+import { includesTag, listTags, normalizeTags } from '../../core/library/libraryFilter';
 import { useDocuments } from '../../hooks/useDocuments';
 import { useCommonMessages } from '../../i18n/useCommonMessages';
 import { SPACING } from '../../theme/tokens';

@@ -1,7 +1,7 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 
 import type { Document } from '../../core/entities/Document';
-import { PDF_MIME_TYPE } from '../../core/getMimeType';
+import { PDF_MIME_TYPE } from '../../core/files/getMimeType';
 import type { LocalFile } from '../../core/ports/FileStore';
 import { useAction } from '../../hooks/useAction';
 import { importDocuments } from '../../use-cases/documents/importDocuments';

@@ -4,7 +4,7 @@ import FileSearch from 'lucide-react-native/icons/file-search';
 import Import from 'lucide-react-native/icons/import';
 import { useState, type ReactElement } from 'react';
 
-import { sortDocuments } from '../../core/libraryFilter';
+import { sortDocuments } from '../../core/library/libraryFilter';
 import { parseSearchTerms } from '../../core/search/parseSearchTerms';
 import { rankDocuments } from '../../core/search/rankDocuments';
 import { useDocuments } from '../../hooks/useDocuments';

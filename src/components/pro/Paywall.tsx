@@ -3,7 +3,7 @@ import Crown from 'lucide-react-native/icons/crown';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ToolId } from '../../core/tools';
+import type { ToolId } from '../../core/tools/tools';
 import { useIsPro } from '../../hooks/useIsPro';
 import { useCommonMessages } from '../../i18n/useCommonMessages';
 import { SPACING } from '../../theme/tokens';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { isToolLocked, type ToolId } from '../../core/tools';
+import { isToolLocked, type ToolId } from '../../core/tools/tools';
 import { useObservable } from '../../hooks/useObservable';
 import { useRuntime } from '../../hooks/useRuntime';
 import { Paywall } from './Paywall';

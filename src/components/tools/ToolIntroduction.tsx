@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { ToolId } from '../../core/tools';
+import type { ToolId } from '../../core/tools/tools';
 import { EmptyState } from '../EmptyState';
 import { TOOL_CATALOG } from './toolCatalog';
 import { useToolMessages } from './useToolMessages';

@@ -2,7 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { isToolLocked } from '../../core/tools';
+import { isToolLocked } from '../../core/tools/tools';
 import { useObservable } from '../../hooks/useObservable';
 import { useRuntime } from '../../hooks/useRuntime';
 import { Icon } from '../Icon';

@@ -2,7 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement, ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
-import { getToolRules } from '../../core/tools';
+import { getToolRules } from '../../core/tools/tools';
 import { useCancellableTask } from '../../hooks/useCancellableTask';
 import { useObservable } from '../../hooks/useObservable';
 import { useRuntime } from '../../hooks/useRuntime';

@@ -7,7 +7,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 
 import type { Document } from '../../core/entities/Document';
-import type { ToolRules } from '../../core/tools';
+import type { ToolRules } from '../../core/tools/tools';
 import { DocumentRow } from '../documents/DocumentRow';
 import { usePickDocuments } from '../documents/usePickDocuments';
 import { GroupedCard } from '../GroupedCard';

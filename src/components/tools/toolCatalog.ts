@@ -18,7 +18,7 @@ import Tags from 'lucide-react-native/icons/tags';
 import Type from 'lucide-react-native/icons/type';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 
-import type { ToolId } from '../../core/tools';
+import type { ToolId } from '../../core/tools/tools';
 import type { IconComponent } from '../Icon';
 
 export const TOOL_SECTIONS = ['convert', 'organize', 'optimize', 'pro'] as const;

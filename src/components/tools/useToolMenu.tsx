@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { getToolRules } from '../../core/tools';
+import { getToolRules } from '../../core/tools/tools';
 import { useDialogs } from '../sheets/useDialogs';
 import { TOOL_CATALOG, TOOL_SECTIONS, type CatalogEntry } from './toolCatalog';
 import { ToolLockBadge } from './ToolLockBadge';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { AppError } from '../AppError';
-import { toSingleLine } from '../toSingleLine';
+import { toSingleLine } from '../text/toSingleLine';
 import type { ProviderResponse } from './ProviderResponse';
 
 const MAX_REASON_LENGTH = 300;

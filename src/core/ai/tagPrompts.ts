@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Excerpt } from '../entities/ChatThread';
-import { normalizeTags } from '../libraryFilter';
+import { normalizeTags } from '../library/libraryFilter';
 import { foldCharacters } from '../search/normalizeText';
 import { fitExcerpts } from './fitExcerpts';
 import { parseJsonReply } from './parseJsonReply';

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { groupByTokens } from '../ai/textSplitting';
 import { estimatePromptTokens } from '../ai/tokenEstimates';
 import type { FormField } from '../entities/FormField';
-import { toSingleLine } from '../toSingleLine';
+import { toSingleLine } from '../text/toSingleLine';
 
 const MAX_FIELD_NAME_LENGTH = 200;
 /** A shorter value, such as an initial, occurs in any text. */

@@ -7,7 +7,7 @@ import { folderSchema } from '../entities/Folder';
 import { fontAssetSchema } from '../entities/FontAsset';
 import { profileSchema } from '../entities/Profile';
 import { signatureSchema } from '../entities/Signature';
-import { toSingleLine } from '../toSingleLine';
+import { toSingleLine } from '../text/toSingleLine';
 
 export const MANIFEST_ENTRY_PATH = 'ownleaf-backup.json';
 export const BACKUP_FORMAT_VERSION = 1;

@@ -1,6 +1,6 @@
 import type { Document } from '../entities/Document';
 import type { Folder } from '../entities/Folder';
-import { toUniqueFileNames } from '../fileNames';
+import { toUniqueFileNames } from '../files/fileNames';
 
 type NamedDocument = Pick<Document, 'title' | 'folderId'>;
 

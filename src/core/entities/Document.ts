@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { appendCopyNumber } from '../fileNames';
-import { toSingleLine } from '../toSingleLine';
+import { appendCopyNumber } from '../files/fileNames';
+import { toSingleLine } from '../text/toSingleLine';
 
 export const MAX_TITLE_LENGTH = 200;
 export const MAX_TAG_LENGTH = 40;

@@ -1,4 +1,4 @@
-import type { ToolId } from '../tools';
+import type { ToolId } from '../tools/tools';
 
 export const TOOL_JOB_STATUSES = ['queued', 'running', 'done', 'failed', 'cancelled'] as const;
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { hexColorSchema } from '../colors';
 import { defineOperation } from '../engine/defineOperation';
-import { watermarkLayoutSchema } from '../layOutWatermark';
+import { watermarkLayoutSchema } from '../tools/layOutWatermark';
 
 export const MAX_WATERMARK_TEXT_LENGTH = 200;
 export const DEFAULT_WATERMARK_COLOR = '#6b7280';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { imageQualitySchema } from '../compressionLevels';
 import { defineOperation } from '../engine/defineOperation';
+import { imageQualitySchema } from '../images/compressionLevels';
 
 /** Writes a smaller copy of one PDF, or no file when the copy would not be smaller. */
 export const compressDocument = defineOperation({

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { cropAreaSchema } from '../cropArea';
 import { defineOperation } from '../engine/defineOperation';
+import { cropAreaSchema } from '../geometry/cropArea';
 
 /** Crops pages of one PDF, and removes from the file what lies outside. */
 export const cropPages = defineOperation({

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { defineOperation } from '../engine/defineOperation';
 import { sizeSchema } from '../geometry/shapes';
-import { permissionsSchema } from '../protection';
+import { permissionsSchema } from '../protection/protection';
 
 const problemSchema = z.object({
   kind: z.enum([

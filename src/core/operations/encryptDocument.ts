@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { defineOperation } from '../engine/defineOperation';
-import { newPasswordSchema, permissionsSchema } from '../protection';
+import { newPasswordSchema, permissionsSchema } from '../protection/protection';
 
 /** Protects one PDF with AES-256, and checks that the output opens with each password. */
 export const encryptDocument = defineOperation({

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { defineOperation } from '../engine/defineOperation';
-import { findingSchema, hiddenDataKindSchema } from '../hiddenData';
+import { findingSchema, hiddenDataKindSchema } from '../tools/hiddenData';
 
 /** Writes one PDF without the given kinds of hidden data, and lists what it removed. */
 export const sanitizeDocument = defineOperation({

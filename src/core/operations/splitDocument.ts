@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { defineOperation } from '../engine/defineOperation';
-import { MAX_PAGE_RANGES_LENGTH } from '../listSplitParts';
+import { MAX_PAGE_RANGES_LENGTH } from '../pages/listSplitParts';
 
 /** Writes one PDF per page, or per page range. */
 export const splitDocument = defineOperation({

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { POINTS_PER_MILLIMETER } from '../geometry/lengthUnits';
 import { fitSize, type Rect, type Size } from '../geometry/shapes';
 
 export const pageSizeSchema = z.enum(['a4', 'letter', 'legal', 'fit']);
@@ -8,7 +9,6 @@ export const idFormatSchema = z.enum(['card', 'passport']);
 export type PageSize = z.infer<typeof pageSizeSchema>;
 export type IdFormat = z.infer<typeof idFormatSchema>;
 
-export const POINTS_PER_MILLIMETER = 72 / 25.4;
 /** ISO 32000-1, annex C: readers need not support a longer page. */
 const MAX_PAGE_LENGTH_POINTS = 14_400;
 const ID_MARGIN_POINTS = 10 * POINTS_PER_MILLIMETER;

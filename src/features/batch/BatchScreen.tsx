@@ -11,7 +11,7 @@ import { useToolNames } from '../../components/tools/useToolNames';
 import { useToolSource } from '../../components/tools/useToolSource';
 import { useWatermarkForm } from '../../components/tools/watermark/useWatermarkForm';
 import { WatermarkForm } from '../../components/tools/watermark/WatermarkForm';
-import { DEFAULT_IMAGE_QUALITY, type ImageQuality } from '../../core/compressionLevels';
+import { DEFAULT_IMAGE_QUALITY, type ImageQuality } from '../../core/images/compressionLevels';
 import { MAX_JOB_INPUT_BYTES } from '../../core/limits';
 import { batchTool, type BatchOptions } from '../../use-cases/tools/batchTool';
 import { BatchSummary } from './components/BatchSummary';

@@ -12,7 +12,7 @@ import {
   findNextChange,
   findPreviousChange,
   type ChangePosition,
-} from '../../core/changeNavigation';
+} from '../../core/tools/changeNavigation';
 import { SPACING } from '../../theme/tokens';
 import type { Comparison } from '../../use-cases/tools/compareTool';
 import { ComparisonTotals } from './components/ComparisonTotals';

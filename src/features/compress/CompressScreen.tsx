@@ -9,7 +9,7 @@ import { ReplaceOriginalRow } from '../../components/tools/ReplaceOriginalRow';
 import { ToolScreen } from '../../components/tools/ToolScreen';
 import { useToolNames } from '../../components/tools/useToolNames';
 import { useToolSource } from '../../components/tools/useToolSource';
-import { DEFAULT_IMAGE_QUALITY, type ImageQuality } from '../../core/compressionLevels';
+import { DEFAULT_IMAGE_QUALITY, type ImageQuality } from '../../core/images/compressionLevels';
 import { MAX_JOB_INPUT_BYTES } from '../../core/limits';
 import { compressTool } from '../../use-cases/tools/compressTool';
 

@@ -1,4 +1,4 @@
-import type { Margins } from '../../core/cropArea';
+import type { Margins } from '../../core/geometry/cropArea';
 import type { Point, Rect } from '../../core/geometry/shapes';
 
 /** Keeps opposite handles apart. A typed size can be smaller. */

@@ -6,7 +6,7 @@ import { ToolIntroduction } from '../../components/tools/ToolIntroduction';
 import { ToolSourceCard } from '../../components/tools/ToolSourceCard';
 import { useToolNames } from '../../components/tools/useToolNames';
 import { useToolSource } from '../../components/tools/useToolSource';
-import { getToolRules } from '../../core/tools';
+import { getToolRules } from '../../core/tools/tools';
 import { ResourceBrowser } from './components/ResourceBrowser';
 import { ResourceLoader } from './components/ResourceLoader';
 import { useExtractMessages } from './useExtractMessages';

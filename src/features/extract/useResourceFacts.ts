@@ -1,8 +1,8 @@
 import { compact } from 'es-toolkit';
 
-import { splitFileName } from '../../core/fileNames';
-import { formatPageRanges } from '../../core/formatPageRanges';
+import { splitFileName } from '../../core/files/fileNames';
 import type { Attachment, EmbeddedImage } from '../../core/operations/listEmbeddedResources';
+import { formatPageRanges } from '../../core/pages/formatPageRanges';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useExtractMessages } from './useExtractMessages';
 

@@ -8,7 +8,7 @@ import { ScrollScreen } from '../../components/Screen';
 import { ToolSourceCard } from '../../components/tools/ToolSourceCard';
 import { useToolNames } from '../../components/tools/useToolNames';
 import { useToolSource } from '../../components/tools/useToolSource';
-import { getToolRules } from '../../core/tools';
+import { getToolRules } from '../../core/tools/tools';
 import { useFillMessages } from './useFillMessages';
 
 /** The way to AI match from the Tools tab: it only picks the form. */

@@ -19,7 +19,7 @@ import { TabHeader } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { useDialogs } from '../../components/sheets/useDialogs';
-import { filterDocuments, sortDocuments } from '../../core/libraryFilter';
+import { filterDocuments, sortDocuments } from '../../core/library/libraryFilter';
 import { useDocumentsById } from '../../hooks/useDocuments';
 import { useFolders } from '../../hooks/useFolders';
 import { useSettings } from '../../hooks/useSettings';

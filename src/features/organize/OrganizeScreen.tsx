@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { EditorScreen } from '../../components/editor/EditorScreen';
 import { useEditor } from '../../components/editor/useEditor';
 import type { Document } from '../../core/entities/Document';
-import { dropPage, listPages, pageArrangementSchema } from '../../core/pageArrangement';
+import { dropPage, listPages, pageArrangementSchema } from '../../core/pages/pageArrangement';
 import { useCommonMessages } from '../../i18n/useCommonMessages';
 import { organizeTool } from '../../use-cases/tools/organizeTool';
 import { OrganizeToolbar } from './components/OrganizeToolbar';

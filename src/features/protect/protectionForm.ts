@@ -1,5 +1,9 @@
 import { encryptDocument } from '../../core/operations/encryptDocument';
-import { PERMISSION_NAMES, permissionsSchema, type Permissions } from '../../core/protection';
+import {
+  PERMISSION_NAMES,
+  permissionsSchema,
+  type Permissions,
+} from '../../core/protection/protection';
 import type { Protection } from '../../use-cases/tools/protectTool';
 
 /** A new password is typed twice. */

@@ -6,7 +6,11 @@ import Paperclip from 'lucide-react-native/icons/paperclip';
 import Tag from 'lucide-react-native/icons/tag';
 
 import type { IconComponent } from '../../components/Icon';
-import { FINDING_TYPES_BY_KIND, hiddenDataKindSchema, type Finding } from '../../core/hiddenData';
+import {
+  FINDING_TYPES_BY_KIND,
+  hiddenDataKindSchema,
+  type Finding,
+} from '../../core/tools/hiddenData';
 import { useSanitizeMessages } from './useSanitizeMessages';
 
 const KINDS = [...hiddenDataKindSchema.options, 'revisions'] as const;

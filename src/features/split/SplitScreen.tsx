@@ -6,7 +6,7 @@ import { TextField } from '../../components/form/TextField';
 import { ToolScreen } from '../../components/tools/ToolScreen';
 import { useToolNames } from '../../components/tools/useToolNames';
 import { useToolSource } from '../../components/tools/useToolSource';
-import { listSplitParts, MAX_PAGE_RANGES_LENGTH } from '../../core/listSplitParts';
+import { listSplitParts, MAX_PAGE_RANGES_LENGTH } from '../../core/pages/listSplitParts';
 import { useErrorMessage } from '../../i18n/useErrorMessage';
 import { splitTool } from '../../use-cases/tools/splitTool';
 import { PartsPreview } from './components/PartsPreview';

@@ -9,7 +9,7 @@ import { isLocalServer } from '../../core/ai/providerKinds';
 import { AppError } from '../../core/AppError';
 import { selectProvider, type AIProvider } from '../../core/entities/AIProvider';
 import type { ProviderConnection } from '../../core/ports/ChatProvider';
-import { toSingleLine } from '../../core/toSingleLine';
+import { toSingleLine } from '../../core/text/toSingleLine';
 import type { Runtime } from '../Runtime';
 
 const PING_PROMPT = 'Reply with the word OK.';

@@ -1,6 +1,7 @@
 import { format } from 'date-fns/format';
 
 import { throwIfCancelled } from '../../core/AppError';
+import { rejectOnAbort } from '../../core/async/rejectOnAbort';
 import {
   BACKUP_FORMAT_VERSION,
   backupDocumentSchema,
@@ -12,11 +13,10 @@ import {
 import { listDocumentEntryPaths } from '../../core/backup/listDocumentEntryPaths';
 import type { Document } from '../../core/entities/Document';
 import type { FontAsset } from '../../core/entities/FontAsset';
-import { toUniqueFileNames } from '../../core/fileNames';
-import { getMimeType } from '../../core/getMimeType';
+import { toUniqueFileNames } from '../../core/files/fileNames';
+import { getMimeType } from '../../core/files/getMimeType';
 import { createZip } from '../../core/operations/createZip';
 import type { LocalFile } from '../../core/ports/FileStore';
-import { rejectOnAbort } from '../../core/rejectOnAbort';
 import type { Storage } from '../../storage/Storage';
 import type { Runtime } from '../Runtime';
 import type { JobControls } from './JobControls';

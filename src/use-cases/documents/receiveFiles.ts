@@ -2,8 +2,8 @@ import mime from 'mime';
 
 import { AppError, toAppError } from '../../core/AppError';
 import type { Document } from '../../core/entities/Document';
-import { getMimeType } from '../../core/getMimeType';
-import { OFFICE_MIME_TYPES } from '../../core/officeMimeTypes';
+import { getMimeType } from '../../core/files/getMimeType';
+import { OFFICE_MIME_TYPES } from '../../core/files/officeMimeTypes';
 import type { LocalFile } from '../../core/ports/FileStore';
 import type { IncomingFile } from '../../core/ports/IncomingFileSource';
 import type { DocumentRuntime } from '../Runtime';

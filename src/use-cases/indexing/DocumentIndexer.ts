@@ -1,7 +1,7 @@
 import { chunk, noop, range } from 'es-toolkit';
 
+import { Observable } from '../../core/async/Observable';
 import { UNINSPECTED_PDF, type Document } from '../../core/entities/Document';
-import { Observable } from '../../core/Observable';
 import { extractText, type PageText } from '../../core/operations/extractText';
 import { loadCoverUri } from '../documents/loadCoverUri';
 import { ensureUnlocked, toEngineInput } from '../documents/runOnDocuments';

@@ -1,8 +1,8 @@
 import type { Mutex } from 'async-mutex';
 import { chunk, noop } from 'es-toolkit';
 
+import { Observable } from '../../core/async/Observable';
 import { pdfSummarySchema, type Document } from '../../core/entities/Document';
-import { Observable } from '../../core/Observable';
 import { addTextLayer, type RecognizedPage } from '../../core/operations/addTextLayer';
 import {
   findPagesToRecognize,

@@ -1,4 +1,5 @@
 import { AppError } from '../../core/AppError';
+import { rejectOnAbort } from '../../core/async/rejectOnAbort';
 import type { EngineInputFile } from '../../core/engine/protocol';
 import { getOcrImageWidthPx } from '../../core/ocr/getOcrImageWidthPx';
 import { resolveOcrLanguage } from '../../core/ocr/ocrLanguages';
@@ -6,7 +7,6 @@ import type { RecognizedLine } from '../../core/ocr/RecognizedLine';
 import type { RecognizedPage } from '../../core/operations/addTextLayer';
 import type { PageToRecognize } from '../../core/operations/findPagesToRecognize';
 import { renderPages } from '../../core/operations/renderPages';
-import { rejectOnAbort } from '../../core/rejectOnAbort';
 import type { DocumentRuntime } from '../Runtime';
 
 /** Bounds the size of the message that carries recognized words to the engine. */

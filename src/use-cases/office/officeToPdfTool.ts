@@ -1,4 +1,5 @@
-import { splitFileName } from '../../core/fileNames';
+import { rejectOnAbort } from '../../core/async/rejectOnAbort';
+import { splitFileName } from '../../core/files/fileNames';
 import {
   convertOfficeDocument,
   type OfficeOptions,
@@ -8,7 +9,6 @@ import { mergeDocuments } from '../../core/operations/mergeDocuments';
 import type { LocalFile } from '../../core/ports/FileStore';
 import type { HtmlPrintJob } from '../../core/ports/Printer';
 import type { Services } from '../../core/ports/Services';
-import { rejectOnAbort } from '../../core/rejectOnAbort';
 import type { Tool } from '../tools/Tool';
 
 interface OfficeToPdfOptions extends OfficeOptions {

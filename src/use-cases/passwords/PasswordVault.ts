@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 
+import { Observable } from '../../core/async/Observable';
 import type { Document } from '../../core/entities/Document';
-import { Observable } from '../../core/Observable';
 
 export type PasswordKind = 'user' | 'owner';
 

@@ -1,7 +1,7 @@
 import { AppError, hasErrorCode } from '../../core/AppError';
 import { pdfSummarySchema, type Document } from '../../core/entities/Document';
 import { inspectDocument, type DocumentInspection } from '../../core/operations/inspectDocument';
-import { getRemainingLockoutMs } from '../../core/passwordLockout';
+import { getRemainingLockoutMs } from '../../core/protection/passwordLockout';
 import { toEngineInput } from '../documents/runOnDocuments';
 import type { DocumentRuntime } from '../Runtime';
 import type { PasswordKind } from './PasswordVault';

@@ -1,5 +1,5 @@
 import type { Document } from '../../core/entities/Document';
-import { filterDocuments, type LibraryFilter } from '../../core/libraryFilter';
+import { filterDocuments, type LibraryFilter } from '../../core/library/libraryFilter';
 import { parseSearchTerms } from '../../core/search/parseSearchTerms';
 import { rankDocuments } from '../../core/search/rankDocuments';
 import type { DocumentRuntime } from '../Runtime';

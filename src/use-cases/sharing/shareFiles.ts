@@ -1,4 +1,4 @@
-import { getMimeType } from '../../core/getMimeType';
+import { getMimeType } from '../../core/files/getMimeType';
 import { createZip } from '../../core/operations/createZip';
 import type { LocalFile } from '../../core/ports/FileStore';
 import type { DocumentRuntime } from '../Runtime';

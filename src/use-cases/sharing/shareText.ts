@@ -1,4 +1,4 @@
-import { getMimeType } from '../../core/getMimeType';
+import { getMimeType } from '../../core/files/getMimeType';
 import type { DocumentRuntime } from '../Runtime';
 
 /** Shares `text` as a file named `fileName`. */

@@ -3,9 +3,9 @@ import type { z } from 'zod';
 import type { AppError } from '../../core/AppError';
 import type { Operation } from '../../core/engine/defineOperation';
 import type { Document } from '../../core/entities/Document';
+import type { HistoryMode } from '../../core/library/revisionHistory';
 import type { LocalFile } from '../../core/ports/FileStore';
-import type { HistoryMode } from '../../core/revisionHistory';
-import type { ToolId } from '../../core/tools';
+import type { ToolId } from '../../core/tools/tools';
 import type { EngineResponse, OutputFile } from '../../engine-client/EngineClient';
 import type { DocumentRequest } from '../documents/runOnDocuments';
 import type { Runtime } from '../Runtime';
@@ -67,7 +67,7 @@ export interface ToolJobContext<Options> {
   ) => Promise<EngineResponse<z.output<ResultSchema>>>;
 }
 
-/** What is particular to a tool. `runToolJob` supplies the rest, and src/core/tools.ts its rules. */
+/** What is particular to a tool. `runToolJob` supplies the rest, and src/core/tools/tools.ts its rules. */
 export interface Tool<Options, Details = undefined> {
   id: ToolId;
   /** Produces temp files and changes nothing in the Library. */

@@ -1,5 +1,5 @@
 import { AppError } from '../../core/AppError';
-import { isToolLocked, type ToolId } from '../../core/tools';
+import { isToolLocked, type ToolId } from '../../core/tools/tools';
 import type { Runtime } from '../Runtime';
 
 export function assertToolUnlocked({ storage }: Pick<Runtime, 'storage'>, toolId: ToolId): void {

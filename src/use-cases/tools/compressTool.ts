@@ -1,4 +1,4 @@
-import type { ImageQuality } from '../../core/compressionLevels';
+import type { ImageQuality } from '../../core/images/compressionLevels';
 import { compressDocument, type CompressionSizes } from '../../core/operations/compressDocument';
 import { createCopyOrRevision, type CopyOptions } from './createCopyOrRevision';
 import type { Tool } from './Tool';

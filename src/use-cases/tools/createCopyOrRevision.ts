@@ -1,5 +1,5 @@
 import type { Document } from '../../core/entities/Document';
-import type { HistoryMode } from '../../core/revisionHistory';
+import type { HistoryMode } from '../../core/library/revisionHistory';
 import type { OutputFile } from '../../engine-client/EngineClient';
 import type { ToolOutput } from './Tool';
 

@@ -1,4 +1,4 @@
-import type { CropArea } from '../../core/cropArea';
+import type { CropArea } from '../../core/geometry/cropArea';
 import { cropPages } from '../../core/operations/cropPages';
 import { createCopyOrRevision, type CopyOptions } from './createCopyOrRevision';
 import type { Tool } from './Tool';

@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit';
 
 import { organizePages } from '../../core/operations/organizePages';
-import type { ArrangedPage } from '../../core/pageArrangement';
+import type { ArrangedPage } from '../../core/pages/pageArrangement';
 import type { Tool } from './Tool';
 
 export const organizeTool: Tool<ArrangedPage[]> = {

@@ -1,10 +1,10 @@
 import { isPlainObject, noop, sumBy } from 'es-toolkit';
 
 import { AppError, throwIfCancelled, toAppError } from '../../core/AppError';
+import { rejectOnAbort } from '../../core/async/rejectOnAbort';
 import type { ToolJob } from '../../core/entities/ToolJob';
 import { MAX_JOB_INPUT_BYTES, toMegabytes } from '../../core/limits';
-import { rejectOnAbort } from '../../core/rejectOnAbort';
-import { getToolRules, type ToolId } from '../../core/tools';
+import { getToolRules, type ToolId } from '../../core/tools/tools';
 import { runOnDocuments } from '../documents/runOnDocuments';
 import type { Runtime } from '../Runtime';
 import { assertToolUnlocked } from './assertToolUnlocked';

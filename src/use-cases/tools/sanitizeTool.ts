@@ -1,5 +1,5 @@
-import type { Finding, HiddenDataKind } from '../../core/hiddenData';
 import { sanitizeDocument } from '../../core/operations/sanitizeDocument';
+import type { Finding, HiddenDataKind } from '../../core/tools/hiddenData';
 import { createCopyOrRevision, type CopyOptions } from './createCopyOrRevision';
 import type { Tool } from './Tool';
 

@@ -1,4 +1,4 @@
-import { splitFileName } from '../../core/fileNames';
+import { splitFileName } from '../../core/files/fileNames';
 import { splitDocument } from '../../core/operations/splitDocument';
 import type { Tool } from './Tool';
 

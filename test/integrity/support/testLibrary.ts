@@ -1,5 +1,5 @@
 /** A Library with one much-used document, and the actions that the integrity tests run on it. */
-import { listPages } from '../../../src/core/pageArrangement';
+import { listPages } from '../../../src/core/pages/pageArrangement';
 import { summarizeDocument } from '../../../src/use-cases/ai/summarizeDocument';
 import { translateDocument } from '../../../src/use-cases/ai/translateDocument';
 import { deleteDocuments } from '../../../src/use-cases/documents/deleteDocuments';

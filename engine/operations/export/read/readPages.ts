@@ -1,5 +1,5 @@
 import { AppError } from '../../../../src/core/AppError';
-import { resolvePageIndexes } from '../../../../src/core/pageRanges';
+import { resolvePageIndexes } from '../../../../src/core/pages/pageRanges';
 import type { OperationContext } from '../../../runtime/OperationContext';
 import { openVisibleContent } from './openVisibleContent';
 import type { PageContent } from './PageContent';

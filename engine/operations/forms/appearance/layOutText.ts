@@ -1,7 +1,7 @@
 import { clamp, memoize, sumBy } from 'es-toolkit';
 
 import type { Point, Rect } from '../../../../src/core/geometry/shapes';
-import { wrapText } from '../../../../src/core/wrapText';
+import { wrapText } from '../../../../src/core/text/wrapText';
 import type { Typeface } from '../../../pdf/text/Typeface';
 import type { TextStyle } from './readTextStyle';
 import type { WidgetFrame } from './WidgetFrame';

@@ -1,6 +1,6 @@
 import { clamp, escape } from 'es-toolkit';
 
-import { splitFileName } from '../../../../src/core/fileNames';
+import { splitFileName } from '../../../../src/core/files/fileNames';
 import type { Size } from '../../../../src/core/geometry/shapes';
 import type {
   OfficeOptions,

@@ -1,7 +1,7 @@
 import { degrees, PDFDocument, type PDFPage } from '@cantoo/pdf-lib';
 import { mapValues, maxBy, range } from 'es-toolkit';
 
-import { toCropArea } from '../../../../src/core/cropArea';
+import { toCropArea } from '../../../../src/core/geometry/cropArea';
 import { transformRect, type Matrix } from '../../../../src/core/geometry/matrix';
 import type { Rect } from '../../../../src/core/geometry/shapes';
 import { cropPages } from '../../../../src/core/operations/cropPages';

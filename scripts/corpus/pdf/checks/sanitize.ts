@@ -1,9 +1,9 @@
 import { isEqual } from 'es-toolkit';
 
-import type { Finding } from '../../../../src/core/hiddenData';
 import { findHiddenData } from '../../../../src/core/operations/findHiddenData';
 import { renderPages } from '../../../../src/core/operations/renderPages';
 import { sanitizeDocument } from '../../../../src/core/operations/sanitizeDocument';
+import type { Finding } from '../../../../src/core/tools/hiddenData';
 import { checkEditedFile } from '../checkEditedFile';
 import type { PdfCheck, PdfCheckInput } from '../PdfCheck';
 import { writeToDisk, type PdfOnDisk } from '../PdfOnDisk';

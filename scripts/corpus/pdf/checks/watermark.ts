@@ -1,10 +1,10 @@
 import { createCanvas, loadImage, type Image } from '@napi-rs/canvas';
 
 import { fitSize, type Size } from '../../../../src/core/geometry/shapes';
-import { layOutWatermark } from '../../../../src/core/layOutWatermark';
 import { addWatermark, type WatermarkStyle } from '../../../../src/core/operations/addWatermark';
 import { readPageSizes } from '../../../../src/core/operations/readPageSizes';
 import { renderWatermark } from '../../../../src/core/operations/renderWatermark';
+import { layOutWatermark } from '../../../../src/core/tools/layOutWatermark';
 import { checkEditedFile } from '../checkEditedFile';
 import type { PdfCheck } from '../PdfCheck';
 import { findRenderProblems, renderWithPoppler, type PageImage } from '../poppler';

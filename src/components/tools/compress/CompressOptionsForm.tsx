@@ -4,7 +4,7 @@ import {
   IMAGE_QUALITIES,
   MAX_IMAGE_SIZES_PX,
   type ImageQuality,
-} from '../../../core/compressionLevels';
+} from '../../../core/images/compressionLevels';
 import { SliderRow } from '../../form/SliderRow';
 import { GroupedCard } from '../../GroupedCard';
 import { useCompressMessages } from './useCompressMessages';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
-import type { ImageQuality } from '../../../core/compressionLevels';
 import type { Document } from '../../../core/entities/Document';
+import type { ImageQuality } from '../../../core/images/compressionLevels';
 import { ProgressCard } from '../../ProgressCard';
 import { ErrorState, QueryView } from '../../QueryView';
 import { PagePreview } from '../PagePreview';

@@ -1,8 +1,8 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import type { ImageQuality } from '../../../core/compressionLevels';
 import type { Document } from '../../../core/entities/Document';
+import type { ImageQuality } from '../../../core/images/compressionLevels';
 import type { CompressionSizes } from '../../../core/operations/compressDocument';
 import { previewCompression } from '../../../core/operations/previewCompression';
 import { useRuntime } from '../../../hooks/useRuntime';

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Document } from '../../../core/entities/Document';
-import { watermarkLayoutSchema } from '../../../core/layOutWatermark';
 import {
   DEFAULT_WATERMARK_COLOR,
   MAX_WATERMARK_TEXT_LENGTH,
 } from '../../../core/operations/addWatermark';
+import { watermarkLayoutSchema } from '../../../core/tools/layOutWatermark';
 import { useErrorMessage } from '../../../i18n/useErrorMessage';
 import { SPACING } from '../../../theme/tokens';
 import { ColorSwatches, type Swatch } from '../../form/ColorSwatches';

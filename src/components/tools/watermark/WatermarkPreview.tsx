@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Document } from '../../../core/entities/Document';
 import { fitSize, type Size } from '../../../core/geometry/shapes';
-import { layOutWatermark } from '../../../core/layOutWatermark';
 import type { WatermarkStyle } from '../../../core/operations/addWatermark';
 import { renderWatermark } from '../../../core/operations/renderWatermark';
+import { layOutWatermark } from '../../../core/tools/layOutWatermark';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useErrorMessage } from '../../../i18n/useErrorMessage';

@@ -6,7 +6,7 @@ import {
   watermarkStyleSchema,
   type WatermarkStyle,
 } from '../../../core/operations/addWatermark';
-import { parsePageRanges } from '../../../core/pageRanges';
+import { parsePageRanges } from '../../../core/pages/pageRanges';
 import type { LocalFile } from '../../../core/ports/FileStore';
 import type { WatermarkOptions, WatermarkSource } from '../../../use-cases/tools/watermarkTool';
 import { useWatermarkMessages } from './useWatermarkMessages';

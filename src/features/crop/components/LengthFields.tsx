@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { TextField } from '../../../components/form/TextField';
-import { MAX_CROP_LENGTH_POINTS, MIN_CROP_LENGTH_POINTS } from '../../../core/cropArea';
-import { formatLength } from '../../../core/lengthUnits';
+import { MAX_CROP_LENGTH_POINTS, MIN_CROP_LENGTH_POINTS } from '../../../core/geometry/cropArea';
+import { formatLength } from '../../../core/geometry/lengthUnits';
 import { SPACING } from '../../../theme/tokens';
 import type { CropForm, LengthName } from '../data/useCropForm';
 import { useCropMessages } from '../useCropMessages';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { cropAreaSchema, type CropArea, type Margins } from '../../../core/cropArea';
+import { cropAreaSchema, type CropArea, type Margins } from '../../../core/geometry/cropArea';
+import { parseLength, type LengthUnit } from '../../../core/geometry/lengthUnits';
 import type { Size } from '../../../core/geometry/shapes';
-import { parseLength, type LengthUnit } from '../../../core/lengthUnits';
 import { useRuntime } from '../../../hooks/useRuntime';
 
 export type LengthName = keyof Margins | keyof Size;

@@ -2,7 +2,7 @@ import { noop } from 'es-toolkit';
 import { useEffect } from 'react';
 
 import { usePickers } from '../../../components/usePickers';
-import { PDF_MIME_TYPE } from '../../../core/getMimeType';
+import { PDF_MIME_TYPE } from '../../../core/files/getMimeType';
 import type { LocalFile } from '../../../core/ports/FileStore';
 import { useAction } from '../../../hooks/useAction';
 import { useRuntime } from '../../../hooks/useRuntime';

@@ -1,6 +1,6 @@
 import { compact } from 'es-toolkit';
 
-import { formatPageRanges } from '../../../core/formatPageRanges';
+import { POINTS_PER_MILLIMETER } from '../../../core/geometry/lengthUnits';
 import {
   spaceCategorySchema,
   type Diagnosis,
@@ -8,7 +8,8 @@ import {
   type PdfProblem,
   type PdfStructure,
 } from '../../../core/operations/diagnoseDocument';
-import { PAPER_SIZES, POINTS_PER_MILLIMETER } from '../../../core/scan/pageLayout';
+import { formatPageRanges } from '../../../core/pages/formatPageRanges';
+import { PAPER_SIZES } from '../../../core/scan/pageLayout';
 import type { DiagnosticsMessages } from '../useDiagnosticsMessages';
 import type { Report, ReportRow, ReportSection } from './Report';
 

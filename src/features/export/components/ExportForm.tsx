@@ -5,7 +5,7 @@ import { SelectRow } from '../../../components/form/SelectRow';
 import { SwitchRow } from '../../../components/form/SwitchRow';
 import { TextField } from '../../../components/form/TextField';
 import { GroupedCard, Section } from '../../../components/GroupedCard';
-import { MAX_PAGE_RANGES_LENGTH } from '../../../core/listSplitParts';
+import { MAX_PAGE_RANGES_LENGTH } from '../../../core/pages/listSplitParts';
 import { useErrorMessage } from '../../../i18n/useErrorMessage';
 import type { ExportFields } from '../data/exportFields';
 import { useExportMessages } from '../useExportMessages';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Notice } from '../../../components/Notice';
 import type { Document } from '../../../core/entities/Document';
-import { formatPageRanges } from '../../../core/formatPageRanges';
+import { formatPageRanges } from '../../../core/pages/formatPageRanges';
 import type { ExportDetails } from '../../../use-cases/tools/exportTool';
 import { useExportMessages } from '../useExportMessages';
 import { OcrNotice } from './OcrNotice';

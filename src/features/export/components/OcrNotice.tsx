@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { openTool } from '../../../components/tools/useToolMenu';
-import { formatPageRanges } from '../../../core/formatPageRanges';
+import { formatPageRanges } from '../../../core/pages/formatPageRanges';
 import { useExportMessages } from '../useExportMessages';
 
 interface OcrNoticeProps {

@@ -2,7 +2,7 @@ import { uniq } from 'es-toolkit';
 
 import type { TextExportOptions } from '../../../core/operations/exportDocument';
 import type { ImageExportOptions } from '../../../core/operations/exportPageImages';
-import { parsePageRanges } from '../../../core/pageRanges';
+import { parsePageRanges } from '../../../core/pages/pageRanges';
 import type { ExportOptions } from '../../../use-cases/tools/exportTool';
 
 export interface ExportFields {

@@ -11,7 +11,7 @@ import { Card } from '../../../components/GroupedCard';
 import { TintedIcon, type IconComponent } from '../../../components/Icon';
 import { useDialogs } from '../../../components/sheets/useDialogs';
 import { Touchable } from '../../../components/Touchable';
-import { PDF_MIME_TYPE } from '../../../core/getMimeType';
+import { PDF_MIME_TYPE } from '../../../core/files/getMimeType';
 import type { Attachment } from '../../../core/operations/listEmbeddedResources';
 import { useCommonMessages } from '../../../i18n/useCommonMessages';
 import { SPACING } from '../../../theme/tokens';

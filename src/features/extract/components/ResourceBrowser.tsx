@@ -16,7 +16,7 @@ import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
 import { useToolNames } from '../../../components/tools/useToolNames';
 import type { Document } from '../../../core/entities/Document';
-import { isDecoration } from '../../../core/isDecoration';
+import { isDecoration } from '../../../core/images/isDecoration';
 import type { EmbeddedResources } from '../../../core/operations/listEmbeddedResources';
 import { useCommonMessages } from '../../../i18n/useCommonMessages';
 import { SPACING } from '../../../theme/tokens';

@@ -2,7 +2,7 @@ import { noop, without } from 'es-toolkit';
 import { useEffect, useRef, useState } from 'react';
 
 import { usePickers } from '../../../components/usePickers';
-import { moveItem } from '../../../core/moveItem';
+import { moveItem } from '../../../core/pages/moveItem';
 import type { LocalFile } from '../../../core/ports/FileStore';
 import { useAction } from '../../../hooks/useAction';
 import { useRuntime } from '../../../hooks/useRuntime';

@@ -14,7 +14,7 @@ import { Chip } from '../../../components/Chip';
 import { IconButton } from '../../../components/IconButton';
 import { useDialogs } from '../../../components/sheets/useDialogs';
 import { LIBRARY_SORT_KEYS } from '../../../core/entities/Settings';
-import { listTags, type LibraryFilter } from '../../../core/libraryFilter';
+import { listTags, type LibraryFilter } from '../../../core/library/libraryFilter';
 import { useFolders } from '../../../hooks/useFolders';
 import { useSettings, useUpdateSettings } from '../../../hooks/useSettings';
 import { SPACING } from '../../../theme/tokens';

@@ -11,7 +11,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { openDocument } from '../../../components/navigation';
 import { QueryView } from '../../../components/QueryView';
 import type { Document } from '../../../core/entities/Document';
-import type { LibraryFilter } from '../../../core/libraryFilter';
+import type { LibraryFilter } from '../../../core/library/libraryFilter';
 import { SPACING } from '../../../theme/tokens';
 import type { LibrarySearchResult } from '../../../use-cases/search/searchLibrary';
 import { PAGE_MATCH_LIMIT, type PageMatch } from '../../../use-cases/search/searchPages';

@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { includesTag, type LibraryFilter } from '../../../core/libraryFilter';
+import { includesTag, type LibraryFilter } from '../../../core/library/libraryFilter';
 import { useFolders } from '../../../hooks/useFolders';
 import { useLibraryDocuments } from './useLibraryDocuments';
 

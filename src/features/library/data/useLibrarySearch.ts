@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import type { LibraryFilter } from '../../../core/libraryFilter';
+import type { LibraryFilter } from '../../../core/library/libraryFilter';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useObservable } from '../../../hooks/useObservable';
 import { useRuntime } from '../../../hooks/useRuntime';

@@ -2,7 +2,7 @@ import { noop } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 
 import { usePickers } from '../../../components/usePickers';
-import { OFFICE_MIME_TYPES } from '../../../core/officeMimeTypes';
+import { OFFICE_MIME_TYPES } from '../../../core/files/officeMimeTypes';
 import type { LocalFile } from '../../../core/ports/FileStore';
 import { useAction } from '../../../hooks/useAction';
 import { useRuntime } from '../../../hooks/useRuntime';

@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 
 import { AppText } from '../../../components/AppText';
 import type { Point, Size } from '../../../core/geometry/shapes';
-import type { ArrangedPage } from '../../../core/pageArrangement';
+import type { ArrangedPage } from '../../../core/pages/pageArrangement';
 import { createStyles } from '../../../theme/createStyles';
 import { RADIUS, SPACING } from '../../../theme/tokens';
 import { PagePreview } from './PagePreview';

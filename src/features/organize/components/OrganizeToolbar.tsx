@@ -17,7 +17,7 @@ import {
   movePages,
   rotatePages,
   type ArrangedPage,
-} from '../../../core/pageArrangement';
+} from '../../../core/pages/pageArrangement';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useCommonMessages } from '../../../i18n/useCommonMessages';
 import type { PageSelection } from '../data/usePageSelection';

@@ -7,7 +7,7 @@ import { AppText } from '../../../components/AppText';
 import { MAX_BAR_FONT_SCALE } from '../../../components/Header';
 import { SelectionMark } from '../../../components/SelectionMark';
 import { Touchable } from '../../../components/Touchable';
-import type { ArrangedPage } from '../../../core/pageArrangement';
+import type { ArrangedPage } from '../../../core/pages/pageArrangement';
 import { useCommonMessages } from '../../../i18n/useCommonMessages';
 import { createStyles } from '../../../theme/createStyles';
 import { RADIUS, SPACING } from '../../../theme/tokens';

@@ -6,7 +6,7 @@ import Animated, { useAnimatedReaction, useAnimatedRef } from 'react-native-rean
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Size } from '../../../core/geometry/shapes';
-import type { ArrangedPage } from '../../../core/pageArrangement';
+import type { ArrangedPage } from '../../../core/pages/pageArrangement';
 import { usePageDrag, type DropHandler } from '../data/usePageDrag';
 import type { PageSelection } from '../data/usePageSelection';
 import { computeGridLayout, getCellOrigin } from '../gridLayout';

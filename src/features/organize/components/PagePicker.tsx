@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
-import type { ArrangedPage } from '../../../core/pageArrangement';
+import type { ArrangedPage } from '../../../core/pages/pageArrangement';
 import { SPACING } from '../../../theme/tokens';
 import { usePageSelection } from '../data/usePageSelection';
 import { useOrganizeMessages } from '../useOrganizeMessages';

@@ -5,7 +5,7 @@ import { PixelRatio, StyleSheet, View } from 'react-native';
 import { PaperImage } from '../../../components/documents/PaperImage';
 import type { Document } from '../../../core/entities/Document';
 import { fitSize, type Size } from '../../../core/geometry/shapes';
-import type { ArrangedPage } from '../../../core/pageArrangement';
+import type { ArrangedPage } from '../../../core/pages/pageArrangement';
 import { useDocument } from '../../../hooks/useDocuments';
 import { usePageImage } from '../../../hooks/usePageImage';
 import { createStyles } from '../../../theme/createStyles';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { MAX_BAR_FONT_SCALE } from '../../../components/Header';
 import { Touchable } from '../../../components/Touchable';
-import type { ArrangedPage } from '../../../core/pageArrangement';
+import type { ArrangedPage } from '../../../core/pages/pageArrangement';
 import { useCommonMessages } from '../../../i18n/useCommonMessages';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/tokens';
 import type { PageSelection } from '../data/usePageSelection';

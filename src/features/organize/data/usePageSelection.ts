@@ -1,7 +1,7 @@
 import { xor } from 'es-toolkit';
 import { useCallback, useMemo, useState } from 'react';
 
-import type { ArrangedPage } from '../../../core/pageArrangement';
+import type { ArrangedPage } from '../../../core/pages/pageArrangement';
 
 export interface PageSelection {
   /** Holds only ids of current pages. */

@@ -1,7 +1,7 @@
 import { usePickDocuments } from '../../../components/documents/usePickDocuments';
 import { useDialogs } from '../../../components/sheets/useDialogs';
 import type { Document } from '../../../core/entities/Document';
-import { listPages, type ArrangedPage } from '../../../core/pageArrangement';
+import { listPages, type ArrangedPage } from '../../../core/pages/pageArrangement';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { PagePicker } from '../components/PagePicker';
 import { useOrganizeMessages } from '../useOrganizeMessages';

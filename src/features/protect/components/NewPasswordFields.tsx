@@ -6,7 +6,7 @@ import {
   findAmbiguousCharacter,
   findPasswordProblem,
   MIN_PASSWORD_LENGTH,
-} from '../../../core/protection';
+} from '../../../core/protection/protection';
 import { SPACING } from '../../../theme/tokens';
 import type { PasswordEntry } from '../protectionForm';
 import { useProtectMessages } from '../useProtectMessages';

@@ -7,7 +7,7 @@ import {
   MAX_PASSWORD_LENGTH,
   MIN_PASSWORD_LENGTH,
   PERMISSION_NAMES,
-} from '../../../core/protection';
+} from '../../../core/protection/protection';
 import { hasDistinctOwnerPassword, listRestrictions, type ProtectionForm } from '../protectionForm';
 import { useProtectMessages } from '../useProtectMessages';
 import { NewPasswordFields } from './NewPasswordFields';

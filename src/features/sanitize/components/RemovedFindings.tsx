@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { GroupedCard } from '../../../components/GroupedCard';
 import { Notice } from '../../../components/Notice';
 import { Row } from '../../../components/Row';
-import type { Finding } from '../../../core/hiddenData';
+import type { Finding } from '../../../core/tools/hiddenData';
 import { useFindingRows } from '../useFindingRows';
 import { useSanitizeMessages } from '../useSanitizeMessages';
 

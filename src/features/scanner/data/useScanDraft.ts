@@ -1,5 +1,5 @@
 import type { ScanDraft, ScanPage } from '../../../core/entities/ScanDraft';
-import { moveItem } from '../../../core/moveItem';
+import { moveItem } from '../../../core/pages/moveItem';
 import type { PageSize } from '../../../core/scan/pageLayout';
 import { useAction } from '../../../hooks/useAction';
 import { useDefaultPageSize } from '../../../hooks/useDefaultPageSize';

@@ -2,7 +2,7 @@ import type { UseMutationResult } from '@tanstack/react-query';
 
 import { useOpenSheet } from '../../../components/sheets/SheetProvider';
 import type { Signature } from '../../../core/entities/Signature';
-import { appendCopyNumber } from '../../../core/fileNames';
+import { appendCopyNumber } from '../../../core/files/fileNames';
 import { useAction } from '../../../hooks/useAction';
 import { saveSignature, type SignatureFields } from '../../../use-cases/saveSignature';
 import { SignatureForm } from '../components/SignatureForm';

@@ -16,7 +16,7 @@ import { ScrollScreen } from '../../../components/Screen';
 import { getHost } from '../../../core/ai/hostnames';
 import type { Document } from '../../../core/entities/Document';
 import { SUMMARY_LENGTHS, type Summary } from '../../../core/entities/Summary';
-import { formatPageRanges } from '../../../core/formatPageRanges';
+import { formatPageRanges } from '../../../core/pages/formatPageRanges';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { summarizeDocument } from '../../../use-cases/ai/summarizeDocument';
 import { useSummaryMessages } from '../useSummaryMessages';

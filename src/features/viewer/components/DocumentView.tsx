@@ -8,7 +8,7 @@ import { useOpenLink } from '../../../components/useOpenLink';
 import { AppError } from '../../../core/AppError';
 import type { Document } from '../../../core/entities/Document';
 import type { PdfViewHandle } from '../../../core/ports/PdfView';
-import { toPdfPassword } from '../../../core/toPdfPassword';
+import { toPdfPassword } from '../../../core/protection/toPdfPassword';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useReadOnlyCopyUri } from '../data/useReadOnlyCopyUri';
 import { FORM_BANNER_HEIGHT, FormBanner } from './FormBanner';

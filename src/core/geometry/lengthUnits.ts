@@ -1,4 +1,7 @@
-const POINTS_PER_UNIT = { mm: 72 / 25.4, in: 72 };
+export const POINTS_PER_INCH = 72;
+export const POINTS_PER_MILLIMETER = POINTS_PER_INCH / 25.4;
+
+const POINTS_PER_UNIT = { mm: POINTS_PER_MILLIMETER, in: POINTS_PER_INCH };
 const FRACTION_DIGITS = { mm: 1, in: 2 };
 const DECIMAL_PATTERN = /^(\d+\.?\d*|\.\d*)$/;
 

@@ -1,4 +1,4 @@
-import { truncateUtf8 } from './truncateUtf8';
+import { truncateUtf8 } from '../text/truncateUtf8';
 
 // ISO 32000-2, 7.6.4.3.3: writers hash only this many bytes, but PDFium hashes all that it gets.
 export const MAX_PASSWORD_BYTES = 127;

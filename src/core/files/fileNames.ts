@@ -1,6 +1,6 @@
 import sanitizeFilename from 'sanitize-filename';
 
-import { truncateUtf8 } from './truncateUtf8';
+import { truncateUtf8 } from '../text/truncateUtf8';
 
 // File systems allow 255 bytes. The rest is room for an extension and a " (2)" suffix.
 const MAX_STEM_BYTES = 200;

@@ -1,9 +1,9 @@
 import { clamp } from 'es-toolkit';
 import { z } from 'zod';
 
-import { AppError } from './AppError';
-import { getRectCenter } from './geometry/rectOverlap';
-import { pointSchema, type Rect, type Size } from './geometry/shapes';
+import { AppError } from '../AppError';
+import { getRectCenter } from './rectOverlap';
+import { pointSchema, type Rect, type Size } from './shapes';
 
 export const MIN_CROP_LENGTH_POINTS = 1;
 /** ISO 32000-1, annex C: readers need not support a longer page. */

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { AppError } from './AppError';
+import { AppError } from '../AppError';
 import { parsePageRanges } from './pageRanges';
 
 it.each([

@@ -1,4 +1,4 @@
-import { AppError } from './AppError';
+import { AppError } from '../AppError';
 
 /** Settles like `promise`, or rejects with `cancelled` as soon as `signal` aborts. */
 export function rejectOnAbort<Value>(

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import { z } from 'zod';
 
-import { normalizeRotation } from './geometry/pageGeometry';
+import { normalizeRotation } from '../geometry/pageGeometry';
 
 const arrangedPageSchema = z.object({
   /** Stays the same when the page moves. */

@@ -1,4 +1,4 @@
-import type { Entitlement } from './entities/Entitlement';
+import type { Entitlement } from '../entities/Entitlement';
 
 export interface ToolRules {
   isPro: boolean;

@@ -1,4 +1,4 @@
-import { revisionSchema, type Document, type Revision } from './entities/Document';
+import { revisionSchema, type Document, type Revision } from '../entities/Document';
 
 /**
  * What a new revision does to the earlier ones.

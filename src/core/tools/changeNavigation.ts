@@ -1,4 +1,4 @@
-import type { PageComparison } from './operations/compareDocuments';
+import type { PageComparison } from '../operations/compareDocuments';
 
 /** One change of a comparison. On a page without changes, `changeIndex` is 0. */
 export interface ChangePosition {

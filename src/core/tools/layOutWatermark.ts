@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import { z } from 'zod';
 
-import type { Point, Size } from './geometry/shapes';
+import type { Point, Size } from '../geometry/shapes';
 
 /** Where each position puts the mark, in fractions of the free space around it. */
 const ANCHORS = {

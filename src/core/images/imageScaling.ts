@@ -1,4 +1,4 @@
-import type { Size } from './geometry/shapes';
+import type { Size } from '../geometry/shapes';
 
 export const SCALED_JPEG_QUALITY = 0.85;
 

@@ -1,8 +1,8 @@
 import { orderBy, uniqBy } from 'es-toolkit';
 
-import { MAX_TAG_LENGTH, type Document } from './entities/Document';
-import type { Settings } from './entities/Settings';
-import { toSingleLine } from './toSingleLine';
+import { MAX_TAG_LENGTH, type Document } from '../entities/Document';
+import type { Settings } from '../entities/Settings';
+import { toSingleLine } from '../text/toSingleLine';
 
 // Numeric, so that "Page 2" comes before "Page 10".
 const COLLATOR = new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' });

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 
-import { AppError } from './AppError';
+import { AppError } from '../AppError';
 
 const DASH_PATTERN = /\s*[-\u2010-\u2015\u2212]\s*/g;
 const SEPARATOR_PATTERN = /[,;\u3001\s]+/;

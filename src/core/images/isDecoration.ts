@@ -1,4 +1,4 @@
-import type { Size } from './geometry/shapes';
+import type { Size } from '../geometry/shapes';
 
 const MAX_ICON_SIZE_PX = 32;
 const MAX_RULE_THICKNESS_PX = 4;
