@@ -1,29 +1,9 @@
 import { expect, test } from './support/aiTest';
 import { findAccessibilityViolations } from './support/findAccessibilityViolations';
-import { tourAi } from './support/tours/tourAi';
-import { tourEditors } from './support/tours/tourEditors';
-import { tourFreeTools } from './support/tours/tourFreeTools';
-import { tourLibrary } from './support/tours/tourLibrary';
-import { tourProTools } from './support/tours/tourProTools';
-import { tourScanner } from './support/tours/tourScanner';
-import { tourSettings } from './support/tours/tourSettings';
+import { followSystemTheme } from './support/followSystemTheme';
+import { TOURS_BY_AREA } from './support/tours/toursByArea';
 
-const TOURS_BY_AREA = {
-  Library: tourLibrary,
-  Scanner: tourScanner,
-  'Viewer and editor': tourEditors,
-  'free tool': tourFreeTools,
-  'Pro tool': tourProTools,
-  AI: tourAi,
-  Settings: tourSettings,
-};
-
-test.beforeEach(async ({ app }) => {
-  await app.openTab('Settings');
-  await app.tapButton(/^Theme/);
-  await app.getByRole('radio', 'System').tap();
-  await app.openTab('Library');
-});
+test.beforeEach(({ app }) => followSystemTheme(app));
 
 for (const [area, runTour] of Object.entries(TOURS_BY_AREA)) {
   test(`the ${area} screens have labelled controls and enough contrast`, async ({
