@@ -38,10 +38,15 @@ export class DocumentRecovery {
     await Promise.all(erasures);
   }
 
-  /** Lists again each directory that has no readable record, and deletes uncommitted revisions. */
+  /**
+   * Deletes each record that has no directory, lists again each directory that has no readable
+   * record, and deletes uncommitted revisions.
+   */
   async reconcileFiles(recoveredTitle: string): Promise<void> {
     const { files, documents, eraser } = this.dependencies;
-    for (const documentId of await files.listDocumentDirectories()) {
+    const directoryNames = new Set(await files.listDocumentDirectories());
+    await this.finishUnrecordedDeletions(directoryNames);
+    for (const documentId of directoryNames) {
       await documents.lockDocument(documentId, async () => {
         const document = documents.findDocument(documentId);
         if (document) {
@@ -50,6 +55,17 @@ export class DocumentRecovery {
           await this.recoverDirectory(documentId, recoveredTitle);
         }
       });
+    }
+  }
+
+  /** On a full disk, a deletion removes the document's directory before it can record itself. */
+  private async finishUnrecordedDeletions(directoryNames: Set<string>): Promise<void> {
+    const { fileStore, files, documents } = this.dependencies;
+    for (const document of documents.listDocuments().filter(({ id }) => !directoryNames.has(id))) {
+      // A document can be newer than `directoryNames`.
+      if ((await fileStore.getFileSize(files.getRevisionUri(document))) === null) {
+        await documents.deleteDocuments([document.id]);
+      }
     }
   }
 

@@ -41,6 +41,20 @@ describe('on a full disk', () => {
     });
   });
 
+  it('a deletion that ends in process death leaves no entry without its file', async () => {
+    const { fileStore } = device.services;
+    const deleteEntry = fileStore.deleteEntry.bind(fileStore);
+    fillDisk(device);
+    fileStore.deleteEntry = (uri) => deleteEntry(uri).then(() => failCalls(/./));
+
+    await deleteDocument(runtime).catch(noop);
+
+    expect(await describeStorage(device, device)).toMatchObject({
+      currentFiles: [],
+      hasUniqueWord: false,
+    });
+  });
+
   it('the app launches and unlocks a protected document', async () => {
     await protectDocument(runtime);
     fillDisk(device);
