@@ -21,7 +21,7 @@ import { createFolder } from '../folders';
 import { importFont, listFontFiles } from '../fonts';
 import { unlockDocument } from '../passwords/unlockDocument';
 import { saveSignature } from '../saveSignature';
-import { createBackup, shareBackup } from './createBackup';
+import { confirmBackupSaved, createBackup, shareBackup } from './createBackup';
 
 function createPendingPdf({ services }: TestRuntime, bytes: Uint8Array) {
   const pdfSummary = { pageCount: 1, encrypted: false, hasDigitalSignature: false };
@@ -98,14 +98,20 @@ describe('a backup', () => {
     expect(bytes.toString()).not.toContain('narcolepsy');
   });
 
-  it('is dated once it has been shared', async () => {
+  it('is not recorded when the share sheet closes', async () => {
     const runtime = await startTestRuntime();
-    const file = await createBackup(runtime);
+
+    await shareBackup(runtime, await createBackup(runtime));
+
     expect(runtime.storage.settings.getValue().lastBackupAt).toBeNull();
+  });
 
-    await shareBackup(runtime, file);
+  it('is recorded with the time of its creation when the user confirms it', async () => {
+    const runtime = await startTestRuntime();
 
-    expect(runtime.storage.settings.getValue().lastBackupAt).toEqual(expect.any(String));
+    await confirmBackupSaved(runtime, { ...(await createBackup(runtime)), createdAt: PAST_DATE });
+
+    expect(runtime.storage.settings.getValue().lastBackupAt).toBe(PAST_DATE);
   });
 });
 

@@ -21,8 +21,13 @@ import type { Storage } from '../../storage/Storage';
 import type { Runtime } from '../Runtime';
 import type { JobControls } from './JobControls';
 
+export interface BackupFile extends LocalFile {
+  /** The archive holds every save up to this time. */
+  createdAt: string;
+}
+
 /** Writes the Library to one ZIP in the exports directory, which the next launch clears. */
-export function createBackup(runtime: Runtime, controls: JobControls = {}): Promise<LocalFile> {
+export function createBackup(runtime: Runtime, controls: JobControls = {}): Promise<BackupFile> {
   // The job queue keeps a save from deleting a revision that the archive still has to read.
   const completion = runtime.jobQueue.runExclusive(() =>
     runtime.storage.files.withTempDirectory((directoryUri) =>
@@ -32,18 +37,21 @@ export function createBackup(runtime: Runtime, controls: JobControls = {}): Prom
   return rejectOnAbort(completion, controls.signal);
 }
 
-/** Opens the share sheet for a backup and records its date. */
-export async function shareBackup({ services, storage }: Runtime, file: LocalFile): Promise<void> {
-  await services.fileSharer.shareFile(file.uri, getMimeType(file.name));
-  const lastBackupAt = new Date().toISOString();
-  await storage.settings.updateValue((settings) => ({ ...settings, lastBackupAt }));
+export function shareBackup({ services }: Runtime, file: LocalFile): Promise<void> {
+  return services.fileSharer.shareFile(file.uri, getMimeType(file.name));
+}
+
+/** Records the backup's date. Only the user knows whether the file reached a safe location. */
+export function confirmBackupSaved({ storage }: Runtime, file: BackupFile): Promise<void> {
+  const lastBackupAt = file.createdAt;
+  return storage.settings.updateValue((settings) => ({ ...settings, lastBackupAt }));
 }
 
 async function writeArchive(
   { engine, services: { fileStore }, storage }: Runtime,
   outputDirectoryUri: string,
   controls: JobControls,
-): Promise<LocalFile> {
+): Promise<BackupFile> {
   throwIfCancelled(controls.signal);
   // An earlier archive is as large as the Library.
   await fileStore.deleteEntry(storage.files.exportsDirectoryUri);
@@ -71,7 +79,7 @@ async function writeArchive(
   const name = `Ownleaf ${format(manifest.createdAt, 'yyyy-MM-dd HH.mm')}.zip`;
   const uri = storage.files.createExportUri(name);
   await fileStore.moveFile(archive.uri, uri);
-  return { uri, name, sizeBytes: archive.sizeBytes };
+  return { uri, name, sizeBytes: archive.sizeBytes, createdAt: manifest.createdAt };
 }
 
 async function createManifest(
@@ -79,6 +87,7 @@ async function createManifest(
   documents: readonly Document[],
   fonts: readonly FontAsset[],
 ): Promise<BackupManifest> {
+  const createdAt = new Date().toISOString();
   const folders = [...storage.folders.listRecords()];
   const entryPaths = listDocumentEntryPaths(documents, folders);
   const backupDocuments: BackupDocument[] = [];
@@ -91,7 +100,7 @@ async function createManifest(
   const fontFileNames = toUniqueFileNames(fonts.map((font) => `${font.family}.${font.format}`));
   return {
     formatVersion: BACKUP_FORMAT_VERSION,
-    createdAt: new Date().toISOString(),
+    createdAt,
     documents: backupDocuments,
     folders,
     fonts: fonts.map((font, index) =>
