@@ -1,7 +1,12 @@
 import { shareAsync } from 'expo-sharing';
 
-import type { FileSharer } from '../core/ports/FileSharer';
+import { SHARE_RELEASE_DELAY_MS, type FileSharer } from '../core/ports/FileSharer';
 
 export const expoFileSharer: FileSharer = {
-  shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }),
+  async shareFile(uri, mimeType, onRelease) {
+    await shareAsync(uri, { mimeType });
+    if (onRelease) {
+      setTimeout(onRelease, SHARE_RELEASE_DELAY_MS);
+    }
+  },
 };

@@ -38,8 +38,6 @@ export const useDocumentMessages = defineMessages('documents', {
     revertDescription: 'The document goes back to how it was before the last save.',
     revertLastSave: 'Revert last save',
     searchTitles: 'Search titles',
-    sharedLocked:
-      'A locked PDF is sent as it is. If you signed it, open it first to fix your signature to the page.',
     shareFlattened: 'Share flattened copy',
     shareFlattenedDescription: 'Fields and annotations become part of the page',
     title: 'Title',
@@ -85,8 +83,6 @@ export const useDocumentMessages = defineMessages('documents', {
     revertDescription: 'El documento vuelve a estar como antes del último guardado.',
     revertLastSave: 'Revertir el último guardado',
     searchTitles: 'Buscar por título',
-    sharedLocked:
-      'Un PDF bloqueado se envía tal cual. Si lo has firmado, ábrelo antes para fijar tu firma a la página.',
     shareFlattened: 'Compartir copia acoplada',
     shareFlattenedDescription: 'Los campos y las anotaciones se fijan en la página',
     title: 'Título',

@@ -1,5 +1,5 @@
 import { addTestProvider } from '../../../test/addTestProvider';
-import { createProtectedPdf } from '../../../test/fixtures/createTextPdf';
+import { createProtectedPdf, createTextPdf } from '../../../test/fixtures/createTextPdf';
 import { readStoredText } from '../../../test/readStoredText';
 import { askQuestion } from '../../../test/startAiRuntime';
 import { importTestFile, startTestRuntime } from '../../../test/testRuntime';
@@ -44,6 +44,20 @@ it('protects a saved result with the password of its source', async () => {
 
   expect(encrypted).toBe(true);
   await expect(unlockDocument(runtime, id, 'user')).resolves.toBeUndefined();
+});
+
+it('holds no unprotected copy of a result while it asks for the owner password', async () => {
+  const runtime = await startTestRuntime();
+  const file = await createTextPdf(['No copying'], {
+    customize: (document) => document.encrypt({ userPassword: 'user', ownerPassword: 'owner' }),
+  });
+  const { id } = await importTestFile(runtime, file);
+  await unlockDocument(runtime, id, 'user');
+
+  void saveResultAsPdf(runtime, id, SUMMARY);
+  await new Promise((resolve) => runtime.passwords.pendingRequest.subscribe(resolve));
+
+  expect(runtime.services.fileStore.listUris().filter((uri) => /cache/.test(uri))).toEqual([]);
 });
 
 it('leaves no unprotected copy of a saved result in the cache', async () => {

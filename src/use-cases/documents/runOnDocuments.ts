@@ -7,7 +7,10 @@ import type { Document } from '../../core/entities/Document';
 import type { EngineRequest, EngineResponse } from '../../engine-client/EngineClient';
 import type { DocumentRuntime } from '../Runtime';
 
-export interface DocumentRequest<Options> extends Omit<EngineRequest<Options>, 'inputFiles'> {
+export interface DocumentRequest<Options> extends Omit<
+  EngineRequest<Options>,
+  'inputFiles' | 'isBackground'
+> {
   documents: Document[];
   /** Further input files, such as fonts or images. They follow the documents. */
   extraFiles?: EngineInputFile[];
@@ -33,35 +36,40 @@ export async function ensureUnlocked(runtime: DocumentRuntime, document: Documen
 }
 
 /**
- * Runs an engine operation on Library documents. Asks for the password of each locked document,
- * and for the owner password where permissions forbid the operation.
+ * Runs `task` once each locked document is unlocked. Where permissions forbid it, asks for the owner
+ * password and runs it again. `documents` are the first inputs of its engine request.
  */
-export async function runOnDocuments<
-  OptionsSchema extends z.ZodType,
-  ResultSchema extends z.ZodType,
->(
+export async function withPasswords<Result>(
   runtime: DocumentRuntime,
-  operation: Operation<OptionsSchema, ResultSchema>,
-  request: DocumentRequest<z.input<OptionsSchema>>,
-): Promise<EngineResponse<z.output<ResultSchema>>> {
-  const { documents, extraFiles = [], ...engineRequest } = request;
+  documents: Document[],
+  task: () => Promise<Result>,
+): Promise<Result> {
   for (const document of documents) {
     await ensureUnlocked(runtime, document);
   }
-  const inputFiles = [
-    ...documents.map((document) => toEngineInput(runtime, document)),
-    ...extraFiles,
-  ];
   try {
-    return await runtime.engine.run(operation, { ...engineRequest, inputFiles });
+    return await task();
   } catch (error) {
-    if (!hasErrorCode(error, 'ownerPasswordRequired') || request.isBackground) {
+    if (!hasErrorCode(error, 'ownerPasswordRequired')) {
       throw error;
     }
     const document = documents.at(Number(error.details.inputIndex));
     if (!document || !(await runtime.passwords.requestPassword(document, 'owner'))) {
       throw error;
     }
-    return runOnDocuments(runtime, operation, request);
+    return withPasswords(runtime, documents, task);
   }
+}
+
+/** Runs an engine operation on Library documents, and asks for the passwords that it needs. */
+export function runOnDocuments<OptionsSchema extends z.ZodType, ResultSchema extends z.ZodType>(
+  runtime: DocumentRuntime,
+  operation: Operation<OptionsSchema, ResultSchema>,
+  { documents, extraFiles = [], ...request }: DocumentRequest<z.input<OptionsSchema>>,
+): Promise<EngineResponse<z.output<ResultSchema>>> {
+  return withPasswords(runtime, documents, () => {
+    const documentFiles = documents.map((document) => toEngineInput(runtime, document));
+    const inputFiles = [...documentFiles, ...extraFiles];
+    return runtime.engine.run(operation, { ...request, inputFiles });
+  });
 }

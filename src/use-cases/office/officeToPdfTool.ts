@@ -7,8 +7,7 @@ import {
 } from '../../core/operations/convertOfficeDocument';
 import { mergeDocuments } from '../../core/operations/mergeDocuments';
 import type { LocalFile } from '../../core/ports/FileStore';
-import type { HtmlPrintJob } from '../../core/ports/Printer';
-import type { Services } from '../../core/ports/Services';
+import { printToFile } from '../printToFile';
 import type { Tool } from '../tools/Tool';
 
 interface OfficeToPdfOptions extends OfficeOptions {
@@ -17,15 +16,6 @@ interface OfficeToPdfOptions extends OfficeOptions {
 
 const RENDER_PROGRESS_SHARE = 0.5;
 const PRINT_PROGRESS_SHARE = 0.45;
-
-async function printToFile(
-  { printer, fileStore }: Services,
-  printJob: HtmlPrintJob,
-  uri: string,
-): Promise<Omit<LocalFile, 'name'>> {
-  await fileStore.moveFile(await printer.printHtmlToPdf(printJob), uri);
-  return { uri, sizeBytes: (await fileStore.getFileSize(uri)) ?? 0 };
-}
 
 /** Renders the file to HTML, prints each run of equal pages, and joins the printed parts. */
 export const officeToPdfTool: Tool<OfficeToPdfOptions, { omissions: Omission[] }> = {

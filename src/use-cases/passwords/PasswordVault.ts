@@ -15,6 +15,8 @@ export interface PasswordRequest {
 /** The passwords of unlocked documents. They live in memory only. */
 export class PasswordVault {
   readonly passwordsByDocumentId = new Observable<ReadonlyMap<string, string>>(new Map());
+  /** The passwords that Protect has set. They serve Share and leave the document locked. */
+  readonly newPasswordsByRevisionId = new Map<string, string>();
   /** The request that the app's password prompt shows. */
   readonly pendingRequest = new Observable<PasswordRequest | null>(null);
   private readonly promptMutex = new Mutex();

@@ -1,3 +1,4 @@
+import { answerPasswordPrompts } from '../../../test/answerPasswordPrompts';
 import { createProtectedPdf, createTextPdf } from '../../../test/fixtures/createTextPdf';
 import { importTestFile, startTestRuntime } from '../../../test/testRuntime';
 import { unlockDocument } from '../passwords/unlockDocument';
@@ -42,8 +43,7 @@ it('refuses a document that forbids printing when the owner password is not give
   const file = await createTextPdf(['Restricted'], {
     customize: (document) => document.encrypt({ ownerPassword: 'owner' }),
   });
-  const { pendingRequest } = runtime.passwords;
-  pendingRequest.subscribe(() => pendingRequest.getValue()?.settle(false));
+  answerPasswordPrompts(runtime, null);
 
   await expect(printDocument(runtime, await importTestFile(runtime, file))).rejects.toMatchObject({
     code: 'ownerPasswordRequired',

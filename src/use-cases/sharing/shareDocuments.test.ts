@@ -1,8 +1,10 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
 
+import { answerPasswordPrompts } from '../../../test/answerPasswordPrompts';
 import { createPlacement, createStroke } from '../../../test/fixtures/annotations';
 import { createProtectedPdf, createTextPdf } from '../../../test/fixtures/createTextPdf';
 import {
+  grantPro,
   importTestFile,
   readDocumentFile,
   startRuntimeWithoutEngine,
@@ -14,6 +16,7 @@ import type { Document } from '../../core/entities/Document';
 import type { FlattenScope } from '../../core/operations/flattenDocument';
 import { unlockDocument } from '../passwords/unlockDocument';
 import { createAnnotationTool } from '../tools/createAnnotationTool';
+import { protectTool } from '../tools/protectTool';
 import { runToolJob } from '../tools/runToolJob';
 import { shareDocuments } from './shareDocuments';
 
@@ -73,14 +76,57 @@ it('keeps the password on a flattened copy', async () => {
   expect(await countAnnotations(bytes, 'user')).toBe(0);
 });
 
-it('shares a locked document as it is stored', async () => {
-  const firstRuntime = await startTestRuntime();
-  const document = await importAnnotated(firstRuntime, [createPlacement()], 'user');
-  const runtime = await startTestRuntime(firstRuntime.services);
+describe('a locked document', () => {
+  it('is flattened once its password is given', async () => {
+    const runtime = await startTestRuntime();
+    const document = await importAnnotated(runtime, [createPlacement()], 'user');
+    runtime.passwords.deletePassword(document.id);
+    answerPasswordPrompts(runtime, 'user');
 
-  const bytes = await receiveSharedBytes(runtime, document);
+    const bytes = await receiveSharedBytes(runtime, document);
 
-  expect(bytes).toEqual(readDocumentFile(runtime, document.id).bytes);
+    expect(await countAnnotations(bytes, 'user')).toBe(0);
+  });
+
+  it('is not shared when its password is declined', async () => {
+    const runtime = await startTestRuntime();
+    const document = await importAnnotated(runtime, [createPlacement()], 'user');
+    runtime.passwords.deletePassword(document.id);
+    answerPasswordPrompts(runtime, null);
+
+    const sharing = shareDocuments(runtime, [document]);
+
+    await expect(sharing).rejects.toMatchObject({ code: 'passwordRequired' });
+  });
+
+  it('is flattened without a prompt after Protect has set its password', async () => {
+    const runtime = await startTestRuntime();
+    await grantPro(runtime);
+    const document = await importAnnotated(runtime, [createPlacement()]);
+    const options = { protection: { userPassword: 'abcd' }, replacesOriginal: true };
+    await runToolJob(runtime, protectTool, { inputIds: [document.id], options });
+
+    const bytes = await receiveSharedBytes(runtime, document);
+
+    expect(await countAnnotations(bytes, 'abcd')).toBe(0);
+  });
+
+  it('is shared without a prompt while it is as it was imported', async () => {
+    const runtime = await startTestRuntime();
+    const document = await importTestFile(runtime, await createProtectedPdf(['Statement']));
+
+    const bytes = await receiveSharedBytes(runtime, document);
+
+    expect(bytes).toEqual(readDocumentFile(runtime, document.id).bytes);
+  });
+});
+
+it('does not share a signed document when flattening fails', async () => {
+  const runtime = await startTestRuntime();
+  const document = await importAnnotated(runtime, [createPlacement()]);
+  runtime.services.fileStore.appendBase64 = () => Promise.reject(new Error('ENOSPC'));
+
+  await expect(shareDocuments(runtime, [document])).rejects.toMatchObject({ code: 'diskFull' });
 });
 
 it('shares the stored file when the engine cannot start', async () => {

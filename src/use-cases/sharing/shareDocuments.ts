@@ -1,8 +1,9 @@
+import { isEngineUnavailable } from '../../core/engine/isEngineUnavailable';
 import type { Document } from '../../core/entities/Document';
 import { MAX_JOB_INPUT_BYTES } from '../../core/limits';
 import { flattenDocument, type FlattenScope } from '../../core/operations/flattenDocument';
 import type { LocalFile } from '../../core/ports/FileStore';
-import { runOnDocuments, toEngineInput } from '../documents/runOnDocuments';
+import { ensureUnlocked, runOnDocuments, toEngineInput } from '../documents/runOnDocuments';
 import type { DocumentRuntime } from '../Runtime';
 import { shareFiles } from './shareFiles';
 
@@ -38,28 +39,37 @@ async function flattenEverything(
 }
 
 /**
- * Returns the stored file where it has no signature or the engine cannot change it, because a
- * document must always be able to leave the app. Its signatures are then standard annotations.
+ * The Sign tool has not touched an unchanged import, so that is shared even when it is locked or
+ * the engine fails on it. Any other document is shared unflattened only if the engine cannot run.
  */
 async function flattenSignatures(
   runtime: DocumentRuntime,
   document: Document,
   outputDirectoryUri: string,
 ): Promise<LocalFile> {
-  const storedFile = toEngineInput(runtime, document);
-  if (runtime.passwords.isLocked(document) || document.sizeBytes > MAX_JOB_INPUT_BYTES) {
-    return storedFile;
+  if (document.sizeBytes > MAX_JOB_INPUT_BYTES) {
+    return toEngineInput(runtime, document);
   }
+  const isUnchangedImport =
+    document.source === 'import' && document.updatedAt === document.createdAt;
+  const newPassword = runtime.passwords.newPasswordsByRevisionId.get(document.revisionId);
+  if (!isUnchangedImport && newPassword === undefined) {
+    await ensureUnlocked(runtime, document);
+  }
+  const storedFile = toEngineInput(runtime, document);
   try {
     const { outputFiles } = await runtime.engine.run(flattenDocument, {
-      inputFiles: [storedFile],
+      inputFiles: [{ ...storedFile, password: storedFile.password ?? newPassword }],
       options: { scope: 'signatures' },
       outputDirectoryUri,
       // That thread usually holds the file already, and no job makes it wait.
       thread: 'render',
     });
     return outputFiles.at(0) ?? storedFile;
-  } catch {
-    return storedFile;
+  } catch (error) {
+    if (isUnchangedImport || isEngineUnavailable(error)) {
+      return storedFile;
+    }
+    throw error;
   }
 }

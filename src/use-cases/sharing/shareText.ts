@@ -1,13 +1,7 @@
-import { getMimeType } from '../../core/files/getMimeType';
 import type { DocumentRuntime } from '../Runtime';
+import { shareCopy } from './shareCopy';
 
 /** Shares `text` as a file named `fileName`. */
-export async function shareText(
-  { services, storage }: DocumentRuntime,
-  fileName: string,
-  text: string,
-): Promise<void> {
-  const exportUri = storage.files.createExportUri(fileName);
-  await services.fileStore.writeText(exportUri, text);
-  await services.fileSharer.shareFile(exportUri, getMimeType(fileName));
+export function shareText(runtime: DocumentRuntime, fileName: string, text: string): Promise<void> {
+  return shareCopy(runtime, fileName, (uri) => runtime.services.fileStore.writeText(uri, text));
 }

@@ -72,13 +72,13 @@ export interface Tool<Options, Details = undefined> {
   id: ToolId;
   /** Produces temp files and changes nothing in the Library. */
   execute(job: ToolJobContext<Options>): Promise<ToolExecution<Details>>;
-  afterCommit?(runtime: Runtime, result: ToolResult<Details>): void;
+  afterCommit?(job: ToolJobContext<Options>, result: ToolResult<Details>): void;
 }
 
 export interface ToolResult<Details = undefined> {
   /** The documents that the job created or changed, in the order of its outputs. */
   documents: Document[];
-  /** The `export` outputs. They last until the next launch. */
+  /** The `export` outputs. The caller deletes them: they are not encrypted. */
   exportedFiles: LocalFile[];
   /** Whether a digital signature turned a revision into a copy. */
   isSignedCopy: boolean;

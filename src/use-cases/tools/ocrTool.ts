@@ -50,7 +50,7 @@ export const ocrTool: Tool<object, OcrDetails> = {
     };
   },
 
-  afterCommit({ storage }, { documents, details }) {
+  afterCommit({ runtime: { storage } }, { documents, details }) {
     const documentId = documents.at(0)?.id ?? details.inputId;
     storage.documents.updateDocument(documentId, { ocrStatus: 'done' }).catch(noop);
   },

@@ -23,7 +23,10 @@ export const protectTool: Tool<ProtectOptions> = {
       details: undefined,
     };
   },
-  afterCommit({ passwords }, { documents: [document] }) {
+  afterCommit({ runtime: { passwords }, options: { protection } }, { documents: [document] }) {
     passwords.deletePassword(document.id);
+    if (protection) {
+      passwords.newPasswordsByRevisionId.set(document.revisionId, protection.userPassword);
+    }
   },
 };

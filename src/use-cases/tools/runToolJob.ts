@@ -51,7 +51,7 @@ export async function runToolJob<Options, Details>(
         await storage.toolJobs.updateJob(jobId, { status: 'running' });
         const job = createJobContext(runtime, tool.id, request, tempDirectoryUri);
         const result = await commitToolOutputs(jobId, job, await tool.execute(job));
-        tool.afterCommit?.(runtime, result);
+        tool.afterCommit?.(job, result);
         return result;
       }),
     );
