@@ -1,8 +1,8 @@
 import type { PDFStream } from '@cantoo/pdf-lib';
 import { sum } from 'es-toolkit';
 
+import { findColorChannels } from '../../image/packPixels';
 import { describeImage } from '../../pdf/images/describeImage';
-import { findColorChannels } from '../../pdf/images/packPixels';
 import type { RgbaImage } from '../../runtime/ImageCodec';
 import { deflateStream } from './deflateStream';
 

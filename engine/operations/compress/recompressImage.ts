@@ -3,11 +3,11 @@ import { compact, isEqual, sumBy } from 'es-toolkit';
 
 import type { Size } from '../../../src/core/geometry/shapes';
 import { MAX_IMAGE_SIZES_PX, type ImageQuality } from '../../../src/core/images/compressionLevels';
+import { limitSize } from '../../image/limitSize';
+import { isOpaque } from '../../image/packPixels';
 import { decodeImageStream } from '../../pdf/images/decodeImageStream';
 import { describeImage } from '../../pdf/images/describeImage';
 import { createJpegStream, encodeImageStream } from '../../pdf/images/encodeImageStream';
-import { limitSize } from '../../pdf/images/limitSize';
-import { isOpaque } from '../../pdf/images/packPixels';
 import { readPlainJpeg, replaceIccProfile, scaleJpeg } from '../../pdf/images/plainJpeg';
 import { lookupNumbers, lookupStream } from '../../pdf/lookups';
 import type { EnginePlatform } from '../../runtime/OperationContext';

@@ -2,7 +2,7 @@ import { clamp, range } from 'es-toolkit';
 
 import type { Matrix } from '../../../src/core/geometry/matrix';
 import type { Rect, Size } from '../../../src/core/geometry/shapes';
-import { getBytesPerRow, type Raster } from '../../pdf/images/Raster';
+import { getBytesPerRow, type Raster } from '../../image/Raster';
 
 // A prime, so that the samples come from every channel.
 const SAMPLING_STEP = 101;

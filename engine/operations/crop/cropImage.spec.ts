@@ -9,7 +9,7 @@ import { createImagePdf, toImageSyntax } from '../../../test/fixtures/createImag
 import { toStreamSyntax } from '../../../test/fixtures/createRawPdf';
 import { countDarkPixels, getPixel } from '../../../test/readers/images';
 import { renderWithPdfjs } from '../../../test/readers/pdfjs';
-import { encodeUntransformedJpeg } from '../../image/encodeUntransformedJpeg';
+import { encodeUntransformedJpeg } from '../../image/jpeg/encodeUntransformedJpeg';
 
 /** What someone does to see whether the cropped-away content is still there. */
 async function restoreMediaBox(file: TestFile): Promise<TestFile> {

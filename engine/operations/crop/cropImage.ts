@@ -5,10 +5,12 @@ import { AppError } from '../../../src/core/AppError';
 import type { Matrix } from '../../../src/core/geometry/matrix';
 import type { Rect } from '../../../src/core/geometry/shapes';
 import { MAX_CANVAS_PIXELS } from '../../../src/core/limits';
-import { encodeUntransformedJpeg } from '../../image/encodeUntransformedJpeg';
+import { deflateRaster } from '../../image/deflateRaster';
+import { encodeUntransformedJpeg } from '../../image/jpeg/encodeUntransformedJpeg';
+import { CHANNEL, isOpaque, packPixels } from '../../image/packPixels';
+import { getBytesPerRow } from '../../image/Raster';
 import { decodeStream } from '../../pdf/decodeStream';
 import { decodeImageStream, findSizeError } from '../../pdf/images/decodeImageStream';
-import { deflateRaster } from '../../pdf/images/deflateRaster';
 import { describeImage } from '../../pdf/images/describeImage';
 import {
   PNG_OPTIMUM_PREDICTOR,
@@ -16,8 +18,6 @@ import {
   encodeImageStream,
 } from '../../pdf/images/encodeImageStream';
 import { getBitsPerPixel } from '../../pdf/images/getBitsPerPixel';
-import { CHANNEL, isOpaque, packPixels } from '../../pdf/images/packPixels';
-import { getBytesPerRow } from '../../pdf/images/Raster';
 import { lookupNumber, lookupStream } from '../../pdf/lookups';
 import type { OperationContext } from '../../runtime/OperationContext';
 import { blankRaster, findKeptSpans, findMostFrequentByte, type Span } from './blankRaster';

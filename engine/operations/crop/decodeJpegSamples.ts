@@ -1,13 +1,13 @@
 import { PDFName, type PDFContext, type PDFObject, type PDFStream } from '@cantoo/pdf-lib';
 
+import { readJpegLayout, splitJpeg } from '../../image/jpeg/jpegSegments';
+import { CHANNEL, packPixels } from '../../image/packPixels';
+import type { Raster } from '../../image/Raster';
 import { decodeStreamIfIntact } from '../../pdf/decodeStream';
 import { deleteEntries } from '../../pdf/deleteEntries';
 import { decodeImageStream } from '../../pdf/images/decodeImageStream';
 import { describeImage } from '../../pdf/images/describeImage';
 import { getBitsPerPixel } from '../../pdf/images/getBitsPerPixel';
-import { readJpegLayout, splitJpeg } from '../../pdf/images/jpegSegments';
-import { CHANNEL, packPixels } from '../../pdf/images/packPixels';
-import type { Raster } from '../../pdf/images/Raster';
 import type { RgbaImage } from '../../runtime/ImageCodec';
 import type { OperationContext } from '../../runtime/OperationContext';
 

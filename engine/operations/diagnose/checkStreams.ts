@@ -2,9 +2,9 @@ import { PDFName, PDFNumber, PDFRawStream, PDFStream, type PDFContext } from '@c
 
 import { hasErrorCode } from '../../../src/core/AppError';
 import type { PdfProblem } from '../../../src/core/operations/diagnoseDocument';
+import { splitJpeg } from '../../image/jpeg/jpegSegments';
 import { decodeStream } from '../../pdf/decodeStream';
 import { describeImage } from '../../pdf/images/describeImage';
-import { splitJpeg } from '../../pdf/images/jpegSegments';
 import { isStreamTruncated } from '../../pdf/isStreamTruncated';
 import type { ParsedPdf } from '../../pdf/syntax/parsePdf';
 import { Scanner } from '../../pdf/syntax/Scanner';

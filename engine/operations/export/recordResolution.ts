@@ -1,8 +1,8 @@
 import { mergeUint8Arrays, typedArrayFor } from '@cantoo/pdf-lib';
 
-import { joinJpeg, JPEG_MARKER, splitJpeg } from '../../pdf/images/jpegSegments';
+import { createChunk, encodeUint32 } from '../../image/createPngFile';
+import { joinJpeg, JPEG_MARKER, splitJpeg } from '../../image/jpeg/jpegSegments';
 import type { ImageEncoding } from '../../runtime/ImageCodec';
-import { createChunk, encodeUint32 } from '../extract/createPngFile';
 
 const METERS_PER_INCH = 0.0254;
 // The signature and the IHDR chunk.

@@ -1,14 +1,14 @@
 import { PDFArray, PDFName, PDFNumber, PDFStream } from '@cantoo/pdf-lib';
 import { isEqual } from 'es-toolkit';
 
+import { createPngFile, type PngColors } from '../../image/createPngFile';
+import { deflateRaster } from '../../image/deflateRaster';
+import { getBytesPerRow, type RasterLayout } from '../../image/Raster';
 import { decodeStreamIfIntact, getFilterNames } from '../../pdf/decodeStream';
-import { deflateRaster } from '../../pdf/images/deflateRaster';
 import { describeImage, toDisplayColorSpace } from '../../pdf/images/describeImage';
-import { getBytesPerRow, type RasterLayout } from '../../pdf/images/Raster';
 import { readRaster } from '../../pdf/images/readRaster';
 import { isString, lookupDicts, lookupItems, lookupNumber, lookupNumbers } from '../../pdf/lookups';
 import { transformBytes } from '../../pdf/transformBytes';
-import { createPngFile, type PngColors } from './createPngFile';
 import { readIccProfile } from './readIccProfile';
 
 const FIRST_PNG_PREDICTOR = 10;

@@ -1,15 +1,15 @@
 import { isEqual } from 'es-toolkit';
 
 import type { EmbeddedImage } from '../../../src/core/operations/listEmbeddedResources';
+import { createPngFile } from '../../image/createPngFile';
+import { deflateRaster } from '../../image/deflateRaster';
+import { joinJpeg, JPEG_MARKER, type JpegParts } from '../../image/jpeg/jpegSegments';
+import { CHANNEL, findColorChannels, isOpaque, packPixels } from '../../image/packPixels';
 import { decodeImageStream, findSizeError } from '../../pdf/images/decodeImageStream';
-import { deflateRaster } from '../../pdf/images/deflateRaster';
 import { describeImage } from '../../pdf/images/describeImage';
-import { joinJpeg, JPEG_MARKER, type JpegParts } from '../../pdf/images/jpegSegments';
-import { CHANNEL, findColorChannels, isOpaque, packPixels } from '../../pdf/images/packPixels';
 import { readPlainJpeg, replaceIccProfile } from '../../pdf/images/plainJpeg';
 import type { EnginePlatform } from '../../runtime/OperationContext';
 import { copySamplesToPng } from './copySamplesToPng';
-import { createPngFile } from './createPngFile';
 import type { PaintedImage } from './findImages';
 import { readIccProfile } from './readIccProfile';
 

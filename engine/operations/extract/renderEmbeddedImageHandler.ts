@@ -1,7 +1,7 @@
 import { renderEmbeddedImage } from '../../../src/core/operations/renderEmbeddedImage';
+import { limitSize } from '../../image/limitSize';
 import { decodeImageStream, findSizeError } from '../../pdf/images/decodeImageStream';
 import { describeImage } from '../../pdf/images/describeImage';
-import { limitSize } from '../../pdf/images/limitSize';
 import { readPlainJpeg, replaceIccProfile, scaleJpeg } from '../../pdf/images/plainJpeg';
 import { implementOperation } from '../../runtime/implementOperation';
 import { getImageFileName, loadResources, selectItems } from './loadResources';

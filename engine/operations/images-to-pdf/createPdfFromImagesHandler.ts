@@ -13,9 +13,9 @@ import type { Rect } from '../../../src/core/geometry/shapes';
 import { createPdfFromImages } from '../../../src/core/operations/createPdfFromImages';
 import { layOutPages } from '../../../src/core/scan/pageLayout';
 import { createPdf } from '../../pdf/createPdf';
-import { embedImageFile, type EmbeddedImage } from '../../pdf/embedImageFile';
 import { savePdf } from '../../pdf/savePdf';
 import { implementOperation } from '../../runtime/implementOperation';
+import { embedImageFile, type EmbeddedImage } from './embedImageFile';
 
 export const createPdfFromImagesHandler = implementOperation(
   createPdfFromImages,

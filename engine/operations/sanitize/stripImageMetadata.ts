@@ -1,6 +1,6 @@
 import { arrayAsString, mergeUint8Arrays } from '@cantoo/pdf-lib';
 
-import { replaceJpegMetadata } from '../../image/replaceJpegMetadata';
+import { replaceJpegMetadata } from '../../image/jpeg/replaceJpegMetadata';
 
 const MARKER_BYTES = 2;
 const SEGMENT_HEADER_BYTES = 4;

@@ -1,10 +1,10 @@
 import { PDFName, type PDFContext, type PDFRawStream } from '@cantoo/pdf-lib';
 
 import type { Size } from '../../../src/core/geometry/shapes';
+import { deflateRaster } from '../../image/deflateRaster';
+import { CHANNEL, findColorChannels, isOpaque, packPixels } from '../../image/packPixels';
+import type { Raster } from '../../image/Raster';
 import type { RgbaImage } from '../../runtime/ImageCodec';
-import { deflateRaster } from './deflateRaster';
-import { CHANNEL, findColorChannels, isOpaque, packPixels } from './packPixels';
-import type { Raster } from './Raster';
 
 // ISO 32000-2, table 10: each row names its own PNG filter.
 export const PNG_OPTIMUM_PREDICTOR = 15;

@@ -4,13 +4,18 @@ import { isEqual, partition, range } from 'es-toolkit';
 
 import { AppError } from '../../../src/core/AppError';
 import type { Size } from '../../../src/core/geometry/shapes';
+import { decodeJpegForSize } from '../../image/jpeg/decodeJpegForSize';
+import {
+  JPEG_MARKER,
+  readJpegLayout,
+  splitJpeg,
+  type JpegParts,
+} from '../../image/jpeg/jpegSegments';
 import { createCanvasContext } from '../../runtime/canvas';
 import type { ImageCodec } from '../../runtime/ImageCodec';
 import { decodeStreamIfIntact } from '../decodeStream';
 import { lookupDicts, lookupNumber } from '../lookups';
-import { decodeJpegForSize } from './decodeJpegForSize';
 import { describeImage } from './describeImage';
-import { JPEG_MARKER, readJpegLayout, splitJpeg, type JpegParts } from './jpegSegments';
 
 // ICC.1, annex B.4: the identifier, the segment's number and the segment count precede the data.
 const ICC_IDENTIFIER = typedArrayFor('ICC_PROFILE\0');

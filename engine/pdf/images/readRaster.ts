@@ -1,10 +1,10 @@
 import type { PDFStream } from '@cantoo/pdf-lib';
 import { isEqual } from 'es-toolkit';
 
+import { getBytesPerRow, type Raster, type RasterLayout } from '../../image/Raster';
 import { decodeStreamIfIntact, getFilterNames } from '../decodeStream';
 import { lookupDicts } from '../lookups';
 import { transformBytes } from '../transformBytes';
-import { getBytesPerRow, type Raster, type RasterLayout } from './Raster';
 
 /** Reads an image that needs no image codec. Returns `undefined` when samples are missing. */
 export async function readRaster(

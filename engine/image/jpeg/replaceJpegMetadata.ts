@@ -1,6 +1,6 @@
 import { mergeUint8Arrays } from '@cantoo/pdf-lib';
 
-import { isWhitespace } from '../pdf/syntax/Scanner';
+import { isWhitespace } from '../../pdf/syntax/Scanner';
 
 // ITU-T T.81, table B.1.
 const MARKER_PREFIX = 0xff;

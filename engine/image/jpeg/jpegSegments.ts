@@ -1,7 +1,7 @@
 /** Reads and edits the marker segments before a JPEG's first scan (ITU-T T.81, annex B). */
 import { mergeUint8Arrays } from '@cantoo/pdf-lib';
 
-import type { RasterLayout } from './Raster';
+import type { RasterLayout } from '../Raster';
 
 const MARKER_PREFIX = 0xff;
 const START_OF_IMAGE = 0xd8;

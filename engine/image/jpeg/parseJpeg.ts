@@ -1,12 +1,7 @@
 import { arrayAsString, mergeUint8Arrays } from '@cantoo/pdf-lib';
 
-import type { Size } from '../../src/core/geometry/shapes';
-import {
-  JPEG_MARKER,
-  readJpegLayout,
-  splitJpeg,
-  type JpegSegment,
-} from '../pdf/images/jpegSegments';
+import type { Size } from '../../../src/core/geometry/shapes';
+import { JPEG_MARKER, readJpegLayout, splitJpeg, type JpegSegment } from './jpegSegments';
 import { replaceJpegMetadata } from './replaceJpegMetadata';
 
 /** Says whether the components are YCbCr or RGB, so a decoder needs it. */

@@ -1,8 +1,8 @@
 import { expect, test } from '@playwright/test';
 import fc from 'fast-check';
 
-import { addExif, createQuadrantImage } from '../../test/fixtures/createQuadrantImage';
-import { mutateBytes } from '../../test/fixtures/mutateBytes';
+import { addExif, createQuadrantImage } from '../../../test/fixtures/createQuadrantImage';
+import { mutateBytes } from '../../../test/fixtures/mutateBytes';
 import { parseJpeg } from './parseJpeg';
 
 const { bytes } = addExif(createQuadrantImage({ width: 60, height: 80 }), 6);

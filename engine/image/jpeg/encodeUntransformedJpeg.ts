@@ -1,9 +1,9 @@
 import { mergeUint8Arrays, typedArrayFor } from '@cantoo/pdf-lib';
 import { range } from 'es-toolkit';
 
-import { joinJpeg, type JpegSegment } from '../pdf/images/jpegSegments';
-import type { Raster } from '../pdf/images/Raster';
+import type { Raster } from '../Raster';
 import { AC_TABLE, DC_TABLE, JpegScanWriter } from './JpegScanWriter';
+import { joinJpeg, type JpegSegment } from './jpegSegments';
 
 // ITU-T T.81, table B.1.
 const MARKER = { frame: 0xc0, huffman: 0xc4, end: 0xd9, scan: 0xda, quantization: 0xdb };

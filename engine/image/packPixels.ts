@@ -1,4 +1,4 @@
-import type { RgbaImage } from '../../runtime/ImageCodec';
+import type { RgbaImage } from '../runtime/ImageCodec';
 import { getBytesPerRow, type Raster } from './Raster';
 
 const BYTES_PER_PIXEL = 4;

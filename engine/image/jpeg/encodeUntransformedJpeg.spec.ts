@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 import { range } from 'es-toolkit';
 import fc from 'fast-check';
 
-import { decodeImage } from '../../test/readers/images';
+import { decodeImage } from '../../../test/readers/images';
 import { encodeUntransformedJpeg } from './encodeUntransformedJpeg';
 
 async function measureMaxError(width: number, height: number, samples: Uint8Array) {

@@ -6,15 +6,15 @@ import {
   type PDFRef,
 } from '@cantoo/pdf-lib';
 
-import type { Matrix } from '../../src/core/geometry/matrix';
-import type { Size } from '../../src/core/geometry/shapes';
-import { parseJpeg, type ParsedJpeg } from '../image/parseJpeg';
-import { readPixels } from '../image/readPixels';
-import { withImageBitmap } from '../image/withImageBitmap';
-import { createFileError } from '../runtime/createFileError';
-import type { RgbaImage } from '../runtime/ImageCodec';
-import type { InputFile, OperationContext } from '../runtime/OperationContext';
-import { createJpegStream, encodeImageStream } from './images/encodeImageStream';
+import type { Matrix } from '../../../src/core/geometry/matrix';
+import type { Size } from '../../../src/core/geometry/shapes';
+import { parseJpeg, type ParsedJpeg } from '../../image/jpeg/parseJpeg';
+import { readPixels } from '../../image/readPixels';
+import { withImageBitmap } from '../../image/withImageBitmap';
+import { createJpegStream, encodeImageStream } from '../../pdf/images/encodeImageStream';
+import { createFileError } from '../../runtime/createFileError';
+import type { RgbaImage } from '../../runtime/ImageCodec';
+import type { InputFile, OperationContext } from '../../runtime/OperationContext';
 
 const JPEG_ENCODING = { format: 'jpeg', quality: 0.92 } as const;
 

@@ -2,7 +2,7 @@ import { mergeUint8Arrays, typedArrayFor } from '@cantoo/pdf-lib';
 import CRC32 from 'crc-32';
 import { zlibSync } from 'fflate';
 
-import type { RasterLayout } from '../../pdf/images/Raster';
+import type { RasterLayout } from './Raster';
 
 const SIGNATURE = typedArrayFor('\x89PNG\r\n\x1A\n');
 // The profile's name, its terminator and the compression method.

@@ -1,4 +1,4 @@
-import type { Size } from '../../../src/core/geometry/shapes';
+import type { Size } from '../../src/core/geometry/shapes';
 
 /** Scales `size` down, never up, to whole pixels whose longer side is at most `maxSizePx`. */
 export function limitSize({ width, height }: Size, maxSizePx: number): Size {

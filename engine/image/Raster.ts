@@ -1,4 +1,4 @@
-import type { Size } from '../../../src/core/geometry/shapes';
+import type { Size } from '../../src/core/geometry/shapes';
 
 export interface RasterLayout extends Size {
   /** 1: grey or a palette index; 2: grey and alpha; 3: RGB; 4: RGBA. */
