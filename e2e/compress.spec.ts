@@ -26,6 +26,6 @@ test('keeps a file that is already optimized', async ({ app }) => {
 
   await app.tapButton('Run');
 
-  await expect(app.getByRole('heading', 'Finished')).toBeVisible();
+  await expect(app.getByRole('heading', 'Nothing was changed')).toBeVisible();
   await expect(app.getByText('Already optimized')).toBeVisible();
 });

@@ -10,7 +10,9 @@ test.beforeEach(async ({ app }) => {
   ]);
 });
 
-test('merges two selected PDFs into a new one in the Library', async ({ app }) => {
+test('acceptance check 7: merges two selected PDFs into a new one in the Library', async ({
+  app,
+}) => {
   const touch = await startTouch(app.page, await getCenter(app.getByRole('button', 'Lease')));
   await app.getByText('1 selected').waitFor();
   await touch.release();

@@ -3,7 +3,9 @@ import { readPageTexts } from '../test/readers/pdfjs';
 import { expect, test } from './support/appTest';
 import { buyPro } from './support/buyPro';
 
-test('asks for the password of a protected PDF and rejects a wrong one', async ({ app }) => {
+test('acceptance check 12: a protected PDF asks for its password and rejects a wrong one', async ({
+  app,
+}) => {
   await app.importFiles([await createTextPdf(['Secret'], { name: 'Lease.pdf' })]);
   await buyPro(app);
   await app.openTool('Protect', ['Lease']);

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_CONTENT_WIDTH, SPACING } from '../theme/tokens';
+import { MAX_CONTENT_WIDTH, MAX_WIDE_CONTENT_WIDTH, SPACING } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { Header, HEADER_HEIGHT, TabHeader, type HeaderProps } from './Header';
 
@@ -25,6 +25,8 @@ interface ScrollScreenProps extends HeaderProps {
   children: ReactNode;
   /** Stays at the bottom, within reach of the thumb. Usually the screen's filled button. */
   footer?: ReactNode;
+  /** For content that fills a tablet with several columns. */
+  isWide?: boolean;
 }
 
 /** A stacked screen whose content scrolls under its floating header. */
@@ -32,6 +34,7 @@ export function ScrollScreen({
   title,
   actions,
   footer,
+  isWide,
   children,
 }: ScrollScreenProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
@@ -47,7 +50,7 @@ export function ScrollScreen({
       <ScrollView
         keyboardShouldPersistTaps="handled"
         style={{ marginTop: top }}
-        contentContainerStyle={[styles.column, styles.content, padding]}
+        contentContainerStyle={[styles.column, isWide && styles.wide, styles.content, padding]}
       >
         {children}
       </ScrollView>
@@ -59,12 +62,15 @@ export function ScrollScreen({
 /** A tab whose content scrolls below its large title. */
 export function TabScreen({
   children,
+  isWide,
   ...header
 }: Omit<ScrollScreenProps, 'footer'>): ReactElement {
   return (
     <Screen>
       <TabHeader {...header} />
-      <ScrollView contentContainerStyle={[styles.column, styles.content]}>{children}</ScrollView>
+      <ScrollView contentContainerStyle={[styles.column, isWide && styles.wide, styles.content]}>
+        {children}
+      </ScrollView>
     </Screen>
   );
 }
@@ -92,6 +98,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingTop: SPACING.sm,
   },
+  wide: { maxWidth: MAX_WIDE_CONTENT_WIDTH },
   content: { flexGrow: 1, gap: SPACING.lg, paddingBottom: SPACING.lg },
   footer: { gap: SPACING.sm },
 });

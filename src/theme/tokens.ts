@@ -65,6 +65,8 @@ export const MIN_TOUCH_SIZE = 44;
 export const ROW_HEIGHT = 52;
 /** Forms and sheets stay this narrow on a tablet. */
 export const MAX_CONTENT_WIDTH = 680;
+/** The limit for content in several columns. */
+export const MAX_WIDE_CONTENT_WIDTH = 1200;
 
 export const TYPOGRAPHY = {
   title: { fontFamily: 'Inter_700Bold', fontSize: 28, lineHeight: 34, letterSpacing: -0.4 },

@@ -5,9 +5,9 @@ import type { ReactElement } from 'react';
 import { TARGET_LANGUAGES } from '../../core/ai/languages';
 import { foldCharacters } from '../../core/search/normalizeText';
 import type { Option } from '../form/OptionList';
+import { SearchableOptionList } from '../form/SearchableOptionList';
 import { Row } from '../Row';
 import { useDialogs } from '../sheets/useDialogs';
-import { SearchableOptionList } from './SearchableOptionList';
 import { useLanguageName } from './useLanguageName';
 
 interface LanguageRowProps {

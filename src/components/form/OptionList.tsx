@@ -9,8 +9,7 @@ export interface Option<Value> extends Pick<RowProps, 'label' | 'description' | 
   value: Value;
 }
 
-interface OptionListProps<Value> {
-  caption?: string;
+export interface OptionListProps<Value> {
   options: Option<Value>[];
   value: Value | undefined;
   onChange: (value: Value) => void;
@@ -20,21 +19,30 @@ interface OptionListProps<Value> {
 export function OptionList<const Value>({
   caption,
   options,
-  value: selectedValue,
-  onChange,
-}: OptionListProps<Value>): ReactElement {
+  ...selection
+}: OptionListProps<Value> & { caption?: string }): ReactElement {
   return (
     <GroupedCard caption={caption}>
-      {options.map(({ value, ...row }) => (
-        <Row
-          key={String(value)}
-          {...row}
-          role="radio"
-          aria-checked={value === selectedValue}
-          trailing={value === selectedValue ? <Icon icon={Check} color="accent" /> : null}
-          onPress={() => onChange(value)}
-        />
+      {options.map((option) => (
+        <OptionRow key={String(option.value)} option={option} {...selection} />
       ))}
     </GroupedCard>
+  );
+}
+
+export function OptionRow<const Value>({
+  option: { value, ...row },
+  value: selectedValue,
+  onChange,
+}: Omit<OptionListProps<Value>, 'options'> & { option: Option<Value> }): ReactElement {
+  const isSelected = value === selectedValue;
+  return (
+    <Row
+      {...row}
+      role="radio"
+      aria-checked={isSelected}
+      trailing={isSelected ? <Icon icon={Check} color="accent" /> : null}
+      onPress={() => onChange(value)}
+    />
   );
 }

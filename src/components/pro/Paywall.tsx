@@ -1,16 +1,13 @@
 import { sortBy } from 'es-toolkit';
 import Crown from 'lucide-react-native/icons/crown';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import type { ToolId } from '../../core/tools/tools';
 import { useIsPro } from '../../hooks/useIsPro';
 import { useCommonMessages } from '../../i18n/useCommonMessages';
-import { SPACING } from '../../theme/tokens';
-import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { GroupedCard } from '../GroupedCard';
-import { TintedIcon } from '../Icon';
+import { Headline } from '../Headline';
 import { navigateBack } from '../navigation';
 import { Row } from '../Row';
 import { ScrollScreen } from '../Screen';
@@ -37,15 +34,12 @@ export function Paywall({ requestedToolId }: PaywallProps): ReactElement {
         isPro ? <Button label={common('done')} onPress={navigateBack} /> : <PurchaseButtons />
       }
     >
-      <View style={styles.introduction}>
-        <TintedIcon icon={Crown} size={56} />
-        <AppText role="heading" variant="title" isCentered>
-          {t(isPro ? 'owned' : 'headline')}
-        </AppText>
-        <AppText color="textSecondary" isCentered>
-          {t(isPro ? 'thanks' : 'terms')}
-        </AppText>
-      </View>
+      <Headline
+        icon={Crown}
+        title={t(isPro ? 'owned' : 'headline')}
+        titleVariant="title"
+        message={t(isPro ? 'thanks' : 'terms')}
+      />
       <GroupedCard footnote={t('aiFootnote')}>
         {tools.map(({ id, icon }) => (
           <Row
@@ -59,5 +53,3 @@ export function Paywall({ requestedToolId }: PaywallProps): ReactElement {
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({ introduction: { alignItems: 'center', gap: SPACING.sm } });

@@ -11,9 +11,11 @@ import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { PageStepper } from '../PageStepper';
 import { QueryView } from '../QueryView';
+import { useIsWideWindow } from './useIsWideWindow';
 
 const IMAGE_WIDTH_PX = 900;
 const STAGE_PADDING = SPACING.lg;
+const WIDE_WINDOW_HEIGHT_RATIO = 0.6;
 
 export interface PreviewedPage {
   /** Fills its parent. */
@@ -27,7 +29,7 @@ interface PagePreviewProps {
   document: Document;
   pageIndex: number;
   onChangePage: (pageIndex: number) => void;
-  /** The share of the window's height that the page may take. */
+  /** The share of the window's height that the page may take above or below the options. */
   heightRatio: number;
   children: (page: PreviewedPage) => ReactNode;
 }
@@ -42,7 +44,10 @@ export function PagePreview({
 }: PagePreviewProps): ReactElement {
   const common = useCommonMessages();
   const styles = useStyles();
-  const height = Math.round(useWindowDimensions().height * heightRatio);
+  const windowHeight = useWindowDimensions().height;
+  const height = Math.round(
+    windowHeight * (useIsWideWindow() ? WIDE_WINDOW_HEIGHT_RATIO : heightRatio),
+  );
   const [width, setWidth] = useState(0);
   const pageImage = usePageImage(document, { pageIndex, widthPx: IMAGE_WIDTH_PX });
   const { pageCount } = document;

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import FileIcon from 'lucide-react-native/icons/file';
+import Info from 'lucide-react-native/icons/info';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Share from 'lucide-react-native/icons/share';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import type { Document } from '../../core/entities/Document';
 import type { LocalFile } from '../../core/ports/FileStore';
@@ -15,13 +15,13 @@ import { useCommonMessages } from '../../i18n/useCommonMessages';
 import { useFormatters } from '../../i18n/useFormatters';
 import { shareFiles } from '../../use-cases/sharing/shareFiles';
 import type { ToolResult } from '../../use-cases/tools/Tool';
-import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { DocumentRow } from '../documents/DocumentRow';
 import { useShareDocuments } from '../documents/useShareDocuments';
 import { GroupedCard } from '../GroupedCard';
-import { Icon, TintedIcon } from '../Icon';
+import { Headline } from '../Headline';
+import { Icon } from '../Icon';
 import { openDocument } from '../navigation';
 import { Notice } from '../Notice';
 import { Row } from '../Row';
@@ -60,6 +60,7 @@ export function ToolResultScreen({
   const documents = useDocumentsById(result.documents.map(({ id }) => id));
   const { exportedFiles } = result;
   const outputCount = documents.length + exportedFiles.length;
+  const hasOutputs = result.documents.length + exportedFiles.length > 0;
   const protectedInput = inputs.find((input) => input.encrypted);
   const hasProtectedCopy = documents.some(
     ({ id, encrypted }) => encrypted && !inputs.some((input) => input.id === id),
@@ -96,12 +97,15 @@ export function ToolResultScreen({
   );
   return (
     <ScrollScreen title={title} footer={footer}>
-      <View style={styles.status}>
-        <TintedIcon icon={Check} color="success" size={56} />
-        <AppText role="heading" variant="heading" isCentered>
-          {t(documents.length > 0 ? 'savedToLibrary' : 'finished')}
-        </AppText>
-      </View>
+      {hasOutputs ? (
+        <Headline
+          icon={Check}
+          iconColor="success"
+          title={t(exportedFiles.length > 0 ? 'readyToShare' : 'savedToLibrary')}
+        />
+      ) : (
+        <Headline icon={Info} title={t('unchanged')} />
+      )}
       {result.isSignedCopy && <Notice message={t('signedCopy')} />}
       {protectedInput && hasProtectedCopy && (
         <Notice message={t('protectionKept', { title: protectedInput.title })} />
@@ -144,7 +148,3 @@ export function ToolResultScreen({
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  status: { alignItems: 'center', gap: 12 },
-});

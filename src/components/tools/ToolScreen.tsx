@@ -1,41 +1,35 @@
-import Lock from 'lucide-react-native/icons/lock';
-import type { ReactElement, ReactNode } from 'react';
+import { isEqual } from 'es-toolkit';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
 import { getToolRules } from '../../core/tools/tools';
 import { useCancellableTask } from '../../hooks/useCancellableTask';
-import { useObservable } from '../../hooks/useObservable';
 import { useRuntime } from '../../hooks/useRuntime';
-import { useCommonMessages } from '../../i18n/useCommonMessages';
-import { useErrorMessage } from '../../i18n/useErrorMessage';
 import { runToolJob } from '../../use-cases/tools/runToolJob';
 import type { Tool, ToolResult } from '../../use-cases/tools/Tool';
-import { Button } from '../Button';
 import { playSuccessHaptic } from '../haptics';
-import { Notice } from '../Notice';
 import { ProGate } from '../pro/ProGate';
-import { ProgressCard } from '../ProgressCard';
 import { ScrollScreen } from '../Screen';
-import { ToolIntroduction } from './ToolIntroduction';
+import { ChooseSourceScreen } from './ChooseSourceScreen';
+import { TaskProgress } from './TaskProgress';
+import { getCatalogEntry } from './toolCatalog';
+import { ToolFormScreen, type ToolFormContent } from './ToolFormScreen';
 import { ToolResultScreen } from './ToolResultScreen';
-import { ToolSourceCard } from './ToolSourceCard';
 import { useToolMessages } from './useToolMessages';
+import { useToolNames } from './useToolNames';
 import type { ToolSource } from './useToolSource';
 
-interface ToolScreenProps<Options, Details> {
+interface ToolScreenProps<Options, Details> extends ToolFormContent {
   tool: Tool<Options, Details>;
-  title: string;
   source: ToolSource;
   /** Undefined while the form is incomplete or invalid, which disables Run. */
   options: Options | undefined;
-  /** The options form and preview. Shown once the source is complete and unlocked. */
-  children?: ReactNode;
   /** Asks before the job starts. Resolves with the options to run, or with undefined to stop. */
   confirmRun?: (options: Options) => Promise<Options | undefined>;
   /** The tool's own figures on the result screen. */
   renderResult?: (result: ToolResult<Details>) => ReactNode;
   /** Replaces the result screen, for a tool whose result is a view and not a file. */
-  renderResultScreen?: (result: ToolResult<Details>) => ReactElement;
+  renderResultScreen?: (result: ToolResult<Details>, onReset: () => void) => ReactElement;
 }
 
 /** The scaffold of every tool: source, options, Run, progress with Cancel, and the result. */
@@ -51,31 +45,39 @@ export function ToolScreen<Options, Details>(
 
 function UnlockedToolScreen<Options, Details>({
   tool,
-  title,
   source,
   options,
-  children,
   confirmRun,
   renderResult,
   renderResultScreen,
+  ...content
 }: ToolScreenProps<Options, Details>): ReactElement {
   const t = useToolMessages();
-  const common = useCommonMessages();
-  const getErrorMessage = useErrorMessage();
+  const toolNames = useToolNames();
   const runtime = useRuntime();
-  const { passwords } = runtime;
-  useObservable(passwords.passwordsByDocumentId);
-
+  const title = toolNames(getCatalogEntry(tool.id).id);
+  const rules = getToolRules(tool.id);
   const { documents } = source;
+  const inputIds = documents.map(({ id }) => id);
+  const form = { inputIds, options };
+  const [submittedForm, setSubmittedForm] = useState<typeof form>();
   const job = useCancellableTask(async (jobOptions: Options, controls) => {
-    const inputIds = documents.map(({ id }) => id);
     const result = await runToolJob(runtime, tool, { inputIds, options: jobOptions, ...controls });
     playSuccessHaptic();
     return { inputs: documents, result };
   });
 
+  async function startJob(): Promise<void> {
+    Keyboard.dismiss();
+    const jobOptions = options !== undefined && confirmRun ? await confirmRun(options) : options;
+    if (jobOptions !== undefined) {
+      setSubmittedForm(form);
+      job.start(jobOptions);
+    }
+  }
+
   if (job.data && renderResultScreen) {
-    return renderResultScreen(job.data.result);
+    return renderResultScreen(job.data.result, job.reset);
   }
   if (job.data) {
     return (
@@ -85,56 +87,24 @@ function UnlockedToolScreen<Options, Details>({
     );
   }
   if (job.isPending) {
-    const cancelButton = (
-      <Button variant="outlined" label={common('cancel')} onPress={job.cancel} />
-    );
     return (
       <ScrollScreen title={title}>
-        <ProgressCard label={t('working')} fraction={job.progress} />
-        {/* Not in the footer, where the second half of a double tap on Run would hit it. */}
-        {cancelButton}
+        <TaskProgress label={t('working')} fraction={job.progress} onCancel={job.cancel} />
       </ScrollScreen>
     );
   }
-
-  const rules = getToolRules(tool.id);
-  const lockedDocument = documents.find((document) => passwords.isLocked(document));
-  const isSourceReady =
-    documents.length >= rules.minInputCount &&
-    documents.length <= rules.maxInputCount &&
-    !lockedDocument;
-
-  async function startJob(): Promise<void> {
-    Keyboard.dismiss();
-    const jobOptions = options !== undefined && confirmRun ? await confirmRun(options) : options;
-    if (jobOptions !== undefined) {
-      job.start(jobOptions);
-    }
+  if (documents.length === 0 && rules.minInputCount > 0) {
+    return <ChooseSourceScreen toolId={tool.id} source={source} />;
   }
-
-  const footer = (
-    <>
-      {job.error && <Notice tone="error" message={getErrorMessage(job.error)} />}
-      {lockedDocument ? (
-        <Button
-          icon={Lock}
-          label={t('unlockToContinue')}
-          onPress={() => void passwords.requestPassword(lockedDocument, 'user')}
-        />
-      ) : (
-        <Button
-          label={t('run')}
-          isDisabled={!isSourceReady || options === undefined}
-          onPress={() => void startJob()}
-        />
-      )}
-    </>
-  );
   return (
-    <ScrollScreen title={title} footer={footer}>
-      {rules.maxInputCount > 0 && <ToolSourceCard source={source} rules={rules} />}
-      {isSourceReady && children}
-      {!isSourceReady && documents.length === 0 && <ToolIntroduction toolId={tool.id} />}
-    </ScrollScreen>
+    <ToolFormScreen
+      {...content}
+      title={title}
+      rules={rules}
+      source={source}
+      error={job.error && isEqual(form, submittedForm) ? job.error : null}
+      hasValidOptions={options !== undefined}
+      onRun={() => void startJob()}
+    />
   );
 }

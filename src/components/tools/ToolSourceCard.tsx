@@ -1,18 +1,16 @@
-import { union } from 'es-toolkit';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import FilePlus from 'lucide-react-native/icons/file-plus';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 
 import type { Document } from '../../core/entities/Document';
 import type { ToolRules } from '../../core/tools/tools';
 import { DocumentRow } from '../documents/DocumentRow';
-import { usePickDocuments } from '../documents/usePickDocuments';
 import { GroupedCard } from '../GroupedCard';
 import { IconButton } from '../IconButton';
 import { Row } from '../Row';
+import { useChooseSourceAction } from './useChooseSourceAction';
 import { useToolMessages } from './useToolMessages';
 import type { ToolSource } from './useToolSource';
 
@@ -28,19 +26,12 @@ interface ToolSourceCardProps {
 /** Lists a tool's input documents, and adds, reorders and removes them. */
 export function ToolSourceCard({ source, rules }: ToolSourceCardProps): ReactElement {
   const t = useToolMessages();
-  const pickDocuments = usePickDocuments();
+  const chooseAction = useChooseSourceAction(source, rules);
   const { documents, setDocumentIds } = source;
   const documentIds = documents.map(({ id }) => id);
   const allowsMultiple = rules.maxInputCount > 1;
   const [showsAll, setShowsAll] = useState(false);
   const isFolded = !showsAll && documents.length > MAX_UNFOLDED_COUNT;
-
-  async function chooseDocuments(): Promise<void> {
-    const pickedIds = await pickDocuments({ allowsMultiple });
-    if (pickedIds.length > 0) {
-      setDocumentIds(allowsMultiple ? union(documentIds, pickedIds) : pickedIds);
-    }
-  }
 
   function moveUp(index: number): void {
     const reorderedIds = [...documentIds];
@@ -55,7 +46,7 @@ export function ToolSourceCard({ source, rules }: ToolSourceCardProps): ReactEle
           variant="plain"
           icon={ArrowLeftRight}
           label={t('changeDocument')}
-          onPress={() => void chooseDocuments()}
+          onPress={chooseAction.onPress}
         />
       );
     }
@@ -106,13 +97,7 @@ export function ToolSourceCard({ source, rules }: ToolSourceCardProps): ReactEle
           onPress={() => setShowsAll(true)}
         />
       )}
-      {documents.length < rules.maxInputCount && (
-        <Row
-          icon={FilePlus}
-          label={t(allowsMultiple ? 'addDocuments' : 'chooseDocument')}
-          onPress={() => void chooseDocuments()}
-        />
-      )}
+      {documents.length < rules.maxInputCount && <Row {...chooseAction} />}
     </GroupedCard>
   );
 }

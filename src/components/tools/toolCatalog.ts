@@ -62,3 +62,12 @@ export const TOOL_CATALOG: Record<(typeof TOOL_SECTIONS)[number], CatalogEntry[]
     { id: 'batch', icon: FileStack, pathname: '/tools/batch' },
   ],
 };
+
+export function getCatalogEntry(toolId: ToolId): { id: CatalogToolId; icon: IconComponent } {
+  for (const { id, icon } of Object.values(TOOL_CATALOG).flat()) {
+    if (id === toolId) {
+      return { id, icon };
+    }
+  }
+  throw new Error(`toolId ${toolId} is not in TOOL_CATALOG`);
+}

@@ -8,10 +8,9 @@ import { useBackupStatus } from '../../components/backup/useBackupStatus';
 import { Button } from '../../components/Button';
 import { GroupedCard } from '../../components/GroupedCard';
 import { Notice } from '../../components/Notice';
-import { ProgressCard } from '../../components/ProgressCard';
 import { Row } from '../../components/Row';
 import { ScrollScreen } from '../../components/Screen';
-import { useCommonMessages } from '../../i18n/useCommonMessages';
+import { TaskProgress } from '../../components/tools/TaskProgress';
 import { useErrorMessage } from '../../i18n/useErrorMessage';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { RestoreResult } from '../../use-cases/backup/restoreBackup';
@@ -19,7 +18,6 @@ import { useBackupTasks } from './data/useBackupTasks';
 
 export function BackupScreen(): ReactElement {
   const t = useBackupMessages();
-  const common = useCommonMessages();
   const getErrorMessage = useErrorMessage();
   const { formatBytes } = useFormatters();
   const status = useBackupStatus();
@@ -30,8 +28,7 @@ export function BackupScreen(): ReactElement {
     const label = t(backup.isPending ? 'backingUp' : 'restoring');
     return (
       <ScrollScreen title={t('title')}>
-        <ProgressCard label={label} fraction={runningTask.progress} />
-        <Button variant="outlined" label={common('cancel')} onPress={runningTask.cancel} />
+        <TaskProgress label={label} fraction={runningTask.progress} onCancel={runningTask.cancel} />
       </ScrollScreen>
     );
   }

@@ -1,16 +1,18 @@
 import { useState, type ReactElement } from 'react';
 
 import { SegmentedControl } from '../../components/form/SegmentedControl';
-import { GroupedCard, Section } from '../../components/GroupedCard';
+import { Section } from '../../components/GroupedCard';
 import { CompressionPreview } from '../../components/tools/compress/CompressionPreview';
 import { CompressOptionsForm } from '../../components/tools/compress/CompressOptionsForm';
 import { useCompressMessages } from '../../components/tools/compress/useCompressMessages';
-import { ReplaceOriginalRow } from '../../components/tools/ReplaceOriginalRow';
+import { ReplaceOriginalCard } from '../../components/tools/ReplaceOriginalCard';
 import { ToolScreen } from '../../components/tools/ToolScreen';
 import { useToolNames } from '../../components/tools/useToolNames';
 import { useToolSource } from '../../components/tools/useToolSource';
 import { useWatermarkForm } from '../../components/tools/watermark/useWatermarkForm';
-import { WatermarkForm } from '../../components/tools/watermark/WatermarkForm';
+import { WatermarkContentFields } from '../../components/tools/watermark/WatermarkContentFields';
+import { WatermarkPreview } from '../../components/tools/watermark/WatermarkPreview';
+import { WatermarkStyleFields } from '../../components/tools/watermark/WatermarkStyleFields';
 import { DEFAULT_IMAGE_QUALITY, type ImageQuality } from '../../core/images/compressionLevels';
 import { MAX_JOB_INPUT_BYTES } from '../../core/limits';
 import { batchTool, type BatchOptions } from '../../use-cases/tools/batchTool';
@@ -29,7 +31,7 @@ export function BatchScreen(): ReactElement {
   const [replacesOriginal, setReplacesOriginal] = useState(false);
   const pageCounts = source.documents.map(({ pageCount }) => pageCount);
   const watermarkForm = useWatermarkForm(Math.max(0, ...pageCounts));
-  const previewedDocument = source.documents.at(0);
+  const firstDocument = source.documents.at(0);
 
   function getOptions(): BatchOptions | undefined {
     if (toolId === 'compress') {
@@ -38,12 +40,33 @@ export function BatchScreen(): ReactElement {
     return watermarkForm.options && { toolId, ...watermarkForm.options, replacesOriginal };
   }
 
+  function renderPreview(): ReactElement | undefined {
+    if (!firstDocument || firstDocument.sizeBytes > MAX_JOB_INPUT_BYTES) {
+      return undefined;
+    }
+    return (
+      <Section key={firstDocument.id} caption={t('preview')}>
+        {toolId === 'compress' ? (
+          <CompressionPreview document={firstDocument} imageQuality={imageQuality} />
+        ) : (
+          <WatermarkPreview document={firstDocument} form={watermarkForm} />
+        )}
+      </Section>
+    );
+  }
+
   return (
     <ToolScreen
       tool={batchTool}
-      title={toolNames('batch')}
       source={source}
       options={getOptions()}
+      preview={renderPreview()}
+      moreOptions={
+        <>
+          {toolId === 'watermark' && <WatermarkStyleFields form={watermarkForm} />}
+          <ReplaceOriginalCard value={replacesOriginal} onChange={setReplacesOriginal} />
+        </>
+      }
       renderResult={({ details }) => <BatchSummary toolId={toolId} outcomes={details} />}
     >
       <Section caption={t('tool')}>
@@ -54,26 +77,11 @@ export function BatchScreen(): ReactElement {
           onChange={setToolId}
         />
       </Section>
-      {toolId === 'compress' && (
+      {toolId === 'compress' ? (
         <CompressOptionsForm imageQuality={imageQuality} onChange={setImageQuality} />
+      ) : (
+        <WatermarkContentFields form={watermarkForm} />
       )}
-      {toolId === 'compress' &&
-        previewedDocument &&
-        previewedDocument.sizeBytes <= MAX_JOB_INPUT_BYTES && (
-          <Section caption={t('preview')}>
-            <CompressionPreview
-              key={previewedDocument.id}
-              document={previewedDocument}
-              imageQuality={imageQuality}
-            />
-          </Section>
-        )}
-      {toolId === 'watermark' && previewedDocument && (
-        <WatermarkForm document={previewedDocument} form={watermarkForm} />
-      )}
-      <GroupedCard>
-        <ReplaceOriginalRow value={replacesOriginal} onChange={setReplacesOriginal} />
-      </GroupedCard>
     </ToolScreen>
   );
 }

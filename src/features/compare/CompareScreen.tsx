@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import { Notice } from '../../components/Notice';
 import { ToolScreen } from '../../components/tools/ToolScreen';
-import { useToolNames } from '../../components/tools/useToolNames';
 import { useToolSource } from '../../components/tools/useToolSource';
 import { compareTool } from '../../use-cases/tools/compareTool';
 import { ComparisonScreen } from './ComparisonScreen';
@@ -10,12 +9,10 @@ import { useCompareMessages } from './useCompareMessages';
 
 export function CompareScreen(): ReactElement {
   const t = useCompareMessages();
-  const toolNames = useToolNames();
   const source = useToolSource();
   return (
     <ToolScreen
       tool={compareTool}
-      title={toolNames('compare')}
       source={source}
       options={{}}
       renderResultScreen={({ details }) => <ComparisonScreen comparison={details} />}

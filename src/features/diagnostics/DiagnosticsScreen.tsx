@@ -1,49 +1,35 @@
-import FileIcon from 'lucide-react-native/icons/file';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
-import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 
 import { DocumentGate } from '../../components/documents/DocumentGate';
 import { GroupedCard } from '../../components/GroupedCard';
-import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
-import { ScrollScreen } from '../../components/Screen';
-import { ToolIntroduction } from '../../components/tools/ToolIntroduction';
+import { ChooseSourceScreen } from '../../components/tools/ChooseSourceScreen';
+import { PickedFileCard } from '../../components/tools/PickedFileCard';
 import { ToolSourceCard } from '../../components/tools/ToolSourceCard';
-import { useToolMessages } from '../../components/tools/useToolMessages';
-import { useToolNames } from '../../components/tools/useToolNames';
+import { usePickedFile } from '../../components/tools/usePickedFile';
 import { useToolSource } from '../../components/tools/useToolSource';
 import { splitFileName } from '../../core/files/fileNames';
+import { PDF_MIME_TYPE } from '../../core/files/getMimeType';
 import { getToolRules } from '../../core/tools/tools';
-import { useFormatters } from '../../i18n/useFormatters';
-import { usePickedFile } from './data/usePickedFile';
 import { ReportScreen } from './ReportScreen';
 import { useDiagnosticsMessages } from './useDiagnosticsMessages';
 
 export function DiagnosticsScreen(): ReactElement {
   const t = useDiagnosticsMessages();
-  const toolMessages = useToolMessages();
-  const toolNames = useToolNames();
-  const { formatBytes } = useFormatters();
   const source = useToolSource();
-  const { file, pickFile, clearFile } = usePickedFile();
+  const { file, pickFile, clearFile } = usePickedFile([PDF_MIME_TYPE]);
   const documentId = source.documents.at(0)?.id;
-  const sourceCard = <ToolSourceCard source={source} rules={getToolRules('diagnostics')} />;
 
   if (file) {
-    const removeButton = (
-      <IconButton variant="plain" icon={X} label={t('removeFile')} onPress={clearFile} />
-    );
     return (
-      <ReportScreen input={{ file }} title={splitFileName(file.name).stem} onCancel={clearFile}>
-        <GroupedCard caption={toolMessages('source')}>
-          <Row
-            icon={FileIcon}
-            label={file.name}
-            description={formatBytes(file.sizeBytes)}
-            trailing={removeButton}
-          />
-        </GroupedCard>
+      <ReportScreen
+        key={file.uri}
+        input={{ file }}
+        title={splitFileName(file.name).stem}
+        onCancel={clearFile}
+      >
+        <PickedFileCard file={file} onPickFile={pickFile} />
       </ReportScreen>
     );
   }
@@ -56,15 +42,14 @@ export function DiagnosticsScreen(): ReactElement {
             title={document.title}
             onCancel={() => source.setDocumentIds([])}
           >
-            {sourceCard}
+            <ToolSourceCard source={source} rules={getToolRules('diagnostics')} />
           </ReportScreen>
         )}
       </DocumentGate>
     );
   }
   return (
-    <ScrollScreen title={toolNames('diagnostics')}>
-      {sourceCard}
+    <ChooseSourceScreen toolId="diagnostics" source={source}>
       <GroupedCard>
         <Row
           icon={FolderOpen}
@@ -73,7 +58,6 @@ export function DiagnosticsScreen(): ReactElement {
           onPress={pickFile}
         />
       </GroupedCard>
-      <ToolIntroduction toolId="diagnostics" message={t('introduction')} />
-    </ScrollScreen>
+    </ChooseSourceScreen>
   );
 }

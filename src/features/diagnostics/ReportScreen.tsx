@@ -35,10 +35,10 @@ export function ReportScreen({
   const t = useDiagnosticsMessages();
   const common = useCommonMessages();
   const toolNames = useToolNames();
-  const { formatBytes } = useFormatters();
+  const formatters = useFormatters();
   const [filePassword, setFilePassword] = useState<string>();
   const { query, progress } = useDiagnosis(input, filePassword);
-  const report = query.data && createReport(query.data, t, formatBytes);
+  const report = query.data && createReport(query.data, t, formatters);
   const reportTitle = t('reportTitle', { title });
   const shareReport = useAction((runtime, text: string) =>
     shareText(runtime, `${reportTitle}.txt`, text),

@@ -20,9 +20,6 @@ export const useExportMessages = defineMessages('export', {
     moreTables_other: '{{count, number}} more tables will be exported.',
     noTable: 'No table was found. You can export every line of text as a row instead.',
     noText: 'There is no text to export. If this is a scan, recognize its text first.',
-    page: 'Page {{pageNumber}}',
-    pages: 'Pages',
-    pagesPlaceholder: 'All, or for example 1-3, 7',
     pagesWithoutText_one: 'Page {{pages}} has no text, so it is left out. It may be a scan.',
     pagesWithoutText_other:
       'Pages {{pages}} have no text, so they are left out. They may be scans.',
@@ -62,9 +59,6 @@ export const useExportMessages = defineMessages('export', {
     moreTables_other: 'Se exportarán {{count, number}} tablas más.',
     noTable: 'No se encontró ninguna tabla. Puedes exportar cada línea de texto como una fila.',
     noText: 'No hay texto que exportar. Si es un escaneo, reconoce primero su texto.',
-    page: 'Página {{pageNumber}}',
-    pages: 'Páginas',
-    pagesPlaceholder: 'Todas o, por ejemplo, 1-3, 7',
     pagesWithoutText_one: 'La página {{pages}} no tiene texto y se omite. Puede ser un escaneo.',
     pagesWithoutText_other:
       'Las páginas {{pages}} no tienen texto y se omiten. Pueden ser escaneos.',

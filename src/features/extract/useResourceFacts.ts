@@ -2,9 +2,7 @@ import { compact } from 'es-toolkit';
 
 import { splitFileName } from '../../core/files/fileNames';
 import type { Attachment, EmbeddedImage } from '../../core/operations/listEmbeddedResources';
-import { formatPageRanges } from '../../core/pages/formatPageRanges';
 import { useFormatters } from '../../i18n/useFormatters';
-import { useExtractMessages } from './useExtractMessages';
 
 const SEPARATOR = ' · ';
 
@@ -14,13 +12,7 @@ interface ResourceFacts {
 }
 
 export function useResourceFacts(): ResourceFacts {
-  const t = useExtractMessages();
-  const { formatBytes, formatDate } = useFormatters();
-  const formatPages = (pageIndexes: number[]): string =>
-    t('pages', {
-      count: pageIndexes.length,
-      pages: formatPageRanges(pageIndexes),
-    });
+  const { formatBytes, formatDate, formatPages } = useFormatters();
 
   return {
     describeImage: ({ width, height, format, sizeBytes, pageIndexes }) => ({

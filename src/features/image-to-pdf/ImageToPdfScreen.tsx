@@ -8,7 +8,6 @@ import { PageSizeRow } from '../../components/scanning/PageSizeRow';
 import { TitleField } from '../../components/scanning/TitleField';
 import { useDatedTitle } from '../../components/scanning/useDatedTitle';
 import { ToolScreen } from '../../components/tools/ToolScreen';
-import { useToolNames } from '../../components/tools/useToolNames';
 import { useToolSource } from '../../components/tools/useToolSource';
 import type { LocalFile } from '../../core/ports/FileStore';
 import { useDefaultPageSize } from '../../hooks/useDefaultPageSize';
@@ -32,7 +31,6 @@ export function ImageToPdfScreen({
   startsWithPicker,
 }: ImageToPdfScreenProps): ReactElement {
   const t = useImageToPdfMessages();
-  const toolNames = useToolNames();
   const source = useToolSource();
   const folder = useFolders().find(({ id }) => id === folderId);
   const defaultTitle = useDatedTitle(t('titlePrefix'));
@@ -56,7 +54,6 @@ export function ImageToPdfScreen({
   return (
     <ToolScreen
       tool={imageToPdfTool}
-      title={toolNames('imageToPdf')}
       source={source}
       options={photos.length > 0 ? options : undefined}
     >

@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 
 import { TextField } from '../../components/form/TextField';
 import { ToolScreen } from '../../components/tools/ToolScreen';
-import { useToolNames } from '../../components/tools/useToolNames';
 import { useToolSource } from '../../components/tools/useToolSource';
 import { MAX_TITLE_LENGTH } from '../../core/entities/Document';
 import { mergeTool } from '../../use-cases/tools/mergeTool';
@@ -11,7 +10,6 @@ import { useMergeMessages } from './useMergeMessages';
 
 export function MergeScreen(): ReactElement {
   const t = useMergeMessages();
-  const toolNames = useToolNames();
   const source = useToolSource();
   const [typedTitle, setTypedTitle] = useState<string>();
   const defaultTitle = t('defaultTitle', { title: source.documents.at(0)?.title ?? '' });
@@ -19,7 +17,6 @@ export function MergeScreen(): ReactElement {
   return (
     <ToolScreen
       tool={mergeTool}
-      title={toolNames('merge')}
       source={source}
       options={{ title: typedTitle?.trim() || defaultTitle }}
     >

@@ -4,19 +4,16 @@ import { GroupedCard } from '../../components/GroupedCard';
 import { Notice } from '../../components/Notice';
 import { OcrLanguageRow } from '../../components/scanning/OcrLanguageRow';
 import { ToolScreen } from '../../components/tools/ToolScreen';
-import { useToolNames } from '../../components/tools/useToolNames';
 import { useToolSource } from '../../components/tools/useToolSource';
 import { ocrTool, type OcrDetails } from '../../use-cases/tools/ocrTool';
 import { useOcrMessages } from './useOcrMessages';
 
 export function OcrScreen(): ReactElement {
   const t = useOcrMessages();
-  const toolNames = useToolNames();
   const source = useToolSource();
   return (
     <ToolScreen
       tool={ocrTool}
-      title={toolNames('ocr')}
       source={source}
       options={{}}
       renderResult={({ details }) => <OcrOutcome {...details} />}

@@ -1,14 +1,17 @@
+import FilePlus from 'lucide-react-native/icons/file-plus';
 import type { ReactElement } from 'react';
 
+import { Button } from '../../components/Button';
+import { PickedFileCard } from '../../components/tools/PickedFileCard';
 import { ToolScreen } from '../../components/tools/ToolScreen';
-import { useToolNames } from '../../components/tools/useToolNames';
+import { ToolStartScreen } from '../../components/tools/ToolStartScreen';
+import { usePickedFile } from '../../components/tools/usePickedFile';
 import { useToolSource } from '../../components/tools/useToolSource';
+import { OFFICE_MIME_TYPES } from '../../core/files/officeMimeTypes';
 import type { LocalFile } from '../../core/ports/FileStore';
 import { useDefaultPageSize } from '../../hooks/useDefaultPageSize';
 import { officeToPdfTool } from '../../use-cases/office/officeToPdfTool';
-import { OfficeFileCard } from './components/OfficeFileCard';
 import { OmissionList } from './components/OmissionList';
-import { usePickedOfficeFile } from './data/usePickedOfficeFile';
 import { useOfficeMessages } from './useOfficeMessages';
 
 interface OfficeToPdfScreenProps {
@@ -18,11 +21,15 @@ interface OfficeToPdfScreenProps {
 
 export function OfficeToPdfScreen({ sharedFile }: OfficeToPdfScreenProps): ReactElement {
   const t = useOfficeMessages();
-  const getToolName = useToolNames();
   const source = useToolSource();
-  const { pickedFile, pickFile } = usePickedOfficeFile();
-  const file = pickedFile ?? sharedFile;
+  const { file = sharedFile, pickFile } = usePickedFile(OFFICE_MIME_TYPES);
   const pageSize = useDefaultPageSize();
+
+  if (!file) {
+    const chooseButton = <Button icon={FilePlus} label={t('chooseFile')} onPress={pickFile} />;
+    return <ToolStartScreen toolId="officeToPdf" footer={chooseButton} />;
+  }
+
   const defaultPaperSize = pageSize === 'fit' ? 'a4' : pageSize;
   const omissionLabels = {
     picture: t('picture'),
@@ -32,17 +39,14 @@ export function OfficeToPdfScreen({ sharedFile }: OfficeToPdfScreenProps): React
   };
   return (
     <ToolScreen
-      // Another file clears the error of the one before.
-      key={file?.uri}
       tool={officeToPdfTool}
-      title={getToolName('officeToPdf')}
       source={source}
-      options={file && { file, defaultPaperSize, omissionLabels }}
+      options={{ file, defaultPaperSize, omissionLabels }}
       renderResult={({ documents, details: { omissions } }) =>
         omissions.length > 0 && <OmissionList documentId={documents[0].id} omissions={omissions} />
       }
     >
-      <OfficeFileCard file={file} onPickFile={pickFile} />
+      <PickedFileCard file={file} footnote={t('explanation')} onPickFile={pickFile} />
     </ToolScreen>
   );
 }

@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { SegmentedControl } from '../../components/form/SegmentedControl';
 import { Notice } from '../../components/Notice';
 import { ToolScreen } from '../../components/tools/ToolScreen';
-import { useToolNames } from '../../components/tools/useToolNames';
 import { useToolSource } from '../../components/tools/useToolSource';
 import { protectTool } from '../../use-cases/tools/protectTool';
 import { ProtectionFields } from './components/ProtectionFields';
@@ -15,7 +14,6 @@ import { useProtectMessages } from './useProtectMessages';
 
 export function ProtectScreen(): ReactElement {
   const t = useProtectMessages();
-  const toolNames = useToolNames();
   const source = useToolSource();
   const confirmProtection = useConfirmProtection();
   const hasEncryption = useHasEncryption(source.documents.at(0));
@@ -28,7 +26,6 @@ export function ProtectScreen(): ReactElement {
   return (
     <ToolScreen
       tool={protectTool}
-      title={toolNames('protect')}
       source={source}
       options={
         protection === undefined ? undefined : { protection, copySuffix, replacesOriginal: true }

@@ -1,35 +1,27 @@
 import { attempt } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 
+import { PageRangeField } from '../../components/form/PageRangeField';
 import { SegmentedControl } from '../../components/form/SegmentedControl';
-import { TextField } from '../../components/form/TextField';
+import { OutputFilesPreview } from '../../components/tools/OutputFilesPreview';
 import { ToolScreen } from '../../components/tools/ToolScreen';
-import { useToolNames } from '../../components/tools/useToolNames';
 import { useToolSource } from '../../components/tools/useToolSource';
-import { listSplitParts, MAX_PAGE_RANGES_LENGTH } from '../../core/pages/listSplitParts';
-import { useErrorMessage } from '../../i18n/useErrorMessage';
+import { listSplitParts } from '../../core/pages/listSplitParts';
 import { splitTool } from '../../use-cases/tools/splitTool';
-import { PartsPreview } from './components/PartsPreview';
 import { useSplitMessages } from './useSplitMessages';
 
 export function SplitScreen(): ReactElement {
   const t = useSplitMessages();
-  const toolNames = useToolNames();
-  const getErrorMessage = useErrorMessage();
   const source = useToolSource();
   const [usesRanges, setUsesRanges] = useState(false);
   const [rangesText, setRangesText] = useState('');
+
   const document = source.documents.at(0);
   const pageRanges = usesRanges ? rangesText : undefined;
   const [error, parts] = attempt(() => listSplitParts(pageRanges, document?.pageCount ?? 0));
 
   return (
-    <ToolScreen
-      tool={splitTool}
-      title={toolNames('split')}
-      source={source}
-      options={parts ? { pageRanges } : undefined}
-    >
+    <ToolScreen tool={splitTool} source={source} options={parts ? { pageRanges } : undefined}>
       <SegmentedControl
         label={t('mode')}
         options={[
@@ -40,21 +32,23 @@ export function SplitScreen(): ReactElement {
         onChange={setUsesRanges}
       />
       {usesRanges && (
-        <TextField
+        <PageRangeField
           autoFocus
-          autoCorrect={false}
-          label={t('pageRangesLabel')}
-          hint={t('pageRangesHint')}
-          error={error && rangesText.trim() !== '' ? getErrorMessage(error) : undefined}
           placeholder="1-3, 7"
-          keyboardType="numbers-and-punctuation"
-          enterKeyHint="done"
-          maxLength={MAX_PAGE_RANGES_LENGTH}
+          hint={t('pageRangesHint')}
+          error={rangesText.trim() === '' ? null : error}
           value={rangesText}
           onChangeText={setRangesText}
         />
       )}
-      {document && parts && <PartsPreview document={document} parts={parts} />}
+      {document && parts && (
+        <OutputFilesPreview
+          document={document}
+          parts={parts}
+          caption={t('fileCount', { count: parts.length })}
+          footnote={t('summary', { count: parts.length })}
+        />
+      )}
     </ToolScreen>
   );
 }

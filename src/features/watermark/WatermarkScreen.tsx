@@ -1,31 +1,34 @@
 import { useState, type ReactElement } from 'react';
 
-import { GroupedCard } from '../../components/GroupedCard';
-import { ReplaceOriginalRow } from '../../components/tools/ReplaceOriginalRow';
+import { ReplaceOriginalCard } from '../../components/tools/ReplaceOriginalCard';
 import { ToolScreen } from '../../components/tools/ToolScreen';
-import { useToolNames } from '../../components/tools/useToolNames';
 import { useToolSource } from '../../components/tools/useToolSource';
 import { useWatermarkForm } from '../../components/tools/watermark/useWatermarkForm';
-import { WatermarkForm } from '../../components/tools/watermark/WatermarkForm';
+import { WatermarkContentFields } from '../../components/tools/watermark/WatermarkContentFields';
+import { WatermarkPreview } from '../../components/tools/watermark/WatermarkPreview';
+import { WatermarkStyleFields } from '../../components/tools/watermark/WatermarkStyleFields';
 import { watermarkTool } from '../../use-cases/tools/watermarkTool';
 
 export function WatermarkScreen(): ReactElement {
-  const toolNames = useToolNames();
   const source = useToolSource();
   const document = source.documents.at(0);
   const form = useWatermarkForm(document?.pageCount ?? 0);
   const [replacesOriginal, setReplacesOriginal] = useState(false);
+
   return (
     <ToolScreen
       tool={watermarkTool}
-      title={toolNames('watermark')}
       source={source}
       options={form.options && { ...form.options, replacesOriginal }}
+      preview={document && <WatermarkPreview key={document.id} document={document} form={form} />}
+      moreOptions={
+        <>
+          <WatermarkStyleFields form={form} />
+          <ReplaceOriginalCard value={replacesOriginal} onChange={setReplacesOriginal} />
+        </>
+      }
     >
-      {document && <WatermarkForm document={document} form={form} />}
-      <GroupedCard>
-        <ReplaceOriginalRow value={replacesOriginal} onChange={setReplacesOriginal} />
-      </GroupedCard>
+      <WatermarkContentFields form={form} />
     </ToolScreen>
   );
 }

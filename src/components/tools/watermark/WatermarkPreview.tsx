@@ -13,7 +13,7 @@ import { useRuntime } from '../../../hooks/useRuntime';
 import { useErrorMessage } from '../../../i18n/useErrorMessage';
 import { Notice } from '../../Notice';
 import { PagePreview } from '../PagePreview';
-import type { WatermarkFormState } from './useWatermarkForm';
+import type { WatermarkForm } from './useWatermarkForm';
 import { useWatermarkMessages } from './useWatermarkMessages';
 
 const HEIGHT_RATIO = 0.32;
@@ -21,7 +21,7 @@ const TYPING_DELAY_MS = 150;
 
 interface WatermarkPreviewProps {
   document: Document;
-  form: WatermarkFormState;
+  form: WatermarkForm;
 }
 
 /** Lays the engine's own rendering of the mark over the page, so sliders need no request. */

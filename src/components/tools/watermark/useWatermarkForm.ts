@@ -6,7 +6,7 @@ import {
   watermarkStyleSchema,
   type WatermarkStyle,
 } from '../../../core/operations/addWatermark';
-import { parsePageRanges } from '../../../core/pages/pageRanges';
+import { parsePageSelection } from '../../../core/pages/parsePageSelection';
 import type { LocalFile } from '../../../core/ports/FileStore';
 import type { WatermarkOptions, WatermarkSource } from '../../../use-cases/tools/watermarkTool';
 import { useWatermarkMessages } from './useWatermarkMessages';
@@ -24,7 +24,7 @@ interface WatermarkFields {
   pageRangeText: string;
 }
 
-export interface WatermarkFormState {
+export interface WatermarkForm {
   fields: WatermarkFields;
   style: WatermarkStyle;
   /** Undefined until there is a text or an image. */
@@ -36,8 +36,8 @@ export interface WatermarkFormState {
   updateStyle: (changes: Partial<WatermarkStyle>) => void;
 }
 
-/** The state of `WatermarkForm`. The screen holds it, so that it outlasts the job. */
-export function useWatermarkForm(pageCount: number): WatermarkFormState {
+/** The options that Watermark and Batch share. The screen holds them, so they outlast the job. */
+export function useWatermarkForm(pageCount: number): WatermarkForm {
   const t = useWatermarkMessages();
   const [styles, setStyles] = useState(DEFAULT_STYLES);
   const [fields, setFields] = useState<WatermarkFields>(() => ({
@@ -50,7 +50,7 @@ export function useWatermarkForm(pageCount: number): WatermarkFormState {
   const style = styles[kind];
   const source = getSource(fields);
   const [pageRangeError, pageIndexes] = attempt<number[] | undefined, Error>(() =>
-    pageRangeText.trim() === '' ? undefined : parsePageRanges(pageRangeText, pageCount).flat(),
+    parsePageSelection(pageRangeText, pageCount),
   );
   return {
     fields,

@@ -2,7 +2,6 @@ import { defineMessages } from '../../../i18n/defineMessages';
 
 export const useWatermarkMessages = defineMessages('watermark', {
   en: {
-    allPages: 'All pages',
     bottom: 'Bottom',
     bottomLeft: 'Bottom left',
     bottomRight: 'Bottom right',
@@ -15,8 +14,6 @@ export const useWatermarkMessages = defineMessages('watermark', {
     imageHint: 'A PNG keeps its transparent background.',
     kind: 'Watermark type',
     opacity: 'Opacity',
-    pages: 'Pages',
-    pagesHint: 'For example 1-3, 7. Leave it empty for all pages.',
     position: 'Position',
     preview: 'Preview of the watermark',
     rotation: 'Rotation',
@@ -29,7 +26,6 @@ export const useWatermarkMessages = defineMessages('watermark', {
     topRight: 'Top right',
   },
   es: {
-    allPages: 'Todas las páginas',
     bottom: 'Abajo',
     bottomLeft: 'Abajo a la izquierda',
     bottomRight: 'Abajo a la derecha',
@@ -42,8 +38,6 @@ export const useWatermarkMessages = defineMessages('watermark', {
     imageHint: 'Un PNG conserva su fondo transparente.',
     kind: 'Tipo de marca de agua',
     opacity: 'Opacidad',
-    pages: 'Páginas',
-    pagesHint: 'Por ejemplo, 1-3, 7. Déjalo vacío para todas las páginas.',
     position: 'Posición',
     preview: 'Vista previa de la marca de agua',
     rotation: 'Giro',

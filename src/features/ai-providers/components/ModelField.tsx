@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import { useId, type ReactElement } from 'react';
 
-import { SearchableOptionList } from '../../../components/ai/SearchableOptionList';
+import { SearchableOptionList } from '../../../components/form/SearchableOptionList';
 import { TextField } from '../../../components/form/TextField';
 import { IconButton } from '../../../components/IconButton';
 import { Notice } from '../../../components/Notice';

@@ -4,12 +4,12 @@ import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MarkdownText } from '../../../components/ai/MarkdownText';
 import { useAiMessages } from '../../../components/ai/useAiMessages';
 import { useCopyText } from '../../../components/ai/useCopyText';
 import { AppText } from '../../../components/AppText';
 import { Chip } from '../../../components/Chip';
 import { Icon, type IconComponent } from '../../../components/Icon';
+import { MarkdownText } from '../../../components/MarkdownText';
 import { openDocument } from '../../../components/navigation';
 import { Touchable } from '../../../components/Touchable';
 import type { ChatMessage } from '../../../core/entities/ChatThread';

@@ -7,7 +7,7 @@ import { playImpactHaptic } from '../../../components/haptics';
 import type { PreviewedPage } from '../../../components/tools/PagePreview';
 import { invertMatrix, transformRect, type Matrix } from '../../../core/geometry/matrix';
 import { getOverlap } from '../../../core/geometry/rectOverlap';
-import { fitSize, type Rect, type Size } from '../../../core/geometry/shapes';
+import { fitSize, type Rect } from '../../../core/geometry/shapes';
 import { uniteRects } from '../../../core/geometry/uniteRects';
 import { createStyles } from '../../../theme/createStyles';
 import { MIN_TOUCH_SIZE, PAPER_COLOR } from '../../../theme/tokens';
@@ -30,16 +30,15 @@ const HANDLES: Edge[][] = [
 
 interface CropFrameProps {
   page: PreviewedPage;
-  viewSize: Size;
-  /** In the page's view space. */
+  /** Like `box`, in the page's view space. */
+  pageRect: Rect;
   box: Rect;
   onChange: (box: Rect) => void;
 }
 
 /** A page with the draggable frame around what stays of it. */
-export function CropFrame({ page, viewSize, box, onChange }: CropFrameProps): ReactElement {
+export function CropFrame({ page, pageRect, box, onChange }: CropFrameProps): ReactElement {
   const styles = useStyles();
-  const pageRect = { x: 0, y: 0, ...viewSize };
   const paper = uniteRects([pageRect, box]);
   const scale = fitSize(paper, page.bounds).width / paper.width;
   const [pageLeft, pageTop] = [-paper.x * scale, -paper.y * scale];
@@ -77,7 +76,7 @@ export function CropFrame({ page, viewSize, box, onChange }: CropFrameProps): Re
     right: (box.x + box.width - paper.x) / paper.width,
     bottom: (box.y + box.height - paper.y) / paper.height,
   };
-  const pageSize = { width: viewSize.width * scale, height: viewSize.height * scale };
+  const pageSize = { width: pageRect.width * scale, height: pageRect.height * scale };
   return (
     <View style={styles.stage}>
       <View style={[styles.paper, { width: limits.width, height: limits.height }]}>

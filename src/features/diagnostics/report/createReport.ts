@@ -8,8 +8,8 @@ import {
   type PdfProblem,
   type PdfStructure,
 } from '../../../core/operations/diagnoseDocument';
-import { formatPageRanges } from '../../../core/pages/formatPageRanges';
 import { PAPER_SIZES } from '../../../core/scan/pageLayout';
+import type { Formatters } from '../../../i18n/useFormatters';
 import type { DiagnosticsMessages } from '../useDiagnosticsMessages';
 import type { Report, ReportRow, ReportSection } from './Report';
 
@@ -20,17 +20,17 @@ const PAPER_TOLERANCE_POINTS = 2;
 export function createReport(
   diagnosis: Diagnosis,
   t: DiagnosticsMessages,
-  formatBytes: (byteCount: number) => string,
+  formatters: Formatters,
 ): Report {
   const { structure, fonts } = diagnosis;
   const sections: ReportSection[] = [
     { title: t('errors'), rows: listProblems(diagnosis, 'error', t) },
     { title: t('warnings'), rows: listProblems(diagnosis, 'warning', t) },
-    { title: t('structure'), rows: structure ? describeStructure(structure, t) : [] },
-    { title: t('space'), rows: structure ? describeSpace(structure, t, formatBytes) : [] },
+    { title: t('structure'), rows: structure ? describeStructure(structure, t, formatters) : [] },
+    { title: t('space'), rows: structure ? describeSpace(structure, t, formatters) : [] },
     {
       title: t('fonts', { count: fonts.length }),
-      rows: fonts.map((font) => describeFont(font, t)),
+      rows: fonts.map((font) => describeFont(font, t, formatters)),
       footnote: fonts.every(({ isEmbedded }) => isEmbedded) ? undefined : t('notEmbeddedNote'),
     },
   ];
@@ -77,20 +77,25 @@ function listProblems(
 function describeFont(
   { name, type, isEmbedded, isSubset, pageIndexes }: FontUsage,
   t: DiagnosticsMessages,
+  { formatPages }: Formatters,
 ): ReportRow {
   const embedding = isEmbedded ? t(isSubset ? 'embeddedSubset' : 'embedded') : t('notEmbedded');
-  const pages = pageIndexes.length > 0 ? formatPages(pageIndexes, t) : t('unusedFont');
+  const pages = pageIndexes.length > 0 ? formatPages(pageIndexes) : t('unusedFont');
   return { label: name || t('unnamedFont'), description: [type, embedding, pages].join(SEPARATOR) };
 }
 
-function describeStructure(structure: PdfStructure, t: DiagnosticsMessages): ReportRow[] {
+function describeStructure(
+  structure: PdfStructure,
+  t: DiagnosticsMessages,
+  formatters: Formatters,
+): ReportRow[] {
   const { creator, producer, pageSizes } = structure;
   return compact([
     { label: t('version'), value: structure.version },
     creator !== '' && { label: t('creator'), description: creator },
     producer !== '' && { label: t('producer'), description: producer },
     { label: t('pageCount'), value: String(structure.pageCount) },
-    ...pageSizes.map((size) => describePageSize(size, t)),
+    ...pageSizes.map((size) => describePageSize(size, t, formatters)),
     describeEncryption(structure, t),
     {
       label: t('fields'),
@@ -119,7 +124,7 @@ function describeEncryption({ encryption }: PdfStructure, t: DiagnosticsMessages
 function describeSpace(
   { bytesByCategory }: PdfStructure,
   t: DiagnosticsMessages,
-  formatBytes: (byteCount: number) => string,
+  { formatBytes }: Formatters,
 ): ReportRow[] {
   const categories = spaceCategorySchema.options.filter(
     (category) => bytesByCategory[category] > 0,
@@ -135,6 +140,7 @@ function describeSpace(
 function describePageSize(
   { width, height, pageIndexes }: PdfStructure['pageSizes'][number],
   t: DiagnosticsMessages,
+  { formatPages }: Formatters,
 ): ReportRow {
   const paperName = PAPER_NAMES.find(
     (name) =>
@@ -145,10 +151,6 @@ function describePageSize(
   return {
     label: t('pageSize'),
     value: paperName && t(paperName),
-    description: [`${lengths.join(' × ')} mm`, formatPages(pageIndexes, t)].join(SEPARATOR),
+    description: [`${lengths.join(' × ')} mm`, formatPages(pageIndexes)].join(SEPARATOR),
   };
-}
-
-function formatPages(pageIndexes: number[], t: DiagnosticsMessages): string {
-  return t('pages', { count: pageIndexes.length, pages: formatPageRanges(pageIndexes) });
 }

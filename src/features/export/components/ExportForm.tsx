@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { PageRangeField } from '../../../components/form/PageRangeField';
 import { SegmentedControl } from '../../../components/form/SegmentedControl';
 import { SelectRow } from '../../../components/form/SelectRow';
 import { SwitchRow } from '../../../components/form/SwitchRow';
-import { TextField } from '../../../components/form/TextField';
 import { GroupedCard, Section } from '../../../components/GroupedCard';
-import { MAX_PAGE_RANGES_LENGTH } from '../../../core/pages/listSplitParts';
-import { useErrorMessage } from '../../../i18n/useErrorMessage';
 import type { ExportFields } from '../data/exportFields';
 import { useExportMessages } from '../useExportMessages';
 
@@ -24,7 +22,6 @@ interface ExportFormProps {
 
 export function ExportForm({ fields, pageRangeError, onChange }: ExportFormProps): ReactElement {
   const t = useExportMessages();
-  const getErrorMessage = useErrorMessage();
   return (
     <>
       <Section footnote={t(`${fields.format}Description`)}>
@@ -72,14 +69,8 @@ export function ExportForm({ fields, pageRangeError, onChange }: ExportFormProps
           />
         </GroupedCard>
       )}
-      <TextField
-        autoCorrect={false}
-        label={t('pages')}
-        placeholder={t('pagesPlaceholder')}
-        error={pageRangeError ? getErrorMessage(pageRangeError) : undefined}
-        keyboardType="numbers-and-punctuation"
-        enterKeyHint="done"
-        maxLength={MAX_PAGE_RANGES_LENGTH}
+      <PageRangeField
+        error={pageRangeError}
         value={fields.pageRangeText}
         onChangeText={(pageRangeText) => onChange({ pageRangeText })}
       />

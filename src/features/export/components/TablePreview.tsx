@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { AppText } from '../../../components/AppText';
 import { GroupedCard } from '../../../components/GroupedCard';
 import type { TableExcerpt } from '../../../core/operations/previewExport';
+import { useFormatters } from '../../../i18n/useFormatters';
 import { createStyles } from '../../../theme/createStyles';
 import { SPACING } from '../../../theme/tokens';
 import { useExportMessages } from '../useExportMessages';
@@ -17,13 +18,14 @@ const MAX_COLUMN_LENGTH = 18;
 export function TablePreview({ table }: { table: TableExcerpt }): ReactElement {
   const t = useExportMessages();
   const styles = useStyles();
+  const { formatPages } = useFormatters();
   const { fontScale } = useWindowDimensions();
   const columnWidths = unzip(table.rows).map((cells) => {
     const length = Math.max(MIN_COLUMN_LENGTH, ...cells.map((cell) => cell.length));
     return Math.min(length, MAX_COLUMN_LENGTH) * CHARACTER_WIDTH * fontScale + 2 * CELL_PADDING;
   });
   const facts = [
-    t('page', { pageNumber: table.pageIndex + 1 }),
+    formatPages([table.pageIndex]),
     t('rowCount', { count: table.rowCount }),
     t('columnCount', { count: table.columnCount }),
   ];

@@ -1,10 +1,10 @@
 import { intersection } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
-import { MarkdownText } from '../../../components/ai/MarkdownText';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card, Section } from '../../../components/GroupedCard';
+import { MarkdownText } from '../../../components/MarkdownText';
 import { Notice } from '../../../components/Notice';
 import { QueryView } from '../../../components/QueryView';
 import type { Document } from '../../../core/entities/Document';

@@ -1,8 +1,6 @@
-import { uniq } from 'es-toolkit';
-
 import type { TextExportOptions } from '../../../core/operations/exportDocument';
 import type { ImageExportOptions } from '../../../core/operations/exportPageImages';
-import { parsePageRanges } from '../../../core/pages/pageRanges';
+import { parsePageSelection } from '../../../core/pages/parsePageSelection';
 import type { ExportOptions } from '../../../use-cases/tools/exportTool';
 
 export interface ExportFields {
@@ -21,15 +19,10 @@ export const DEFAULT_EXPORT_FIELDS: ExportFields = {
   pageRangeText: '',
 };
 
-/** Throws the error of `parsePageRanges`. Each page is exported once, in the document's order. */
+/** Throws the errors of `parsePageSelection`. */
 export function toExportOptions(fields: ExportFields, pageCount: number): ExportOptions {
   const { format, imageFormat, dpi, usesLinesAsRows, pageRangeText } = fields;
-  const pageIndexes =
-    pageRangeText.trim() === ''
-      ? undefined
-      : uniq(parsePageRanges(pageRangeText, pageCount).flat()).sort(
-          (first, second) => first - second,
-        );
+  const pageIndexes = parsePageSelection(pageRangeText, pageCount);
   return format === 'images'
     ? { format: imageFormat, pageIndexes, dpi }
     : { format, pageIndexes, usesLinesAsRows };

@@ -1,9 +1,9 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
 
-import { SearchableOptionList } from '../../../components/ai/SearchableOptionList';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { SearchableOptionList } from '../../../components/form/SearchableOptionList';
 import { Icon } from '../../../components/Icon';
 import { useDialogs } from '../../../components/sheets/useDialogs';
 import { Touchable } from '../../../components/Touchable';

@@ -10,6 +10,7 @@ import { openDocument } from '../../../components/navigation';
 import { Notice } from '../../../components/Notice';
 import { Row } from '../../../components/Row';
 import type { Omission } from '../../../core/operations/convertOfficeDocument';
+import { useFormatters } from '../../../i18n/useFormatters';
 import { useOfficeMessages } from '../useOfficeMessages';
 
 interface OmissionListProps {
@@ -22,6 +23,7 @@ const ICONS_BY_KIND = { picture: ImageOff, chart: ChartColumn, diagram: Workflow
 /** Lists the pages with objects that were not drawn. A row opens the first of its pages. */
 export function OmissionList({ documentId, omissions }: OmissionListProps): ReactElement {
   const t = useOfficeMessages();
+  const { formatPages } = useFormatters();
   return (
     <>
       <Notice tone="warning" message={t('omissionCount', { count: omissions.length })} />
@@ -32,13 +34,12 @@ export function OmissionList({ documentId, omissions }: OmissionListProps): Reac
               .filter((omission) => omission.kind === kind)
               .map(({ pageIndex }) => pageIndex),
           );
-          const pages = pageIndexes.map((pageIndex) => pageIndex + 1).join(', ');
           return (
             <Row
               key={kind}
               icon={ICONS_BY_KIND[kind]}
               label={t(kind)}
-              description={t('omissionPages', { count: pageIndexes.length, pages })}
+              description={formatPages(pageIndexes)}
               onPress={() => openDocument(documentId, pageIndexes[0])}
             />
           );

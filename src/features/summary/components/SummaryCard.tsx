@@ -3,12 +3,12 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MarkdownText } from '../../../components/ai/MarkdownText';
 import { useAiMessages } from '../../../components/ai/useAiMessages';
 import { useCopyText } from '../../../components/ai/useCopyText';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/GroupedCard';
 import { IconButton } from '../../../components/IconButton';
+import { MarkdownText } from '../../../components/MarkdownText';
 import { SPACING } from '../../../theme/tokens';
 import { useSummaryMessages } from '../useSummaryMessages';
 

@@ -2,10 +2,10 @@ import { Children, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Text, View, type TextStyle } from 'react-native';
 import { Renderer, useMarkdown } from 'react-native-marked';
 
-import { createStyles } from '../../theme/createStyles';
-import { RADIUS, SPACING, TYPOGRAPHY } from '../../theme/tokens';
-import { AppText } from '../AppText';
-import { useOpenLink } from '../useOpenLink';
+import { createStyles } from '../theme/createStyles';
+import { RADIUS, SPACING, TYPOGRAPHY } from '../theme/tokens';
+import { AppText } from './AppText';
+import { useOpenLink } from './useOpenLink';
 
 /**
  * A document can instruct the model to put its text into a URL. So an image is only its
@@ -36,7 +36,7 @@ class OfflineRenderer extends Renderer {
   }
 }
 
-/** A model's reply. */
+/** Renders untrusted Markdown, such as a model's reply, without any network request. */
 export function MarkdownText({ text }: { text: string }): ReactElement {
   const styles = useStyles();
   const openLink = useOpenLink();

@@ -1,41 +1,38 @@
 import { FlashList } from '@shopify/flash-list';
-import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactElement } from 'react';
 
 import { foldCharacters } from '../../core/search/normalizeText';
 import { parseSearchTerms } from '../../core/search/parseSearchTerms';
+import { defineMessages } from '../../i18n/defineMessages';
 import { AppText } from '../AppText';
-import type { Option } from '../form/OptionList';
-import { SearchField } from '../form/SearchField';
-import { Icon } from '../Icon';
-import { Row } from '../Row';
-import { useAiMessages } from './useAiMessages';
+import { OptionRow, type OptionListProps } from './OptionList';
+import { SearchField } from './SearchField';
 
-interface SearchableOptionListProps {
-  options: Option<string>[];
-  value: string;
-  onChange: (value: string) => void;
-}
+const useMessages = defineMessages('searchableOptionList', {
+  en: { noMatches: 'Nothing matches your search.', search: 'Search' },
+  es: { noMatches: 'Nada coincide con tu búsqueda.', search: 'Buscar' },
+});
 
 /** The content of a tall sheet that offers too many options to scroll through. */
 export function SearchableOptionList({
   options,
-  value,
-  onChange,
-}: SearchableOptionListProps): ReactElement {
-  const t = useAiMessages();
+  ...selection
+}: OptionListProps<string>): ReactElement {
+  const t = useMessages();
   const [query, setQuery] = useState('');
   const terms = parseSearchTerms(query);
   const matchingOptions = options.filter(({ label, description = '' }) => {
     const text = foldCharacters(`${label} ${description}`);
     return terms.every((term) => text.includes(term));
   });
+
   return (
     <>
       <SearchField label={t('search')} value={query} onChangeText={setQuery} />
       <FlashList
         data={matchingOptions}
         keyExtractor={(option) => option.value}
+        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={
@@ -43,16 +40,7 @@ export function SearchableOptionList({
             {t('noMatches')}
           </AppText>
         }
-        renderItem={({ item }) => (
-          <Row
-            label={item.label}
-            description={item.description}
-            role="radio"
-            aria-checked={item.value === value}
-            trailing={item.value === value ? <Icon icon={Check} color="accent" /> : null}
-            onPress={() => onChange(item.value)}
-          />
-        )}
+        renderItem={({ item }) => <OptionRow option={item} {...selection} />}
       />
     </>
   );

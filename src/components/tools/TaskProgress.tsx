@@ -6,7 +6,7 @@ import { Button } from '../Button';
 import { Section } from '../GroupedCard';
 import { ProgressCard } from '../ProgressCard';
 import { useDialogs } from '../sheets/useDialogs';
-import { useAiMessages } from './useAiMessages';
+import { useToolMessages } from './useToolMessages';
 
 interface TaskProgressProps {
   label: string;
@@ -14,9 +14,12 @@ interface TaskProgressProps {
   onCancel: () => void;
 }
 
-/** A running task of many requests. Leaving the screen ends it, so that asks first. */
+/**
+ * A running task. Leaving the screen cancels it, so that asks first. Keep it out of the footer,
+ * where the second half of a double tap on the start button would hit Cancel.
+ */
 export function TaskProgress({ label, fraction, onCancel }: TaskProgressProps): ReactElement {
-  const t = useAiMessages();
+  const t = useToolMessages();
   const common = useCommonMessages();
   const dialogs = useDialogs();
   useLeaveGuard(true, () =>
@@ -27,6 +30,7 @@ export function TaskProgress({ label, fraction, onCancel }: TaskProgressProps): 
       isDestructive: true,
     }),
   );
+
   return (
     <Section>
       <ProgressCard label={label} fraction={fraction} />
