@@ -12,6 +12,11 @@ export function needsAppearances(document: PDFDocument): boolean {
   return lookupValue(lookupForm(document), 'NeedAppearances') === PDFBool.True;
 }
 
+/** Makes readers show the stored appearances, which then have to be up to date. */
+export function deleteNeedAppearances(document: PDFDocument): void {
+  deleteEntries(lookupForm(document), ['NeedAppearances']);
+}
+
 export function hasXfa(document: PDFDocument): boolean {
   return lookupValue(lookupForm(document), 'XFA') !== undefined;
 }

@@ -1,8 +1,9 @@
 import { PDFName, PDFStream, type PDFPage, type PDFRef } from '@cantoo/pdf-lib';
 
 import { addResource, type ResourceCategory } from './addResource';
-import { parseContent } from './content/parseContent';
+import { listOperators } from './content/parseContent';
 import { readPageContent } from './content/readPageContent';
+import { createStream } from './createStream';
 import { lookupArray, lookupDict } from './lookups';
 
 const CLOSERS_BY_OPENER = new Map([
@@ -26,7 +27,7 @@ export function appendPageContent(page: PDFPage, operators: string): void {
     context.obj([
       context.register(context.stream(prefix)),
       ...contents.filter((item) => context.lookup(item) instanceof PDFStream),
-      context.register(context.flateStream(suffix)),
+      context.register(createStream(context, suffix)),
     ]),
   );
 }
@@ -49,7 +50,7 @@ function findUnbalancedOperators({ node }: PDFPage): {
   const resources = lookupDict(node, 'Resources');
   const expectedClosers: string[] = [];
   let missingSaveCount = 0;
-  for (const { operator } of parseContent(readPageContent(node), node.context, resources)) {
+  for (const operator of listOperators(readPageContent(node), node.context, resources)) {
     const closer = CLOSERS_BY_OPENER.get(operator);
     if (closer) {
       expectedClosers.push(closer);

@@ -1,7 +1,6 @@
 import { PDFDict, PDFStream } from '@cantoo/pdf-lib';
 
-import { lookupDict, lookupDicts } from './lookups';
-import { lookupValues } from './lookupValues';
+import { lookupDict, lookupDicts, lookupValues } from './lookups';
 
 /** Returns the appearances of a page's annotations, in all of their states. */
 export function listAppearanceStreams(pageNode: PDFDict): PDFStream[] {

@@ -22,7 +22,7 @@ function loadFile({ name, bytes, password }, permission = 'read') {
     sizeBytes: bytes.length,
     readBytes: async () => new Uint8Array(bytes),
   };
-  return loadPdf(file, {}, permission);
+  return loadPdf(file, permission);
 }
 
 async function rewriteFile(file) {

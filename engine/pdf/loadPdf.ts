@@ -2,7 +2,7 @@ import { PDFDocument } from '@cantoo/pdf-lib';
 
 import { AppError, hasErrorCode, toAppError } from '../../src/core/AppError';
 import { createFileError } from '../runtime/createFileError';
-import type { InputFile, OperationContext } from '../runtime/OperationContext';
+import type { InputFile } from '../runtime/OperationContext';
 import type { EditablePdf } from './EditablePdf';
 import { isPermitted, type Permission } from './encryption/isPermitted';
 import { hasEndOfFileMarker, readPdfBytes } from './fileChecks';
@@ -16,11 +16,7 @@ import { recoverFileBody } from './syntax/recoverFileBody';
  * when the file withholds `permission` from the given password. Stream contents are views of the
  * cached input: replace them, but never modify them in place.
  */
-export async function loadPdf(
-  file: InputFile,
-  _context: OperationContext,
-  permission: Permission,
-): Promise<EditablePdf> {
+export async function loadPdf(file: InputFile, permission: Permission): Promise<EditablePdf> {
   const bytes = await readPdfBytes(file);
   const { context, encryption } = await parseOrRecover(bytes, file);
   if (!isPermitted(encryption, permission)) {

@@ -37,7 +37,13 @@ export function lookupNumber(dict: PDFDict | undefined, key: string): number | u
 /** Returns the name without its slash. */
 export function lookupName(dict: PDFDict | undefined, key: string): string | undefined {
   const value = lookupValue(dict, key);
-  return value instanceof PDFName ? value.decodeText() : undefined;
+  return value instanceof PDFName ? decodeName(value) : undefined;
+}
+
+/** Equals `name.decodeText()`, which builds the text byte by byte even if it has no escape. */
+export function decodeName(name: PDFName): string {
+  const text = name.asString();
+  return text.includes('#') ? name.decodeText() : text.slice(1);
 }
 
 export function lookupText(dict: PDFDict | undefined, key: string): string | undefined {
@@ -57,6 +63,11 @@ export function lookupItems(dict: PDFDict | undefined, key: string): (PDFObject 
     return value.asArray().map((_item, index) => value.lookup(index));
   }
   return value ? [value] : [];
+}
+
+/** Returns the resolved value of every entry. */
+export function lookupValues(dict: PDFDict | undefined): (PDFObject | undefined)[] {
+  return dict?.keys().map((key) => dict.lookup(key)) ?? [];
 }
 
 export function lookupDicts(dict: PDFDict | undefined, key: string): PDFDict[] {

@@ -8,7 +8,7 @@ import { implementOperation } from '../../runtime/implementOperation';
 export const listAnnotationsHandler = implementOperation(
   listAnnotations,
   async (_options, context) => {
-    const { document } = await loadPdf(context.getInputFile(), context, 'read');
+    const { document } = await loadPdf(context.getInputFile(), 'read');
     return {
       annotations: [...readOwnAnnotations(document).values()].map(({ annotation }) => annotation),
       pageSizes: document.getPages().map((page) => getViewSize(getPageGeometry(page))),

@@ -60,7 +60,7 @@ async function addTextForm(
 ): Promise<ContentForm> {
   const fontSource = await findFontSource(content.fontId, context);
   if (!fontSource) {
-    const { document } = await loadPdf(context.getInputFile(), context, 'read');
+    const { document } = await loadPdf(context.getInputFile(), 'read');
     const form = findSavedTextForm(readOwnAnnotations(document).get(annotationId), content);
     if (form) {
       return { ...form, ref: PDFObjectCopier.for(document.context, target.context).copy(form.ref) };

@@ -47,7 +47,7 @@ export const writeAnnotationsHandler = implementOperation(
   writeAnnotations,
   async ({ annotations, removedIds }, operationContext) => {
     const file = operationContext.getInputFile();
-    const pdf = await loadPdf(file, operationContext, 'annotate');
+    const pdf = await loadPdf(file, 'annotate');
     const pages = pdf.document.getPages();
     const savedAnnotations = readOwnAnnotations(pdf.document);
     const fonts = new FontEmbedder(pdf.document, operationContext);

@@ -26,7 +26,7 @@ export function compressPdf(
 ): Promise<Compression> {
   const file = context.getInputFile();
   return compressionCache.getOrCompute(file, imageQuality, async () => {
-    const pdf = await loadPdf(file, context, 'modify');
+    const pdf = await loadPdf(file, 'modify');
     // Merging comes first, so that each distinct image is decoded once.
     mergeDuplicateStreams(pdf.document);
     await recompressImages(pdf.document.context, imageQuality, context);

@@ -7,8 +7,8 @@ export const copyProtectionHandler = implementOperation(
   copyProtection,
   async (_options, context) => {
     const targetFile = context.getInputFile(1);
-    const { encryption } = await loadPdf(context.getInputFile(0), context, 'copy');
-    const { document } = await loadPdf(targetFile, context, 'modify');
+    const { encryption } = await loadPdf(context.getInputFile(0), 'copy');
+    const { document } = await loadPdf(targetFile, 'modify');
     await savePdf({ document, encryption }, targetFile.name, context);
     return {};
   },

@@ -32,7 +32,7 @@ const OUTDATED_PAGE_KEYS = ['CropBox', 'BleedBox', 'TrimBox', 'ArtBox', 'Thumb',
 
 export const cropPagesHandler = implementOperation(cropPages, async (options, context) => {
   const file = context.getInputFile();
-  const pdf = await loadPdf(file, context, 'modify');
+  const pdf = await loadPdf(file, 'modify');
   const { document } = pdf;
   const pages = document.getPages();
   const pageIndexes = uniq(resolvePageIndexes(options.pageIndexes, pages.length));

@@ -5,8 +5,7 @@ import type { FontUsage } from '../../../src/core/operations/diagnoseDocument';
 import { toSingleLine } from '../../../src/core/text/toSingleLine';
 import { lookupAppearance } from '../../pdf/annotations/annotationLookups';
 import { ResourcePruner } from '../../pdf/copier/ResourcePruner';
-import { lookupDict, lookupDicts, lookupName, lookupStream } from '../../pdf/lookups';
-import { lookupValues } from '../../pdf/lookupValues';
+import { lookupDict, lookupDicts, lookupName, lookupStream, lookupValues } from '../../pdf/lookups';
 
 // ISO 32000-2, 9.9.2.
 const SUBSET_TAG_PATTERN = /^[A-Z]{6}\+/;

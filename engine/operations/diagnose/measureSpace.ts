@@ -2,8 +2,7 @@ import { PDFDict, PDFStream, type PDFObject } from '@cantoo/pdf-lib';
 
 import type { PdfStructure, SpaceCategory } from '../../../src/core/operations/diagnoseDocument';
 import { visitDirectValues } from '../../pdf/findReachableObjects';
-import { lookupItems, lookupName } from '../../pdf/lookups';
-import { lookupValues } from '../../pdf/lookupValues';
+import { lookupItems, lookupName, lookupValues } from '../../pdf/lookups';
 
 // Most streams do not say what they are, so the key that refers to them has to.
 const CATEGORIES_BY_KEY = new Map<string, SpaceCategory>([

@@ -18,7 +18,7 @@ export const exportPageImagesHandler = implementOperation(
   async ({ format, dpi, ...options }, context) => {
     const file = context.getInputFile();
     // PDFium ignores /UserUnit, so the sizes come from the object model.
-    const pageWidths = (await loadPdf(file, context, 'copy')).document
+    const pageWidths = (await loadPdf(file, 'copy')).document
       .getPages()
       .map((page) => getViewSize(getPageGeometry(page)).width);
     const document = await openWithPdfium(file, context);

@@ -5,8 +5,7 @@ import { readPageContent } from '../../pdf/content/readPageContent';
 import { decodeStream } from '../../pdf/decodeStream';
 import type { FillColor } from '../../pdf/images/decodeImageStream';
 import { listAppearanceStreams } from '../../pdf/listAppearanceStreams';
-import { lookupDict, lookupName } from '../../pdf/lookups';
-import { lookupValues } from '../../pdf/lookupValues';
+import { lookupDict, lookupName, lookupValues } from '../../pdf/lookups';
 import { listPaintedStreams, type PaintedStreams } from './listPaintedStreams';
 
 export interface PaintedImage {

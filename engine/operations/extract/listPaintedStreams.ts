@@ -9,8 +9,7 @@ import {
 
 import { parseContent, type ContentOperation } from '../../pdf/content/parseContent';
 import type { FillColor } from '../../pdf/images/decodeImageStream';
-import { lookupDict, lookupStream } from '../../pdf/lookups';
-import { lookupValues } from '../../pdf/lookupValues';
+import { lookupDict, lookupStream, lookupValues } from '../../pdf/lookups';
 import { isRegular, Scanner } from '../../pdf/syntax/Scanner';
 
 const COLOR_SPACES_BY_OPERATOR = new Map([

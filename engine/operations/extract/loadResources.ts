@@ -29,7 +29,7 @@ export function loadResources(
 ): Promise<Resources> {
   const file = context.getInputFile();
   return resourceCache.getOrCompute(file, permission, async () => {
-    const { document } = await loadPdf(file, context, permission);
+    const { document } = await loadPdf(file, permission);
     return {
       images: nameImages(findImages(document), file.name, document.getPageCount()),
       embeddedFiles: findAttachments(document),

@@ -1,14 +1,12 @@
 import { PDFDict, PDFName, PDFRef, PDFStream, type PDFObject, type PDFPage } from '@cantoo/pdf-lib';
 
-import { multiplyMatrices, type Matrix } from '../../../src/core/geometry/matrix';
-import { rotatePoint } from '../../../src/core/geometry/rotatedBox';
-import type { Rect } from '../../../src/core/geometry/shapes';
-import { lookupForm } from '../../pdf/acroForm';
-import { hasAnnotationFlag, isShownOnScreen } from '../../pdf/annotations/annotationLookups';
+import { multiplyMatrices } from '../../../src/core/geometry/matrix';
+import { isShownOnScreen } from '../../pdf/annotations/annotationLookups';
+import { completeAppearance, getUprightMatrix } from '../../pdf/annotations/appearanceForms';
 import { getAppearanceMatrix } from '../../pdf/annotations/getAppearanceMatrix';
 import { addPageResource } from '../../pdf/appendPageContent';
 import { formatNumbers } from '../../pdf/formatNumbers';
-import { getPageGeometry, lookupRect } from '../../pdf/getPageGeometry';
+import { lookupRect } from '../../pdf/getPageGeometry';
 import { lookupDict, lookupName, lookupValue } from '../../pdf/lookups';
 
 /** Returns the reference to the normal appearance of an annotation's current state. */
@@ -34,15 +32,14 @@ export function drawAppearance(page: PDFPage, annotation: PDFDict): string {
   if (!rect || !lookupRect(form.dict, 'BBox')) {
     return '';
   }
-  const staysUpright = hasAnnotationFlag(annotation, 'noRotate');
   const matrix = multiplyMatrices(
     getAppearanceMatrix(form, rect),
-    getRotationAboutTopLeft(rect, staysUpright ? getPageGeometry(page).rotation : 0),
+    getUprightMatrix(page, annotation, rect),
   );
   if (!matrix.every(Number.isFinite)) {
     return '';
   }
-  completeForm(page, form.dict);
+  completeAppearance(page, form);
 
   let operators = `${formatNumbers(...matrix)} cm ${addPageResource(page, 'XObject', ref)} Do`;
   // Readers multiply a highlight even if its appearance does not say so.
@@ -56,19 +53,4 @@ export function drawAppearance(page: PDFPage, annotation: PDFDict): string {
     operators = `/OC ${addPageResource(page, 'Properties', layerRef)} BDC ${operators} EMC`;
   }
   return `q ${operators} Q\n`;
-}
-
-function getRotationAboutTopLeft({ x, y, height }: Rect, rotationDeg: number): Matrix {
-  const top = y + height;
-  const axis = rotatePoint({ x: 1, y: 0 }, rotationDeg);
-  return multiplyMatrices([1, 0, 0, 1, -x, -top], [axis.x, axis.y, -axis.y, axis.x, x, top]);
-}
-
-/** Adds what readers assume of an appearance but require of an XObject. */
-function completeForm(page: PDFPage, form: PDFDict): void {
-  form.set(PDFName.of('Subtype'), PDFName.of('Form'));
-  const defaultResources = lookupForm(page.doc)?.get(PDFName.of('DR'));
-  if (defaultResources && !lookupDict(form, 'Resources')) {
-    form.set(PDFName.Resources, defaultResources);
-  }
 }

@@ -8,8 +8,8 @@ import { loadPdf } from '../../pdf/loadPdf';
 import { lookupDict, lookupDicts, lookupNumbers } from '../../pdf/lookups';
 import { savePdf } from '../../pdf/savePdf';
 import { implementOperation } from '../../runtime/implementOperation';
+import { drawStaleFields } from '../forms/appearance/drawStaleFields';
 import { drawAppearance } from './drawAppearance';
-import { drawStaleFields } from './drawStaleFields';
 import { removeFields } from './removeFields';
 import { canFlatten, selectSignatures } from './selectAnnotations';
 
@@ -18,7 +18,7 @@ export const flattenDocumentHandler = implementOperation(
   async ({ scope }, context) => {
     const file = context.getInputFile();
     // Placing a signature needed the permission already, and flattening it adds nothing.
-    const pdf = await loadPdf(file, context, scope === 'all' ? 'modify' : 'read');
+    const pdf = await loadPdf(file, scope === 'all' ? 'modify' : 'read');
     const pages = pdf.document.getPages();
     const annotationsByPage = pages.map(({ node }) => lookupDicts(node, 'Annots'));
     const selections = annotationsByPage.map((annotations) =>

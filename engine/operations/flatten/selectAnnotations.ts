@@ -1,9 +1,14 @@
 import type { PDFDict } from '@cantoo/pdf-lib';
 
 import { getOverlap } from '../../../src/core/geometry/rectOverlap';
-import { isShownOnScreen, isWidget, lookupOwnKind } from '../../pdf/annotations/annotationLookups';
+import {
+  hasBackground,
+  isShownOnScreen,
+  isWidget,
+  lookupOwnKind,
+} from '../../pdf/annotations/annotationLookups';
 import { lookupRect } from '../../pdf/getPageGeometry';
-import { lookupDict, lookupName, lookupNumbers } from '../../pdf/lookups';
+import { lookupName } from '../../pdf/lookups';
 import { findAppearanceRef } from './drawAppearance';
 
 // The appearance of any other subtype, such as a link, a note or an attachment, is not its content.
@@ -53,7 +58,7 @@ export function selectSignatures(annotations: PDFDict[]): PDFDict[] {
 }
 
 function canCover(annotation: PDFDict): boolean {
-  return !isWidget(annotation) || lookupNumbers(lookupDict(annotation, 'MK'), 'BG').length > 0;
+  return !isWidget(annotation) || hasBackground(annotation);
 }
 
 function areOverlapping(firstAnnotation: PDFDict, secondAnnotation: PDFDict): boolean {

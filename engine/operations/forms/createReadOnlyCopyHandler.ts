@@ -12,7 +12,7 @@ export const createReadOnlyCopyHandler = implementOperation(
   createReadOnlyCopy,
   async (_options, context) => {
     const file = context.getInputFile();
-    const pdf = await loadPdf(file, context, 'read');
+    const pdf = await loadPdf(file, 'read');
     const locations = locateWidgets(pdf.document);
     const fillableFields = readFields(pdf.document)
       .filter((field) => takesValue(field) && !hasFlag(field, 'readOnly'))

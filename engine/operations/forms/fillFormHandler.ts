@@ -5,7 +5,7 @@ import { AppError } from '../../../src/core/AppError';
 import type { FieldValue } from '../../../src/core/entities/FormField';
 import { toSelection } from '../../../src/core/forms/fieldValues';
 import { fillForm } from '../../../src/core/operations/fillForm';
-import { deleteXfa, hasXfa, lookupForm, needsAppearances } from '../../pdf/acroForm';
+import { deleteNeedAppearances, deleteXfa, hasXfa, needsAppearances } from '../../pdf/acroForm';
 import { loadPdf } from '../../pdf/loadPdf';
 import { lookupDict } from '../../pdf/lookups';
 import { savePdf } from '../../pdf/savePdf';
@@ -20,14 +20,14 @@ import { writeFieldValue } from './writeFieldValue';
 
 export const fillFormHandler = implementOperation(fillForm, async ({ values }, context) => {
   const file = context.getInputFile();
-  const pdf = await loadPdf(file, context, 'fillForms');
+  const pdf = await loadPdf(file, 'fillForms');
   const fields = readFields(pdf.document);
   const changedFields = writeValues(fields, values);
 
   // NeedAppearances makes readers redraw every field in the form's own font, which lacks most
   // scripts. Removing it makes us responsible for the fields that did not change as well.
   const areAllStale = needsAppearances(pdf.document);
-  lookupForm(pdf.document)?.delete(PDFName.of('NeedAppearances'));
+  deleteNeedAppearances(pdf.document);
   const staleFields = fields
     .filter(takesValue)
     .filter((field) => areAllStale || changedFields.has(field) || hasUndrawnValue(field));

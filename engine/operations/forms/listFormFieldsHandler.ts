@@ -17,7 +17,7 @@ const XFA_INDEX_PATTERN = /\[\d+\]$/;
 export const listFormFieldsHandler = implementOperation(
   listFormFields,
   async (_options, context) => {
-    const { document } = await loadPdf(context.getInputFile(), context, 'read');
+    const { document } = await loadPdf(context.getInputFile(), 'read');
     const fields = readFields(document);
     const locations = locateWidgets(document);
     const sources = {

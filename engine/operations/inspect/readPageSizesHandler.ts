@@ -5,6 +5,6 @@ import { loadPdf } from '../../pdf/loadPdf';
 import { implementOperation } from '../../runtime/implementOperation';
 
 export const readPageSizesHandler = implementOperation(readPageSizes, async (_options, context) => {
-  const { document } = await loadPdf(context.getInputFile(), context, 'read');
+  const { document } = await loadPdf(context.getInputFile(), 'read');
   return { pageSizes: document.getPages().map((page) => getViewSize(getPageGeometry(page))) };
 });

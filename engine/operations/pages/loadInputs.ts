@@ -11,7 +11,7 @@ const LOADING_PROGRESS_SHARE = 0.6;
 export async function loadInputs(context: OperationContext): Promise<EditablePdf[]> {
   const inputs: EditablePdf[] = [];
   for (const file of context.inputFiles) {
-    inputs.push(await loadPdf(file, context, 'assemble'));
+    inputs.push(await loadPdf(file, 'assemble'));
     context.reportProgress((inputs.length / context.inputFiles.length) * LOADING_PROGRESS_SHARE);
   }
   return inputs;

@@ -19,7 +19,7 @@ export const splitDocumentHandler = implementOperation(
   splitDocument,
   async ({ pageRanges }, context) => {
     const file = context.getInputFile();
-    const input = await loadPdf(file, context, 'assemble');
+    const input = await loadPdf(file, 'assemble');
     const source = new SourceDocument(input.document);
     const pageCount = source.pages.length;
     const parts = listSplitParts(pageRanges, pageCount);

@@ -7,7 +7,7 @@ export const createPrintCopyHandler = implementOperation(
   createPrintCopy,
   async (_options, context) => {
     const file = context.getInputFile();
-    const { document } = await loadPdf(file, context, 'print');
+    const { document } = await loadPdf(file, 'print');
     await savePdf({ document }, file.name, context);
     return {};
   },

@@ -7,7 +7,7 @@ export const decryptDocumentHandler = implementOperation(
   decryptDocument,
   async (_options, context) => {
     const file = context.getInputFile();
-    const { document } = await loadForProtectionChange(file, context);
+    const { document } = await loadForProtectionChange(file);
     await savePdf({ document }, file.name, context);
     return {};
   },

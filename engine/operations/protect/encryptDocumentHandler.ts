@@ -19,7 +19,7 @@ export const encryptDocumentHandler = implementOperation(
     const { userPassword, permissions } = options;
     const ownerPassword = options.ownerPassword || userPassword;
     const file = context.getInputFile();
-    const { document } = await loadForProtectionChange(file, context);
+    const { document } = await loadForProtectionChange(file);
 
     removeConformanceClaims(document.catalog);
     declareAes256Support(document);

@@ -3,14 +3,11 @@ import type { EditablePdf } from '../../pdf/EditablePdf';
 import { isPermitted } from '../../pdf/encryption/isPermitted';
 import { loadPdf } from '../../pdf/loadPdf';
 import { createFileError } from '../../runtime/createFileError';
-import type { InputFile, OperationContext } from '../../runtime/OperationContext';
+import type { InputFile } from '../../runtime/OperationContext';
 
 /** Changing or removing protection lifts every restriction, so it needs every permission. */
-export async function loadForProtectionChange(
-  file: InputFile,
-  context: OperationContext,
-): Promise<EditablePdf> {
-  const pdf = await loadPdf(file, context, 'read');
+export async function loadForProtectionChange(file: InputFile): Promise<EditablePdf> {
+  const pdf = await loadPdf(file, 'read');
   const withheldPermission = PERMISSION_NAMES.find((name) => !isPermitted(pdf.encryption, name));
   if (withheldPermission) {
     throw createFileError(

@@ -8,8 +8,8 @@ import {
   lookupName,
   lookupText,
   lookupValue,
+  lookupValues,
 } from '../../pdf/lookups';
-import { lookupValues } from '../../pdf/lookupValues';
 import { removeAnnotations } from '../../pdf/removal/removeAnnotations';
 import { HiddenContentRemover } from './HiddenContentRemover';
 import { LayerVisibility } from './LayerVisibility';

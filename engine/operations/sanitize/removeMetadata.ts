@@ -6,7 +6,13 @@ import { lookupForm } from '../../pdf/acroForm';
 import { isWidget } from '../../pdf/annotations/annotationLookups';
 import { PRIVATE_DATA_KEY } from '../../pdf/annotations/pageAnnotations';
 import { deleteEntries } from '../../pdf/deleteEntries';
-import { decodeTextString, lookupDicts, lookupText, lookupValue } from '../../pdf/lookups';
+import {
+  decodeName,
+  decodeTextString,
+  lookupDicts,
+  lookupText,
+  lookupValue,
+} from '../../pdf/lookups';
 import { removeImageMetadata } from './removeImageMetadata';
 import { removeXfa } from './removeXfa';
 import type { SanitizeJob } from './SanitizeJob';
@@ -68,7 +74,7 @@ export function removeMetadata(job: SanitizeJob): void {
 }
 
 function findKeyType(key: PDFName): Finding['type'] | undefined {
-  const text = key.decodeText();
+  const text = decodeName(key);
   return VENDOR_KEY_PATTERN.test(text) ? 'privateData' : TYPES_BY_KEY.get(text);
 }
 
@@ -110,7 +116,7 @@ function removeSignatures({ document, dicts, addFinding }: SanitizeJob): void {
 
 function removeOtherKeys(dict: PDFDict, keys: string[], { addFinding }: SanitizeJob): void {
   for (const key of dict.keys()) {
-    if (!keys.includes(key.decodeText())) {
+    if (!keys.includes(decodeName(key))) {
       dict.delete(key);
       addFinding('privateData');
     }

@@ -10,7 +10,7 @@ import { removeHiddenData } from './removeHiddenData';
 export const findHiddenDataHandler = implementOperation(
   findHiddenData,
   async (_options, context) => {
-    const { document } = await loadPdf(context.getInputFile(), context, 'read');
+    const { document } = await loadPdf(context.getInputFile(), 'read');
     return { findings: await removeHiddenData(document, hiddenDataKindSchema.options, context) };
   },
 );
@@ -19,7 +19,7 @@ export const sanitizeDocumentHandler = implementOperation(
   sanitizeDocument,
   async ({ kinds }, context) => {
     const file = context.getInputFile();
-    const pdf = await loadPdf(file, context, 'modify');
+    const pdf = await loadPdf(file, 'modify');
     const findings = await removeHiddenData(pdf.document, kinds, context);
     await savePdf(pdf, file.name, context);
     return { findings };

@@ -12,7 +12,7 @@ import { omitExistingWords } from './omitExistingWords';
 
 export const addTextLayerHandler = implementOperation(addTextLayer, async ({ pages }, context) => {
   const file = context.getInputFile();
-  const pdf = await loadPdf(file, context, 'modify');
+  const pdf = await loadPdf(file, 'modify');
   const reader = await openWithPdfium(file, context);
   const pageIndexes = resolvePageIndexes(
     pages.map((page) => page.pageIndex),

@@ -23,7 +23,7 @@ export const findPagesToRecognizeHandler = implementOperation(
   async (_options, context) => {
     const file = context.getInputFile();
     // Refuses now, not after minutes of OCR, a file whose permissions forbid a text layer.
-    await loadPdf(file, context, 'modify');
+    await loadPdf(file, 'modify');
     const document = await openWithPdfium(file, context);
     const pages = range(document.pageCount).map((pageIndex) => {
       context.reportProgress(pageIndex / document.pageCount);

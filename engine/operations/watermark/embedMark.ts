@@ -7,6 +7,7 @@ import type { WatermarkContent } from '../../../src/core/operations/addWatermark
 import { splitJpeg } from '../../image/jpeg/jpegSegments';
 import { withImageBitmap } from '../../image/withImageBitmap';
 import { addResource } from '../../pdf/addResource';
+import { createForm } from '../../pdf/annotations/createForm';
 import { createJpegStream, encodeImageStream } from '../../pdf/images/encodeImageStream';
 import { FontEmbedder } from '../../pdf/text/FontEmbedder';
 import { createCanvasContext, releaseCanvas } from '../../runtime/canvas';
@@ -95,12 +96,8 @@ function readScaledPixels(bitmap: ImageBitmap): RgbaImage {
 }
 
 function createMark(operators: string, resources: PDFDict, size: Size): Mark {
-  const { context } = resources;
-  const form = context.flateStream(operators, {
-    Type: 'XObject',
-    Subtype: 'Form',
-    BBox: [0, 0, size.width, size.height],
-    Resources: resources,
-  });
-  return { ref: context.register(form), size };
+  return {
+    ref: createForm(resources.context, operators, { x: 0, y: 0, ...size }, resources),
+    size,
+  };
 }

@@ -1,10 +1,14 @@
 import type { PDFDict, PDFStream } from '@cantoo/pdf-lib';
 
-import { lookupDict, lookupName, lookupNumber, lookupStream } from '../lookups';
+import { lookupDict, lookupName, lookupNumber, lookupNumbers, lookupStream } from '../lookups';
 import { ANNOTATION_FLAGS, PRIVATE_DATA_KEY } from './pageAnnotations';
 
 export function isWidget(annotation: PDFDict): boolean {
   return lookupName(annotation, 'Subtype') === 'Widget';
+}
+
+export function hasBackground(widget: PDFDict): boolean {
+  return lookupNumbers(lookupDict(widget, 'MK'), 'BG').length > 0;
 }
 
 export function isPopup(annotation: PDFDict): boolean {

@@ -3,6 +3,7 @@ import type { PDFContext, PDFDict, PDFRef } from '@cantoo/pdf-lib';
 import { parseSvgPath } from '../../../src/core/annotations/strokePath';
 import { parseHexColor } from '../../../src/core/colors';
 import type { Rect, Size } from '../../../src/core/geometry/shapes';
+import { createStream } from '../createStream';
 import { formatNumbers } from '../formatNumbers';
 
 /** A form XObject whose box starts at the origin. */
@@ -21,7 +22,7 @@ export function createForm(
   resources: PDFDict = context.obj({}),
 ): PDFRef {
   const entries = { Type: 'XObject', Subtype: 'Form', BBox: toPdfRect(box), Resources: resources };
-  return context.register(context.flateStream(operators, entries));
+  return context.register(createStream(context, operators, entries));
 }
 
 /** Returns the operators that stroke an SVG path with round joins. */

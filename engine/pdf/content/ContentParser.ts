@@ -1,7 +1,7 @@
 import { PDFDict, PDFName, type PDFContext, type PDFObject } from '@cantoo/pdf-lib';
 
-import { ObjectParser } from '../syntax/ObjectParser';
-import { isDigit, isRegular } from '../syntax/Scanner';
+import { isNumberByte, ObjectParser } from '../syntax/ObjectParser';
+import { isDigit, isRegular, LEFT_PARENTHESIS, LESS_THAN_SIGN, SLASH } from '../syntax/Scanner';
 
 const OPERAND_START_BYTES = new Set(Array.from('/[<(+-.', (text) => text.charCodeAt(0)));
 const OPERAND_KEYWORDS = new Set(['true', 'false', 'null']);
@@ -18,13 +18,37 @@ export class ContentParser extends ObjectParser {
         operands.push(this.parseObject());
       } else if (isRegular(byte)) {
         const keyword = this.peekKeyword();
-        if (keyword.length <= MAX_OPERATOR_LENGTH || !OPERAND_KEYWORDS.has(keyword)) {
+        if (isOperator(keyword)) {
           this.position += keyword.length;
           return keyword;
         }
         operands.push(this.parseObject());
       } else {
         // Viewers skip a closing delimiter that closes nothing.
+        this.position += 1;
+      }
+    }
+    return undefined;
+  }
+
+  /** Skips the operands, and returns the operator after them or, at the end, `undefined`. */
+  readOperator(): string | undefined {
+    for (let byte = this.peekByte(); byte !== -1; byte = this.peekByte()) {
+      if (isNumberByte(byte)) {
+        this.position += 1;
+      } else if (byte === LEFT_PARENTHESIS) {
+        this.skipLiteralString();
+      } else if (byte === SLASH) {
+        this.skipToken();
+      } else if (byte === LESS_THAN_SIGN) {
+        this.skipHexStringOrDict();
+      } else if (isRegular(byte)) {
+        const keyword = this.peekKeyword();
+        this.position += keyword.length;
+        if (isOperator(keyword)) {
+          return keyword;
+        }
+      } else {
         this.position += 1;
       }
     }
@@ -50,6 +74,14 @@ export class ContentParser extends ObjectParser {
     return undefined;
   }
 
+  private skipHexStringOrDict(): void {
+    if (this.hasTextAt(this.position, '<<')) {
+      this.parseObject();
+    } else {
+      this.skipHexString();
+    }
+  }
+
   private peekKeyword(): string {
     const { bytes, end, position: start } = this;
     let position = start;
@@ -67,4 +99,8 @@ export class ContentParser extends ObjectParser {
     }
     return operator;
   }
+}
+
+function isOperator(keyword: string): boolean {
+  return keyword.length <= MAX_OPERATOR_LENGTH || !OPERAND_KEYWORDS.has(keyword);
 }

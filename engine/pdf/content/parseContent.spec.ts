@@ -2,7 +2,8 @@ import { PDFContext, PDFRawStream } from '@cantoo/pdf-lib';
 import { expect, test } from '@playwright/test';
 import fc from 'fast-check';
 
-import { parseContent } from './parseContent';
+import { mutateBytes } from '../../../test/fixtures/mutateBytes';
+import { listOperators, parseContent } from './parseContent';
 
 const context = PDFContext.create();
 const resources = context.obj({ ColorSpace: { Cs1: 'DeviceRGB' } });
@@ -73,6 +74,16 @@ test('ignores an EI inside ASCII85 image data', () => {
   expect(data).toBe('ab\nEI\ncdefghijklmn~>');
 });
 
+test('lists no operator for text inside an operand, a comment or an inline image', () => {
+  const content =
+    'q /Q gs [(Q \\) (Q)) -.5 <51>]TJ % Q\n/P <</A (>> Q) /B true>> BDC ' +
+    'BI /W 3 /H 1 /BPC 8 /CS /G ID  Q  EI 1 0 0 1 0 0cm Q';
+
+  const operators = listOperators(Buffer.from(content, 'latin1'), context, resources);
+
+  expect(operators).toEqual(['q', 'gs', 'TJ', 'BDC', 'BI', 'cm', 'Q']);
+});
+
 test('gives ordered ranges inside the input for mutated content', () => {
   const content =
     'q 1 0 0 RG /OC <</A [1 (x)]>> BDC BT [(a) 2 <41>] TJ ET EMC ' +
@@ -80,10 +91,7 @@ test('gives ordered ranges inside the input for mutated content', () => {
   const mutations = fc.array(fc.tuple(fc.nat(content.length - 1), fc.nat(255)), { maxLength: 12 });
 
   const property = fc.property(mutations, fc.nat(content.length), (changes, length) => {
-    const bytes = Buffer.from(content, 'latin1');
-    for (const [offset, byte] of changes) {
-      bytes[offset] = byte;
-    }
+    const bytes = mutateBytes(Buffer.from(content, 'latin1'), changes);
     const operations = [...parseContent(bytes.subarray(0, length), context, resources)];
     const offsets = [...operations.flatMap(({ start, end }) => [start, end]), length];
     return offsets.every((offset, index) => index === 0 || offsets[index - 1] <= offset);

@@ -35,3 +35,20 @@ export function* parseContent(
     }
   }
 }
+
+/** Returns the operators that `parseContent` finds, without the cost of building their operands. */
+export function listOperators(
+  bytes: Uint8Array,
+  context: PDFContext,
+  resources: PDFDict | undefined,
+): string[] {
+  const parser = new ContentParser(bytes, context);
+  const operators: string[] = [];
+  for (let operator = parser.readOperator(); operator; operator = parser.readOperator()) {
+    operators.push(operator);
+    if (operator === 'BI') {
+      readInlineImage(parser, context, resources);
+    }
+  }
+  return operators;
+}

@@ -2,8 +2,7 @@ import { PDFDict, PDFName, PDFStream, type PDFObject, type PDFPage } from '@cant
 
 import { decodeStreamIfIntact } from '../decodeStream';
 import { listAppearanceStreams } from '../listAppearanceStreams';
-import { lookupDict, lookupItems, lookupStream, lookupValue } from '../lookups';
-import { lookupValues } from '../lookupValues';
+import { lookupDict, lookupItems, lookupStream, lookupValue, lookupValues } from '../lookups';
 import { ObjectParser } from '../syntax/ObjectParser';
 import { SLASH } from '../syntax/Scanner';
 

@@ -12,24 +12,32 @@ import {
   type PDFObject,
 } from '@cantoo/pdf-lib';
 
-import { DIGIT_ZERO, isDigit, isRegular, Scanner, SLASH } from './Scanner';
+import {
+  DIGIT_ZERO,
+  GREATER_THAN_SIGN,
+  isDigit,
+  isRegular,
+  LEFT_PARENTHESIS,
+  LESS_THAN_SIGN,
+  Scanner,
+  SLASH,
+} from './Scanner';
 
-const LEFT_PARENTHESIS = 0x28;
-const RIGHT_PARENTHESIS = 0x29;
 const PLUS_SIGN = 0x2b;
 const MINUS_SIGN = 0x2d;
 const PERIOD = 0x2e;
-const LESS_THAN_SIGN = 0x3c;
-const GREATER_THAN_SIGN = 0x3e;
 const CAPITAL_R = 0x52;
 const LEFT_BRACKET = 0x5b;
-const BACKSLASH = 0x5c;
 const RIGHT_BRACKET = 0x5d;
 
 const MAX_NESTING_DEPTH = 200;
 const MAX_FRACTION_SCALE = 1e15;
 // ISO 32000-1, annex C.
 export const MAX_OBJECT_NUMBER = 8_388_607;
+
+export function isNumberByte(byte: number): boolean {
+  return isDigit(byte) || byte === MINUS_SIGN || byte === PERIOD || byte === PLUS_SIGN;
+}
 
 /**
  * Parses PDF syntax into pdf-lib's objects. Like a viewer, it never throws: what it cannot read
@@ -174,32 +182,16 @@ export class ObjectParser extends Scanner {
   }
 
   private parseHexString(): PDFHexString {
-    const start = this.position + 1;
-    const closingPosition = this.findText('>', start);
-    const end = closingPosition === -1 ? this.end : closingPosition;
-    this.position = end + 1;
-    return PDFHexString.of(this.getText(start, end).replace(/[^\da-f]/gi, ''));
+    const start = this.position;
+    this.skipHexString();
+    return PDFHexString.of(this.getText(start, this.position).replace(/[^\da-f]/gi, ''));
   }
 
   private parseLiteralString(): PDFObject {
-    const { bytes, end, position: start } = this;
-    let openCount = 0;
-    for (let position = start; position < end; position += 1) {
-      const byte = bytes[position];
-      if (byte === BACKSLASH) {
-        position += 1;
-      } else if (byte === LEFT_PARENTHESIS) {
-        openCount += 1;
-      } else if (byte === RIGHT_PARENTHESIS) {
-        openCount -= 1;
-      }
-      if (openCount === 0) {
-        this.position = position + 1;
-        return PDFString.of(removeLineContinuations(this.getText(start + 1, position)));
-      }
-    }
-    this.position = end;
-    return PDFNull;
+    const start = this.position;
+    return this.skipLiteralString()
+      ? PDFString.of(removeLineContinuations(this.getText(start + 1, this.position - 1)))
+      : PDFNull;
   }
 
   private parseKeyword(): PDFObject {
@@ -209,9 +201,7 @@ export class ObjectParser extends Scanner {
     if (this.skipKeyword('false')) {
       return PDFBool.False;
     }
-    do {
-      this.position += 1;
-    } while (this.position < this.end && isRegular(this.bytes[this.position]));
+    this.skipToken();
     return PDFNull;
   }
 }

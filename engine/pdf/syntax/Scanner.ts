@@ -14,7 +14,12 @@ export const CARRIAGE_RETURN = 0x0d;
 export const SPACE = 0x20;
 export const SLASH = 0x2f;
 export const DIGIT_ZERO = 0x30;
+export const LEFT_PARENTHESIS = 0x28;
+export const LESS_THAN_SIGN = 0x3c;
+export const GREATER_THAN_SIGN = 0x3e;
 const PERCENT_SIGN = 0x25;
+const RIGHT_PARENTHESIS = 0x29;
+const BACKSLASH = 0x5c;
 const MAX_CALL_ARGUMENTS = 8192;
 // Up to this length, appending characters is faster than creating a view of the bytes.
 const MAX_SHORT_TEXT_LENGTH = 12;
@@ -82,6 +87,45 @@ export class Scanner {
       this.position += keyword.length;
     }
     return isNext;
+  }
+
+  /** Consumes the byte at `position` and the regular characters after it. */
+  skipToken(): void {
+    do {
+      this.position += 1;
+    } while (this.position < this.end && isRegular(this.bytes[this.position]));
+  }
+
+  /** Expects a left parenthesis at `position`. Returns false for a string that is never closed. */
+  skipLiteralString(): boolean {
+    const { bytes, end } = this;
+    let openCount = 0;
+    for (let { position } = this; position < end; position += 1) {
+      const byte = bytes[position];
+      if (byte === BACKSLASH) {
+        position += 1;
+      } else if (byte === LEFT_PARENTHESIS) {
+        openCount += 1;
+      } else if (byte === RIGHT_PARENTHESIS) {
+        openCount -= 1;
+      }
+      if (openCount === 0) {
+        this.position = position + 1;
+        return true;
+      }
+    }
+    this.position = end;
+    return false;
+  }
+
+  /** Consumes everything up to and including the next greater-than sign. */
+  skipHexString(): void {
+    const { bytes, end } = this;
+    let { position } = this;
+    while (position < end && bytes[position] !== GREATER_THAN_SIGN) {
+      position += 1;
+    }
+    this.position = Math.min(position + 1, end);
   }
 
   /** Returns the first position of `text` from `start` on, or -1. */

@@ -83,7 +83,7 @@ async function rewritePdf(text) {
     sizeBytes: bytes.length,
     readBytes: async () => bytes,
   };
-  await serializePdf(await loadPdf(file, {}, 'read'));
+  await serializePdf(await loadPdf(file, 'read'));
 }
 
 for (const [structureName, createFile] of [

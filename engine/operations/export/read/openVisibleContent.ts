@@ -14,7 +14,7 @@ import { removeHiddenData } from '../../sanitize/removeHiddenData';
  */
 export async function openVisibleContent(context: OperationContext): Promise<PdfiumDocument> {
   const file = context.getInputFile();
-  const { document } = await loadPdf(file, context, 'copy');
+  const { document } = await loadPdf(file, 'copy');
   if (!lookupDict(document.catalog, 'OCProperties')) {
     return openWithPdfium(file, context);
   }
