@@ -1,3 +1,5 @@
+import type { Size } from '../../src/core/geometry/shapes';
+
 /** Unpremultiplied RGBA, row by row from the top. `ImageData` satisfies it. */
 export interface RgbaImage {
   data: Uint8ClampedArray<ArrayBuffer>;
@@ -16,8 +18,10 @@ export interface ImageEncoding {
  * Worker of a `file://` page.
  */
 export interface ImageCodec {
+  /** Returns the upright size without decoding the pixels. */
+  readImageSize(bytes: Uint8Array<ArrayBuffer>): Promise<Size>;
   /** Applies the EXIF orientation whatever `options` says. The caller closes the bitmap. */
-  decodeImage(bytes: Uint8Array, options?: ImageBitmapOptions): Promise<ImageBitmap>;
+  decodeImage(bytes: Uint8Array<ArrayBuffer>, options?: ImageBitmapOptions): Promise<ImageBitmap>;
   /** Releases the canvas's memory afterwards, because WebKit caps the total. */
   encodeCanvas(canvas: OffscreenCanvas, encoding: ImageEncoding): Promise<Uint8Array<ArrayBuffer>>;
   encodePixels(image: RgbaImage, encoding: ImageEncoding): Promise<Uint8Array<ArrayBuffer>>;

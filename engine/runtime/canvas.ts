@@ -1,4 +1,5 @@
 import { AppError } from '../../src/core/AppError';
+import type { RgbaImage } from './ImageCodec';
 
 /** Returns the 2D context of a new canvas. Pass its canvas to `releaseCanvas` when done. */
 export function createCanvasContext(
@@ -11,6 +12,14 @@ export function createCanvasContext(
     throw new AppError('outOfMemory', `cannot allocate a ${width}x${height} canvas`);
   }
   return context;
+}
+
+/** Returns the pixels of a canvas, and releases it. */
+export function takeCanvasPixels(context: OffscreenCanvasRenderingContext2D): RgbaImage {
+  const { width, height } = context.canvas;
+  const { data } = context.getImageData(0, 0, width, height);
+  releaseCanvas(context.canvas);
+  return { data, width, height };
 }
 
 /** Frees the pixels now: WebKit caps total canvas memory and collects canvases late. */

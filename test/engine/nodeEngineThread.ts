@@ -27,6 +27,7 @@ const nodePlatform: EnginePlatform = {
     return new Uint8Array(readFileSync(require.resolve('@embedpdf/pdfium/pdfium.wasm'))).buffer;
   },
   imageCodec: {
+    readImageSize: rejectCanvasUse,
     decodeImage: rejectCanvasUse,
     encodeCanvas: rejectCanvasUse,
     // Always PNG, because Node has no JPEG encoder.

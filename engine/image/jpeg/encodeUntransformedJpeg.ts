@@ -2,11 +2,10 @@ import { mergeUint8Arrays, typedArrayFor } from '@cantoo/pdf-lib';
 import { range } from 'es-toolkit';
 
 import type { Raster } from '../Raster';
+import { JPEG_MARKER } from './jpegMarkers';
 import { AC_TABLE, DC_TABLE, JpegScanWriter } from './JpegScanWriter';
 import { joinJpeg, type JpegSegment } from './jpegSegments';
 
-// ITU-T T.81, table B.1.
-const MARKER = { frame: 0xc0, huffman: 0xc4, end: 0xd9, scan: 0xda, quantization: 0xdb };
 /** With these identifiers, decoders do not take three components for YCbCr. */
 const COMPONENT_IDS = [...typedArrayFor('RGBK')];
 const BLOCK_SIZE = 8;
@@ -41,15 +40,15 @@ export function encodeUntransformedJpeg(raster: Raster): Uint8Array {
   const scan = [channelCount, ...ids.flatMap((id) => [id, 0]), 0, BLOCK_AREA - 1, 0];
   return joinJpeg({
     segments: [
-      createSegment(MARKER.quantization, [0, ...QUANTIZATION_STEPS]),
-      createSegment(MARKER.frame, frame),
-      createSegment(MARKER.huffman, [0x00, ...DC_TABLE.codeCounts, ...DC_TABLE.symbols]),
-      createSegment(MARKER.huffman, [0x10, ...AC_TABLE.codeCounts, ...AC_TABLE.symbols]),
+      createSegment(JPEG_MARKER.quantizationTable, [0, ...QUANTIZATION_STEPS]),
+      createSegment(JPEG_MARKER.baselineFrame, frame),
+      createSegment(JPEG_MARKER.huffmanTable, [0x00, ...DC_TABLE.codeCounts, ...DC_TABLE.symbols]),
+      createSegment(JPEG_MARKER.huffmanTable, [0x10, ...AC_TABLE.codeCounts, ...AC_TABLE.symbols]),
     ],
     scans: mergeUint8Arrays([
-      Uint8Array.of(0xff, MARKER.scan, 0, scan.length + 2, ...scan),
+      Uint8Array.of(0xff, JPEG_MARKER.startOfScan, 0, scan.length + 2, ...scan),
       ...encodeBlocks(raster),
-      Uint8Array.of(0xff, MARKER.end),
+      Uint8Array.of(0xff, JPEG_MARKER.endOfImage),
     ]),
   });
 }

@@ -1,17 +1,17 @@
 /** Reads and edits the marker segments before a JPEG's first scan (ITU-T T.81, annex B). */
-import { mergeUint8Arrays } from '@cantoo/pdf-lib';
+import { arrayAsString, mergeUint8Arrays } from '@cantoo/pdf-lib';
 
 import type { RasterLayout } from '../Raster';
+import { JPEG_MARKER, MARKER_PREFIX } from './jpegMarkers';
 
-const MARKER_PREFIX = 0xff;
-const START_OF_IMAGE = 0xd8;
-const START_OF_SCAN = 0xda;
-// Baseline, extended and progressive Huffman coding: what every phone and browser decodes.
-const COMMON_FRAME_MARKERS = [0xc0, 0xc1, 0xc2];
+// What every phone and browser decodes.
+const COMMON_FRAME_MARKERS = [
+  JPEG_MARKER.baselineFrame,
+  JPEG_MARKER.extendedFrame,
+  JPEG_MARKER.progressiveFrame,
+];
 const MARKER_BYTES = 2;
 const SEGMENT_HEADER_BYTES = 4;
-
-export const JPEG_MARKER = { jfif: 0xe0, exif: 0xe1, iccProfile: 0xe2 };
 
 export interface JpegSegment {
   marker: number;
@@ -27,14 +27,14 @@ export interface JpegParts {
 
 /** Returns `undefined` unless well-formed segments lead from the start of `jpeg` to a scan. */
 export function splitJpeg(jpeg: Uint8Array): JpegParts | undefined {
-  if (jpeg[0] !== MARKER_PREFIX || jpeg[1] !== START_OF_IMAGE) {
+  if (jpeg[0] !== MARKER_PREFIX || jpeg[1] !== JPEG_MARKER.startOfImage) {
     return undefined;
   }
   const segments: JpegSegment[] = [];
   let offset = MARKER_BYTES;
   while (jpeg[offset] === MARKER_PREFIX) {
     const marker = jpeg[offset + 1];
-    if (marker === START_OF_SCAN) {
+    if (marker === JPEG_MARKER.startOfScan) {
       return { segments, scans: jpeg.subarray(offset) };
     }
     if (marker === MARKER_PREFIX) {
@@ -49,25 +49,43 @@ export function splitJpeg(jpeg: Uint8Array): JpegParts | undefined {
   return undefined;
 }
 
-export function joinJpeg({ segments, scans }: JpegParts): Uint8Array {
+export function joinJpeg({ segments, scans }: JpegParts): Uint8Array<ArrayBuffer> {
   const segmentParts = segments.flatMap(({ marker, payload }) => {
     const length = payload.length + SEGMENT_HEADER_BYTES - MARKER_BYTES;
     return [Uint8Array.of(MARKER_PREFIX, marker, length >> 8, length & 0xff), payload];
   });
-  return mergeUint8Arrays([Uint8Array.of(MARKER_PREFIX, START_OF_IMAGE), ...segmentParts, scans]);
+  const header = mergeUint8Arrays([
+    Uint8Array.of(MARKER_PREFIX, JPEG_MARKER.startOfImage),
+    ...segmentParts,
+  ]);
+  const bytes = new Uint8Array(header.length + scans.length);
+  bytes.set(header);
+  bytes.set(scans, header.length);
+  return bytes;
 }
 
-/** Returns `undefined` for lossless and arithmetic coding. */
+/** Returns `undefined` for lossless and arithmetic coding, and for a frame without a size. */
 export function readJpegLayout({ segments }: JpegParts): RasterLayout | undefined {
   const frame = segments.find(({ marker }) => COMMON_FRAME_MARKERS.includes(marker))?.payload;
-  return (
-    frame && {
-      bitsPerComponent: frame[0],
-      height: readUint16(frame, 1),
-      width: readUint16(frame, 3),
-      channelCount: frame[5],
-    }
-  );
+  if (!frame) {
+    return undefined;
+  }
+  const height = readUint16(frame, 1);
+  const width = readUint16(frame, 3);
+  const layout = { width, height, bitsPerComponent: frame[0], channelCount: frame[5] };
+  return width * height > 0 ? layout : undefined;
+}
+
+/** Returns what follows `signature` in each segment that has `marker` and starts with it. */
+export function findPayloads(
+  { segments }: JpegParts,
+  marker: number,
+  signature: string,
+): Uint8Array[] {
+  return segments
+    .filter((segment) => segment.marker === marker)
+    .filter(({ payload }) => arrayAsString(payload.subarray(0, signature.length)) === signature)
+    .map(({ payload }) => payload.subarray(signature.length));
 }
 
 function readUint16(bytes: Uint8Array, offset: number): number {

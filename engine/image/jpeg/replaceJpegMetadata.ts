@@ -1,13 +1,7 @@
 import { mergeUint8Arrays } from '@cantoo/pdf-lib';
 
 import { isWhitespace } from '../../pdf/syntax/Scanner';
-
-// ITU-T T.81, table B.1.
-const MARKER_PREFIX = 0xff;
-const FIRST_SEGMENT_MARKER = 0xc0;
-const FIRST_RESTART_MARKER = 0xd0;
-const END_OF_IMAGE = 0xd9;
-const FIRST_APPLICATION_MARKER = 0xe0;
+import { JPEG_MARKER, MARKER_PREFIX } from './jpegMarkers';
 
 /**
  * Replaces each comment and application segment, also between scans, or drops it where
@@ -21,12 +15,13 @@ export function replaceJpegMetadata(
   const chunks: Uint8Array[] = [];
   let keptStart = 0;
   let offset = jpeg.indexOf(MARKER_PREFIX);
-  while (offset !== -1 && jpeg[offset + 1] !== END_OF_IMAGE) {
+  while (offset !== -1 && jpeg[offset + 1] !== JPEG_MARKER.endOfImage) {
     const marker = jpeg[offset + 1];
     let end = offset + 1;
     if (startsSegment(marker)) {
       end = offset + 2 + ((jpeg[offset + 2] << 8) | jpeg[offset + 3]);
-      if (marker >= FIRST_APPLICATION_MARKER) {
+      // JFIF has the first application marker, and the comment marker follows the last.
+      if (marker >= JPEG_MARKER.jfif) {
         const replacement = replaceSegment(jpeg.subarray(offset, end), marker);
         chunks.push(jpeg.subarray(keptStart, offset), replacement ?? new Uint8Array());
         keptStart = end;
@@ -42,6 +37,6 @@ export function replaceJpegMetadata(
 
 /** Coded data holds only stuffed zeros and restart markers, which have no length. */
 function startsSegment(marker: number): boolean {
-  const standsAlone = marker >= FIRST_RESTART_MARKER && marker <= END_OF_IMAGE;
-  return marker >= FIRST_SEGMENT_MARKER && marker !== MARKER_PREFIX && !standsAlone;
+  const standsAlone = marker >= JPEG_MARKER.firstRestart && marker <= JPEG_MARKER.endOfImage;
+  return marker >= JPEG_MARKER.baselineFrame && marker !== MARKER_PREFIX && !standsAlone;
 }

@@ -3,12 +3,14 @@ import { compact, isEqual, sumBy } from 'es-toolkit';
 
 import type { Size } from '../../../src/core/geometry/shapes';
 import { MAX_IMAGE_SIZES_PX, type ImageQuality } from '../../../src/core/images/compressionLevels';
+import { replaceJpegIccProfile } from '../../image/jpeg/jpegIccProfile';
+import { scaleJpeg } from '../../image/jpeg/scaleJpeg';
 import { limitSize } from '../../image/limitSize';
 import { isOpaque } from '../../image/packPixels';
 import { decodeImageStream } from '../../pdf/images/decodeImageStream';
 import { describeImage } from '../../pdf/images/describeImage';
 import { createJpegStream, encodeImageStream } from '../../pdf/images/encodeImageStream';
-import { readPlainJpeg, replaceIccProfile, scaleJpeg } from '../../pdf/images/plainJpeg';
+import { readPlainJpeg } from '../../pdf/images/readPlainJpeg';
 import { lookupNumbers, lookupStream } from '../../pdf/lookups';
 import type { EnginePlatform } from '../../runtime/OperationContext';
 import { isLineArt } from './isLineArt';
@@ -62,7 +64,7 @@ async function encodeAsJpeg(
   const isRgb = displayColorSpace?.channelCount === 3;
   const plainJpeg = (isRgb || !displayColorSpace?.iccProfile) && readPlainJpeg(image);
   if (plainJpeg) {
-    const jpeg = await scaleJpeg(replaceIccProfile(plainJpeg), target, platform.imageCodec);
+    const jpeg = await scaleJpeg(replaceJpegIccProfile(plainJpeg), target, platform.imageCodec);
     return inheritEntries(
       createJpegStream(jpeg, target, context),
       image,

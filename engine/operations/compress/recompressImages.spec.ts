@@ -22,7 +22,12 @@ test('decodes at most four of many images at a time', async () => {
   }
 
   await recompressImages(context, 60, {
-    imageCodec: { decodeImage, encodeCanvas: rejectCall, encodePixels: rejectCall },
+    imageCodec: {
+      readImageSize: rejectCall,
+      decodeImage,
+      encodeCanvas: rejectCall,
+      encodePixels: rejectCall,
+    },
     loadPdfiumBinary: rejectCall,
     reportProgress() {},
   });

@@ -5,8 +5,8 @@ import { hasErrorCode } from '../../../src/core/AppError';
 import type { ImageQuality } from '../../../src/core/images/compressionLevels';
 import { MAX_DECODED_IMAGE_PIXELS } from '../../../src/core/limits';
 import { findReachableStreams } from '../../pdf/findReachableObjects';
-import { findSizeError } from '../../pdf/images/decodeImageStream';
 import { describeImage } from '../../pdf/images/describeImage';
+import { findSizeError } from '../../pdf/images/findSizeError';
 import { lookupItems, lookupName, lookupNumbers } from '../../pdf/lookups';
 import type { EnginePlatform, OperationContext } from '../../runtime/OperationContext';
 import { recompressImage } from './recompressImage';
@@ -53,8 +53,7 @@ export async function recompressImages(
 }
 
 function toleratesJpeg(image: PDFStream): boolean {
-  const description = describeImage(image);
-  const { bitsPerComponent, codec, hasColorKey, mask, displayColorSpace } = description;
+  const { bitsPerComponent, codec, hasColorKey, mask, displayColorSpace } = describeImage(image);
   const isContinuousTone = bitsPerComponent >= 8 && codec !== 'ccitt' && codec !== 'jbig2';
   // A colour key needs the exact samples, and /Matte needs their colour space.
   const hasMatte = lookupNumbers(mask?.dict, 'Matte').length > 0;
@@ -67,6 +66,6 @@ function toleratesJpeg(image: PDFStream): boolean {
     !isLab &&
     keepsTransparency &&
     image.getContentsSize() >= MIN_IMAGE_BYTES &&
-    !findSizeError(description)
+    !findSizeError(image)
   );
 }

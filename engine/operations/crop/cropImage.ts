@@ -10,13 +10,14 @@ import { encodeUntransformedJpeg } from '../../image/jpeg/encodeUntransformedJpe
 import { CHANNEL, isOpaque, packPixels } from '../../image/packPixels';
 import { getBytesPerRow } from '../../image/Raster';
 import { decodeStream } from '../../pdf/decodeStream';
-import { decodeImageStream, findSizeError } from '../../pdf/images/decodeImageStream';
+import { decodeImageStream } from '../../pdf/images/decodeImageStream';
 import { describeImage } from '../../pdf/images/describeImage';
 import {
   PNG_OPTIMUM_PREDICTOR,
   createJpegStream,
   encodeImageStream,
 } from '../../pdf/images/encodeImageStream';
+import { findSizeError } from '../../pdf/images/findSizeError';
 import { getBitsPerPixel } from '../../pdf/images/getBitsPerPixel';
 import { lookupNumber, lookupStream } from '../../pdf/lookups';
 import type { OperationContext } from '../../runtime/OperationContext';
@@ -39,12 +40,11 @@ export async function cropImage(
   box: Rect,
   context: OperationContext,
 ): Promise<PDFRawStream | undefined> {
-  const description = describeImage(image);
-  const sizeError = findSizeError(description);
+  const sizeError = findSizeError(image);
   if (sizeError) {
     throw sizeError;
   }
-  const { fullSize, mask } = description;
+  const { fullSize, mask } = describeImage(image);
   const isWholeRow = ({ start, end }: Span): boolean => end - start === fullSize.width;
   if (findKeptSpans(fullSize, ctm, box).every(isWholeRow)) {
     return undefined;

@@ -1,7 +1,9 @@
 import { mapCorners, startAtTopLeft } from '../../../src/core/geometry/quadrilateral';
+import { limitPixelCount } from '../../../src/core/images/imageScaling';
 import { toCorners, type Corners } from '../../../src/core/scan/corners';
 import { downsampleWithoutPrint } from '../../image/downsampleWithoutPrint';
-import { readPixels } from '../../image/readPixels';
+import { drawOnNewCanvas } from '../../image/drawOnNewCanvas';
+import { takeCanvasPixels } from '../../runtime/canvas';
 import { encloseCurledSides } from './encloseCurledSides';
 import { findEdges } from './findEdges';
 import { findLines } from './findLines';
@@ -18,7 +20,10 @@ const REFINEMENT_RADIUS_PX = 2.5;
 
 /** Returns null without a document. A corner that is out of view is extrapolated. */
 export function detectDocument(photo: ImageBitmap): Corners | null {
-  const samples = readPixels(photo, SAMPLES_PER_WORKING_PIXEL * WORKING_PIXEL_COUNT, 'low');
+  const samplingSize = limitPixelCount(photo, SAMPLES_PER_WORKING_PIXEL * WORKING_PIXEL_COUNT);
+  const samples = takeCanvasPixels(
+    drawOnNewCanvas(photo, samplingSize, { smoothingQuality: 'low' }),
+  );
   const workingImage = downsampleWithoutPrint(samples, WORKING_PIXEL_COUNT, PRINT_RADIUS_PX);
   const edges = findEdges(workingImage);
   const lines = findLines(edges).flatMap((line) => measureSupport(line, edges));

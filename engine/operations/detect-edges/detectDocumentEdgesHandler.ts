@@ -1,6 +1,6 @@
 import { detectDocumentEdges } from '../../../src/core/operations/detectDocumentEdges';
 import { isValidOutline } from '../../../src/core/scan/corners';
-import { withImageBitmap } from '../../image/withImageBitmap';
+import { openInputImage } from '../../image/openInputImage';
 import { implementOperation } from '../../runtime/implementOperation';
 import { confineToFrame } from './confineToFrame';
 import { detectDocument } from './detectDocument';
@@ -8,7 +8,10 @@ import { detectDocument } from './detectDocument';
 export const detectDocumentEdgesHandler = implementOperation(
   detectDocumentEdges,
   async ({ extrapolatesCorners }, context) => {
-    const corners = await withImageBitmap(context.getInputFile(), context, detectDocument);
+    const image = await openInputImage(context.getInputFile(), context.imageCodec);
+    const photo = await image.decode();
+    const corners = detectDocument(photo);
+    photo.close();
     if (!corners || !isValidOutline(corners)) {
       return { corners: null };
     }

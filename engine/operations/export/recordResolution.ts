@@ -1,7 +1,8 @@
 import { mergeUint8Arrays, typedArrayFor } from '@cantoo/pdf-lib';
 
 import { createChunk, encodeUint32 } from '../../image/createPngFile';
-import { joinJpeg, JPEG_MARKER, splitJpeg } from '../../image/jpeg/jpegSegments';
+import { JPEG_MARKER } from '../../image/jpeg/jpegMarkers';
+import { joinJpeg, splitJpeg } from '../../image/jpeg/jpegSegments';
 import type { ImageEncoding } from '../../runtime/ImageCodec';
 
 const METERS_PER_INCH = 0.0254;

@@ -3,11 +3,13 @@ import { isEqual } from 'es-toolkit';
 import type { EmbeddedImage } from '../../../src/core/operations/listEmbeddedResources';
 import { createPngFile } from '../../image/createPngFile';
 import { deflateRaster } from '../../image/deflateRaster';
-import { joinJpeg, JPEG_MARKER, type JpegParts } from '../../image/jpeg/jpegSegments';
+import { readJpegIccProfile, replaceJpegIccProfile } from '../../image/jpeg/jpegIccProfile';
+import { joinJpeg } from '../../image/jpeg/jpegSegments';
 import { CHANNEL, findColorChannels, isOpaque, packPixels } from '../../image/packPixels';
-import { decodeImageStream, findSizeError } from '../../pdf/images/decodeImageStream';
+import { decodeImageStream } from '../../pdf/images/decodeImageStream';
 import { describeImage } from '../../pdf/images/describeImage';
-import { readPlainJpeg, replaceIccProfile } from '../../pdf/images/plainJpeg';
+import { findSizeError } from '../../pdf/images/findSizeError';
+import { readPlainJpeg } from '../../pdf/images/readPlainJpeg';
 import type { EnginePlatform } from '../../runtime/OperationContext';
 import { copySamplesToPng } from './copySamplesToPng';
 import type { PaintedImage } from './findImages';
@@ -33,7 +35,7 @@ export async function exportImage(
   if (jpeg) {
     return { format: 'jpeg', bytes: jpeg };
   }
-  const sizeError = findSizeError(describeImage(image.stream));
+  const sizeError = findSizeError(image.stream);
   if (sizeError) {
     throw sizeError;
   }
@@ -46,18 +48,10 @@ function copyJpeg({ stream }: PaintedImage): Uint8Array | undefined {
   const { hasTransparency, displayColorSpace } = describeImage(stream);
   const jpeg = hasTransparency ? undefined : readPlainJpeg(stream);
   const profile = jpeg && readIccProfile(displayColorSpace);
-  if (!jpeg || !profile) {
+  if (!jpeg || !profile || isEqual(readJpegIccProfile(jpeg), profile)) {
     return jpeg?.bytes;
   }
-  const taggedJpeg = replaceIccProfile(jpeg, profile);
-  return haveEqualProfiles(jpeg, taggedJpeg) ? jpeg.bytes : joinJpeg(taggedJpeg);
-}
-
-function haveEqualProfiles(first: JpegParts, second: JpegParts): boolean {
-  const [firstProfile, secondProfile] = [first, second].map(({ segments }) =>
-    segments.filter(({ marker }) => marker === JPEG_MARKER.iccProfile),
-  );
-  return isEqual(firstProfile, secondProfile);
+  return joinJpeg(replaceJpegIccProfile(jpeg, profile));
 }
 
 async function renderToPng(

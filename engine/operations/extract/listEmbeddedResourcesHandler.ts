@@ -2,8 +2,8 @@ import {
   listEmbeddedResources,
   type EmbeddedImage,
 } from '../../../src/core/operations/listEmbeddedResources';
-import { findSizeError } from '../../pdf/images/decodeImageStream';
 import { describeImage } from '../../pdf/images/describeImage';
+import { findSizeError } from '../../pdf/images/findSizeError';
 import { implementOperation } from '../../runtime/implementOperation';
 import { predictFormat } from './exportImage';
 import { getImageFileName, loadResources, type NamedImage } from './loadResources';
@@ -20,11 +20,10 @@ export const listEmbeddedResourcesHandler = implementOperation(
 );
 
 function summarizeImage(image: NamedImage): EmbeddedImage {
-  const description = describeImage(image.stream);
-  const { hasTransparency, fullSize, mask } = description;
+  const { hasTransparency, fullSize, mask } = describeImage(image.stream);
   const format = predictFormat(image);
   // A JPEG is only copied, so its size has no limit.
-  const error = format === 'png' ? findSizeError(description) : undefined;
+  const error = format === 'png' ? findSizeError(image.stream) : undefined;
   return {
     ...fullSize,
     fileName: getImageFileName(image, format),

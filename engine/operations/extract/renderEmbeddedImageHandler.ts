@@ -1,8 +1,11 @@
 import { renderEmbeddedImage } from '../../../src/core/operations/renderEmbeddedImage';
+import { replaceJpegIccProfile } from '../../image/jpeg/jpegIccProfile';
+import { scaleJpeg } from '../../image/jpeg/scaleJpeg';
 import { limitSize } from '../../image/limitSize';
-import { decodeImageStream, findSizeError } from '../../pdf/images/decodeImageStream';
+import { decodeImageStream } from '../../pdf/images/decodeImageStream';
 import { describeImage } from '../../pdf/images/describeImage';
-import { readPlainJpeg, replaceIccProfile, scaleJpeg } from '../../pdf/images/plainJpeg';
+import { findSizeError } from '../../pdf/images/findSizeError';
+import { readPlainJpeg } from '../../pdf/images/readPlainJpeg';
 import { implementOperation } from '../../runtime/implementOperation';
 import { getImageFileName, loadResources, selectItems } from './loadResources';
 import { readIccProfile } from './readIccProfile';
@@ -19,9 +22,9 @@ export const renderEmbeddedImageHandler = implementOperation(
     const format = description.hasTransparency ? 'png' : 'jpeg';
     const fileName = getImageFileName(image, format);
 
-    const jpeg = format === 'jpeg' && !findSizeError(description) && readPlainJpeg(image.stream);
+    const jpeg = format === 'jpeg' && !findSizeError(image.stream) && readPlainJpeg(image.stream);
     if (jpeg) {
-      const taggedJpeg = replaceIccProfile(jpeg, readIccProfile(description.displayColorSpace));
+      const taggedJpeg = replaceJpegIccProfile(jpeg, readIccProfile(description.displayColorSpace));
       const bytes = await scaleJpeg(taggedJpeg, { ...size, quality: PREVIEW_QUALITY }, imageCodec);
       await context.writeFile(fileName, bytes);
     } else {

@@ -8,9 +8,11 @@ import {
 
 import type { Matrix } from '../../../src/core/geometry/matrix';
 import type { Size } from '../../../src/core/geometry/shapes';
+import { limitPixelCount } from '../../../src/core/images/imageScaling';
+import { MAX_CANVAS_PIXELS } from '../../../src/core/limits';
 import { parseJpeg, type ParsedJpeg } from '../../image/jpeg/parseJpeg';
+import { openInputImage } from '../../image/openInputImage';
 import { readPixels } from '../../image/readPixels';
-import { withImageBitmap } from '../../image/withImageBitmap';
 import { createJpegStream, encodeImageStream } from '../../pdf/images/encodeImageStream';
 import { createFileError } from '../../runtime/createFileError';
 import type { RgbaImage } from '../../runtime/ImageCodec';
@@ -47,7 +49,8 @@ export async function embedImageFile(
   if (sourceJpeg) {
     return embedJpeg(document.context, sourceJpeg);
   }
-  const image = await withImageBitmap(file, context, readPixels);
+  const source = await openInputImage(file, context.imageCodec);
+  const image = await readPixels(source, limitPixelCount(source, MAX_CANVAS_PIXELS));
   if (isBilevel(image)) {
     const ref = document.context.register(encodeImageStream(image, document.context));
     return { width: image.width, height: image.height, ref, uprightMatrix: UPRIGHT_MATRICES[0] };

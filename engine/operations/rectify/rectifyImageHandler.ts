@@ -1,10 +1,12 @@
 import { getDistance, mapCorners } from '../../../src/core/geometry/quadrilateral';
 import type { Size } from '../../../src/core/geometry/shapes';
+import { limitPixelCount } from '../../../src/core/images/imageScaling';
+import { MAX_CANVAS_PIXELS } from '../../../src/core/limits';
 import { rectifyImage } from '../../../src/core/operations/rectifyImage';
 import { FULL_FRAME_CORNERS, toQuadrilateral, type Corners } from '../../../src/core/scan/corners';
 import { estimatePageShape } from '../../image/estimatePageShape';
+import { openInputImage } from '../../image/openInputImage';
 import { readPixels } from '../../image/readPixels';
-import { withImageBitmap } from '../../image/withImageBitmap';
 import { implementOperation } from '../../runtime/implementOperation';
 import { applyFilter } from './applyFilter';
 import { encodePage } from './encodePage';
@@ -19,10 +21,8 @@ export const rectifyImageHandler = implementOperation(rectifyImage, async (optio
   const outline = options.corners ?? FULL_FRAME_CORNERS;
   const corners = mapCorners(outline, (_corner, index) => outline[(index + 3 * quarterTurns) % 4]);
 
-  const photo = await withImageBitmap(context.getInputFile(), context, (bitmap) => {
-    const pageFraction = countPagePixels(corners, bitmap) / (bitmap.width * bitmap.height);
-    return readPixels(bitmap, (MAX_SOURCE_PIXELS_PER_PIXEL * maxPixelCount) / pageFraction);
-  });
+  const image = await openInputImage(context.getInputFile(), context.imageCodec);
+  const photo = await readPixels(image, getSamplingSize(corners, image, maxPixelCount));
   const pixelCount = Math.min(maxPixelCount, countPagePixels(corners, photo));
   const aspectRatio = getAspectRatio(corners, photo, elongation);
   const page = warpPerspective(photo, toQuadrilateral(corners, photo), {
@@ -40,6 +40,13 @@ export const rectifyImageHandler = implementOperation(rectifyImage, async (optio
   await context.writeFile(name, bytes);
   return { widthPx: page.width, heightPx: page.height };
 });
+
+/** Returns the size to read the photo at, for a page of `maxPixelCount`. */
+function getSamplingSize(corners: Corners, photoSize: Size, maxPixelCount: number): Size {
+  const pageFraction = countPagePixels(corners, photoSize) / (photoSize.width * photoSize.height);
+  const pixelCount = (MAX_SOURCE_PIXELS_PER_PIXEL * maxPixelCount) / pageFraction;
+  return limitPixelCount(photoSize, Math.min(pixelCount, MAX_CANVAS_PIXELS));
+}
 
 /** Returns the page's area at the resolution of its nearest edges. */
 function countPagePixels(corners: Corners, photoSize: Size): number {

@@ -5,13 +5,13 @@ import { parseHexColor } from '../../../src/core/colors';
 import type { Size } from '../../../src/core/geometry/shapes';
 import type { WatermarkContent } from '../../../src/core/operations/addWatermark';
 import { splitJpeg } from '../../image/jpeg/jpegSegments';
-import { withImageBitmap } from '../../image/withImageBitmap';
+import { limitSize } from '../../image/limitSize';
+import { openInputImage } from '../../image/openInputImage';
+import { readPixels } from '../../image/readPixels';
 import { addResource } from '../../pdf/addResource';
 import { createForm } from '../../pdf/annotations/createForm';
 import { createJpegStream, encodeImageStream } from '../../pdf/images/encodeImageStream';
 import { FontEmbedder } from '../../pdf/text/FontEmbedder';
-import { createCanvasContext, releaseCanvas } from '../../runtime/canvas';
-import type { RgbaImage } from '../../runtime/ImageCodec';
 import type { InputFile, OperationContext } from '../../runtime/OperationContext';
 
 const FONT_SIZE = 100;
@@ -70,7 +70,11 @@ async function embedImageMark(
   file: InputFile,
   context: OperationContext,
 ): Promise<Mark> {
-  const image = await withImageBitmap(file, context, readScaledPixels);
+  const source = await openInputImage(file, context.imageCodec);
+  const image = await readPixels(source, limitSize(source, MAX_IMAGE_LENGTH_PX), {
+    background: 'transparent',
+    smoothingQuality: 'high',
+  });
   const { width, height } = image;
   const isJpeg = splitJpeg(await file.readBytes()) !== undefined;
   const jpeg = isJpeg ? await context.imageCodec.encodePixels(image, JPEG_ENCODING) : undefined;
@@ -80,19 +84,6 @@ async function embedImageMark(
   const resources = document.context.obj({});
   const name = addResource(resources, 'XObject', document.context.register(stream));
   return createMark(`${width} 0 0 ${height} 0 0 cm ${name} Do`, resources, { width, height });
-}
-
-/** Keeps transparency, which `readPixels` fills with white. */
-function readScaledPixels(bitmap: ImageBitmap): RgbaImage {
-  const scale = Math.min(1, MAX_IMAGE_LENGTH_PX / Math.max(bitmap.width, bitmap.height));
-  const width = Math.ceil(bitmap.width * scale);
-  const height = Math.ceil(bitmap.height * scale);
-  const context = createCanvasContext(width, height);
-  context.imageSmoothingQuality = 'high';
-  context.drawImage(bitmap, 0, 0, width, height);
-  const { data } = context.getImageData(0, 0, width, height);
-  releaseCanvas(context.canvas);
-  return { data, width, height };
 }
 
 function createMark(operators: string, resources: PDFDict, size: Size): Mark {

@@ -10,7 +10,6 @@ import {
 
 import { AppError } from '../../../src/core/AppError';
 import type { Size } from '../../../src/core/geometry/shapes';
-import { MAX_DECODED_IMAGE_PIXELS } from '../../../src/core/limits';
 import type { RgbaImage } from '../../runtime/ImageCodec';
 import type { EnginePlatform } from '../../runtime/OperationContext';
 import { createPdf } from '../createPdf';
@@ -20,14 +19,14 @@ import { lookupDicts, lookupItems, lookupNumber } from '../lookups';
 import { loadPdfium } from '../pdfium/loadPdfium';
 import { PdfiumDocument, type PdfiumPage } from '../pdfium/PdfiumDocument';
 import { serializePdf } from '../savePdf';
-import { describeImage, hasCustomCalibration, type ImageDescription } from './describeImage';
+import { describeImage, hasCustomCalibration } from './describeImage';
+import { findSizeError } from './findSizeError';
 
 // FPDF_REVERSE_BYTE_ORDER (RGBA instead of BGRA) in fpdfview.h.
 const RENDER_FLAGS = 0x10;
 const TRANSPARENT = 0;
 const TIFF_PREDICTOR = 2;
 const BYTES_PER_PIXEL = 4;
-const PIXELS_PER_MEGAPIXEL = 1_000_000;
 const SAMPLE_KEYS = [
   'Subtype',
   'Width',
@@ -70,7 +69,7 @@ export async function decodeImageStream(
   // Without /OC, an image of a hidden layer is drawn too.
   const image = pickEntries(source, ignoresMasks ? SAMPLE_KEYS : [...SAMPLE_KEYS, ...MASK_KEYS]);
   const description = describeImage(image);
-  const sizeError = findSizeError(description);
+  const sizeError = findSizeError(image);
   if (sizeError) {
     throw sizeError;
   }
@@ -90,21 +89,6 @@ export async function decodeImageStream(
   } finally {
     document.close();
   }
-}
-
-/** Returns the error for an image whose dimensions alone rule out decoding it. */
-export function findSizeError({ width, height, fullSize }: ImageDescription): AppError | undefined {
-  if (width === 0 || height === 0) {
-    return new AppError('damagedImage', `image size is ${width}x${height}`);
-  }
-  const pixelCount = fullSize.width * fullSize.height;
-  if (pixelCount > MAX_DECODED_IMAGE_PIXELS) {
-    const message = `pixelCount ${pixelCount} exceeds ${MAX_DECODED_IMAGE_PIXELS}`;
-    return new AppError('embeddedImageTooLarge', message, {
-      limit: MAX_DECODED_IMAGE_PIXELS / PIXELS_PER_MEGAPIXEL,
-    });
-  }
-  return undefined;
 }
 
 function pickEntries(stream: PDFStream, keys: string[]): PDFRawStream {

@@ -38,7 +38,7 @@ export interface DisplayColorSpace {
   iccProfile: PDFStream | undefined;
 }
 
-export interface ImageDescription extends Size {
+interface ImageDescription extends Size {
   /** The size that keeps all detail of both the image and its mask. */
   fullSize: Size;
   bitsPerComponent: number;

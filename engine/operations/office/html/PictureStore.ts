@@ -1,5 +1,6 @@
 import { fitSize } from '../../../../src/core/geometry/shapes';
 import { MAX_DECODED_IMAGE_PIXELS } from '../../../../src/core/limits';
+import { loadImageElement } from '../../../image/loadImageElement';
 import { createCanvasContext } from '../../../runtime/canvas';
 import type { ImageCodec } from '../../../runtime/ImageCodec';
 import type { OfficePackage } from '../package/OfficePackage';
@@ -33,16 +34,6 @@ function getImageType(partPath: string, bytes: Uint8Array): string {
   return bytes[0] === 0xff && bytes[1] === 0xd8 ? JPEG_TYPE : 'image/png';
 }
 
-/** Reads the image's header without decoding its pixels. */
-function loadImage(url: string): Promise<HTMLImageElement> {
-  return new Promise((resolve, reject) => {
-    const image = new Image();
-    image.addEventListener('load', () => resolve(image));
-    image.addEventListener('error', () => reject(new Error(`cannot load image ${url}`)));
-    image.src = url;
-  });
-}
-
 /** Gives each picture of a package one `blob:` URL that the WebView can draw. */
 export class PictureStore {
   private readonly officePackage: OfficePackage;
@@ -74,7 +65,7 @@ export class PictureStore {
     if (url === getOmissionUrl('picture')) {
       return url;
     }
-    const { width, height } = await loadImage(url);
+    const { width, height } = await loadImageElement(url);
     const size = `width="${width * scale}" height="${height * scale}"`;
     const svg = `<svg xmlns="http://www.w3.org/2000/svg">
       <pattern id="tile" patternUnits="userSpaceOnUse" ${size}><image ${size} href="${await readDataUrl(url)}"/></pattern>
@@ -92,7 +83,7 @@ export class PictureStore {
     const blob = METAFILE_PATTERN.test(picturePath)
       ? await convertMetafile(bytes)
       : new Blob([bytes], { type: getImageType(picturePath, bytes) });
-    const image = await loadImage(this.createUrl(blob));
+    const image = await loadImageElement(this.createUrl(blob));
     if (blob.type === SVG_TYPE) {
       return image.src;
     }
