@@ -19,6 +19,16 @@ import type { DocumentContext } from './simplify/StoryContext';
 
 type Margins = Record<'top' | 'right' | 'bottom' | 'left' | 'header' | 'footer', number>;
 
+export interface LineNumbering {
+  /** Only the multiples of this are printed. */
+  interval: number;
+  /** The number before that of the first line. */
+  start: number;
+  /** "newPage", "newSection" or "continuous". */
+  restart: string;
+  distancePx: number;
+}
+
 /** Lengths are in pixels. */
 export interface Section {
   /** Holds the section's blocks once they are rendered. */
@@ -32,6 +42,7 @@ export interface Section {
   /** Rendered stories by keys such as "header/first" and "footer/default". */
   headersAndFooters: Map<string, HTMLElement>;
   pageBorder: PageBorder | undefined;
+  lineNumbering: LineNumbering | undefined;
   hasTitlePage: boolean;
   isRightToLeft: boolean;
   verticalAlignment: string | undefined;
@@ -52,6 +63,19 @@ function readMargins(attributes: Attributes = {}): Margins {
     left: readMargin('left', PX_PER_INCH) + readMargin('gutter', 0),
     header: readMargin('header', PX_PER_INCH / 2),
     footer: readMargin('footer', PX_PER_INCH / 2),
+  };
+}
+
+function readLineNumbering(attributes: Attributes = {}): LineNumbering | undefined {
+  const interval = parseNumber(attributes.countBy);
+  if (!interval) {
+    return undefined;
+  }
+  return {
+    interval,
+    start: parseNumber(attributes.start) ?? 0,
+    restart: attributes.restart ?? 'newPage',
+    distancePx: parseLengthPx(attributes.distance) || PX_PER_INCH / 4,
   };
 }
 
@@ -108,6 +132,7 @@ function readSection(
     pgSz = {},
     pgMar,
     type = {},
+    lnNumType,
     titlePg,
     bidi,
     vAlign = {},
@@ -132,6 +157,7 @@ function readSection(
     startType: type.val ?? 'nextPage',
     headersAndFooters: queueHeadersAndFooters(element, previous, context),
     pageBorder: readPageBorder(getChild(element, 'pgBorders'), margins),
+    lineNumbering: readLineNumbering(lnNumType),
     hasTitlePage: isEnabled(titlePg),
     isRightToLeft: isEnabled(bidi),
     verticalAlignment: vAlign.val,

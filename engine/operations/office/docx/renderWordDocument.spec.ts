@@ -8,6 +8,10 @@ import {
   createWordPart,
 } from '../../../../test/fixtures/office/createDocx';
 import {
+  createOfficePackage,
+  createPartXml,
+} from '../../../../test/fixtures/office/createOfficePackage';
+import {
   CACHED_SERIES,
   CHART_GRAPHIC,
   createChartPart,
@@ -19,6 +23,14 @@ import { getPixel } from '../../../../test/readers/images';
 import { renderWithPdfjs } from '../../../../test/readers/pdfjs';
 
 const PICTURE_GRAPHIC = `<a:graphic><a:graphicData><pic:pic><pic:blipFill>${PICTURE_FILL}</pic:blipFill><pic:spPr/></pic:pic></a:graphicData></a:graphic>`;
+
+const HIDDEN_RUN = '<w:r><w:rPr><w:vanish/></w:rPr><w:t>hidden</w:t></w:r>';
+const WHITE = [255, 255, 255, 255];
+
+/** Returns a paragraph with one full block character of 100 points. */
+function createBlockGlyph(runProperties: string) {
+  return `<w:p><w:r><w:rPr><w:sz w:val="200"/>${runProperties}</w:rPr><w:t>█</w:t></w:r></w:p>`;
+}
 
 function createInlineDrawing(graphic: string) {
   return `<w:p><w:r><w:drawing><wp:inline><wp:extent ${EXTENT}/>${graphic}</wp:inline></w:drawing></w:r></w:p>`;
@@ -74,16 +86,60 @@ test('maps a bullet in the Symbol font to Unicode', async ({ convertFile }) => {
   expect(pageTexts).toEqual(['• Milk']);
 });
 
-test('prints tracked insertions and content controls, and no deleted or hidden text', async ({
-  convertFile,
-}) => {
-  const body = `<w:p>
-    <w:ins>${createRun('inserted ')}</w:ins>
-    <w:del><w:r><w:delText>deleted</w:delText></w:r></w:del>
-    <w:r><w:rPr><w:vanish/></w:rPr><w:t>hidden</w:t></w:r>
-    <w:sdt><w:sdtContent>${createRun('filled')}</w:sdtContent></w:sdt></w:p>`;
+test('prints tracked changes as accepted', async ({ convertFile }) => {
+  const body = `<w:p><w:ins>${createRun('inserted')}</w:ins><w:del><w:r><w:delText>deleted</w:delText></w:r></w:del></w:p>`;
 
-  expect((await convertFile(createDocx(body))).pageTexts).toEqual(['inserted filled']);
+  expect((await convertFile(createDocx(body))).pageTexts).toEqual(['inserted']);
+});
+
+test('prints the text of a content control', async ({ convertFile }) => {
+  const body = `<w:p><w:sdt><w:sdtContent>${createRun('filled')}</w:sdtContent></w:sdt></w:p>`;
+
+  expect((await convertFile(createDocx(body))).pageTexts).toEqual(['filled']);
+});
+
+test('leaves out hidden text', async ({ convertFile }) => {
+  const body = `<w:p>${createRun('shown')}${HIDDEN_RUN}</w:p>`;
+
+  expect((await convertFile(createDocx(body))).pageTexts).toEqual(['shown']);
+});
+
+test('leaves out the number of a hidden list item', async ({ convertFile }) => {
+  const numbering = createNumberingPart('<w:lvl w:ilvl="0"><w:lvlText w:val="%1."/></w:lvl>');
+  const body = `<w:p><w:pPr><w:numPr><w:numId w:val="1"/></w:numPr><w:rPr><w:vanish/></w:rPr></w:pPr>${HIDDEN_RUN}</w:p>`;
+
+  expect((await convertFile(createDocx(body, { numbering }))).pageTexts).toEqual(['']);
+});
+
+test('draws text of automatic colour in white on dark shading', async ({ convertFile }) => {
+  const { pdf } = await convertFile(createDocx(createBlockGlyph('<w:shd w:fill="000080"/>')));
+
+  expect(getPixel(await renderWithPdfjs(pdf), 100, 120)).toEqual(WHITE);
+});
+
+test('draws text of automatic colour in white on a dark page', async ({ convertFile }) => {
+  const content = createPartXml(
+    'w:document',
+    `<w:background w:color="000080"/><w:body>${createBlockGlyph('')}</w:body>`,
+  );
+
+  const { pdf } = await convertFile(
+    createOfficePackage('Dark.docx', { path: 'word/document.xml', content }),
+  );
+
+  expect(getPixel(await renderWithPdfjs(pdf), 100, 120)).toEqual(WHITE);
+});
+
+test('aligns the decimal points of amounts at a decimal tab stop', async ({ convertFile }) => {
+  const lines = ['12.5', '12.375'].map(
+    (amount) =>
+      `<w:p><w:pPr><w:tabs><w:tab w:val="decimal" w:pos="5760"/></w:tabs></w:pPr><w:r><w:tab/></w:r>${createRun(amount)}</w:p>`,
+  );
+
+  const { pdf } = await convertFile(createDocx(lines.join('')));
+
+  expect((await findTextBox(pdf, '12.5')).left).toBeCloseTo(349.5, 0);
+  expect((await findTextBox(pdf, '12.375')).left).toBeCloseTo(349.5, 0);
 });
 
 test('ends text at a right-aligned tab stop', async ({ convertFile }) => {

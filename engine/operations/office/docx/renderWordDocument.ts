@@ -14,6 +14,7 @@ import type { RenderContext } from '../RenderContext';
 import { alignTabs } from './layout/alignTabs';
 import { positionAnchoredObjects } from './layout/anchoredObjects';
 import { fillPageFields } from './layout/fillPageFields';
+import { LineNumberer } from './layout/LineNumberer';
 import type { LayoutSettings } from './layout/Page';
 import { Paginator } from './layout/Paginator';
 import { readSections, type Section } from './readSections';
@@ -21,6 +22,7 @@ import { flattenMarkup } from './simplify/flattenMarkup';
 import { Notes } from './simplify/Notes';
 import { Numbering } from './simplify/Numbering';
 import { parseLengthPx } from './simplify/properties';
+import { getShadingColor } from './simplify/shading';
 import { SimplifiedDocument } from './simplify/SimplifiedDocument';
 import type { DocumentContext } from './simplify/StoryContext';
 import { StyleSheet } from './simplify/StyleSheet';
@@ -52,6 +54,7 @@ function createDocumentContext(settings: OptionalElement, context: RenderContext
     },
     simplifiedDocument: new SimplifiedDocument(),
     isTableTextAligned: (getNumber(compatibilityMode, 'val') ?? 0) < WORD_2013_COMPATIBILITY_MODE,
+    decimalSymbol: getString(getChild(settings, 'decimalSymbol'), 'val') ?? '.',
     storyQueue: [],
     drawingQueue: [],
   };
@@ -91,13 +94,15 @@ export async function renderWordDocument(root: Element, context: RenderContext):
     defaultTabPx:
       parseLengthPx(getString(getChild(settings, 'defaultTabStop'), 'val')) || PX_PER_INCH / 2,
     hasEvenPageHeaders: isToggleEnabled(getChild(settings, 'evenAndOddHeaders')),
-    pageColor: `#${getString(getChild(root, 'background'), 'color') ?? 'FFFFFF'}`,
+    pageColor:
+      getShadingColor({ fill: getString(getChild(root, 'background'), 'color') }) ?? 'FFFFFF',
   };
   const pages = new Paginator(sections, layoutSettings).paginate((fraction, pageCount) => {
     pageWriter.assertPageCountWithinLimit(pageCount);
     context.reportProgress(fraction * PAGINATION_PROGRESS_SHARE);
   });
   fillPageFields(pages);
+  const lineNumberer = new LineNumberer();
   for (const [pageIndex, page] of pages.entries()) {
     layoutRoot.append(page.element);
     const fieldParagraphs = findElements(page.element, '.paragraph').filter((paragraph) =>
@@ -106,6 +111,7 @@ export async function renderWordDocument(root: Element, context: RenderContext):
     alignTabs(fieldParagraphs, layoutSettings.defaultTabPx);
     findElements(page.element, '.text-box').forEach(fitText);
     positionAnchoredObjects(page);
+    lineNumberer.numberLines(page);
     await pageWriter.writePage(page.element, page.section.pageSize);
     context.reportProgress(
       PAGINATION_PROGRESS_SHARE +

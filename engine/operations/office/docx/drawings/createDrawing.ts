@@ -14,6 +14,7 @@ import {
   serializeXml,
   type OptionalElement,
 } from '../../package/xml';
+import { getAutomaticTextColor } from '../simplify/shading';
 import type { StoryContext } from '../simplify/StoryContext';
 import { setAnchor, type Anchor, type AxisPosition } from './Anchor';
 import { createDrawingBox, createTextBox } from './drawingBox';
@@ -60,10 +61,11 @@ function getTextBoxStyle(shape: Element): Style {
   );
   const direction = getString(body, 'vert') ?? 'horz';
   const hasLightText = getString(getChild(shape, 'style', 'fontRef', 'schemeClr'), 'val') === 'lt1';
+  const fill = getString(getChild(shape, 'spPr', 'solidFill', 'srgbClr'), 'val') ?? 'FFFFFF';
   return {
     padding: insets.join(' '),
     justifyContent: TEXT_ANCHORS[getString(body, 'anchor') ?? ''] ?? 'flex-start',
-    color: hasLightText ? 'white' : 'black',
+    color: hasLightText ? 'white' : getAutomaticTextColor(fill),
     minWidth:
       getString(body, 'wrap') === 'none' && !shape.querySelector('tbl') ? 'max-content' : '',
     writingMode: direction === 'horz' ? '' : 'vertical-rl',

@@ -8,6 +8,7 @@ import {
   toSizeStyle,
 } from '../../html/elements';
 import { getTextWidth, type Section } from '../readSections';
+import { getAutomaticTextColor } from '../simplify/shading';
 import { alignTabs } from './alignTabs';
 import { wrapTextAroundObjects } from './anchoredObjects';
 import { FootnoteArea } from './FootnoteArea';
@@ -19,6 +20,7 @@ export interface LayoutSettings {
   footnotes: HTMLElement[];
   defaultTabPx: number;
   hasEvenPageHeaders: boolean;
+  /** RRGGBB. */
   pageColor: string;
 }
 
@@ -37,6 +39,8 @@ export class Page {
   readonly section: Section;
   readonly pageNumber: number;
   readonly element: HTMLElement;
+  /** Continuous section breaks put several sections on a page. */
+  readonly sectionParts: { section: Section; element: HTMLElement }[] = [];
   private readonly settings: LayoutSettings;
   private readonly body: HTMLElement;
   private readonly content = createElement('div');
@@ -57,7 +61,8 @@ export class Page {
       ...toSizeStyle(pageSize),
       position: 'relative',
       contain: 'strict',
-      backgroundColor: settings.pageColor,
+      backgroundColor: `#${settings.pageColor}`,
+      color: getAutomaticTextColor(settings.pageColor),
     });
     this.element.style.setProperty(
       '--page-margin',
@@ -106,7 +111,8 @@ export class Page {
       width: toPx(getTextWidth(section)),
       marginLeft: toPx(section.margins.left - this.section.margins.left),
     };
-    this.content.append(createElement('div', rowStyle, columns));
+    const element = this.content.appendChild(createElement('div', rowStyle, columns));
+    this.sectionParts.push({ section, element });
     return columns;
   }
 

@@ -78,6 +78,19 @@ function findStop(
   );
 }
 
+/** Returns the width of the text after `tab`, up to `endSymbol` if the text has it. */
+function measureFollowingText({ followingItems }: Tab, endSymbol: string | undefined): number {
+  let width = 0;
+  for (const item of followingItems) {
+    const endOffset = endSymbol && item instanceof Text ? item.data.lastIndexOf(endSymbol) : -1;
+    if (endOffset !== -1) {
+      return width + sumBy(getItemRects(item, 0, endOffset), (rect) => rect.width);
+    }
+    width += sumBy(getItemRects(item), (rect) => rect.width);
+  }
+  return width;
+}
+
 function measureTab(tab: Tab, defaultTabPx: number): { tabStyle: Style; paragraphStyle: Style } {
   const { element, paragraph } = tab;
   const paragraphRect = paragraph.getBoundingClientRect();
@@ -92,14 +105,8 @@ function measureTab(tab: Tab, defaultTabPx: number): { tabStyle: Style; paragrap
   const stop = findStop(tab, startPx, indentPx, lineEndPx, defaultTabPx);
 
   const share = SHARES_BEFORE_STOP[stop.alignment];
-  const leadingPx = share
-    ? share *
-        sumBy(
-          tab.followingItems.flatMap((item) => getItemRects(item)),
-          (rect) => rect.width,
-        ) +
-      TOLERANCE_PX
-    : 0;
+  const endSymbol = stop.alignment === 'decimal' ? element.dataset.decimalSymbol : undefined;
+  const leadingPx = share ? share * measureFollowingText(tab, endSymbol) + TOLERANCE_PX : 0;
   const leaderStyle = LEADER_STYLES[stop.leader];
   // Word lets a line run to a right-aligned stop that is beyond the paragraph's end.
   const overhangPx = share === 1 ? stop.positionPx - lineEndPx : 0;

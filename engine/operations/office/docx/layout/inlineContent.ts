@@ -3,7 +3,16 @@ import { ANCHORED_SELECTOR } from '../drawings/Anchor';
 /** A text node, or an element that a line cannot break inside. */
 export type InlineItem = Text | Element;
 
+interface Line {
+  top: number;
+  bottom: number;
+  firstItem: InlineItem;
+}
+
 const UNBREAKABLE_SELECTOR = '.drawing, [data-tab], [data-field], [data-footnote], math, ruby, br';
+
+// The document updates every live range on each change, so measurements share one.
+const textRange = document.createRange();
 
 /** Returns what a paragraph lays out in its lines, in order. Floating objects are left out. */
 export function getInlineItems(parent: Element): InlineItem[] {
@@ -32,8 +41,24 @@ export function getItemRects(item: InlineItem, startOffset = 0, endOffset?: numb
   return [...textRange.getClientRects()];
 }
 
-// The document updates every live range on each change, so measurements share one.
-const textRange = document.createRange();
+export function getMiddle(rect: DOMRect): number {
+  return (rect.top + rect.bottom) / 2;
+}
+
+export function measureLines(paragraph: HTMLElement): Line[] {
+  const lines: Line[] = [];
+  for (const item of getInlineItems(paragraph)) {
+    for (const rect of getItemRects(item)) {
+      const line = lines.at(-1);
+      if (line && getMiddle(rect) <= line.bottom) {
+        line.bottom = Math.max(line.bottom, rect.bottom);
+      } else {
+        lines.push({ top: rect.top, bottom: rect.bottom, firstItem: item });
+      }
+    }
+  }
+  return lines;
+}
 
 /** Moves everything in `paragraph` from a position on into a new paragraph, and returns that. */
 export function extractParagraphTail(

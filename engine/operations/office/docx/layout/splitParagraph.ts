@@ -1,37 +1,13 @@
 import { applyStyle } from '../../html/elements';
 import {
   extractParagraphTail,
-  getInlineItems,
   getItemRects,
+  getMiddle,
+  measureLines,
   type InlineItem,
 } from './inlineContent';
 
-interface Line {
-  top: number;
-  bottom: number;
-  firstItem: InlineItem;
-}
-
 const MIN_LINES_WITH_WIDOW_CONTROL = 2;
-
-function getMiddle(rect: DOMRect): number {
-  return (rect.top + rect.bottom) / 2;
-}
-
-function measureLines(paragraph: HTMLElement): Line[] {
-  const lines: Line[] = [];
-  for (const item of getInlineItems(paragraph)) {
-    for (const rect of getItemRects(item)) {
-      const line = lines.at(-1);
-      if (line && getMiddle(rect) <= line.bottom) {
-        line.bottom = Math.max(line.bottom, rect.bottom);
-      } else {
-        lines.push({ top: rect.top, bottom: rect.bottom, firstItem: item });
-      }
-    }
-  }
-  return lines;
-}
 
 /** Returns the offset of the first character of `item` that is below `y`. */
 function findOffsetBelow(item: InlineItem, y: number): number {

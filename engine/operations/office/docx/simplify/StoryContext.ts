@@ -29,6 +29,8 @@ export interface DocumentContext extends RenderContext {
   simplifiedDocument: SimplifiedDocument;
   /** Word 2010 and earlier align a table's text with the margin, later versions its border. */
   isTableTextAligned: boolean;
+  /** What a decimal tab stop aligns. */
+  decimalSymbol: string;
   /** Stories that are still to be simplified. */
   storyQueue: Story[];
   /** Asynchronous work that fills the elements of pictures and shapes. */

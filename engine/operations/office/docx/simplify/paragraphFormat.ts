@@ -111,6 +111,7 @@ export function getParagraphAttributes(properties: Properties): ElementPatch['at
     'data-keep-with-next': isEnabled(properties.keepNext),
     'data-keep-together': isEnabled(properties.keepLines),
     'data-allow-widows': !isEnabled(properties.widowControl ?? {}),
+    'data-unnumbered': isEnabled(properties.suppressLineNumbers),
     'data-break-before': isEnabled(properties.pageBreakBefore),
   };
 }

@@ -9,7 +9,7 @@ import {
   writeProperty,
   type Properties,
 } from './properties';
-import { getShadingColor } from './shading';
+import { getAutomaticTextColor, getShadingColor } from './shading';
 import type { StoryContext } from './StoryContext';
 
 export interface Font {
@@ -65,15 +65,16 @@ export function writeRunProperties(
   const font = getFont(properties, context.theme);
   const scriptOffset = SCRIPT_OFFSETS[properties.vertAlign?.val ?? ''];
   const sizePt = font.sizePt * (scriptOffset ? SCRIPT_SIZE_RATIO : 1);
+  const fill = getShadingColor(properties.shd);
   const declarations = [
     `font:${toCssFont({ ...font, sizePt }, text)}`,
     'font-variant-ligatures:inherit',
     `font-kerning:${parseNumber(properties.kern?.val) ? 'normal' : 'none'}`,
     `letter-spacing:${parseLengthPx(properties.spacing?.val) ?? 0}px`,
     scriptOffset ? `position:relative;top:${scriptOffset}` : '',
+    fill ? `color:${getAutomaticTextColor(fill)}` : '',
   ];
   const styleId = context.simplifiedDocument.addRunStyle(declarations.join(';'));
-  const fill = getShadingColor(properties.shd);
   const renderedProperties = {
     ...properties,
     ...(isEnabled(properties.rtl) && { b: properties.bCs, i: properties.iCs }),

@@ -98,8 +98,13 @@ export function getTableStyle(
 ): Style {
   const outdentPx = isTextAligned ? (parseLengthPx(table['tblCellMar/left']?.w) ?? 0) : 0;
   const alignment = table.tblpPr?.tblpXSpec ?? table.jc?.val ?? '';
+  const indent = toPx((parseLengthPx(table.tblInd?.w) ?? 0) - outdentPx);
   // A table may reach into the margins, but not past the edge of the paper.
-  const width = `min(${getWidth(table, columnWidths, outdentPx)}, 100% + var(--page-margin) * ${alignment === 'center' ? 2 : 1} - ${toPx(alignment === 'center' ? 0 : getIndentPx(table) - outdentPx)})`;
+  const maxWidth =
+    alignment === 'center'
+      ? '100% + 2 * var(--page-margin)'
+      : `100% + var(--page-margin) - ${indent}`;
+  const width = `min(${getWidth(table, columnWidths, outdentPx)}, ${maxWidth})`;
   const marginsByAlignment: Partial<Record<string, string>> = {
     center: `calc((100% - ${width}) / 2)`,
     right: 'auto',
@@ -109,10 +114,6 @@ export function getTableStyle(
     width,
     direction: isEnabled(table.bidiVisual) ? 'rtl' : 'ltr',
     ...(isEnabled(table.bidiVisual) && { marginLeft: 'auto' }),
-    marginInlineStart: marginsByAlignment[alignment] ?? toPx(getIndentPx(table) - outdentPx),
+    marginInlineStart: marginsByAlignment[alignment] ?? indent,
   };
-}
-
-function getIndentPx(table: Properties): number {
-  return parseLengthPx(table.tblInd?.w) ?? 0;
 }

@@ -177,10 +177,11 @@ export function writeParagraph(
     attributes: getParagraphAttributes(properties),
   });
 
-  let content = label ? writeListLabel(label, markProperties, context) : '';
-  for (const element of getChildren(paragraph)) {
-    content += writeInline(element, inherited, context);
-  }
+  const runs = getChildren(paragraph)
+    .map((element) => writeInline(element, inherited, context))
+    .join('');
+  const isHidden = runs === '' && isEnabled(markProperties.vanish);
+  const content = label && !isHidden ? writeListLabel(label, markProperties, context) + runs : runs;
   // The break gives an empty paragraph, or an empty last line, its height.
   const mark = isEnabled(markProperties.vanish) || properties.sectPr ? '' : '<w:r><w:br/></w:r>';
   const borderMarkup = BORDER_SIDES.map((side) => writeBorder(side, borders[side])).join('');

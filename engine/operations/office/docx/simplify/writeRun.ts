@@ -83,7 +83,7 @@ function writeBreak(lineBreak: Element, context: StoryContext): string {
 }
 
 function writeContent(element: Element, fontName: string, context: StoryContext): string {
-  const { simplifiedDocument } = context;
+  const { simplifiedDocument, decimalSymbol } = context;
   switch (element.localName) {
     case 't':
       return writeText(decodeSymbols(element.textContent, fontName));
@@ -91,7 +91,7 @@ function writeContent(element: Element, fontName: string, context: StoryContext)
       return writeSymbol(element);
     case 'tab':
     case 'ptab':
-      return writeMarker({ tab: getString(element, 'alignment') ?? '' }, context);
+      return writeMarker({ tab: getString(element, 'alignment') ?? '', decimalSymbol }, context);
     case 'br':
       return writeBreak(element, context);
     case 'footnoteReference':

@@ -1,4 +1,4 @@
-import { clamp, omitBy, range } from 'es-toolkit';
+import { clamp, maxBy, omitBy, range, sum } from 'es-toolkit';
 
 import { toPx, type Style } from '../../html/elements';
 import { getChild, getChildren, getString, parseNumber } from '../../package/xml';
@@ -80,7 +80,7 @@ function readColumnWidths(table: Element, rows: Row[]): number[] {
     (column) => parseLengthPx(getString(column, 'w')) ?? 0,
   );
   const isGridNominal = gridWidths.every((width) => width <= MAX_NOMINAL_COLUMN_WIDTH_PX);
-  const columnCount = cells.reduce((count, cell) => Math.max(count, cell.columnEnd), 1);
+  const columnCount = maxBy(cells, (cell) => cell.columnEnd)?.columnEnd ?? 1;
   return range(columnCount).map((columnIndex) => {
     if (!isGridNominal && gridWidths.at(columnIndex)) {
       return gridWidths[columnIndex];
@@ -212,7 +212,7 @@ export function writeTable(
 
 /** Percentages let the columns follow a table whose width is relative or capped. */
 function writeGrid(columnWidths: number[]): string {
-  const totalWidth = columnWidths.reduce((total, width) => total + width, 0);
+  const totalWidth = sum(columnWidths);
   const columns = columnWidths.map((width) => {
     const length = columnWidths.includes(0)
       ? toPx(width)
