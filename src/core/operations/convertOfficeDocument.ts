@@ -2,7 +2,15 @@ import { z } from 'zod';
 
 import { defineOperation } from '../engine/defineOperation';
 
-export const omissionKindSchema = z.enum(['picture', 'chart', 'diagram', 'object']);
+/** A chart with a `chartDetail` omission and cells with a `formatting` one are drawn in part. */
+export const omissionKindSchema = z.enum([
+  'picture',
+  'chart',
+  'diagram',
+  'object',
+  'chartDetail',
+  'formatting',
+]);
 
 const omissionSchema = z.object({ kind: omissionKindSchema, pageIndex: z.int() });
 
@@ -27,6 +35,8 @@ export const convertOfficeDocument = defineOperation({
       chart: 'Chart not converted',
       diagram: 'Diagram not converted',
       object: 'Object not converted',
+      chartDetail: 'Chart details not converted',
+      formatting: 'Conditional format not applied',
     }),
   }),
   resultSchema: z.object({

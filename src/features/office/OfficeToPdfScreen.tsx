@@ -36,6 +36,8 @@ export function OfficeToPdfScreen({ sharedFile }: OfficeToPdfScreenProps): React
     chart: t('chart'),
     diagram: t('diagram'),
     object: t('object'),
+    chartDetail: t('chartDetail'),
+    formatting: t('formatting'),
   };
   return (
     <ToolScreen

@@ -13,6 +13,8 @@ export const useOfficeMessages = defineMessages('office', {
     chart: 'Chart not converted',
     diagram: 'Diagram not converted',
     object: 'Object not converted',
+    chartDetail: 'Chart details not converted',
+    formatting: 'Conditional format not applied',
   },
   es: {
     chooseFile: 'Elegir un archivo',
@@ -25,5 +27,7 @@ export const useOfficeMessages = defineMessages('office', {
     chart: 'Gráfico no convertido',
     diagram: 'Diagrama no convertido',
     object: 'Objeto no convertido',
+    chartDetail: 'Detalles del gráfico no convertidos',
+    formatting: 'Formato condicional no aplicado',
   },
 });

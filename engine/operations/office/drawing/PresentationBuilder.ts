@@ -16,9 +16,11 @@ import {
   serializeXml,
 } from '../package/xml';
 import type { RenderContext } from '../RenderContext';
+import { insertChartAnnotations, insertChartCaption } from './charts/chartAnnotations';
+import { canDrawChart, hasUndrawnDetails } from './charts/chartSupport';
+import { expandTrendlines } from './charts/expandTrendlines';
+import { normalizeChart, type ReadChartCells } from './charts/normalizeChart';
 import { createTextShape } from './createTextShape';
-import { insertChartAnnotations } from './insertChartAnnotations';
-import { normalizeChart, type ReadChartCells } from './normalizeChart';
 import { normalizeShapes } from './normalizeShapes';
 import {
   createRelationship,
@@ -89,7 +91,7 @@ export class PresentationBuilder {
     for (const frame of getDescendants(root, 'graphicFrame')) {
       const replacementUrl = await this.addGraphic(frame, partPath);
       if (replacementUrl) {
-        this.replaceWithPicture(frame, replacementUrl);
+        frame.replaceWith(this.createPicture(frame, replacementUrl));
       }
     }
 
@@ -136,9 +138,9 @@ export class PresentationBuilder {
       case 'tbl':
         return undefined;
       case 'chart':
-        return omitUnless(this.addChart(content, partPath), 'chart');
+        return omitUnless(this.addChart(frame, content, partPath), 'chart');
       case 'relIds':
-        return omitUnless(await this.addDiagram(content, partPath), 'diagram');
+        return omitUnless(await this.addDiagram(frame, content, partPath), 'diagram');
       default:
         return (
           (await this.findLegacyPreviewUrl(getString(content, 'spid'), partPath)) ??
@@ -147,15 +149,20 @@ export class PresentationBuilder {
     }
   }
 
-  private addChart(reference: Element, partPath: string): boolean {
+  private addChart(frame: Element, reference: Element, partPath: string): boolean {
     const { officePackage } = this.context;
     const chartPath = officePackage.findTargetPath(partPath, getRelationshipId(reference));
     if (!chartPath) {
       return false;
     }
     const chart = officePackage.readXml(chartPath);
-    if (!normalizeChart(chart, this.readChartCells)) {
+    normalizeChart(chart, this.readChartCells);
+    if (!canDrawChart(chart)) {
       return false;
+    }
+    insertChartCaption(frame, expandTrendlines(chart));
+    if (hasUndrawnDetails(chart)) {
+      frame.after(this.createPicture(frame, getOmissionUrl('chartDetail')));
     }
     this.chartsBySlidePath.set(partPath, [...(this.chartsBySlidePath.get(partPath) ?? []), chart]);
     this.files.charts.set(chartPath, serializeXml(chart));
@@ -177,7 +184,7 @@ export class PresentationBuilder {
   }
 
   /** SmartArt is drawn from the shapes that Office 2010 and later save beside its data. */
-  private async addDiagram(reference: Element, partPath: string): Promise<boolean> {
+  private async addDiagram(frame: Element, reference: Element, partPath: string): Promise<boolean> {
     const { officePackage } = this.context;
     const dataPath = officePackage.findTargetPath(partPath, getRelationshipId(reference, 'dm'));
     const data = dataPath ? officePackage.readXml(dataPath) : undefined;
@@ -188,7 +195,6 @@ export class PresentationBuilder {
     const drawing = drawingPath ? officePackage.readXml(drawingPath) : undefined;
     if (!drawingPath || !drawing?.querySelector('sp')) {
       // The diagram's text is still listed inside its frame.
-      const frame = reference.closest('graphicFrame') ?? reference;
       const lines = getDescendants(data, 'pt > t > p').map(({ textContent }) => textContent);
       const list = createTextShape(
         lines.filter(Boolean).map((line) => `• ${line}`),
@@ -216,15 +222,16 @@ export class PresentationBuilder {
     return shape?.pictureId && pictureStore.getUrl(shape.partPath, shape.pictureId);
   }
 
-  private replaceWithPicture(frame: Element, url: string): void {
+  /** Returns a picture with the position and size of `frame`. */
+  private createPicture(frame: Element, url: string): Element {
     const transform = getChildren(getChild(frame, 'xfrm')).map(serializeXml).join('');
     const picture = createXmlElement(
       `<pic><blipFill><stretch/></blipFill><spPr><xfrm>${transform}</xfrm></spPr></pic>`,
     );
     const blip = createXmlElement('<blip/>');
     picture.firstElementChild?.prepend(blip);
-    frame.replaceWith(picture);
     this.linkPicture(blip, url);
+    return picture;
   }
 
   private async linkPictures(root: Element, partPath: string): Promise<void> {

@@ -1,13 +1,15 @@
 import { renderSlide, type PresentationData, type SlideData } from '@aiden0z/pptx-renderer';
 import type { EChartsType } from 'echarts/core';
 
-import { cloneElement, createStretchedPicture, findElements } from '../html/elements';
+import { cloneElement, findElements } from '../html/elements';
 import { fitText } from '../html/fitText';
 import { toFontFamily } from '../html/fonts';
-import { getOmissionUrl } from '../html/omissions';
-import { configureCharts } from './configureCharts';
-import { fitChartText } from './fitChartText';
-import { formatChartValues } from './formatChartValues';
+import { createOmission } from '../html/omissions';
+import { configureCharts } from './charts/configureCharts';
+import { applyLineDashes, correctLegendColors } from './charts/correctSeriesStyles';
+import { fitChartText } from './charts/fitChartText';
+import { fitPlotArea } from './charts/fitPlotArea';
+import { formatChartValues } from './charts/formatChartValues';
 import type { PresentationBuilder } from './PresentationBuilder';
 
 // These selectors depend on the DOM of the pinned version of @aiden0z/pptx-renderer.
@@ -21,7 +23,10 @@ function refineCharts(charts: EChartsType[], chartXmls: Element[]): void {
     // The lists differ where a chart failed or the slide's master has one.
     if (charts.length === chartXmls.length) {
       formatChartValues(chart, chartXmls[index]);
+      applyLineDashes(chart, chartXmls[index]);
+      fitPlotArea(chart, chartXmls[index]);
     }
+    correctLegendColors(chart);
     fitChartText(chart);
   }
 }
@@ -59,9 +64,7 @@ function markFailedNodes(slide: HTMLElement): void {
   for (const element of findElements(slide, 'div')) {
     const isFailedChart = element.firstChild?.nodeValue === FAILED_CHART_TEXT;
     if (isFailedChart || element.matches(FAILED_NODE_SELECTOR)) {
-      element.replaceChildren(
-        createStretchedPicture(getOmissionUrl(isFailedChart ? 'chart' : 'object')),
-      );
+      element.replaceChildren(createOmission(isFailedChart ? 'chart' : 'object'));
     }
   }
 }

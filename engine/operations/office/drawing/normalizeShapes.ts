@@ -5,6 +5,7 @@ import {
   getChild,
   getChildren,
   getDescendants,
+  getNumber,
   getString,
   resolveAlternateContent,
 } from '../package/xml';
@@ -16,6 +17,36 @@ const UNPRINTED_SELECTOR =
 // With this element on a slide, the renderer ignores the colour mapping of the slide's layout.
 const INHERITED_COLOR_MAP_SELECTOR = 'sld > clrMapOvr > masterClrMapping';
 const PRIVATE_USE_PATTERN = /[\uF020-\uF0FF]/g;
+const SHADOW_OUTLINE =
+  '<ln w="9525"><solidFill><srgbClr val="000000"><alpha val="20000"/></srgbClr></solidFill></ln>';
+
+/** Without its shadow, a shape in the colour of its background would vanish. */
+function outlineShadowedShapes(root: Element): void {
+  for (const shadow of getDescendants(root, 'sp > spPr > effectLst > outerShdw')) {
+    const properties = shadow.closest('spPr');
+    const line = getChild(properties, 'ln');
+    const hasOutline = line ? !getChild(line, 'noFill') : getChild(shadow.closest('sp'), 'style');
+    if (getChild(properties, 'solidFill') && !hasOutline) {
+      line?.remove();
+      properties?.append(createXmlElement(SHADOW_OUTLINE));
+    }
+  }
+}
+
+/** Office repeats a list's `startAt` on each item, and the renderer starts again at each one. */
+function removeRepeatedListStarts(textBody: Element): void {
+  const listKeysByLevel: string[] = [];
+  for (const paragraph of getChildren(textBody, 'p').filter(({ textContent }) => textContent)) {
+    const level = getNumber(getChild(paragraph, 'pPr'), 'lvl') ?? 0;
+    const numbering = getChild(paragraph, 'pPr', 'buAutoNum');
+    const listKey = `${getString(numbering, 'type')} ${getNumber(numbering, 'startAt') ?? 1}`;
+    if (listKeysByLevel[level] === listKey) {
+      numbering?.removeAttribute('startAt');
+    }
+    listKeysByLevel.splice(level + 1);
+    listKeysByLevel[level] = listKey;
+  }
+}
 
 function decodeSymbolText(root: Element): void {
   for (const bullet of getDescendants(root, 'buChar')) {
@@ -61,6 +92,7 @@ export function normalizeShapes(root: Element): void {
       choice.querySelector('graphicFrame') !== null &&
       !choice.parentElement?.querySelector('Fallback pic'),
   );
+  outlineShadowedShapes(root);
   for (const element of getDescendants(root, UNPRINTED_SELECTOR)) {
     element.remove();
   }
@@ -80,6 +112,7 @@ export function normalizeShapes(root: Element): void {
     frame.append(...getChildren(ink, 'xfrm'));
     ink.replaceWith(frame);
   }
+  getDescendants(root, 'txBody').forEach(removeRepeatedListStarts);
   unwrapObjectPreviews(root);
   decodeSymbolText(root);
 }

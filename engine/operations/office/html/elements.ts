@@ -16,6 +16,17 @@ export function createElement<TagName extends keyof HTMLElementTagNameMap>(
   return element;
 }
 
+export function createSvgElement(
+  tagName: keyof SVGElementTagNameMap,
+  attributes: Record<string, string> = {},
+): SVGElement {
+  const element = document.createElementNS('http://www.w3.org/2000/svg', tagName);
+  for (const [name, value] of Object.entries(attributes)) {
+    element.setAttribute(name, value);
+  }
+  return element;
+}
+
 /** Returns a picture that fills its positioned parent. */
 export function createStretchedPicture(url: string): HTMLImageElement {
   const picture = createElement('img', {

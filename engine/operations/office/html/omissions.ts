@@ -6,26 +6,44 @@ import {
   omissionKindSchema,
   type OmissionKind,
 } from '../../../../src/core/operations/convertOfficeDocument';
-import { createElement, type Style } from './elements';
+import { createElement, createStretchedPicture, type Style } from './elements';
 import { findPictures } from './findPictures';
 
 const URL_PREFIX = 'data:,omitted-';
+export const OMISSION_BORDER = '1px dashed #6b7280';
 const FRAME_STYLE: Style = {
   position: 'absolute',
   inset: '0',
   display: 'flex',
-
+  alignItems: 'center',
   justifyContent: 'center',
-  border: '1px dashed #6b7280',
+  border: OMISSION_BORDER,
   background: '#f9fafb',
   color: '#4b5563',
   font: '11px/1.2 Arial, sans-serif',
   textAlign: 'center',
   whiteSpace: 'normal',
 };
+const STYLES_BY_KIND: Partial<Record<OmissionKind, Style>> = {
+  // The text of a diagram takes the middle of its frame.
+  diagram: { alignItems: 'flex-end' },
+  // The rest of the chart shows through, so the label keeps to a corner.
+  chartDetail: {
+    alignItems: 'flex-end',
+    justifyContent: 'flex-start',
+    padding: '2px',
+    background: 'none',
+    fontSize: '8px',
+  },
+};
 
 export function getOmissionUrl(kind: OmissionKind): string {
   return URL_PREFIX + kind;
+}
+
+/** Returns the element that becomes a frame around its positioned parent. */
+export function createOmission(kind: OmissionKind): HTMLElement {
+  return createStretchedPicture(getOmissionUrl(kind));
 }
 
 /** Replaces the page's omitted objects by labelled frames, and returns their kinds. */
@@ -36,9 +54,9 @@ export function frameOmissions(
   const kinds: OmissionKind[] = [];
   for (const { element, url } of findPictures(page, URL_PREFIX)) {
     const kind = omissionKindSchema.parse(url.slice(URL_PREFIX.length));
-    const frame = createElement('span', FRAME_STYLE, [labels[kind]]);
-    // The text of a diagram takes the middle of its frame.
-    frame.style.alignItems = kind === 'diagram' ? 'flex-end' : 'center';
+    const frame = createElement('span', { ...FRAME_STYLE, ...STYLES_BY_KIND[kind] }, [
+      labels[kind],
+    ]);
     if (element.matches('img')) {
       element.replaceWith(frame);
     } else if (element.matches('image')) {

@@ -1,11 +1,18 @@
 import { format, formatColor } from 'numfmt';
 
-// ECMA-376, 18.8.30. The currency formats 5 to 8, 42 and 44 are always stated in the file.
+import { normalizeLocaleCodes, registerDeviceLocale } from './formatLocales';
+
+// ECMA-376, 18.8.30. Excel states the currency formats 5 to 8, 42 and 44 in the file. Libraries
+// that leave them out define them in dollars.
 const BUILT_IN_FORMATS: Partial<Record<number, string>> = {
   1: '0',
   2: '0.00',
   3: '#,##0',
   4: '#,##0.00',
+  5: '$#,##0_);($#,##0)',
+  6: '$#,##0_);[Red]($#,##0)',
+  7: '$#,##0.00_);($#,##0.00)',
+  8: '$#,##0.00_);[Red]($#,##0.00)',
   9: '0%',
   10: '0.00%',
   11: '0.00E+00',
@@ -25,7 +32,9 @@ const BUILT_IN_FORMATS: Partial<Record<number, string>> = {
   39: '#,##0.00_);(#,##0.00)',
   40: '#,##0.00_);[Red](#,##0.00)',
   41: '#,##0_);(#,##0);"-"_)',
+  42: '$#,##0_);$(#,##0);$"-"_)',
   43: '#,##0.00_);(#,##0.00);"-"??_)',
+  44: '$#,##0.00_);$(#,##0.00);$"-"??_)',
   45: 'mm:ss',
   46: '[h]:mm:ss',
   47: 'mm:ss.0',
@@ -61,9 +70,14 @@ export function formatValue(
   formatCode: string,
   epoch1904: boolean,
 ): { text: string; color?: string } {
+  const locale = registerDeviceLocale();
+  const plainText = format('General', value, { locale });
+  if (formatCode === 'General') {
+    return { text: plainText };
+  }
   // A value that its format cannot show is printed plainly, where Excel would print "####".
-  const plainText = format('General', value);
-  const text = format(formatCode, value, {
+  const text = format(normalizeLocaleCodes(formatCode), value, {
+    locale,
     epoch1904,
     throws: false,
     invalid: plainText,

@@ -80,6 +80,26 @@ test('shrinks overflowing text to no less than half its size', async ({ convertF
   expect((await findTextBox(pdf, 'word')).fontSize).toBeCloseTo(10, 0);
 });
 
+test('counts up from the start of a numbered list', async ({ convertFile }) => {
+  const item =
+    '<a:p><a:pPr><a:buAutoNum type="arabicPeriod" startAt="3"/></a:pPr><a:r><a:t>Item</a:t></a:r></a:p>';
+  const shapes = `<p:sp><p:spPr><a:xfrm>${POSITION}</a:xfrm></p:spPr><p:txBody><a:bodyPr/>${item.repeat(3)}</p:txBody></p:sp>`;
+
+  const { pageTexts } = await convertFile(createPptx([{ shapes }]));
+
+  expect(pageTexts[0].match(/\d\./g)).toEqual(['3.', '4.', '5.']);
+});
+
+test('outlines a shape that only its shadow sets apart', async ({ convertFile }) => {
+  const shapes = `<p:sp><p:spPr><a:xfrm>${POSITION}</a:xfrm><a:prstGeom prst="rect"/>
+    <a:solidFill><a:srgbClr val="FFFFFF"/></a:solidFill><a:effectLst><a:outerShdw/></a:effectLst></p:spPr></p:sp>`;
+
+  const { pdf } = await convertFile(createPptx([{ shapes }]));
+
+  const [redAtRightEdge] = getPixel(await renderWithPdfjs(pdf), 287, 100);
+  expect(redAtRightEdge).toBeLessThan(250);
+});
+
 test('frames and reports an embedded object without a preview', async ({ convertFile }) => {
   const object = createFrame('<a:graphic><a:graphicData><p:oleObj/></a:graphicData></a:graphic>');
 

@@ -1,12 +1,19 @@
+import type { Rect } from '../../../../src/core/geometry/shapes';
+import type { Style } from '../html/elements';
 import type { Axis } from './Axis';
-import type { CellRange } from './cellRanges';
+import { containsCell, type CellPosition, type CellRange } from './cellRanges';
+import type { FormulaValue } from './formulas/formulaValues';
 import type { CellFormat } from './styles/readStyles';
-import type { TextRun } from './Workbook';
 
-export interface Cell {
-  rowIndex: number;
-  columnIndex: number;
+export interface TextRun {
+  text: string;
+  style?: Style;
+}
+
+export interface Cell extends CellPosition {
   format: CellFormat;
+  /** What a formula reads from the cell. */
+  storedValue: FormulaValue;
   /** The formatted text. */
   text: string;
   /** Set for numbers and dates. */
@@ -27,6 +34,7 @@ export interface Sheet {
   /** Cells by row index, then by column index. */
   cellsByRow: Map<number, Map<number, Cell>>;
   lastRowIndex: number;
+  lastColumnIndex: number;
   rows: Axis;
   columns: Axis;
   merges: CellRange[];
@@ -34,6 +42,19 @@ export interface Sheet {
 
 export function getCell(sheet: Sheet, rowIndex: number, columnIndex: number): Cell | undefined {
   return sheet.cellsByRow.get(rowIndex)?.get(columnIndex);
+}
+
+export function findMerge(sheet: Sheet, position: CellPosition): CellRange | undefined {
+  return sheet.merges.find((merge) => containsCell(merge, position));
+}
+
+export function getRangeRect({ rows, columns }: Sheet, range: CellRange): Rect {
+  return {
+    x: columns.getOffset(range.firstColumn),
+    y: rows.getOffset(range.firstRow),
+    width: columns.getExtent(range.firstColumn, range.lastColumn),
+    height: rows.getExtent(range.firstRow, range.lastRow),
+  };
 }
 
 /** Returns the cells that the file stores in `range`. */

@@ -1,22 +1,10 @@
-import type { Style } from '../html/elements';
 import type { StyleClasses } from '../html/StyleClasses';
 import type { Theme } from '../package/readTheme';
 import type { OptionalElement } from '../package/xml';
 import type { RenderContext } from '../RenderContext';
-import type { CellRange } from './cellRanges';
+import type { Sheet, TextRun } from './Sheet';
 import type { Palette } from './styles/Palette';
-import type { CellStyle, WorkbookStyles } from './styles/readStyles';
-
-export interface TextRun {
-  text: string;
-  style?: Style;
-}
-
-/** Formatting that a table or conditional format gives to the cells in `ranges`. */
-export interface StyleLayer {
-  ranges: CellRange[];
-  getStyles: (rowIndex: number, columnIndex: number) => CellStyle[];
-}
+import type { WorkbookStyles } from './styles/readStyles';
 
 export interface Workbook extends RenderContext, WorkbookStyles {
   root: Element;
@@ -27,4 +15,6 @@ export interface Workbook extends RenderContext, WorkbookStyles {
   sharedStrings: TextRun[][];
   /** Whether day 0 is 1 January 1904, as in workbooks from older Macs. */
   usesEpoch1904: boolean;
+  /** Reads the sheet when it is first asked for. */
+  findSheet: (name: string) => Sheet | undefined;
 }

@@ -6,6 +6,11 @@ export interface CellRange {
   lastColumn: number;
 }
 
+export interface CellPosition {
+  rowIndex: number;
+  columnIndex: number;
+}
+
 export const MAX_ROW_INDEX = 1_048_575;
 export const MAX_COLUMN_INDEX = 16_383;
 
@@ -50,7 +55,7 @@ export function parseQualifiedRanges(formula: string): { sheetName: string; rang
   );
 }
 
-export function containsCell(range: CellRange, rowIndex: number, columnIndex: number): boolean {
+export function containsCell(range: CellRange, { rowIndex, columnIndex }: CellPosition): boolean {
   return (
     rowIndex >= range.firstRow &&
     rowIndex <= range.lastRow &&
@@ -66,6 +71,17 @@ export function doRangesOverlap(first: CellRange, second: CellRange): boolean {
     first.firstColumn <= second.lastColumn &&
     second.firstColumn <= first.lastColumn
   );
+}
+
+export function uniteRanges(ranges: CellRange[]): CellRange {
+  const union = { firstRow: Infinity, firstColumn: Infinity, lastRow: -1, lastColumn: -1 };
+  for (const range of ranges) {
+    union.firstRow = Math.min(union.firstRow, range.firstRow);
+    union.firstColumn = Math.min(union.firstColumn, range.firstColumn);
+    union.lastRow = Math.max(union.lastRow, range.lastRow);
+    union.lastColumn = Math.max(union.lastColumn, range.lastColumn);
+  }
+  return union;
 }
 
 export function toCellRange(rowIndex: number, columnIndex: number): CellRange {

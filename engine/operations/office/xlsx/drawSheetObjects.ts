@@ -1,9 +1,9 @@
 import { chunk, clamp, escape } from 'es-toolkit';
 
 import type { Point, Rect } from '../../../../src/core/geometry/shapes';
+import type { ReadChartCells } from '../drawing/charts/normalizeChart';
 import { createTextShape } from '../drawing/createTextShape';
 import { drawShape } from '../drawing/drawShape';
-import type { ReadChartCells } from '../drawing/normalizeChart';
 import { RELATIONSHIPS_NAMESPACE } from '../drawing/relationships';
 import { EMU_PER_PX } from '../package/units';
 import { readVmlShapes, readVmlStyle, type VmlShape } from '../package/vml';
@@ -18,12 +18,13 @@ import {
 } from '../package/xml';
 import type { Axis } from './Axis';
 import { MAX_COLUMN_INDEX, MAX_ROW_INDEX, type CellRange } from './cellRanges';
+import { readSeriesCells } from './readSeriesCells';
 import type { Sheet } from './Sheet';
 import type { Workbook } from './Workbook';
 
 /** A drawn picture, chart or shape. */
 export interface SheetObject {
-  element: HTMLElement;
+  element: Element;
   rect: Rect;
   /** The cells that it covers. */
   range: CellRange;
@@ -128,11 +129,8 @@ function findLegacyShapes(sheet: Sheet, { officePackage }: Workbook): AnchoredSh
   });
 }
 
-export async function drawSheetObjects(
-  sheet: Sheet,
-  workbook: Workbook,
-  readChartCells: ReadChartCells,
-): Promise<SheetObject[]> {
+export async function drawSheetObjects(sheet: Sheet, workbook: Workbook): Promise<SheetObject[]> {
+  const readChartCells: ReadChartCells = (formula) => readSeriesCells(formula, workbook);
   const { rows, columns } = sheet;
   const objects = [];
   for (const { anchor, shape, partPath } of [

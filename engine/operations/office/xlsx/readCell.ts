@@ -10,10 +10,11 @@ import {
   parseNumber,
   type OptionalElement,
 } from '../package/xml';
-import type { Cell } from './Sheet';
+import type { FormulaValue } from './formulas/formulaValues';
+import type { Cell, TextRun } from './Sheet';
 import type { Palette } from './styles/Palette';
 import { readFontStyle } from './styles/readStyles';
-import type { TextRun, Workbook } from './Workbook';
+import type { Workbook } from './Workbook';
 
 // Excel's limits on what a cell holds, and on what it shows in one line.
 const MAX_TEXT_LENGTH = 32_767;
@@ -63,6 +64,17 @@ function readContent(element: Element, workbook: Workbook): number | TextRun[] {
   }
 }
 
+function toStoredValue(cellType: string | undefined, text: string): FormulaValue {
+  if (cellType === 'b') {
+    return text === 'TRUE';
+  }
+  if (cellType === 'e') {
+    return NaN;
+  }
+  // A formula that returns "" does not leave its cell blank.
+  return text === '' && cellType !== 'str' ? undefined : text;
+}
+
 /** Reads a cell with the value that was saved for it: formulas are not recalculated. */
 export function readCell(
   element: Element,
@@ -79,6 +91,7 @@ export function readCell(
       columnIndex,
       format,
       value: content,
+      storedValue: content,
       ...formatValue(content, format.numberFormat, usesEpoch1904),
     };
   }
@@ -93,6 +106,7 @@ export function readCell(
     columnIndex,
     format,
     value: undefined,
+    storedValue: toStoredValue(getString(element, 't'), plainText),
     text,
     // Such a cell holds an error for older versions, and the index of its real value.
     isPicture: getString(element, 't') === 'e' && element.hasAttribute('vm'),

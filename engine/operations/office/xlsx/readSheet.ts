@@ -82,8 +82,7 @@ function readRowCells(row: Element, rowIndex: number, workbook: Workbook): Map<n
     columnIndex = parseRange(getString(element, 'r'))?.firstColumn ?? columnIndex + 1;
     const cell = readCell(element, rowIndex, columnIndex, workbook);
     if (
-      cell.text ||
-      cell.value !== undefined ||
+      cell.storedValue !== undefined ||
       cell.format.box ||
       cell.format.horizontalAlignment === 'centerContinuous'
     ) {
@@ -93,16 +92,27 @@ function readRowCells(row: Element, rowIndex: number, workbook: Workbook): Map<n
   return cells;
 }
 
+function hideZeros({ cellsByRow }: Sheet): void {
+  for (const cells of cellsByRow.values()) {
+    for (const cell of cells.values()) {
+      cell.text = cell.value === 0 ? '' : cell.text;
+    }
+  }
+}
+
 export function readSheet(name: string, partPath: string, workbook: Workbook): Sheet {
   const cellsByRow = new Map<number, Map<number, Cell>>();
   const heightsPtByRow = new Map<number, number>();
   const automaticRowIndexes: number[] = [];
   let rowIndex = -1;
   let lastRowIndex = 0;
+  let lastColumnIndex = 0;
   const root = readLargePart(workbook.officePackage, partPath, 'row', (row) => {
     rowIndex = parseRange(getString(row, 'r'))?.firstRow ?? rowIndex + 1;
     lastRowIndex = Math.max(lastRowIndex, rowIndex);
-    cellsByRow.set(rowIndex, readRowCells(row, rowIndex, workbook));
+    const cells = readRowCells(row, rowIndex, workbook);
+    cellsByRow.set(rowIndex, cells);
+    lastColumnIndex = Math.max(lastColumnIndex, ...cells.keys());
     const heightPt = getBoolean(row, 'hidden') ? 0 : getNumber(row, 'ht');
     if (heightPt !== undefined) {
       heightsPtByRow.set(rowIndex, heightPt);
@@ -128,10 +138,14 @@ export function readSheet(name: string, partPath: string, workbook: Workbook): S
     root,
     cellsByRow,
     lastRowIndex,
+    lastColumnIndex,
     rows,
     merges,
     columns: readColumns(root, workbook),
   };
+  if (getBoolean(getChild(root, 'sheetViews', 'sheetView'), 'showZeros') === false) {
+    hideZeros(sheet);
+  }
   fitRowHeights(sheet, automaticRowIndexes);
   return sheet;
 }

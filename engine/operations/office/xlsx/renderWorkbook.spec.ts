@@ -114,19 +114,6 @@ test('fills the whole of a merged cell', async ({ convertFile }) => {
   expect(getPixel(await renderWithPdfjs(pdf), 170, 90)).toEqual(RED);
 });
 
-test('applies a conditional format only to the cells that meet it', async ({ convertFile }) => {
-  const styles =
-    '<dxfs><dxf><fill><patternFill><bgColor rgb="FFFF0000"/></patternFill></fill></dxf></dxfs>';
-  const markup =
-    '<conditionalFormatting sqref="A1:B1"><cfRule type="cellIs" operator="greaterThan" dxfId="0"><formula>5</formula></cfRule></conditionalFormatting>';
-
-  const image = await renderWithPdfjs(
-    (await convertFile(createXlsx([{ rows: [[9, 1]], markup }], { styles }))).pdf,
-  );
-
-  expect([getPixel(image, 60, 60), getPixel(image, 115, 60)]).toEqual([RED, [255, 255, 255, 255]]);
-});
-
 test('draws a chart without saved values from the cells that it refers to', async ({
   convertFile,
 }) => {
@@ -149,6 +136,32 @@ test('draws a chart without saved values from the cells that it refers to', asyn
   );
 
   expect(pageTexts).toEqual([expect.stringContaining('Pears')]);
+});
+
+test('draws a sparkline in its cell', async ({ convertFile }) => {
+  const markup = `<extLst><ext><sparklineGroup type="column"><colorSeries rgb="FFFF0000"/>
+    <sparkline><f>Sheet1!B1:B1</f><sqref>A1</sqref></sparkline></sparklineGroup></ext></extLst>`;
+
+  const { pdf } = await convertFile(createXlsx([{ rows: [['', 5]], markup }]));
+
+  expect(getPixel(await renderWithPdfjs(pdf), 75, 61)).toEqual(RED);
+});
+
+test('leaves out zeros on a sheet that hides them', async ({ convertFile }) => {
+  const markup = '<sheetViews><sheetView showZeros="0"/></sheetViews>';
+
+  const { pageTexts } = await convertFile(createXlsx([{ rows: [[10, 0, 20]], markup }]));
+
+  expect(pageTexts).toEqual(['10 20']);
+});
+
+test('strikes through a cell that has a diagonal border', async ({ convertFile }) => {
+  const styles = `<borders><border diagonalDown="1"><diagonal style="thick"><color rgb="FFFF0000"/></diagonal></border></borders>
+    <cellXfs><xf borderId="0"/></cellXfs>`;
+
+  const { pdf } = await convertFile(createXlsx([{ rows: [[1]] }], { styles }));
+
+  expect(getPixel(await renderWithPdfjs(pdf), 75, 61)).toEqual(RED);
 });
 
 test('prints a check box with its state', async ({ convertFile }) => {

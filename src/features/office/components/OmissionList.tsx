@@ -2,6 +2,7 @@ import { uniq } from 'es-toolkit';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Shapes from 'lucide-react-native/icons/shapes';
+import Table from 'lucide-react-native/icons/table';
 import Workflow from 'lucide-react-native/icons/workflow';
 import type { ReactElement } from 'react';
 
@@ -18,7 +19,14 @@ interface OmissionListProps {
   omissions: Omission[];
 }
 
-const ICONS_BY_KIND = { picture: ImageOff, chart: ChartColumn, diagram: Workflow, object: Shapes };
+const ICONS_BY_KIND = {
+  picture: ImageOff,
+  chart: ChartColumn,
+  diagram: Workflow,
+  object: Shapes,
+  chartDetail: ChartColumn,
+  formatting: Table,
+};
 
 /** Lists the pages with objects that were not drawn. A row opens the first of its pages. */
 export function OmissionList({ documentId, omissions }: OmissionListProps): ReactElement {

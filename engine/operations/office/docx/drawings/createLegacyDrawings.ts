@@ -8,7 +8,7 @@ import {
   toRectStyle,
   type Style,
 } from '../../html/elements';
-import { getOmissionUrl } from '../../html/omissions';
+import { createOmission } from '../../html/omissions';
 import { parseVmlLength, readVmlStyle } from '../../package/vml';
 import {
   getBoolean,
@@ -121,7 +121,7 @@ function createShapeElements(shape: Element, rect: Rect, context: StoryContext):
     element.style.backgroundColor =
       getBoolean(shape, 'filled') === false ? '' : readColor(shape, 'fillcolor', 'white');
   } else {
-    element.append(createStretchedPicture(getOmissionUrl('object')));
+    element.append(createOmission('object'));
   }
   if (!textContent) {
     return [element];

@@ -1,12 +1,6 @@
 import type { Rect, Size } from '../../../../../src/core/geometry/shapes';
-import {
-  createElement,
-  createStretchedPicture,
-  toRectStyle,
-  toSizeStyle,
-  type Style,
-} from '../../html/elements';
-import { getOmissionUrl } from '../../html/omissions';
+import { createElement, toRectStyle, toSizeStyle, type Style } from '../../html/elements';
+import { createOmission } from '../../html/omissions';
 import { getChildren } from '../../package/xml';
 import type { StoryContext } from '../simplify/StoryContext';
 
@@ -19,7 +13,7 @@ export function createDrawingBox(size: Size): HTMLElement {
 
 export function createOmittedObject(size: Size): HTMLElement {
   const box = createDrawingBox(size);
-  box.append(createStretchedPicture(getOmissionUrl('object')));
+  box.append(createOmission('object'));
   return box;
 }
 

@@ -1,28 +1,22 @@
 import type { Rect, Size } from '../../../../../src/core/geometry/shapes';
-import { applyStyle, toSizeStyle, type Style } from '../../html/elements';
+import { applyStyle, createSvgElement, toSizeStyle } from '../../html/elements';
+import type { BoxStyle } from '../styles/readStyles';
 
-const SVG_NAMESPACE = 'http://www.w3.org/2000/svg';
 const DASH_ARRAYS: Partial<Record<string, string>> = { dotted: '1 1', dashed: '4 2' };
 
-function createPath(attributes: Record<string, string>): SVGPathElement {
-  const path = document.createElementNS(SVG_NAMESPACE, 'path');
-  for (const [name, value] of Object.entries(attributes)) {
-    path.setAttribute(name, value);
-  }
-  return path;
-}
-
 /** `border` is a CSS value such as "1px solid black". */
-function createBorderPaths(border: string, pathData: string): SVGPathElement[] {
+function createBorderPaths(border: string, pathData: string): SVGElement[] {
   const [width, lineStyle, ...colorParts] = border.split(' ');
   const dashArray = DASH_ARRAYS[lineStyle];
-  const path = createPath({
+  const path = createSvgElement('path', {
     d: pathData,
     stroke: colorParts.join(' '),
     'stroke-width': width,
     ...(dashArray ? { 'stroke-dasharray': dashArray } : { 'stroke-linecap': 'square' }),
   });
-  return lineStyle === 'double' ? [path, createPath({ d: pathData, stroke: 'white' })] : [path];
+  return lineStyle === 'double'
+    ? [path, createSvgElement('path', { d: pathData, stroke: 'white' })]
+    : [path];
 }
 
 /** Collects fills and borders into one SVG path per style: far less to print than one box per cell. */
@@ -31,7 +25,7 @@ export class BoxPainter {
   private readonly pathDataByBorder = new Map<string, string>();
 
   /** `style.background` must be a colour. */
-  addBox(rect: Rect, style: Style): void {
+  addBox(rect: Rect, style: BoxStyle): void {
     const [left, top, right, bottom] = [
       rect.x,
       rect.y,
@@ -52,10 +46,12 @@ export class BoxPainter {
     append(this.pathDataByBorder, style.borderBottom, `M${left} ${bottom}H${right}`);
     append(this.pathDataByBorder, style.borderInlineStart, `M${left} ${top}V${bottom}`);
     append(this.pathDataByBorder, style.borderInlineEnd, `M${right} ${top}V${bottom}`);
+    append(this.pathDataByBorder, style.diagonalDown, `M${left} ${top}L${right} ${bottom}`);
+    append(this.pathDataByBorder, style.diagonalUp, `M${left} ${bottom}L${right} ${top}`);
   }
 
-  createSvg(size: Size, isRightToLeft: boolean): SVGSVGElement {
-    const svg = document.createElementNS(SVG_NAMESPACE, 'svg');
+  createSvg(size: Size, isRightToLeft: boolean): SVGElement {
+    const svg = createSvgElement('svg');
     applyStyle(svg, {
       ...toSizeStyle(size),
       position: 'absolute',
@@ -64,7 +60,7 @@ export class BoxPainter {
       transform: isRightToLeft ? 'scaleX(-1)' : '',
     });
     for (const [fill, pathData] of this.pathDataByFill) {
-      svg.append(createPath({ d: pathData, fill }));
+      svg.append(createSvgElement('path', { d: pathData, fill }));
     }
     for (const [border, pathData] of this.pathDataByBorder) {
       svg.append(...createBorderPaths(border, pathData));

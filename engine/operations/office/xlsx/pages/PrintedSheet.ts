@@ -1,7 +1,8 @@
 import type { StyleClasses } from '../../html/StyleClasses';
+import type { ConditionalRule } from '../conditional/readConditionalRules';
 import type { SheetObject } from '../drawSheetObjects';
 import type { Sheet } from '../Sheet';
-import type { StyleLayer } from '../Workbook';
+import type { Table } from '../styles/readTables';
 import type { PageSetup } from './readPageSetup';
 
 /** A sheet with everything that is printed on it. */
@@ -10,8 +11,9 @@ export interface PrintedSheet extends Sheet {
   objects: SheetObject[];
   /** By position, such as "LH" (left header) or "CFFIRST" (centre footer of the first page). */
   headerPictures: Map<string, HTMLElement>;
-  tableLayers: StyleLayer[];
-  conditionalLayers: StyleLayer[];
+  tables: Table[];
+  conditionalRules: ConditionalRule[];
+  usesEpoch1904: boolean;
   isRightToLeft: boolean;
   /** Shared by the workbook's sheets. */
   styleClasses: StyleClasses;

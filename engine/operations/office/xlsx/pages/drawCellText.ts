@@ -1,12 +1,7 @@
 import type { Rect } from '../../../../../src/core/geometry/shapes';
-import {
-  createElement,
-  createStretchedPicture,
-  toPx,
-  toSizeStyle,
-  type Style,
-} from '../../html/elements';
-import { getOmissionUrl } from '../../html/omissions';
+import { createElement, toPx, type Style } from '../../html/elements';
+import { createOmission } from '../../html/omissions';
+import { isErrorValue } from '../formulas/formulaValues';
 import {
   CELL_PADDING_PX,
   getInnerWidth,
@@ -17,6 +12,7 @@ import {
 } from '../measureText';
 import type { Cell } from '../Sheet';
 import type { PrintedSheet } from './PrintedSheet';
+import { toSheetRectStyle } from './sheetRects';
 
 export const CELL_CSS = `
 .cells>div{position:absolute;box-sizing:border-box}
@@ -39,18 +35,17 @@ const WRAPPED_TEXT_SCALES = [1, 0.9, 0.8, MIN_TEXT_SCALE];
 const WRAPPED_HEIGHT_TOLERANCE = 1.15;
 const ORIGIN_PERCENTAGES = { start: 0, center: 50, end: 100 };
 
-/** `rect.x` runs from the first column, which is on the right in a right-to-left sheet. */
-export function toSheetRectStyle(rect: Rect): Style {
-  return { insetInlineStart: toPx(rect.x), top: toPx(rect.y), ...toSizeStyle(rect) };
-}
-
 /** Returns where the text sits, relative to the sheet's direction. */
 export function getTextAlignment(
-  { text, value, format, columnIndex }: Cell,
+  { text, value, storedValue, format, columnIndex }: Cell,
   sheet: PrintedSheet,
 ): Alignment {
   const { horizontalAlignment } = format;
-  if (['center', 'centerContinuous', 'distributed'].includes(horizontalAlignment)) {
+  const isLogicalOrError = typeof storedValue === 'boolean' || isErrorValue(storedValue);
+  if (
+    ['center', 'centerContinuous', 'distributed'].includes(horizontalAlignment) ||
+    (horizontalAlignment === 'general' && isLogicalOrError)
+  ) {
     return 'center';
   }
   const isGeneralText = horizontalAlignment === 'general' && value === undefined;
@@ -112,9 +107,7 @@ export function drawCellText(
   sheet: PrintedSheet,
 ): HTMLElement {
   if (cell.isPicture) {
-    return createElement('div', toSheetRectStyle(rect), [
-      createStretchedPicture(getOmissionUrl('picture')),
-    ]);
+    return createElement('div', toSheetRectStyle(rect), [createOmission('picture')]);
   }
   const { format } = cell;
   const isWrapped = format.isWrapped && cell.value === undefined;

@@ -1,8 +1,10 @@
 import { compact, sumBy } from 'es-toolkit';
 
 import { applyStyle, createElement, toPx, toRectStyle } from '../../html/elements';
+import { createOmission } from '../../html/omissions';
 import { getBoolean, getChild } from '../../package/xml';
 import type { Axis } from '../Axis';
+import { INCOMPLETE_CLASS_NAME } from './drawCellBoxes';
 import { drawCells } from './drawCells';
 import { drawHeaderOrFooter } from './drawHeaderOrFooter';
 import { toRange, type PagePlan } from './planPages';
@@ -17,6 +19,13 @@ interface PagePosition {
 }
 
 const HEADER_FONT_SIZE = '10pt';
+// Inside the frame of the cells that it refers to, the label would cover their values.
+const OMISSION_LABEL_STYLE = {
+  position: 'absolute',
+  top: 'calc(100% + 4px)',
+  width: '200px',
+  height: '16px',
+};
 
 function getTotalExtent(axis: Axis, intervals: Interval[]): number {
   return sumBy(intervals, ({ first, last }) => axis.getExtent(first, last));
@@ -52,7 +61,11 @@ function drawGrid(sheet: PrintedSheet, plan: PagePlan): HTMLElement {
     transformOrigin: '0 0',
     direction: isRightToLeft ? 'rtl' : 'ltr',
   };
-  return createElement('div', style, strips);
+  const grid = createElement('div', style, strips);
+  if (grid.querySelector(`.${INCOMPLETE_CLASS_NAME}`)) {
+    grid.append(createElement('div', OMISSION_LABEL_STYLE, [createOmission('formatting')]));
+  }
+  return grid;
 }
 
 function drawMarginText(

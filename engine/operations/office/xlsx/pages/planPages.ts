@@ -4,11 +4,12 @@ import {
   MAX_COLUMN_INDEX,
   MAX_ROW_INDEX,
   toCellRange,
+  uniteRanges,
   type CellRange,
 } from '../cellRanges';
-import type { SheetObject } from '../drawSheetObjects';
 import { measureTextWidth } from '../measureText';
 import { getCell, getCellsInRange, type Cell, type Sheet } from '../Sheet';
+import type { PrintedSheet } from './PrintedSheet';
 import type { PageSetup } from './readPageSetup';
 import { splitIntoBands, type Band, type Interval } from './splitIntoBands';
 
@@ -81,31 +82,24 @@ function getLastTextColumn(
 }
 
 /** Returns the range from A1 to the last thing that prints, or undefined for an empty sheet. */
-function findUsedRange(sheet: Sheet, objects: SheetObject[]): CellRange | undefined {
+function findUsedRange(sheet: PrintedSheet): CellRange | undefined {
   const cells = getCellsInRange(sheet, WHOLE_SHEET).filter(
     ({ rowIndex, columnIndex }) =>
       sheet.rows.getSize(rowIndex) * sheet.columns.getSize(columnIndex) > 0,
   );
-  const used = { firstRow: 0, firstColumn: 0, lastRow: -1, lastColumn: -1 };
-  const include = ({ lastRow, lastColumn }: CellRange): void => {
-    used.lastRow = Math.max(used.lastRow, lastRow);
-    used.lastColumn = Math.max(used.lastColumn, lastColumn);
-  };
-  for (const cell of cells.filter(({ text }) => text.trim())) {
-    include(toCellRange(cell.rowIndex, getLastTextColumn(cell, sheet)));
-  }
-  objects.map(({ range }) => range).forEach(include);
+  const textRanges = cells
+    .filter(({ text }) => text.trim())
+    .map((cell) => toCellRange(cell.rowIndex, getLastTextColumn(cell, sheet)));
+  const contentRange = uniteRanges([...textRanges, ...sheet.objects.map(({ range }) => range)]);
 
-  const maxRow = used.lastRow + MAX_EMPTY_ROW_COUNT;
-  const maxColumn = used.lastColumn + MAX_EMPTY_COLUMN_COUNT;
+  const maxRow = contentRange.lastRow + MAX_EMPTY_ROW_COUNT;
+  const maxColumn = contentRange.lastColumn + MAX_EMPTY_COLUMN_COUNT;
   const formattedRanges = [
     ...sheet.merges.filter((merge) => getCell(sheet, merge.firstRow, merge.firstColumn)?.text),
     ...cells.filter(hasBorder).map((cell) => toCellRange(cell.rowIndex, cell.columnIndex)),
-  ];
-  formattedRanges
-    .filter((range) => range.lastRow <= maxRow && range.lastColumn <= maxColumn)
-    .forEach(include);
-  return used.lastRow === -1 ? undefined : used;
+  ].filter((range) => range.lastRow <= maxRow && range.lastColumn <= maxColumn);
+  const { lastRow, lastColumn } = uniteRanges([contentRange, ...formattedRanges]);
+  return lastRow === -1 ? undefined : { firstRow: 0, firstColumn: 0, lastRow, lastColumn };
 }
 
 function getPageSize(setup: PageSetup, contentWidth: number): Size {
@@ -143,12 +137,8 @@ function getScale(setup: PageSetup, content: Size, printable: Size): number {
   return Math.max(MIN_FITTED_SCALE, Math.min(scale, pageCountDown * onePageScale));
 }
 
-function planArea(
-  area: CellRange,
-  sheet: Sheet,
-  setup: PageSetup,
-  objects: SheetObject[],
-): PagePlan[] {
+function planArea(area: CellRange, sheet: PrintedSheet): PagePlan[] {
+  const { setup, objects } = sheet;
   const { margins, titleRows, titleColumns, fitToPages } = setup;
   const content = {
     width: sheet.columns.getExtent(area.firstColumn, area.lastColumn),
@@ -200,17 +190,15 @@ function planArea(
     : plans.sort((first, second) => first.columns.body.first - second.columns.body.first);
 }
 
-export function planPages(sheet: Sheet, setup: PageSetup, objects: SheetObject[]): PagePlan[] {
-  const usedRange = findUsedRange(sheet, objects);
+export function planPages(sheet: PrintedSheet): PagePlan[] {
+  const usedRange = findUsedRange(sheet);
   if (!usedRange) {
     return [];
   }
-  const areas = setup.printAreas.map((area) => ({
+  const areas = sheet.setup.printAreas.map((area) => ({
     ...area,
     lastRow: area.lastRow === MAX_ROW_INDEX ? usedRange.lastRow : area.lastRow,
     lastColumn: area.lastColumn === MAX_COLUMN_INDEX ? usedRange.lastColumn : area.lastColumn,
   }));
-  return (areas.length > 0 ? areas : [usedRange]).flatMap((area) =>
-    planArea(area, sheet, setup, objects),
-  );
+  return (areas.length > 0 ? areas : [usedRange]).flatMap((area) => planArea(area, sheet));
 }

@@ -14,14 +14,36 @@ import {
 } from '../../package/xml';
 import { mixColors, type Palette } from './Palette';
 
+export interface BoxStyle extends Style {
+  diagonalUp?: string;
+  diagonalDown?: string;
+}
+
+export interface CellIcon {
+  symbol: string;
+  color: string;
+}
+
+/** The percentages are of the cell's width. */
+export interface DataBar {
+  color: string;
+  fromPercent: number;
+  toPercent: number;
+}
+
 /** Formatting that is layered: a table's, then the cell's own, then conditional formats. */
 export interface CellStyle {
   /** The fill and borders. */
-  box?: Style;
+  box?: BoxStyle;
   text?: Style;
+  icon?: CellIcon;
+  bar?: DataBar;
+  conditionalNumberFormat?: string;
+  /** Whether a conditional format of the cell could not be evaluated. */
+  isIncomplete?: boolean;
 }
 
-export interface CellFormat extends CellStyle {
+export interface CellFormat extends Pick<CellStyle, 'box' | 'text'> {
   fontName: string;
   fontSizePt: number;
   /** The CSS `font` value, for measuring. */
@@ -125,7 +147,7 @@ function readBoxStyle(
   background: string | undefined,
   border: OptionalElement,
   palette: Palette,
-): Style | undefined {
+): BoxStyle | undefined {
   const readSide = (...localNames: string[]): string | undefined => {
     const side = localNames.map((localName) => getChild(border, localName)).find(Boolean);
     const line = BORDER_LINES[getString(side, 'style') ?? ''];
@@ -138,6 +160,8 @@ function readBoxStyle(
       borderBottom: readSide('bottom'),
       borderInlineStart: readSide('left', 'start'),
       borderInlineEnd: readSide('right', 'end'),
+      diagonalUp: getBoolean(border, 'diagonalUp') ? readSide('diagonal') : undefined,
+      diagonalDown: getBoolean(border, 'diagonalDown') ? readSide('diagonal') : undefined,
     },
     isUndefined,
   );
@@ -167,12 +191,14 @@ function readAlignment(
   };
 }
 
-function readDifferentialStyle(format: Element, palette: Palette): CellStyle {
+export function readDifferentialStyle(format: OptionalElement, palette: Palette): CellStyle {
+  const conditionalNumberFormat = getString(getChild(format, 'numFmt'), 'formatCode');
   // A differential format keeps a solid fill's colour in `bgColor`.
   const background =
     palette.readColor(getChild(format, 'fill', 'patternFill', 'bgColor')) ??
     readFill(getChild(format, 'fill'), palette);
   return {
+    ...(conditionalNumberFormat !== undefined && { conditionalNumberFormat }),
     text: readFontStyle(getChild(format, 'font'), palette),
     box: readBoxStyle(background, getChild(format, 'border'), palette),
   };

@@ -1,8 +1,9 @@
 import type { EChartsType } from 'echarts/core';
 import { uniq } from 'es-toolkit';
 
-import { formatValue } from '../package/numberFormats';
-import { getDescendants, getString } from '../package/xml';
+import { formatValue } from '../../package/numberFormats';
+import { getDescendants, getString } from '../../package/xml';
+import { findValueAxisName } from './findValueAxisName';
 
 function createFormatter(formatCode: string): (value: unknown) => string {
   return (value) =>
@@ -23,15 +24,16 @@ export function formatChartValues(chart: EChartsType, chartXml: Element): void {
     series.map((element) => element.querySelector('val formatCode')?.textContent ?? 'General'),
   );
   const hasOneValueAxis = getDescendants(chartXml, 'valAx').length === 1;
+  const axisName = findValueAxisName(chart);
   if (
+    !axisName ||
     dataCodes.length !== 1 ||
     !hasOneValueAxis ||
-    chartXml.querySelector('radarChart, stockChart, [val="percentStacked"]')
+    chartXml.querySelector('stockChart, [val="percentStacked"]')
   ) {
     return;
   }
   const axisCode = getOwnFormatCode(chartXml, 'valAx') ?? dataCodes[0];
-  const axisName = chartXml.querySelector('barDir[val="bar"]') ? 'xAxis' : 'yAxis';
   const labelCodes = series.map((element) => getOwnFormatCode(element, 'dLbls') ?? dataCodes[0]);
   if ([axisCode, ...labelCodes].every((code) => code === 'General')) {
     return;

@@ -1,4 +1,4 @@
-import type { OfficePackage } from '../package/OfficePackage';
+import type { OfficePackage } from '../../package/OfficePackage';
 import {
   getChild,
   getChildren,
@@ -6,10 +6,23 @@ import {
   getRelationshipAttributes,
   getRelationshipId,
   parseNumber,
-} from '../package/xml';
-import { mapFromGroup, readShapeRect, writeShapeRect } from './shapeTransform';
+} from '../../package/xml';
+import { createTextShape } from '../createTextShape';
+import { mapFromGroup, readShapeRect, writeShapeRect } from '../shapeTransform';
 
 const UNIT_SQUARE = { x: 0, y: 0, width: 1, height: 1 };
+// In fractions of the chart's size.
+const CAPTION_RECT = { x: 0.15, y: 0.12, width: 0.6, height: 0.2 };
+const CAPTION_SIZE_PT = 9;
+
+/** Inserts `lines`, if there are any, in front of the upper part of a chart. */
+export function insertChartCaption(frame: Element, lines: string[]): void {
+  if (lines.length > 0) {
+    const caption = createTextShape(lines, CAPTION_SIZE_PT);
+    writeShapeRect(caption, mapFromGroup(CAPTION_RECT, UNIT_SQUARE, readShapeRect(frame)));
+    frame.after(caption);
+  }
+}
 
 /** Inserts the text boxes and arrows that were drawn on each chart as shapes in front of it. */
 export function insertChartAnnotations(

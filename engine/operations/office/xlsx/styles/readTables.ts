@@ -1,7 +1,14 @@
 import { getBoolean, getChild, getChildren, getNumber, getString } from '../../package/xml';
-import { parseRange } from '../cellRanges';
-import type { StyleLayer, Workbook } from '../Workbook';
+import { parseRange, type CellPosition, type CellRange } from '../cellRanges';
+import type { Workbook } from '../Workbook';
 import { getBuiltInTableStyle, type TableStyle } from './builtInTableStyles';
+import type { CellStyle } from './readStyles';
+
+export interface Table {
+  range: CellRange;
+  /** Returns the styles of the table's regions that hold `cell`, weakest first. */
+  getStyles: (cell: CellPosition) => CellStyle[];
+}
 
 function findTableStyle(
   name: string,
@@ -25,8 +32,8 @@ function findTableStyle(
   return style;
 }
 
-/** Returns the formatting that the sheet's tables give to their cells. */
-export function readTableLayers(sheetPath: string, workbook: Workbook): StyleLayer[] {
+/** Returns the sheet's tables that have a style. */
+export function readTables(sheetPath: string, workbook: Workbook): Table[] {
   const { officePackage } = workbook;
   return officePackage.findRelatedPaths(sheetPath, 'table').flatMap((tablePath) => {
     const table = officePackage.readXml(tablePath);
@@ -43,7 +50,7 @@ export function readTableLayers(sheetPath: string, workbook: Workbook): StyleLay
       'showFirstColumn',
       'showLastColumn',
     ].map((name) => getBoolean(options, name));
-    const getStyles: StyleLayer['getStyles'] = (rowIndex, columnIndex) => {
+    const getStyles: Table['getStyles'] = ({ rowIndex, columnIndex }) => {
       const isDataRow = rowIndex >= firstDataRow && rowIndex <= lastDataRow;
       const stripe =
         (rowIndex - firstDataRow) % 2 === 0 ? style.firstRowStripe : style.secondRowStripe;
@@ -56,6 +63,6 @@ export function readTableLayers(sheetPath: string, workbook: Workbook): StyleLay
         rowIndex > lastDataRow && style.totalRow,
       ].flatMap((regionStyle) => regionStyle || []);
     };
-    return [{ ranges: [range], getStyles }];
+    return [{ range, getStyles }];
   });
 }

@@ -1,0 +1,81 @@
+import { expect, test } from '../../../../../test/engine/officeTest';
+import { createPptx } from '../../../../../test/fixtures/office/createPptx';
+import {
+  CACHED_SERIES,
+  CHART_GRAPHIC,
+  createChartPart,
+  EXTENT,
+} from '../../../../../test/fixtures/office/graphics';
+
+const FRAME = `<p:graphicFrame><p:xfrm><a:off x="0" y="0"/><a:ext ${EXTENT}/></p:xfrm>${CHART_GRAPHIC}</p:graphicFrame>`;
+const GREEN_FILL = '<a:solidFill><a:srgbClr val="008800"/></a:solidFill>';
+
+function createChartSlide(series: string, plotName?: string, plotMarkup?: string) {
+  const part = createChartPart(series, plotName, plotMarkup);
+  const content = String(part.content).replace('</c:chart>', '<c:legend/></c:chart>');
+  return createPptx([{ shapes: FRAME, parts: { chart: { ...part, content } } }]);
+}
+
+function writePoints(values: (string | number)[]) {
+  const points = values.map((value, index) => `<c:pt idx="${index}"><c:v>${value}</c:v></c:pt>`);
+  return `<c:ptCount val="${values.length}"/>${points.join('')}`;
+}
+
+function writeNumbers(name: string, values: number[]) {
+  return `<c:${name}><c:numRef><c:numCache>${writePoints(values)}</c:numCache></c:numRef></c:${name}>`;
+}
+
+test('draws a trendline in its own line style', async ({ convertFile }) => {
+  const trendline = `<c:trendline><c:spPr><a:ln>${GREEN_FILL}<a:prstDash val="dash"/></a:ln></c:spPr></c:trendline>`;
+
+  const { html } = await convertFile(createChartSlide(trendline + writeNumbers('val', [1, 3, 2])));
+
+  expect(html).toMatch(/<path [^>]*stroke="#008800"[^>]*stroke-dasharray/);
+});
+
+test('prints the equation of a trendline', async ({ convertFile }) => {
+  const series = `<c:trendline><c:dispEq val="1"/></c:trendline>${writeNumbers('xVal', [10, 20])}${writeNumbers('yVal', [25, 45])}`;
+
+  const { pageTexts } = await convertFile(createChartSlide(series, 'scatterChart'));
+
+  expect(pageTexts[0]).toContain('y = 2x + 5');
+});
+
+test('reports a chart that is drawn without its error bars', async ({ convertFile }) => {
+  const { pageTexts, omissions } = await convertFile(
+    createChartSlide(`<c:errBars/>${CACHED_SERIES}`),
+  );
+
+  expect(pageTexts[0]).toMatch(/Apples.*Chart details not converted/);
+  expect(omissions).toEqual([{ kind: 'chartDetail', pageIndex: 0 }]);
+});
+
+test('labels categories that have two levels', async ({ convertFile }) => {
+  const categories = `<c:cat><c:multiLvlStrRef><c:multiLvlStrCache>
+    <c:lvl>${writePoints(['Q1', 'Q2'])}</c:lvl><c:lvl>${writePoints([2024])}</c:lvl>
+    </c:multiLvlStrCache></c:multiLvlStrRef></c:cat>`;
+
+  const { pageTexts } = await convertFile(
+    createChartSlide(categories + writeNumbers('val', [1, 2])),
+  );
+
+  expect(pageTexts[0]).toContain('2024 Q1 Q2');
+});
+
+test("gives a legend entry its slice's own colour", async ({ convertFile }) => {
+  const slice = `<c:dPt><c:idx val="0"/><c:spPr>${GREEN_FILL}</c:spPr></c:dPt>`;
+
+  const { html } = await convertFile(createChartSlide(slice + CACHED_SERIES, 'pieChart'));
+
+  expect(html).toMatch(/custom-legend.*fill="#008800"/s);
+});
+
+test('extends the axis below zero for a stack of mixed signs', async ({ convertFile }) => {
+  const plotMarkup = `<c:ser>${writeNumbers('val', [-40])}</c:ser><c:grouping val="stacked"/>`;
+
+  const { pageTexts } = await convertFile(
+    createChartSlide(writeNumbers('val', [60]), 'barChart', plotMarkup),
+  );
+
+  expect(pageTexts[0]).toContain('-40');
+});
