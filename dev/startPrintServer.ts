@@ -1,11 +1,9 @@
-import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
+import { createServer, type IncomingMessage, type Server, type ServerResponse } from 'node:http';
 import { json } from 'node:stream/consumers';
 
-import { chromium } from '@playwright/test';
-import { once } from 'es-toolkit';
+import type { Browser } from '@playwright/test';
 import { z } from 'zod';
 
-import { getChromiumLaunchOptions } from '../scripts/chromium';
 import { printWithChromium } from '../scripts/printWithChromium';
 import { getServerPorts } from './ports';
 
@@ -16,15 +14,14 @@ const jobSchema = z.object({
   marginPt: z.number(),
 });
 
-// Playwright's own signal handlers would close the browser and leave this process running.
-const launchBrowser = once(async () =>
-  chromium.launch({ ...getChromiumLaunchOptions(), handleSIGTERM: false, handleSIGHUP: false }),
-);
-
-async function respondWithPdf(request: IncomingMessage, response: ServerResponse): Promise<void> {
+async function respondWithPdf(
+  request: IncomingMessage,
+  response: ServerResponse,
+  getBrowser: () => Promise<Browser>,
+): Promise<void> {
   try {
     const job = jobSchema.parse(await json(request));
-    const pdf = await printWithChromium(await launchBrowser(), job);
+    const pdf = await printWithChromium(await getBrowser(), job);
     response.writeHead(200, { 'Content-Type': 'application/pdf' }).end(pdf);
   } catch (error) {
     response.writeHead(500, { 'Content-Type': 'text/plain' }).end(String(error));
@@ -32,15 +29,15 @@ async function respondWithPdf(request: IncomingMessage, response: ServerResponse
 }
 
 /** Stands in for the phone's HTML printing: answers a posted `HtmlPrintJob` with its PDF. */
-export function startPrintServer(previewPort: number): void {
+export function startPrintServer(previewPort: number, getBrowser: () => Promise<Browser>): Server {
   const previewOrigins = ['localhost', '127.0.0.1'].map((host) => `http://${host}:${previewPort}`);
-  createServer((request, response) => {
+  return createServer((request, response) => {
     const { origin = '' } = request.headers;
     if (!previewOrigins.includes(origin)) {
       response.writeHead(403).end();
       return;
     }
     response.setHeader('Access-Control-Allow-Origin', origin);
-    void respondWithPdf(request, response);
+    void respondWithPdf(request, response, getBrowser);
   }).listen(getServerPorts(previewPort).printer, '127.0.0.1');
 }

@@ -5,22 +5,24 @@
  *   tsx dev/startServers.ts --export   the output of `npm run build:preview`
  */
 import { spawn } from 'node:child_process';
-import { createServer } from 'node:http';
 import path from 'node:path';
 
-import sirv from 'sirv';
+import { chromium } from '@playwright/test';
+import { once } from 'es-toolkit';
 
+import { getChromiumLaunchOptions } from '../scripts/chromium';
 import { PROJECT_DIRECTORY } from '../scripts/paths';
 import { startFakeProvider } from './fakeProvider';
 import { getPreviewPort, getServerPorts } from './ports';
+import { serveExport } from './serveExport';
 import { startPrintServer } from './startPrintServer';
 
 const PREVIEW_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dev/browser');
 
-function serveExport(port: number): void {
-  const handler = sirv(path.join(PREVIEW_DIRECTORY, 'dist'), { single: true, etag: true });
-  createServer(handler).listen(port, '127.0.0.1');
-}
+// Playwright's own signal handlers would close the browser and leave this process running.
+const launchPrinterBrowser = once(async () =>
+  chromium.launch({ ...getChromiumLaunchOptions(), handleSIGTERM: false, handleSIGHUP: false }),
+);
 
 function startMetro(port: number): void {
   const expoArguments = [
@@ -38,7 +40,7 @@ function startMetro(port: number): void {
 }
 
 const previewPort = getPreviewPort();
-startPrintServer(previewPort);
+startPrintServer(previewPort, launchPrinterBrowser);
 void startFakeProvider(getServerPorts(previewPort).fakeProvider).then(({ baseUrl }) =>
   console.log(`Fake AI provider: ${baseUrl}`),
 );

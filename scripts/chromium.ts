@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-import type { LaunchOptions } from '@playwright/test';
+import { chromium, type Browser, type LaunchOptions } from '@playwright/test';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
@@ -16,4 +16,16 @@ export function getChromiumLaunchOptions(): LaunchOptions {
     throw new Error(`None of ${EXECUTABLE_NAMES.join(', ')} is on PATH. Set CHROMIUM_PATH.`);
   }
   return { executablePath };
+}
+
+/** Calls `callback` with a new browser, and closes the browser afterwards. */
+export async function withChromium<Result>(
+  callback: (browser: Browser) => Promise<Result>,
+): Promise<Result> {
+  const browser = await chromium.launch(getChromiumLaunchOptions());
+  try {
+    return await callback(browser);
+  } finally {
+    await browser.close();
+  }
 }

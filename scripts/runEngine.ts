@@ -10,7 +10,6 @@ import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { chromium, type Browser } from '@playwright/test';
 import { z } from 'zod';
 
 import { AppError, toAppError } from '../src/core/AppError';
@@ -18,15 +17,9 @@ import type { Operation } from '../src/core/engine/defineOperation';
 import { toUniqueFileNames } from '../src/core/files/fileNames';
 import { convertOfficeDocument } from '../src/core/operations/convertOfficeDocument';
 import { convertOfficeToPdf } from '../test/engine/convertOfficeToPdf';
-import {
-  createEngineHarness,
-  readTestFile,
-  type EngineHarness,
-  type TestFile,
-} from '../test/engine/EngineHarness';
-import { hostEngineInChromium } from '../test/engine/hostEngineInChromium';
-import { getChromiumLaunchOptions } from './chromium';
-import { importDirectory } from './importDirectory';
+import { readTestFile, type TestFile } from '../test/engine/EngineHarness';
+import { listModules } from './listModules';
+import { withEngine, type EngineSession } from './withEngine';
 
 const requestSchema = z.object({
   operation: z.string(),
@@ -54,9 +47,9 @@ async function parseRequests(): Promise<Request[]> {
   return [requestSchema.parse({ operation, inputFiles, options, outputDirectory: values.output })];
 }
 
-async function findOperation(name: string): Promise<Operation> {
-  const modules = await importDirectory<Partial<Record<string, Operation>>>('src/core/operations');
-  const operation = [...modules.values()].find((module) => name in module)?.[name];
+function findOperation(name: string): Operation {
+  const modules = listModules<Partial<Record<string, Operation>>>('src/core/operations');
+  const operation = modules.get(name)?.()[name];
   if (!operation) {
     throw new AppError('invalidOptions', `src/core/operations exports no operation "${name}"`);
   }
@@ -73,20 +66,16 @@ async function writeOutputFiles(files: TestFile[], outputDirectory: string): Pro
   return filePaths;
 }
 
-async function runRequest(
-  engine: EngineHarness,
-  browser: Browser,
-  request: Request,
-): Promise<object> {
+async function runRequest(session: EngineSession, request: Request): Promise<object> {
   const { password, ...options } = request.options;
-  const operation = await findOperation(request.operation);
+  const operation = findOperation(request.operation);
   const inputFiles = await Promise.all(
     request.inputFiles.map((filePath) => readTestFile(filePath, password)),
   );
   const response =
     operation.name === convertOfficeDocument.name && inputFiles.length > 0
-      ? await convertOfficeToPdf({ engine, browser }, inputFiles[0], options)
-      : await engine.run(operation, inputFiles, options);
+      ? await convertOfficeToPdf(session, inputFiles[0], options)
+      : await session.engine.run(operation, inputFiles, options);
   return {
     durationMs: Math.round(response.durationMs),
     transferMs: Math.round(response.transferMs),
@@ -95,21 +84,16 @@ async function runRequest(
   };
 }
 
-async function runRequests(): Promise<void> {
-  const requests = await parseRequests();
-  const browser = await chromium.launch(getChromiumLaunchOptions());
-  const engine = createEngineHarness((connection) => hostEngineInChromium(browser, connection));
-  for (const request of requests) {
+async function runRequests(session: EngineSession): Promise<void> {
+  for (const request of await parseRequests()) {
     try {
-      console.log(JSON.stringify(await runRequest(engine, browser, request)));
+      console.log(JSON.stringify(await runRequest(session, request)));
     } catch (error) {
       const { code, message } = toAppError(error);
       console.log(JSON.stringify({ error: { code, message } }));
       process.exitCode = 1;
     }
   }
-  await engine.close();
-  await browser.close();
 }
 
-void runRequests();
+void withEngine(runRequests);

@@ -6,7 +6,7 @@
 import { parseArgs } from 'node:util';
 
 import type { CorpusScorer } from './corpus/CorpusScorer';
-import { importDirectory } from './importDirectory';
+import { listModules } from './listModules';
 
 async function scoreCorpus(): Promise<void> {
   const { values, positionals } = parseArgs({
@@ -14,8 +14,8 @@ async function scoreCorpus(): Promise<void> {
     options: { check: { type: 'string' }, file: { type: 'string', default: '' } },
   });
   const [corpusName, directory] = positionals;
-  const scorers = await importDirectory<{ scoreCorpus: CorpusScorer }>('scripts/corpus/scorers');
-  const scorer = scorers.get(corpusName);
+  const scorers = listModules<{ scoreCorpus: CorpusScorer }>('scripts/corpus/scorers');
+  const scorer = scorers.get(corpusName)?.();
   if (!scorer || !directory) {
     throw new Error(`Usage: test:corpus <${[...scorers.keys()].join('|')}> <directory>`);
   }

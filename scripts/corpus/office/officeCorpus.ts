@@ -23,7 +23,10 @@ export function isConvertible({ file, reference }: OfficeEntry): boolean {
 }
 
 /** Returns the command that writes LibreOffice's PDF, and its user profile, to `outputDirectory`. */
-export function getLibreOfficeCommand(filePath: string, outputDirectory: string): string[] {
+export function getLibreOfficeCommand(
+  filePath: string,
+  outputDirectory: string,
+): ['soffice', ...string[]] {
   const profileUrl = pathToFileURL(path.join(outputDirectory, 'profile')).href;
   return [
     'soffice',

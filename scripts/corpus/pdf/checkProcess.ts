@@ -6,7 +6,7 @@ import { chromium } from '@playwright/test';
 import { createEngineHarness, readTestFile } from '../../../test/engine/EngineHarness';
 import { hostEngineInChromium } from '../../../test/engine/hostEngineInChromium';
 import { getChromiumLaunchOptions } from '../../chromium';
-import { importDirectory } from '../../importDirectory';
+import { listModules } from '../../listModules';
 import { withTempDirectory } from '../../withTempDirectory';
 import type { PdfCheck, PdfCheckInput } from './PdfCheck';
 import type { PdfManifestEntry } from './pdfManifest';
@@ -53,7 +53,7 @@ async function runCheck(
 }
 
 async function serveRequests(): Promise<void> {
-  const modules = await importDirectory<{ check: PdfCheck }>('scripts/corpus/pdf/checks');
+  const modules = listModules<{ check: PdfCheck }>('scripts/corpus/pdf/checks');
   const browser = await chromium.launch(getChromiumLaunchOptions());
   const engine = createEngineHarness((connection) => hostEngineInChromium(browser, connection));
 
@@ -61,7 +61,8 @@ async function serveRequests(): Promise<void> {
     const filePath = path.resolve(directory, entry.file);
     const file = await readTestFile(filePath, entry.passwords?.owner ?? entry.passwords?.user);
     const outcomes: CheckOutcome[] = [];
-    for (const [name, { check }] of modules) {
+    for (const [name, loadModule] of modules) {
+      const { check } = loadModule();
       const isSelected = checkName === undefined || checkName === name;
       if (isSelected && check.countAssertions(entry) > 0) {
         outcomes.push(await runCheck(name, check, { entry, filePath, file, engine, browser }));

@@ -1,4 +1,4 @@
-import { runProgram } from '../../runProgram';
+import { runProgram, type Program } from '../../runProgram';
 import type { PdfOnDisk } from './PdfOnDisk';
 
 const PPM_HEADER_PATTERN = /^P6\s(\d+)\s(\d+)\s255\s/;
@@ -20,7 +20,7 @@ interface RenderOptions {
 }
 
 function runPoppler(
-  program: string,
+  program: Program,
   pdf: PdfOnDisk,
   options: string[],
   output: string[] = [],

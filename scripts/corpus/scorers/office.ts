@@ -2,20 +2,14 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { chromium } from '@playwright/test';
 import { meanBy, medianBy, sumBy } from 'es-toolkit';
 
 import { AppError, toAppError } from '../../../src/core/AppError';
 import { convertOfficeToPdf } from '../../../test/engine/convertOfficeToPdf';
-import {
-  createEngineHarness,
-  readTestFile,
-  type TestFile,
-} from '../../../test/engine/EngineHarness';
-import { hostEngineInChromium } from '../../../test/engine/hostEngineInChromium';
+import { readTestFile, type TestFile } from '../../../test/engine/EngineHarness';
 import { openWithPdfjs } from '../../../test/readers/pdfjs';
-import { getChromiumLaunchOptions } from '../../chromium';
 import { runProgram } from '../../runProgram';
+import { withEngine, type EngineSession } from '../../withEngine';
 import { withTempDirectory } from '../../withTempDirectory';
 import type { CorpusMetric, CorpusRun, CorpusScorer, FileScore } from '../CorpusScorer';
 import {
@@ -144,24 +138,27 @@ function getMetrics(outcomes: Outcome[]): CorpusMetric[] {
   return metrics.filter(({ value }) => !Number.isNaN(value));
 }
 
-export const scoreCorpus: CorpusScorer = async (run) => {
-  const entries = await readOfficeManifest(run.directory);
-  const browser = await chromium.launch(getChromiumLaunchOptions());
-  const engine = createEngineHarness((connection) => hostEngineInChromium(browser, connection));
-  const outcomes: Outcome[] = [];
-  await withTempDirectory(async (tempDirectory) => {
+async function scoreEntry(
+  session: EngineSession,
+  entry: OfficeEntry,
+  run: CorpusRun,
+): Promise<Outcome> {
+  const file = await readTestFile(path.join(run.directory, entry.file));
+  const response = await convertOfficeToPdf(session, file).catch(toAppError);
+  if (response instanceof AppError) {
+    return scoreError(entry, response);
+  }
+  return withTempDirectory((directory) => scorePdf(entry, response.outputFiles[0], run, directory));
+}
+
+export const scoreCorpus: CorpusScorer = (run) =>
+  withEngine(async (session) => {
+    const entries = await readOfficeManifest(run.directory);
+    const outcomes: Outcome[] = [];
     for (const entry of entries.filter(({ file }) => file.includes(run.fileNameFilter))) {
-      const file = await readTestFile(path.join(run.directory, entry.file));
-      const response = await convertOfficeToPdf({ engine, browser }, file).catch(toAppError);
-      const outcome =
-        response instanceof AppError
-          ? scoreError(entry, response)
-          : await scorePdf(entry, response.outputFiles[0], run, tempDirectory);
+      const outcome = await scoreEntry(session, entry, run);
       run.reportFile(toFileScore(outcome));
       outcomes.push(outcome);
     }
+    return getMetrics(outcomes);
   });
-  await engine.close();
-  await browser.close();
-  return getMetrics(outcomes);
-};

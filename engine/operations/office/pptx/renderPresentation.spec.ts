@@ -5,22 +5,17 @@ import {
   CHART_GRAPHIC,
   createChartPart,
   createRedPicturePart,
-  EXTENT,
+  createTextShape,
   PICTURE_FILL,
+  SLIDE_POSITION,
 } from '../../../../test/fixtures/office/graphics';
 import { getPixel } from '../../../../test/readers/images';
 import { readPages, renderWithPdfjs } from '../../../../test/readers/pdfjs';
 
-const POSITION = `<a:off x="0" y="0"/><a:ext ${EXTENT}/>`;
-const PICTURE = `<p:pic><p:blipFill>${PICTURE_FILL}</p:blipFill><p:spPr><a:xfrm>${POSITION}</a:xfrm></p:spPr></p:pic>`;
-
-function createTextShape(text: string) {
-  return `<p:sp><p:spPr><a:xfrm>${POSITION}</a:xfrm></p:spPr><p:txBody><a:bodyPr><a:normAutofit/></a:bodyPr>
-    <a:p><a:r><a:rPr sz="2000"/><a:t>${text}</a:t></a:r></a:p></p:txBody></p:sp>`;
-}
+const PICTURE = `<p:pic><p:blipFill>${PICTURE_FILL}</p:blipFill><p:spPr><a:xfrm>${SLIDE_POSITION}</a:xfrm></p:spPr></p:pic>`;
 
 function createFrame(graphic: string) {
-  return `<p:graphicFrame><p:xfrm>${POSITION}</p:xfrm>${graphic}</p:graphicFrame>`;
+  return `<p:graphicFrame><p:xfrm>${SLIDE_POSITION}</p:xfrm>${graphic}</p:graphicFrame>`;
 }
 
 test('prints one page for each visible slide', async ({ convertFile }) => {
