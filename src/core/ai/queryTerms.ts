@@ -1,6 +1,7 @@
-import { uniq, windowed } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 
 import { normalizeText } from '../search/normalizeText';
+import { getNgrams } from '../search/trigrams';
 
 const MAX_TERM_COUNT = 400;
 const HAN_AND_KANA = '\\u3040-\\u30ff\\u3400-\\u9fff';
@@ -35,11 +36,4 @@ function getWordTerms(word: string): string[] {
   const paddedTerms = getNgrams(` ${word} `, 4);
   // The word itself also matches between punctuation, as in "(VAT)" or "12%".
   return word.length > 1 ? [word, ...paddedTerms] : paddedTerms;
-}
-
-function getNgrams(text: string, size: number): string[] {
-  const characters = Array.from(text);
-  return characters.length <= size
-    ? [text]
-    : windowed(characters, size).map((ngram) => ngram.join(''));
 }

@@ -2,8 +2,8 @@ import { sortBy } from 'es-toolkit';
 import Fuse from 'fuse.js';
 
 import type { Document } from '../entities/Document';
-import { isCorrectableTerm, MAX_ERROR_RATIO } from './findClosestWord';
 import { normalizeText } from './normalizeText';
+import { createBigramFilter, isCorrectableTerm, MAX_ERROR_RATIO } from './typoCorrection';
 
 interface DocumentLabels {
   document: Document;
@@ -30,7 +30,9 @@ function matchTerm(candidates: DocumentLabels[], term: string): DocumentLabels[]
   if (exactMatches.length > 0 || !isCorrectableTerm(term)) {
     return sortBy(exactMatches, [({ title }) => (title.includes(term) ? title.length : Infinity)]);
   }
-  const fuse = new Fuse(candidates, {
+  const isSimilar = createBigramFilter(term, MAX_ERROR_RATIO);
+  const similarCandidates = candidates.filter(({ title, tags }) => isSimilar(title + tags));
+  const fuse = new Fuse(similarCandidates, {
     keys: [{ name: 'title', weight: 2 }, 'tags'],
     threshold: MAX_ERROR_RATIO,
     ignoreLocation: true,

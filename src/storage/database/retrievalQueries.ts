@@ -3,7 +3,7 @@ import { sortBy } from 'es-toolkit';
 
 import type { WeightedTerm } from '../../core/ai/queryTerms';
 import type { Excerpt } from '../../core/entities/ChatThread';
-import { TRIGRAM_LENGTH } from '../../core/search/findClosestWord';
+import { TRIGRAM_LENGTH } from '../../core/search/trigrams';
 import type { Database } from './openDatabase';
 
 const BM25_K1 = 1.2;

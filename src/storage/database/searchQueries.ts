@@ -1,14 +1,15 @@
 import { sql, type SQL } from 'drizzle-orm';
+import { partition } from 'es-toolkit';
 
-import { TRIGRAM_LENGTH } from '../../core/search/findClosestWord';
+import { isIndexable } from '../../core/search/trigrams';
 import type { Database } from './openDatabase';
 
-// FTS5 ranks are negative BM25 scores, so lower is better. The whole phrase outranks any of them.
-const PHRASE_RANK = -1000;
-const SIMILAR_CHUNK_COUNT = 12;
+const SAMPLE_CHUNK_COUNT = 12;
+/** The trigrams that overlap a gap of two characters. */
+const MAX_GAP_TRIGRAM_COUNT = 4;
 
 export interface PageQuery {
-  /** Normalized terms that must all be on the page. */
+  /** Normalized terms that must all be on the page. There is at least one. */
   terms: string[];
   /** Defaults to every document. */
   documentIds?: string[];
@@ -23,40 +24,24 @@ export interface PageRow {
   text: string;
 }
 
-/** Quotes text as an FTS5 string, in which no character is an operator. */
-function quoteFtsString(text: string): string {
-  return `"${text.replaceAll('"', '""')}"`;
+export interface ChunkQuery {
+  /** A chunk holds all indexable fragments of one alternative, at most two characters apart. */
+  alternatives: string[][];
+  documentIds?: string[];
+  /** Ranking scores every match in the Library. Without it, the search ends at the first ones. */
+  isRanked: boolean;
 }
 
 export async function findPages(database: Database, query: PageQuery): Promise<PageRow[]> {
-  const { terms, documentIds, limit } = query;
-  const selections = terms.map(
-    (term, termIndex) => sql`SELECT document_id, page_index, ${termIndex} AS term_index,
-      ${isIndexable(term) ? sql`rank` : 0} AS chunk_rank ${selectChunksContaining(term, documentIds)}`,
-  );
-  // The rank of a term that a page lacks is NULL, which makes the sum NULL.
-  const ranks = terms.map(
-    (_term, termIndex) => sql`min(chunk_rank) FILTER (WHERE term_index = ${termIndex})`,
-  );
-  if (terms.length > 1) {
-    selections.push(sql`SELECT document_id, page_index, NULL, NULL
-      ${selectChunksContaining(terms.join(' '), documentIds)}`);
-    ranks.push(sql`max(term_index IS NULL) * ${PHRASE_RANK}`);
-  }
-  const ordering = query.order === 'relevance' ? sql`page_rank, page_index` : sql`page_index`;
-
+  const pages =
+    query.order === 'relevance'
+      ? sql.join(selectPagesByRelevance(query), sql` UNION ALL `)
+      : keepOrder(sql`${selectPagesWithTerms(query)} ORDER BY page_index`);
+  // SQLite produces these rows on demand, so it reads no chunk and starts no selection past LIMIT.
   const rows = await database.values<[string, string, number, string]>(sql`
     SELECT document_id, revision_id, page_index, text
-    FROM (
-      SELECT document_id, page_index, ${sql.join(ranks, sql` + `)} AS page_rank
-      FROM (${sql.join(selections, sql` UNION ALL `)})
-      GROUP BY page_index, document_id
-      HAVING page_rank IS NOT NULL
-      ORDER BY ${ordering}
-      LIMIT ${limit}
-    )
-    JOIN page_texts USING (document_id, page_index)
-    ORDER BY ${ordering}`);
+    FROM (SELECT DISTINCT document_id, page_index FROM (${pages}) LIMIT ${query.limit})
+    CROSS JOIN page_texts USING (document_id, page_index)`);
   return rows.map(([documentId, revisionId, pageIndex, text]) => ({
     documentId,
     revisionId,
@@ -65,39 +50,81 @@ export async function findPages(database: Database, query: PageQuery): Promise<P
   }));
 }
 
-/** Returns the normalized text of the chunks that best match `fragments`. */
-export async function findSimilarChunks(
-  database: Database,
-  fragments: string[],
-  documentIds: string[] | undefined,
-): Promise<string[]> {
-  const expression = fragments.map(quoteFtsString).join(' OR ');
+/** Returns the normalized text of a few matching chunks. */
+export async function sampleChunks(database: Database, query: ChunkQuery): Promise<string[]> {
+  const expression = query.alternatives
+    .map((fragments) => `NEAR(${toFtsExpression(fragments)}, ${MAX_GAP_TRIGRAM_COUNT})`)
+    .join(' OR ');
   const rows = await database.values<[string]>(sql`
-    SELECT page_chunks.search_text ${selectMatchingChunks(expression, documentIds)}
-    ORDER BY rank LIMIT ${SIMILAR_CHUNK_COUNT}`);
+    SELECT search_text FROM (
+      ${selectMatchingIds(expression, query.documentIds)}
+      ORDER BY ${query.isRanked ? sql`bm25(chunk_index)` : sql`rowid`} LIMIT ${SAMPLE_CHUNK_COUNT}
+    ) CROSS JOIN page_chunks USING (id)`);
   return rows.flat();
 }
 
-/** The trigram index cannot find shorter text, so that takes a scan. */
-function isIndexable(text: string): boolean {
-  return Array.from(text).length >= TRIGRAM_LENGTH;
+/** Selects the pages with the whole phrase, then those with all terms in one chunk, then the rest. */
+function selectPagesByRelevance(query: PageQuery): SQL[] {
+  const { terms, documentIds } = query;
+  const phrasePages = selectRankedChunks([terms.join(' ')], documentIds);
+  return terms.length === 1
+    ? [phrasePages]
+    : [phrasePages, selectRankedChunks(terms, documentIds), selectPagesWithTerms(query)];
 }
 
-function selectChunksContaining(text: string, documentIds: string[] | undefined): SQL {
-  return isIndexable(text)
-    ? selectMatchingChunks(quoteFtsString(text), documentIds)
-    : sql`FROM page_chunks WHERE ${filterDocuments(documentIds)} AND instr(search_text, ${text}) > 0`;
+/** Selects the page of each chunk that holds all of `terms`, by BM25 where the index applies. */
+function selectRankedChunks(terms: string[], documentIds: string[] | undefined): SQL {
+  const [indexableTerms, shortTerms] = partition(terms, isIndexable);
+  if (indexableTerms.length === 0) {
+    return keepOrder(sql`${scanChunks(terms, documentIds)} ORDER BY page_index`);
+  }
+  const ids = selectMatchingIds(toFtsExpression(indexableTerms), documentIds);
+  return sql`SELECT document_id, page_index
+    FROM (${keepOrder(sql`${ids} ORDER BY bm25(chunk_index)`)}) CROSS JOIN page_chunks USING (id)
+    WHERE ${matchSubstrings(shortTerms)}`;
 }
 
-/** Returns the FROM and WHERE clauses for the chunks that match an FTS5 expression. */
-function selectMatchingChunks(expression: string, documentIds: string[] | undefined): SQL {
-  // CROSS JOIN makes the index the outer loop, so that the expression is evaluated once.
-  return sql`FROM chunk_index CROSS JOIN page_chunks ON page_chunks.id = chunk_index.rowid
-    WHERE chunk_index MATCH ${expression} AND ${filterDocuments(documentIds)}`;
+/** Selects the pages that hold every term, in any of their chunks. */
+function selectPagesWithTerms({ terms, documentIds }: PageQuery): SQL {
+  // The longest term tends to be the rarest, and without a match of it the others are not read.
+  const sortedTerms = [...terms].sort((first, second) => second.length - first.length);
+  const [pages, ...otherPages] = sortedTerms.map((term) =>
+    isIndexable(term)
+      ? sql`SELECT document_id, page_index FROM page_chunks
+          WHERE id IN (${selectMatchingIds(toFtsExpression([term]), documentIds)})`
+      : scanChunks([term], documentIds),
+  );
+  const conditions = otherPages.map((other) => sql` AND (document_id, page_index) IN (${other})`);
+  return sql.join([pages, ...conditions]);
 }
 
-function filterDocuments(documentIds: string[] | undefined): SQL {
+function scanChunks(terms: string[], documentIds: string[] | undefined): SQL {
+  return sql`SELECT document_id, page_index FROM page_chunks
+    WHERE ${documentIds ? matchDocuments(documentIds) : sql`TRUE`} AND ${matchSubstrings(terms)}`;
+}
+
+function selectMatchingIds(expression: string, documentIds: string[] | undefined): SQL {
+  const ids = sql`SELECT rowid AS id FROM chunk_index WHERE chunk_index MATCH ${expression}`;
+  // The unary plus keeps SQLite from evaluating the expression once for each id.
   return documentIds
-    ? sql`document_id IN (SELECT value FROM json_each(${JSON.stringify(documentIds)}))`
-    : sql`TRUE`;
+    ? sql`${ids} AND +rowid IN (SELECT id FROM page_chunks WHERE ${matchDocuments(documentIds)})`
+    : ids;
+}
+
+function matchDocuments(documentIds: string[]): SQL {
+  return sql`document_id IN (SELECT value FROM json_each(${JSON.stringify(documentIds)}))`;
+}
+
+function matchSubstrings(terms: string[]): SQL {
+  return sql.join([sql`TRUE`, ...terms.map((term) => sql` AND instr(search_text, ${term})`)]);
+}
+
+/** SQLite drops the ORDER BY of a subquery that has no LIMIT. */
+function keepOrder(orderedSelection: SQL): SQL {
+  return sql`SELECT * FROM (${orderedSelection} LIMIT -1)`;
+}
+
+/** Requires all of `texts`. No character of a quoted FTS5 string is an operator. */
+function toFtsExpression(texts: string[]): string {
+  return texts.map((text) => `"${text.replaceAll('"', '""')}"`).join(' ');
 }

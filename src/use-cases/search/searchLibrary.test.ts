@@ -34,6 +34,9 @@ it.each([
   ['TERMINATION', [0]],
   ['termnation', [0]],
   ['termniation', [0]],
+  ['fomrula', [4]],
+  ['earyl termination', [0]],
+  ['¿termination?', [0]],
   ['cafe', [1]],
   ['grosse strasse', [1]],
   ['office', [1]],
@@ -59,6 +62,24 @@ it('ranks the page with the whole phrase first', async () => {
   const { runtime } = await createLibrary();
 
   expect(await findPageIndexes(runtime, 'notice period')).toEqual([6, 5]);
+});
+
+it('ranks a page by how often it holds the word', async () => {
+  const { runtime } = await createLibrary(['rent due now', 'rent rent rent', 'rent rent due']);
+
+  expect(await findPageIndexes(runtime, 'rent', { limit: 2 })).toEqual([1, 2]);
+});
+
+it('ranks words that are close together above words in different chunks', async () => {
+  const { runtime } = await createLibrary([`rent ${'filler '.repeat(400)} due`, 'due, the rent']);
+
+  expect(await findPageIndexes(runtime, 'rent due')).toEqual([1, 0]);
+});
+
+it('corrects a typo to the singular, which finds the plural too', async () => {
+  const { runtime } = await createLibrary(['attributes', 'attribute']);
+
+  expect(await findPageIndexes(runtime, 'attripute')).toHaveLength(2);
 });
 
 it.each(['rental', 'agrement', 'agreement rental', 'home'])(

@@ -3,12 +3,17 @@ import { isEqual } from 'es-toolkit';
 import type { Document } from '../../core/entities/Document';
 import {
   findClosestWord,
-  getHalves,
-  getTrigrams,
   isCorrectableTerm,
-} from '../../core/search/findClosestWord';
+  listCorrectionSteps,
+  trimPunctuation,
+} from '../../core/search/typoCorrection';
 import type { Database } from '../../storage/database/openDatabase';
-import { findPages, findSimilarChunks, type PageQuery } from '../../storage/database/searchQueries';
+import {
+  findPages,
+  sampleChunks,
+  type ChunkQuery,
+  type PageQuery,
+} from '../../storage/database/searchQueries';
 import type { DocumentRuntime } from '../Runtime';
 
 /** How many pages a result list loads at first. */
@@ -40,7 +45,9 @@ export async function searchPages(
   if (exactResult.matches.length > 0) {
     return exactResult;
   }
-  const terms = await Promise.all(query.terms.map((term) => correctTerm(runtime, term, query)));
+  const terms = await Promise.all(
+    query.terms.map((term) => correctTerm(runtime, trimPunctuation(term), query.documentIds)),
+  );
   if (isEqual(terms, query.terms)) {
     return exactResult;
   }
@@ -61,17 +68,19 @@ async function findMatches(runtime: DocumentRuntime, query: PageQuery): Promise<
 async function correctTerm(
   runtime: DocumentRuntime,
   term: string,
-  query: PageQuery,
+  documentIds: string[] | undefined,
 ): Promise<string> {
   if (!isCorrectableTerm(term)) {
     return term;
   }
-  // In a large library, the rare trigrams that a typo creates can outrank all those of the word.
-  for (const fragments of [getTrigrams(term), getHalves(term)]) {
-    const texts = await queryDatabases(runtime, (database) =>
-      findSimilarChunks(database, fragments, query.documentIds),
-    );
-    const word = texts.some((text) => text.includes(term)) ? term : findClosestWord(term, texts);
+  const findTexts = (query: ChunkQuery): Promise<string[]> =>
+    queryDatabases(runtime, (database) => sampleChunks(database, { ...query, documentIds }));
+  // Punctuation or another term can be the reason that no page matched.
+  if ((await findTexts({ alternatives: [[term]], isRanked: false })).length > 0) {
+    return term;
+  }
+  for (const { maxErrorRatio, ...query } of listCorrectionSteps(term)) {
+    const word = findClosestWord(term, await findTexts(query), maxErrorRatio);
     if (word) {
       return word;
     }
