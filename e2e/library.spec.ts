@@ -2,7 +2,7 @@ import JSZip from 'jszip';
 
 import { createTextPdf } from '../test/fixtures/createTextPdf';
 import { expect, test } from './support/appTest';
-import { getCenter, startTouch } from './support/touch';
+import { selectDocument } from './support/selectDocument';
 
 async function importLeaseAndInvoice(app) {
   await app.importFiles([
@@ -12,9 +12,7 @@ async function importLeaseAndInvoice(app) {
 }
 
 async function selectAllDocuments(app) {
-  const touch = await startTouch(app.page, await getCenter(app.getByRole('button', 'Invoice')));
-  await app.getByText('1 selected').waitFor();
-  await touch.release();
+  await selectDocument(app, 'Invoice');
   await app.tapButton('Select all');
 }
 

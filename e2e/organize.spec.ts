@@ -23,7 +23,7 @@ async function applyAndShare(app) {
   return app.receiveSharedFile();
 }
 
-test('moves, rotates and inserts pages', async ({ app }) => {
+test('acceptance check 4: pages keep their new order, rotation and blank page', async ({ app }) => {
   await openOrganize(app, ['One', 'Two', 'Three']);
   const firstPosition = await getCenter(app.getByRole('checkbox', 'Page 1'));
 

@@ -41,12 +41,12 @@ async function readPageSizes(file) {
   return (await readPages(file)).map(({ view }) => view.slice(2).map(Math.round).join('x'));
 }
 
-test('acceptance 1: a fresh Library offers Scan and Import', async ({ app }) => {
+test('acceptance check 1: a fresh Library offers Scan and Import', async ({ app }) => {
   await expect(app.getByText('No documents yet')).toBeVisible();
   await expect(app.page.getByRole('button')).toHaveText(['', 'Scan', 'Import']);
 });
 
-test('acceptance 2: a scan becomes a searchable A4 PDF', async ({ app }) => {
+test('acceptance check 2: a scan becomes a searchable A4 PDF', async ({ app }) => {
   await scanPage(app, LEASE);
   await scanPage(app, TIMETABLE, 2);
   await app.tapButton('Page size: Letter');
@@ -61,7 +61,10 @@ test('acceptance 2: a scan becomes a searchable A4 PDF', async ({ app }) => {
   await expect(app.getByRole('button', /Page 2.*timetable/s)).toBeVisible();
 });
 
-test('acceptance 3: a denied camera is explained, with two ways on', async ({ app, context }) => {
+test('acceptance check 3: a denied camera offers Settings and a photo import', async ({
+  app,
+  context,
+}) => {
   await context.grantPermissions([]);
 
   await app.openTab('Scan');
