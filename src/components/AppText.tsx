@@ -1,14 +1,17 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
+import { MaxFontScaleContext } from '../theme/MaxFontScaleContext';
 import { TYPOGRAPHY, type ColorName } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 
+type TextVariant = keyof typeof TYPOGRAPHY;
+
 /** Above this, a long word of a title is wider than a small phone. */
-const MAX_TITLE_FONT_SCALE = 1.4;
+const MAX_FONT_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = { title: 1.4 };
 
 interface AppTextProps extends TextProps {
-  variant?: keyof typeof TYPOGRAPHY;
+  variant?: TextVariant;
   color?: ColorName;
   isCentered?: boolean;
 }
@@ -21,10 +24,11 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
+  const maxFontScale = use(MaxFontScaleContext) ?? MAX_FONT_SCALE_BY_VARIANT[variant];
   const textAlign = isCentered ? 'center' : undefined;
   return (
     <Text
-      maxFontSizeMultiplier={variant === 'title' ? MAX_TITLE_FONT_SCALE : undefined}
+      maxFontSizeMultiplier={maxFontScale}
       {...textProps}
       style={[TYPOGRAPHY[variant], { color: colors[color], textAlign }, style]}
     />

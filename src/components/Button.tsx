@@ -79,7 +79,7 @@ const useStyles = createStyles((colors) => ({
   compact: { minHeight: MIN_TOUCH_SIZE, paddingVertical: 0, borderRadius: RADIUS.full },
   label: { flexShrink: 1 },
   filled: { backgroundColor: colors.button },
-  outlined: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.border },
+  outlined: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.outline },
   destructive: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.danger },
   plain: {},
 }));

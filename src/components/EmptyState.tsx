@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../theme/tokens';
+import { useWindowClass } from '../theme/useWindowClass';
 import { AppText } from './AppText';
 import { TintedIcon, type IconComponent } from './Icon';
 
@@ -15,10 +16,12 @@ interface EmptyStateProps {
 
 /** Fills the space of content that is absent, unavailable or failed. */
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
+  const { hasLargeText } = useWindowClass();
+  const columnStyle = [styles.column, hasLargeText && styles.wideColumn];
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.container}>
-      <TintedIcon icon={icon} size={72} />
-      <View style={styles.column}>
+      {!hasLargeText && <TintedIcon icon={icon} size={72} />}
+      <View style={columnStyle}>
         <AppText role="heading" variant="heading" isCentered>
           {title}
         </AppText>
@@ -28,7 +31,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
           </AppText>
         )}
       </View>
-      {children && <View style={styles.column}>{children}</View>}
+      {children && <View style={columnStyle}>{children}</View>}
     </ScrollView>
   );
 }
@@ -42,4 +45,5 @@ const styles = StyleSheet.create({
     padding: SPACING.lg,
   },
   column: { width: '100%', maxWidth: 320, gap: SPACING.sm },
+  wideColumn: { maxWidth: 560 },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useCommonMessages } from '../i18n/useCommonMessages';
+import { MaxFontScaleContext } from '../theme/MaxFontScaleContext';
 import { SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
 import { GlassSurface } from './GlassSurface';
@@ -24,7 +25,11 @@ export interface HeaderProps {
 /** The row below the status bar that every header is laid out in. */
 export function HeaderBar({ children }: { children: ReactNode }): ReactElement {
   const { top } = useSafeAreaInsets();
-  return <View style={[styles.bar, { marginTop: top }]}>{children}</View>;
+  return (
+    <View style={[styles.bar, { marginTop: top }]}>
+      <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{children}</MaxFontScaleContext>
+    </View>
+  );
 }
 
 /** The header of a stacked screen: Back, a title pill and actions. */
@@ -35,12 +40,7 @@ export function Header({ title, actions }: HeaderProps): ReactElement {
       <IconButton icon={ChevronLeft} label={t('back')} onPress={navigateBack} />
       <View style={styles.titleArea}>
         <GlassSurface style={styles.titlePill}>
-          <AppText
-            role="heading"
-            variant="bodyStrong"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          >
+          <AppText role="heading" variant="bodyStrong" numberOfLines={1}>
             {title}
           </AppText>
         </GlassSurface>
@@ -54,13 +54,7 @@ export function Header({ title, actions }: HeaderProps): ReactElement {
 export function TabHeader({ title, actions }: HeaderProps): ReactElement {
   return (
     <HeaderBar>
-      <AppText
-        role="heading"
-        variant="title"
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        style={styles.tabTitle}
-      >
+      <AppText role="heading" variant="title" numberOfLines={1} style={styles.tabTitle}>
         {title}
       </AppText>
       {actions}

@@ -5,6 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useTheme } from '../theme/useTheme';
 import { AppText } from './AppText';
 import { Card } from './GroupedCard';
 import { Icon } from './Icon';
@@ -26,10 +27,13 @@ interface NoticeProps {
 }
 
 export function Notice({ message, tone = 'info', children }: NoticeProps): ReactElement {
+  const { colors } = useTheme();
+  const iconProps = ICON_PROPS_BY_TONE[tone];
+  const borderColor = colors[tone === 'error' || tone === 'warning' ? iconProps.color : 'border'];
   return (
-    <Card role={tone === 'error' ? 'alert' : 'status'} aria-live="polite">
+    <Card role={tone === 'error' ? 'alert' : 'status'} aria-live="polite" style={{ borderColor }}>
       <View style={styles.row}>
-        <Icon {...ICON_PROPS_BY_TONE[tone]} />
+        <Icon {...iconProps} />
         <AppText style={styles.message}>{message}</AppText>
       </View>
       {children}
@@ -39,5 +43,5 @@ export function Notice({ message, tone = 'info', children }: NoticeProps): React
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 12 },
-  message: { flex: 1 },
+  message: { flexShrink: 1, minWidth: 0 },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { useFormatters } from '../i18n/useFormatters';
 import { useTheme } from '../theme/useTheme';
 import { AppText } from './AppText';
 import { Card } from './GroupedCard';
@@ -9,6 +10,7 @@ import { ProgressBar } from './ProgressBar';
 /** The state of a running job. */
 export function ProgressCard(props: { label: string; fraction: number }): ReactElement {
   const { colors } = useTheme();
+  const { formatPercent } = useFormatters();
   return (
     <Card>
       <View style={styles.row}>
@@ -16,7 +18,7 @@ export function ProgressCard(props: { label: string; fraction: number }): ReactE
         <AppText variant="bodyStrong" style={styles.label}>
           {props.label}
         </AppText>
-        <AppText color="textSecondary">{Math.round(props.fraction * 100)}%</AppText>
+        <AppText color="textSecondary">{formatPercent(props.fraction)}</AppText>
       </View>
       <ProgressBar {...props} />
     </Card>

@@ -3,9 +3,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_CONTENT_WIDTH, MAX_WIDE_CONTENT_WIDTH, SPACING } from '../theme/tokens';
+import { MaxFontScaleContext } from '../theme/MaxFontScaleContext';
+import { CENTERED_COLUMN, MAX_WIDE_CONTENT_WIDTH, SPACING } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
+import { FormScrollView } from './FormScrollView';
 import { Header, HEADER_HEIGHT, TabHeader, type HeaderProps } from './Header';
+
+/** A footer shares the screen with the content that it acts on. */
+const MAX_FOOTER_FONT_SCALE = 1.5;
 
 /** The background of every screen. Its content shrinks to stay above the keyboard. */
 export function Screen({ children }: { children?: ReactNode }): ReactElement {
@@ -38,6 +43,7 @@ export function ScrollScreen({
   children,
 }: ScrollScreenProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
+  const [topColor] = useTheme().colors.backgroundGradient;
   const padding = {
     paddingTop: HEADER_HEIGHT + SPACING.sm,
     paddingBottom: SPACING.lg + (footer ? 0 : bottom),
@@ -45,15 +51,19 @@ export function ScrollScreen({
   return (
     <Screen>
       <View style={styles.floatingHeader}>
+        <LinearGradient
+          colors={[topColor, `${topColor}e6`, `${topColor}00`]}
+          locations={[0, 0.7, 1]}
+          style={styles.headerFade}
+        />
         <Header title={title} actions={actions} />
       </View>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
+      <FormScrollView
         style={{ marginTop: top }}
         contentContainerStyle={[styles.column, isWide && styles.wide, styles.content, padding]}
       >
         {children}
-      </ScrollView>
+      </FormScrollView>
       {footer && <ScreenFooter>{footer}</ScreenFooter>}
     </Screen>
   );
@@ -67,7 +77,9 @@ export function TabScreen({
 }: Omit<ScrollScreenProps, 'footer'>): ReactElement {
   return (
     <Screen>
-      <TabHeader {...header} />
+      <View style={[CENTERED_COLUMN, isWide && styles.wide]}>
+        <TabHeader {...header} />
+      </View>
       <ScrollView contentContainerStyle={[styles.column, isWide && styles.wide, styles.content]}>
         {children}
       </ScrollView>
@@ -78,7 +90,16 @@ export function TabScreen({
 /** Holds a screen's main buttons above the home indicator. */
 export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.md);
-  return <View style={[styles.column, styles.footer, { paddingBottom }]}>{children}</View>;
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.footer}
+      contentContainerStyle={[styles.column, styles.footerContent, { paddingBottom }]}
+    >
+      <MaxFontScaleContext value={MAX_FOOTER_FONT_SCALE}>{children}</MaxFontScaleContext>
+    </ScrollView>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -91,14 +112,21 @@ const styles = StyleSheet.create({
     zIndex: 1,
     pointerEvents: 'box-none',
   },
+  headerFade: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: -SPACING.sm,
+    height: HEADER_HEIGHT + SPACING.sm,
+    pointerEvents: 'none',
+  },
   column: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
+    ...CENTERED_COLUMN,
     paddingHorizontal: SPACING.md,
     paddingTop: SPACING.sm,
   },
   wide: { maxWidth: MAX_WIDE_CONTENT_WIDTH },
   content: { flexGrow: 1, gap: SPACING.lg, paddingBottom: SPACING.lg },
-  footer: { gap: SPACING.sm },
+  footer: { flexGrow: 0, flexShrink: 0, maxHeight: '55%' },
+  footerContent: { gap: SPACING.sm },
 });

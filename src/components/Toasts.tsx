@@ -3,19 +3,18 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
-import { MAX_CONTENT_WIDTH, SPACING } from '../theme/tokens';
+import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../theme/tokens';
+import { ThemeNameContext, useTheme } from '../theme/useTheme';
 import { HEADER_HEIGHT } from './Header';
 import { Notice, type NoticeTone } from './Notice';
 
 const DURATION_MS = 2500;
 const ERROR_DURATION_MS = 7000;
 
+type ToastParams = ToastConfigParams<{ tone: NoticeTone }>;
+
 const TOAST_CONFIG: ToastConfig = {
-  notice: ({ text1 = '', props, isVisible }: ToastConfigParams<{ tone: NoticeTone }>) => (
-    <View aria-hidden={!isVisible} style={styles.toast}>
-      <Notice message={text1} tone={props.tone} />
-    </View>
-  ),
+  notice: (params: ToastParams) => <ToastNotice {...params} />,
 };
 
 export function showToast(message: string, tone: NoticeTone = 'success'): void {
@@ -39,12 +38,25 @@ export function ToastHost(): ReactElement {
   );
 }
 
+/** Takes the opposite theme, so that it cannot be mistaken for a card of the screen below it. */
+function ToastNotice({ text1 = '', props, isVisible }: ToastParams): ReactElement {
+  const { themeName } = useTheme();
+  return (
+    <View aria-hidden={!isVisible} style={styles.toast}>
+      <ThemeNameContext value={themeName === 'dark' ? 'light' : 'dark'}>
+        <Notice message={text1} tone={props.tone} />
+      </ThemeNameContext>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   host: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   toast: {
-    width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
-    paddingHorizontal: SPACING.md,
+    marginHorizontal: SPACING.lg,
+    borderRadius: RADIUS.card,
+    boxShadow: '0 4px 20px rgba(0, 0, 0, 0.4)',
     pointerEvents: 'none',
   },
 });

@@ -1,13 +1,24 @@
+import { clamp } from 'es-toolkit';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '../theme/createStyles';
-import { MIN_TOUCH_SIZE, SPACING, type ColorName } from '../theme/tokens';
+import { MaxFontScaleContext } from '../theme/MaxFontScaleContext';
+import {
+  CENTERED_COLUMN,
+  MAX_CONTENT_WIDTH,
+  MIN_TOUCH_SIZE,
+  type ColorName,
+} from '../theme/tokens';
 import { AppText } from './AppText';
 import { MAX_BAR_FONT_SCALE } from './Header';
 import { Icon, type IconComponent } from './Icon';
 import { Touchable } from './Touchable';
+
+/** The width that the fullest toolbar needs at the default text size. */
+const MIN_LABELS_WIDTH = 360;
+const MAX_BUTTON_WIDTH = 160;
 
 interface ToolbarProps {
   /** `ToolbarButton`s. They scroll when they do not fit. */
@@ -21,9 +32,16 @@ interface ToolbarProps {
 export function Toolbar({ children, accessory, role = 'toolbar' }: ToolbarProps): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const maxLabelScale = clamp(
+    useWindowDimensions().width / MIN_LABELS_WIDTH,
+    1,
+    MAX_BAR_FONT_SCALE,
+  );
   return (
     <View style={[styles.bar, { paddingBottom: bottom }]}>
-      {accessory}
+      <View style={CENTERED_COLUMN}>
+        <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{accessory}</MaxFontScaleContext>
+      </View>
       <ScrollView
         horizontal
         bounces={false}
@@ -32,7 +50,7 @@ export function Toolbar({ children, accessory, role = 'toolbar' }: ToolbarProps)
         contentContainerStyle={styles.scrollContent}
       >
         <View role={role} style={styles.buttons}>
-          {children}
+          <MaxFontScaleContext value={maxLabelScale}>{children}</MaxFontScaleContext>
         </View>
       </ScrollView>
     </View>
@@ -67,12 +85,15 @@ export function ToolbarButton({
   return (
     <Touchable
       {...(isSelected === undefined ? {} : selectionProps)}
+      // With large text on iOS, a long press shows the label at full size.
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
       disabled={isDisabled}
       onPress={() => onPress()}
       style={styles.button}
     >
       <Icon icon={icon} color={shownColor} size={22} />
-      <AppText variant="label" color={shownColor} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+      <AppText variant="label" color={shownColor}>
         {label}
       </AppText>
     </Touchable>
@@ -85,15 +106,21 @@ const useStyles = createStyles((colors) => ({
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
-  scrollContent: { flexGrow: 1 },
-  buttons: { flexGrow: 1, flexDirection: 'row' },
+  scrollContent: { flexGrow: 1, justifyContent: 'center' },
+  buttons: {
+    flexGrow: 1,
+    maxWidth: MAX_CONTENT_WIDTH,
+    flexDirection: 'row',
+    justifyContent: 'center',
+  },
   button: {
     flexGrow: 1,
     minWidth: MIN_TOUCH_SIZE,
+    maxWidth: MAX_BUTTON_WIDTH,
     minHeight: 58,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 3,
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: 3,
   },
 }));

@@ -4,6 +4,8 @@ export interface Colors {
   surface: string;
   card: string;
   border: string;
+  /** Frames an input or a page, which can have the colour of what is behind it. */
+  outline: string;
   text: string;
   textSecondary: string;
   /** Icons, links and selection. */
@@ -26,6 +28,7 @@ export const DARK_COLORS: Colors = {
   surface: '#111827',
   card: '#1f2937',
   border: '#374151',
+  outline: '#4b5563',
   text: '#f9fafb',
   textSecondary: '#9ca3af',
   accent: '#60a5fa',
@@ -43,6 +46,7 @@ export const LIGHT_COLORS: Colors = {
   surface: '#ffffff',
   card: '#ffffff',
   border: '#e5e7eb',
+  outline: '#c3c9d2',
   text: '#1f2937',
   textSecondary: '#4b5563',
   accent: '#2563eb',
@@ -67,6 +71,11 @@ export const ROW_HEIGHT = 52;
 export const MAX_CONTENT_WIDTH = 680;
 /** The limit for content in several columns. */
 export const MAX_WIDE_CONTENT_WIDTH = 1200;
+export const CENTERED_COLUMN = {
+  width: '100%',
+  maxWidth: MAX_CONTENT_WIDTH,
+  alignSelf: 'center',
+} as const;
 
 export const TYPOGRAPHY = {
   title: { fontFamily: 'Inter_700Bold', fontSize: 28, lineHeight: 34, letterSpacing: -0.4 },

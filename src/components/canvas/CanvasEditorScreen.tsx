@@ -7,7 +7,6 @@ import { createStyles } from '../../theme/createStyles';
 import { ROW_HEIGHT } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { EditorScreen } from '../editor/EditorScreen';
-import { MAX_BAR_FONT_SCALE } from '../Header';
 import { LoadingState } from '../QueryView';
 import { Toolbar } from '../Toolbar';
 import { PageCanvas } from './PageCanvas';
@@ -88,13 +87,7 @@ export function CanvasEditorScreen(props: CanvasEditorScreenProps): ReactElement
 export function ToolHint({ children }: { children: string }): ReactElement {
   const styles = useStyles();
   return (
-    <AppText
-      variant="caption"
-      color="textSecondary"
-      isCentered
-      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-      style={styles.hint}
-    >
+    <AppText variant="caption" color="textSecondary" isCentered style={styles.hint}>
       {children}
     </AppText>
   );

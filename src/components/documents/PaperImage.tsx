@@ -52,7 +52,7 @@ const useStyles = createStyles((colors) => ({
     overflow: 'hidden',
     borderRadius: 4,
     borderWidth: StyleSheet.hairlineWidth,
-    borderColor: colors.border,
+    borderColor: colors.outline,
     backgroundColor: colors.border,
     pointerEvents: 'none',
   },

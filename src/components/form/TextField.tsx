@@ -87,7 +87,7 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     borderRadius: RADIUS.card,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
   focused: { borderColor: colors.accent },

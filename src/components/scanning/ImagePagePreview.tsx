@@ -41,7 +41,7 @@ export function ImagePagePreview({
 const useStyles = createStyles((colors) => ({
   page: {
     borderWidth: StyleSheet.hairlineWidth,
-    borderColor: colors.border,
+    borderColor: colors.outline,
     backgroundColor: PAPER_COLOR,
   },
 }));

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,12 +10,16 @@ import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useCommonMessages } from '../../i18n/useCommonMessages';
 import { createStyles } from '../../theme/createStyles';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../../theme/tokens';
+import { useWindowClass } from '../../theme/useWindowClass';
 import { AppText } from '../AppText';
+import { FormScrollView } from '../FormScrollView';
 import { IconButton } from '../IconButton';
 
 const ENTRY_OFFSET = 160;
 const DISMISS_DISTANCE = 80;
 const SLIDE_ANIMATION = { duration: 180 };
+/** The title does not scroll, so it has to leave room for the content. */
+const MAX_TITLE_FONT_SCALE = 1.5;
 
 export interface SheetAppearance {
   title: string;
@@ -29,11 +33,12 @@ interface SheetProps extends SheetAppearance {
   children: ReactNode;
 }
 
-/** The frame of a bottom sheet. Open one with `useDialogs`. */
+/** The frame of a bottom sheet, which a tablet shows as a centred dialog. Open one with `useDialogs`. */
 export function Sheet({ title, description, isTall, onClose, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const t = useCommonMessages();
   const insets = useSafeAreaInsets();
+  const { isTablet } = useWindowClass();
   const offset = useSharedValue(ENTRY_OFFSET);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
@@ -51,7 +56,8 @@ export function Sheet({ title, description, isTall, onClose, children }: SheetPr
       }
     });
 
-  const contentStyle = [styles.content, { paddingBottom: Math.max(insets.bottom, SPACING.md) }];
+  const paddingBottom = isTablet ? SPACING.md : Math.max(insets.bottom, SPACING.md);
+  const contentStyle = [styles.content, { paddingBottom }];
   const content = (
     <>
       {description !== undefined && <AppText color="textSecondary">{description}</AppText>}
@@ -61,7 +67,7 @@ export function Sheet({ title, description, isTall, onClose, children }: SheetPr
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      style={[styles.overlay, { paddingTop: insets.top + SPACING.lg }]}
+      style={[styles.overlay, isTablet && styles.centered, { paddingTop: insets.top + SPACING.lg }]}
     >
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       <Animated.View
@@ -69,13 +75,19 @@ export function Sheet({ title, description, isTall, onClose, children }: SheetPr
         aria-modal
         aria-label={title}
         onAccessibilityEscape={onClose}
-        style={[styles.sheet, isTall && styles.fill, slideStyle]}
+        style={[styles.sheet, isTablet && styles.dialog, isTall && styles.fill, slideStyle]}
       >
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false}>
-            <View style={styles.handle} />
+            {!isTablet && <View style={styles.handle} />}
             <View style={styles.titleRow}>
-              <AppText role="heading" variant="heading" numberOfLines={2} style={styles.fill}>
+              <AppText
+                role="heading"
+                variant="heading"
+                numberOfLines={3}
+                maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+                style={styles.title}
+              >
                 {title}
               </AppText>
               <IconButton variant="plain" icon={X} label={t('close')} onPress={onClose} />
@@ -85,9 +97,7 @@ export function Sheet({ title, description, isTall, onClose, children }: SheetPr
         {isTall ? (
           <View style={[styles.fill, contentStyle]}>{content}</View>
         ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={contentStyle}>
-            {content}
-          </ScrollView>
+          <FormScrollView contentContainerStyle={contentStyle}>{content}</FormScrollView>
         )}
       </Animated.View>
     </KeyboardAvoidingView>
@@ -110,7 +120,19 @@ const useStyles = createStyles((colors) => ({
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
   },
+  centered: { justifyContent: 'center' },
+  dialog: {
+    maxWidth: 560,
+    maxHeight: 760,
+    marginBottom: SPACING.xl,
+    paddingTop: SPACING.xs,
+    borderRadius: RADIUS.sheet,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+    overflow: 'hidden',
+  },
   fill: { flex: 1 },
+  title: { flex: 1, paddingVertical: SPACING.sm },
   handle: {
     width: 40,
     height: 4,

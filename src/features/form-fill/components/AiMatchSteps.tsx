@@ -9,7 +9,7 @@ import { ScreenFooter } from '../../../components/Screen';
 import type { FieldMatch } from '../../../core/autofill/matchProfile';
 import { formatFieldValue } from '../../../core/forms/fieldValues';
 import { useProfileKeyLabel } from '../../../i18n/useProfileKeyLabel';
-import { MAX_CONTENT_WIDTH, SPACING } from '../../../theme/tokens';
+import { CENTERED_COLUMN, SPACING } from '../../../theme/tokens';
 import type { OpenForm } from '../OpenForm';
 import { useFillMessages } from '../useFillMessages';
 import { FieldCrop } from './FieldCrop';
@@ -82,6 +82,6 @@ export function AiMatchSteps({
 }
 
 const styles = StyleSheet.create({
-  content: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center', padding: SPACING.md },
+  content: { ...CENTERED_COLUMN, padding: SPACING.md },
   entry: { gap: SPACING.xs },
 });

@@ -99,7 +99,7 @@ const useStyles = createStyles((colors) => ({
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.card,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
   value: { flex: 1 },

@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { FormField } from '../../../core/entities/FormField';
 import { getFieldCrop } from '../../../core/forms/getFieldCrop';
 import { createStyles } from '../../../theme/createStyles';
-import { MAX_CONTENT_WIDTH, PAPER_COLOR, RADIUS, SPACING } from '../../../theme/tokens';
+import { CENTERED_COLUMN, PAPER_COLOR, RADIUS, SPACING } from '../../../theme/tokens';
 import type { OpenForm } from '../OpenForm';
 import { useFillMessages } from '../useFillMessages';
 import { CroppedPage } from './CroppedPage';
@@ -52,9 +52,7 @@ export function FieldCrop({ form, field, isCompact }: FieldCropProps): ReactElem
 
 const useStyles = createStyles((colors) => ({
   column: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
+    ...CENTERED_COLUMN,
     paddingHorizontal: SPACING.md,
     paddingBottom: SPACING.sm,
   },

@@ -15,7 +15,7 @@ import type { FieldValue, FormField } from '../../../core/entities/FormField';
 import { getFieldValue } from '../../../core/forms/fieldValues';
 import type { FillState } from '../../../core/forms/fillState';
 import { useCommonMessages } from '../../../i18n/useCommonMessages';
-import { MAX_CONTENT_WIDTH, SPACING } from '../../../theme/tokens';
+import { CENTERED_COLUMN, SPACING } from '../../../theme/tokens';
 import { FieldRow } from './FieldRow';
 
 /** An input is at the bottom of its row, so a row goes near the bottom of the visible list. */
@@ -128,9 +128,7 @@ export function FieldList({
 const styles = StyleSheet.create({
   content: { paddingBottom: SPACING.md },
   column: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
+    ...CENTERED_COLUMN,
     paddingHorizontal: SPACING.md,
   },
   caption: { paddingHorizontal: SPACING.xs, paddingTop: SPACING.md, paddingBottom: SPACING.sm },

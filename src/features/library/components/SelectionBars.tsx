@@ -13,7 +13,7 @@ import { AppText } from '../../../components/AppText';
 import { useDeleteDocuments } from '../../../components/documents/useDeleteDocuments';
 import { useMoveDocuments } from '../../../components/documents/useMoveDocuments';
 import { useShareDocuments } from '../../../components/documents/useShareDocuments';
-import { HeaderBar, MAX_BAR_FONT_SCALE } from '../../../components/Header';
+import { HeaderBar } from '../../../components/Header';
 import { IconButton } from '../../../components/IconButton';
 import { Toolbar, ToolbarButton } from '../../../components/Toolbar';
 import { openTool, useToolMenu } from '../../../components/tools/useToolMenu';
@@ -39,14 +39,7 @@ export function SelectionHeader({
   return (
     <HeaderBar>
       <IconButton icon={X} label={common('cancel')} onPress={onClear} />
-      <AppText
-        role="heading"
-        variant="heading"
-        numberOfLines={1}
-        isCentered
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        style={styles.title}
-      >
+      <AppText role="heading" variant="heading" numberOfLines={1} isCentered style={styles.title}>
         {common('selectedCount', { count: selectedCount })}
       </AppText>
       <IconButton icon={CheckCheck} label={common('selectAll')} onPress={onSelectAll} />

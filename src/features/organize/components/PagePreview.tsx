@@ -61,7 +61,7 @@ const useStyles = createStyles((colors) => ({
   blankPage: {
     borderRadius: 4,
     borderWidth: StyleSheet.hairlineWidth,
-    borderColor: colors.border,
+    borderColor: colors.outline,
     backgroundColor: PAPER_COLOR,
   },
 }));

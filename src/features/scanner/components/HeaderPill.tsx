@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { GlassSurface } from '../../../components/GlassSurface';
-import { MAX_BAR_FONT_SCALE } from '../../../components/Header';
 import { Icon, type IconComponent } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { createStyles } from '../../../theme/createStyles';
@@ -35,11 +34,7 @@ export function HeaderPill({ icon, label, text, isOn, onPress }: HeaderPillProps
     >
       <Background style={[styles.pill, text !== undefined && styles.wide, isOn && styles.filled]}>
         <Icon icon={icon} />
-        {text !== undefined && (
-          <AppText variant="captionStrong" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-            {text}
-          </AppText>
-        )}
+        {text !== undefined && <AppText variant="captionStrong">{text}</AppText>}
       </Background>
     </Touchable>
   );
