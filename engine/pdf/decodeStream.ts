@@ -6,16 +6,14 @@ import {
   type PDFRawStream,
   type PDFStream,
 } from '@cantoo/pdf-lib';
-import { Inflate } from 'fflate';
 
 import { AppError, hasErrorCode, toAppError } from '../../src/core/AppError';
 import { MAX_DECODED_STREAM_BYTES, toMegabytes } from '../../src/core/limits';
 import { lookupItems } from './lookups';
+import { inflateChunks } from './syntax/inflateChunks';
 import { reversePredictor } from './syntax/reversePredictor';
 
-// Deflate expands at most 1032:1, so a chunk of this size overshoots the limit by at most 68 MB.
-const CHUNK_SIZE_BYTES = 65_536;
-const ZLIB_HEADER_BYTES = 2;
+const DECODED_CHUNK_BYTES = 65_536;
 const FILTERS_BY_ABBREVIATION = new Map([
   ['Fl', 'FlateDecode'],
   ['LZW', 'LZWDecode'],
@@ -27,10 +25,11 @@ const IMAGE_CODECS = ['DCTDecode', 'DCT', 'JPXDecode', 'JBIG2Decode', 'CCITTFaxD
 
 /**
  * Returns a stream's data with its filters and predictors reversed. Decoding stops at an image
- * codec, so a DCTDecode stream gives its JPEG. Truncated data decodes as far as it goes, and
- * corrupt data throws `damagedPdf`. The result may share memory with the input: do not modify it.
+ * codec, so a DCTDecode stream gives its JPEG. Corrupt data throws `damagedPdf`. Truncated data
+ * decodes as far as it goes and, for Flate, calls `onTruncation`. The result may share memory with
+ * the input: do not modify it.
  */
-export function decodeStream(stream: PDFStream): Uint8Array {
+export function decodeStream(stream: PDFStream, onTruncation?: () => void): Uint8Array {
   const { dict } = stream;
   const allParameters = lookupItems(dict, 'DecodeParms');
   let bytes = stream.getContents();
@@ -43,7 +42,7 @@ export function decodeStream(stream: PDFStream): Uint8Array {
     const entries = { Filter: filterName, DecodeParms: parameters };
     const chunks =
       filterName === 'FlateDecode'
-        ? inflateChunks(bytes)
+        ? inflateChunks(bytes, onTruncation)
         : decodeChunks(dict.context.stream(bytes, entries));
     bytes = reversePredictor(joinChunks(chunks, filterName), parameters);
   }
@@ -51,9 +50,12 @@ export function decodeStream(stream: PDFStream): Uint8Array {
 }
 
 /** Like `decodeStream`, but corrupt data gives `undefined`. */
-export function decodeStreamIfIntact(stream: PDFStream): Uint8Array | undefined {
+export function decodeStreamIfIntact(
+  stream: PDFStream,
+  onTruncation?: () => void,
+): Uint8Array | undefined {
   try {
-    return decodeStream(stream);
+    return decodeStream(stream, onTruncation);
   } catch (error) {
     if (hasErrorCode(error, 'damagedPdf')) {
       return undefined;
@@ -69,22 +71,12 @@ export function getFilterNames({ dict }: PDFStream): string[] {
     .map((name) => FILTERS_BY_ABBREVIATION.get(name) ?? name);
 }
 
-/** Skips the zlib header and checksum, which many producers get wrong. */
-function* inflateChunks(bytes: Uint8Array): Generator<Uint8Array> {
-  const chunks: Uint8Array[] = [];
-  const inflater = new Inflate((chunk) => chunks.push(chunk));
-  for (let offset = ZLIB_HEADER_BYTES; offset < bytes.length; offset += CHUNK_SIZE_BYTES) {
-    inflater.push(bytes.subarray(offset, offset + CHUNK_SIZE_BYTES));
-    yield* chunks.splice(0);
-  }
-}
-
 function* decodeChunks(stream: PDFRawStream): Generator<Uint8Array> {
   const decoder = decodePDFRawStream(stream);
-  let chunk = decoder.getBytes(CHUNK_SIZE_BYTES);
+  let chunk = decoder.getBytes(DECODED_CHUNK_BYTES);
   while (chunk.length > 0) {
     yield new Uint8Array(chunk);
-    chunk = decoder.getBytes(CHUNK_SIZE_BYTES);
+    chunk = decoder.getBytes(DECODED_CHUNK_BYTES);
   }
 }
 

@@ -1,22 +1,43 @@
-import { PDFName, type PDFDict } from '@cantoo/pdf-lib';
+import { PDFName, PDFStream, type PDFContext, type PDFDict } from '@cantoo/pdf-lib';
+import { sumBy } from 'es-toolkit';
 
 import type { PdfSummary } from '../../src/core/entities/Document';
 import type { OperationContext } from '../runtime/OperationContext';
 import type { EditablePdf } from './EditablePdf';
 import { lookupDict, lookupDicts, lookupValue } from './lookups';
+import { ByteWriter } from './syntax/ByteWriter';
+import type { ChunkConsumer } from './syntax/ChunkWriter';
 import { FileWriter } from './syntax/FileWriter';
 import { readXmp } from './xmpEdits';
 
 const FIRST_VERSION_WITH_OBJECT_STREAMS = 1.5;
+const ESTIMATED_SYNTAX_BYTES_PER_OBJECT = 512;
 const PDF_A_1_PATTERN = /pdfaid:part(>\s*|\s*=\s*["'])1/;
 
-/** Adds the document to the operation's output files. */
+/**
+ * Adds the document to the operation's output files, with one revision that holds only reachable
+ * objects, encrypted with `pdf.encryption`. It updates no field appearance. The document stays
+ * usable.
+ */
 export async function savePdf(
   pdf: EditablePdf,
   fileName: string,
   context: OperationContext,
 ): Promise<void> {
-  await context.writeFile(fileName, await serializePdf(pdf), summarizePdf(pdf));
+  let isFileCreated = false;
+  await writePdf(pdf, async (chunk) => {
+    await (isFileCreated
+      ? context.appendToLastFile(chunk)
+      : context.writeFile(fileName, chunk, summarizePdf(pdf)));
+    isFileCreated = true;
+  });
+}
+
+/** Returns the file that `savePdf` would write. */
+export async function serializePdf(pdf: EditablePdf): Promise<Uint8Array<ArrayBuffer>> {
+  const file = new ByteWriter(estimateFileSize(pdf.document.context));
+  await writePdf(pdf, (chunk) => file.writeBytes(chunk));
+  return file.takeBytes();
 }
 
 export function summarizePdf({ document, encryption }: EditablePdf): PdfSummary {
@@ -27,18 +48,23 @@ export function summarizePdf({ document, encryption }: EditablePdf): PdfSummary 
   };
 }
 
-/**
- * Returns a file with one revision that holds only reachable objects, encrypted with
- * `pdf.encryption`. It updates no field appearance. The document stays usable.
- */
-export async function serializePdf({
-  document,
-  encryption,
-}: EditablePdf): Promise<Uint8Array<ArrayBuffer>> {
+async function writePdf(
+  { document, encryption }: EditablePdf,
+  consumeChunk: ChunkConsumer,
+): Promise<void> {
   await document.flush();
   removeUsageRights(document.catalog);
-  return new FileWriter(document.context, encryption).writeFile(
-    allowsObjectStreams(document.catalog),
+  const writer = new FileWriter(document.context, encryption, consumeChunk);
+  await writer.writeFile(allowsObjectStreams(document.catalog));
+}
+
+/** Errs on the high side: untouched capacity takes no physical memory, but growing copies. */
+function estimateFileSize(context: PDFContext): number {
+  return sumBy(
+    context.enumerateIndirectObjects(),
+    ([, object]) =>
+      ESTIMATED_SYNTAX_BYTES_PER_OBJECT +
+      (object instanceof PDFStream ? object.getContentsSize() : 0),
   );
 }
 

@@ -5,7 +5,6 @@ import type { PdfProblem } from '../../../src/core/operations/diagnoseDocument';
 import { splitJpeg } from '../../image/jpeg/jpegSegments';
 import { decodeStream } from '../../pdf/decodeStream';
 import { describeImage } from '../../pdf/images/describeImage';
-import { isStreamTruncated } from '../../pdf/isStreamTruncated';
 import type { ParsedPdf } from '../../pdf/syntax/parsePdf';
 import { Scanner } from '../../pdf/syntax/Scanner';
 import type { FileStructure } from './checkFileStructure';
@@ -59,11 +58,14 @@ function findDecodingProblem(
   // Indirect filters and parameters resolve only in the context that holds the file's objects.
   const stream = PDFRawStream.of(source.dict.clone(context), source.getContents());
   try {
-    const bytes = decodeStream(stream);
+    let problem: PdfProblem['kind'] | undefined;
+    const bytes = decodeStream(stream, () => {
+      problem = 'truncatedStream';
+    });
     if (describeImage(stream).codec === 'jpeg' && !splitJpeg(bytes)) {
       return 'undecodableStream';
     }
-    return isStreamTruncated(stream) ? 'truncatedStream' : undefined;
+    return problem;
   } catch (error) {
     if (!hasErrorCode(error, 'damagedPdf', 'streamTooLarge')) {
       throw error;

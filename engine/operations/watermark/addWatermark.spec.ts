@@ -37,6 +37,15 @@ test('keeps the value of several lines in other scripts', async ({ engine }) => 
   expect(await readPageTexts(outputFiles[0])).toEqual(['Копия 机密']);
 });
 
+test('keeps a letter that was part of an accented one in an earlier job', async ({ engine }) => {
+  const file = await createTextPdf(['']);
+  await engine.run(addWatermark, [file], { text: 'Ŵ' });
+
+  const { outputFiles } = await engine.run(addWatermark, [file], { text: 'W' });
+
+  expect(await readPageTexts(outputFiles[0])).toEqual(['W']);
+});
+
 test('blends over opaque page content', async ({ engine }) => {
   const file = await createTextPdf([''], {
     customize: (document) =>

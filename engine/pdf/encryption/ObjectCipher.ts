@@ -36,8 +36,17 @@ export function isSignatureContents(dict: PDFDict, key: PDFName): boolean {
   return key === PDFName.Contents && dict.has(BYTE_RANGE);
 }
 
+/** Web Crypto takes no view of a SharedArrayBuffer, which pdf-lib's types allow. */
+export function toBufferSource(bytes: Uint8Array): BufferSource {
+  const { buffer, byteOffset, length } = bytes;
+  return buffer instanceof ArrayBuffer ? new Uint8Array(buffer, byteOffset, length) : bytes.slice();
+}
+
 export function importAesKey(bytes: Uint8Array): Promise<CryptoKey> {
-  return crypto.subtle.importKey('raw', bytes.slice(), 'AES-CBC', false, ['encrypt', 'decrypt']);
+  return crypto.subtle.importKey('raw', toBufferSource(bytes), 'AES-CBC', false, [
+    'encrypt',
+    'decrypt',
+  ]);
 }
 
 /**
@@ -74,7 +83,11 @@ export class ObjectCipher {
     const algorithm = { name: 'AES-CBC', iv: bytes.slice(0, AES_BLOCK_BYTES) };
     try {
       return new Uint8Array(
-        await crypto.subtle.decrypt(algorithm, key, bytes.slice(AES_BLOCK_BYTES)),
+        await crypto.subtle.decrypt(
+          algorithm,
+          key,
+          toBufferSource(bytes.subarray(AES_BLOCK_BYTES)),
+        ),
       );
     } catch {
       // Web Crypto rejects the invalid padding that some producers write and viewers accept.
@@ -82,16 +95,21 @@ export class ObjectCipher {
     }
   }
 
-  async encryptStream(id: ObjectId, stream: PDFStream): Promise<Uint8Array> {
+  /** Returns the encrypted data in parts, since joining them would copy all of it. */
+  async encryptStream(id: ObjectId, stream: PDFStream): Promise<Uint8Array[]> {
     const method = this.getStreamMethod(stream);
     const bytes = stream.getContents();
     if (method === 'none' || method === 'rc4') {
-      return this.encryptBytes(id, method, bytes);
+      return [this.encryptBytes(id, method, bytes)];
     }
     const key = await this.importObjectKey(id, method);
     const iv = crypto.getRandomValues(new Uint8Array(AES_BLOCK_BYTES));
-    const ciphertext = await crypto.subtle.encrypt({ name: 'AES-CBC', iv }, key, bytes.slice());
-    return mergeUint8Arrays([iv, new Uint8Array(ciphertext)]);
+    const ciphertext = await crypto.subtle.encrypt(
+      { name: 'AES-CBC', iv },
+      key,
+      toBufferSource(bytes),
+    );
+    return [iv, new Uint8Array(ciphertext)];
   }
 
   private decryptBytes(id: ObjectId, method: Method, bytes: Uint8Array): Uint8Array {

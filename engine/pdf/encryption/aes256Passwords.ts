@@ -1,3 +1,7 @@
+/**
+ * Revisions 5 and 6 of the standard security handler (ISO 32000-2, 7.6.4.3.3 and 7.6.4.4.7 to
+ * 7.6.4.4.9). The password hash runs on Web Crypto, which is many times faster than pdf-lib's.
+ */
 import {
   AES256Cipher,
   mergeUint8Arrays,
@@ -7,14 +11,10 @@ import {
 } from '@cantoo/pdf-lib';
 import { sum } from 'es-toolkit';
 
-/**
- * Revisions 5 and 6 of the standard security handler (ISO 32000-2, 7.6.4.3.3 and 7.6.4.4.7 to
- * 7.6.4.4.9). The password hash runs on Web Crypto, which is many times faster than pdf-lib's.
- */
 import { MAX_PASSWORD_BYTES } from '../../../src/core/protection/toPdfPassword';
 import { lookupBytes, lookupNumber } from '../lookups';
 import type { FileAccess } from './FileAccess';
-import { AES_BLOCK_BYTES, importAesKey } from './ObjectCipher';
+import { AES_BLOCK_BYTES, importAesKey, toBufferSource } from './ObjectCipher';
 
 const HASH_BYTES = 32;
 const SALT_BYTES = 8;
@@ -133,7 +133,7 @@ async function hashPassword(
 }
 
 async function computeDigest(algorithm: string, bytes: Uint8Array): Promise<Uint8Array> {
-  return new Uint8Array(await crypto.subtle.digest(algorithm, bytes.slice()));
+  return new Uint8Array(await crypto.subtle.digest(algorithm, toBufferSource(bytes)));
 }
 
 function getRandomBytes(byteCount: number): Uint8Array {

@@ -7,8 +7,8 @@ import { lookupNumber, lookupNumbers } from '../lookups';
 import { MAX_OBJECT_NUMBER, type ObjectParser } from './ObjectParser';
 import { parseIndirectObject } from './parseIndirectObject';
 
-const UNCOMPRESSED_ENTRY = 1;
-const COMPRESSED_ENTRY = 2;
+/** ISO 32000-2, table 18. */
+export const ENTRY_TYPE = { uncompressed: 1, compressed: 2 };
 
 /** A free object has neither property. */
 interface CrossReferenceEntry {
@@ -113,13 +113,13 @@ function readStream(parser: ObjectParser, entries: EntriesByObjectNumber): PDFDi
       throw createSectionError(parser);
     }
     for (let objectNumber = first; objectNumber < first + count; objectNumber += 1) {
-      const type = widths[0] === 0 ? UNCOMPRESSED_ENTRY : readField(widths[0]);
+      const type = widths[0] === 0 ? ENTRY_TYPE.uncompressed : readField(widths[0]);
       const location = readField(widths[1]);
       position += widths[2];
       if (!entries.has(objectNumber)) {
         entries.set(objectNumber, {
-          offset: type === UNCOMPRESSED_ENTRY && location > 0 ? location : undefined,
-          objectStreamNumber: type === COMPRESSED_ENTRY ? location : undefined,
+          offset: type === ENTRY_TYPE.uncompressed && location > 0 ? location : undefined,
+          objectStreamNumber: type === ENTRY_TYPE.compressed ? location : undefined,
         });
       }
     }

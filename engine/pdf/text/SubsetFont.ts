@@ -1,4 +1,4 @@
-import fontkit, { type Font } from '@cantoo/fontkit';
+import type { Font } from '@cantoo/fontkit';
 import type { PDFDict, PDFDocument, PDFFont } from '@cantoo/pdf-lib';
 import { randomInt, range } from 'es-toolkit';
 
@@ -9,6 +9,9 @@ import { parseFont } from './parseFont';
 const GLYPH_SPACE_UNITS = 1000;
 const HEX_DIGITS_PER_GLYPH = 4;
 const SUBSET_TAG_LENGTH = 6;
+
+// Parsing a font's layout tables takes longer than most edits, so documents share the result.
+const layoutFontsByBytes = new WeakMap<Uint8Array, Font>();
 
 /** A font of which a document embeds the glyphs that were shown. Sizes are in em. */
 export class SubsetFont {
@@ -23,7 +26,8 @@ export class SubsetFont {
   constructor(document: PDFDocument, bytes: Uint8Array<ArrayBuffer>) {
     this.document = document;
     this.bytes = bytes;
-    this.font = parseFont(bytes);
+    this.font = layoutFontsByBytes.get(bytes) ?? parseFont(bytes);
+    layoutFontsByBytes.set(bytes, this.font);
     this.ascent = this.font.ascent / this.font.unitsPerEm;
     this.descent = Math.abs(this.font.descent) / this.font.unitsPerEm;
   }
@@ -58,7 +62,12 @@ export class SubsetFont {
     // ISO 32000-2, 9.9.2: six capital letters tell the subsets of one font apart.
     const tag = String.fromCharCode(...range(SUBSET_TAG_LENGTH).map(() => randomInt(0x41, 0x5b)));
     const baseName = this.font.postscriptName?.replace(/[^\w-]/g, '') ?? 'Font';
-    this.document.registerFontkit(fontkit);
+    // Subsetting needs an instance of its own: it caches the parts of composite glyphs without
+    // their code points, which would leave those characters out of a later document's text.
+    const subsettingFont = Object.assign(parseFont(this.bytes), {
+      layout: (text: string) => this.font.layout(text),
+    });
+    this.document.registerFontkit({ create: () => subsettingFont });
     return this.document.embedFont(this.bytes, { subset: true, customName: `${tag}+${baseName}` });
   }
 }
