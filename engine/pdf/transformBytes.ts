@@ -1,21 +1,29 @@
 // Deflate expands at most 1032:1, so one chunk inflates to at most 68 MB.
-const CHUNK_SIZE_BYTES = 65_536;
+export const CODEC_CHUNK_BYTES = 65_536;
 
 /** Streams `bytes` through one of the browser's codecs. An error in `onChunk` stops the stream. */
-export function transformBytes(
+export async function transformBytes(
   bytes: Uint8Array,
   codec: CompressionStream | DecompressionStream,
   onChunk: (chunk: Uint8Array) => void,
 ): Promise<void> {
-  let offset = 0;
-  const source = new ReadableStream<BufferSource>({
-    pull(controller) {
-      controller.enqueue(bytes.slice(offset, offset + CHUNK_SIZE_BYTES));
-      offset += CHUNK_SIZE_BYTES;
-      if (offset >= bytes.length) {
-        controller.close();
-      }
-    },
-  });
-  return source.pipeThrough(codec).pipeTo(new WritableStream({ write: onChunk }));
+  await Promise.all([writeChunks(bytes, codec.writable), readChunks(codec.readable, onChunk)]);
+}
+
+async function writeChunks(bytes: Uint8Array, stream: WritableStream<BufferSource>): Promise<void> {
+  const writer = stream.getWriter();
+  for (let offset = 0; offset < bytes.length; offset += CODEC_CHUNK_BYTES) {
+    await writer.write(bytes.slice(offset, offset + CODEC_CHUNK_BYTES));
+  }
+  await writer.close();
+}
+
+async function readChunks(
+  stream: ReadableStream<Uint8Array>,
+  onChunk: (chunk: Uint8Array) => void,
+): Promise<void> {
+  const reader = stream.getReader();
+  for (let result = await reader.read(); !result.done; result = await reader.read()) {
+    onChunk(result.value);
+  }
 }

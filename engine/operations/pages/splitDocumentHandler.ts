@@ -25,11 +25,12 @@ export const splitDocumentHandler = implementOperation(
     const parts = listSplitParts(pageRanges, pageCount);
     assertOutputPageCount(sumBy(parts, (pageIndexes) => pageIndexes.length));
 
+    const stem = truncateUtf8(splitFileName(file.name).stem, MAX_STEM_BYTES);
     for (const [partIndex, pageIndexes] of parts.entries()) {
       const output = await createPdf([input]);
       const requests = pageIndexes.map((pageIndex) => ({ source, pageIndex }));
       copyPages(output.document, requests, new Map([[source, 'excerpted']]));
-      await savePdf(output, getPartName(file.name, pageIndexes, pageCount), context);
+      await savePdf(output, getPartName(stem, pageIndexes, pageCount), context);
       context.reportProgress((partIndex + 1) / parts.length);
     }
     return {
@@ -42,10 +43,10 @@ export const splitDocumentHandler = implementOperation(
 );
 
 /** Page numbers are padded, so that sorting the parts by name keeps them in page order. */
-function getPartName(fileName: string, pageIndexes: number[], pageCount: number): string {
+function getPartName(stem: string, pageIndexes: number[], pageCount: number): string {
   const boundaryIndexes = new Set([pageIndexes[0], pageIndexes[pageIndexes.length - 1]]);
   const pageNumbers = [...boundaryIndexes].map((index) =>
     String(index + 1).padStart(String(pageCount).length, '0'),
   );
-  return `${truncateUtf8(splitFileName(fileName).stem, MAX_STEM_BYTES)} (${pageNumbers.join('-')}).pdf`;
+  return `${stem} (${pageNumbers.join('-')}).pdf`;
 }

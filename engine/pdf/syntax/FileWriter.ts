@@ -66,11 +66,15 @@ export class FileWriter {
       } else {
         this.writeObject(objectNumber, object, this.getStringEncrypter(objectNumber));
       }
+      if (objectStreams.isFull) {
+        await objectStreams.closeStream();
+      }
       if (this.output.isFull) {
         await this.output.flush();
       }
     }
-    for (const [index, { stream, memberNumbers }] of objectStreams.finishStreams().entries()) {
+    const finishedStreams = await objectStreams.finishStreams();
+    for (const [index, { stream, memberNumbers }] of finishedStreams.entries()) {
       const objectNumber = objects.length + 1 + index;
       this.crossReference.addMembers(objectNumber, memberNumbers);
       await this.writeStream(objectNumber, stream);

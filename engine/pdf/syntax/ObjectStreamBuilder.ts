@@ -1,12 +1,12 @@
-import type { PDFContext, PDFObject, PDFStream } from '@cantoo/pdf-lib';
-import { zlibSync } from 'fflate';
+import { mergeUint8Arrays, type PDFContext, type PDFObject, type PDFStream } from '@cantoo/pdf-lib';
 
+import { transformBytes } from '../transformBytes';
 import { ByteWriter } from './ByteWriter';
 import type { ObjectSerializer } from './ObjectSerializer';
 
 const MAX_MEMBER_COUNT = 500;
 
-export interface ObjectStream {
+interface ObjectStream {
   stream: PDFStream;
   memberNumbers: number[];
 }
@@ -25,28 +25,34 @@ export class ObjectStreamBuilder {
     this.serializer = serializer;
   }
 
+  get isFull(): boolean {
+    return this.memberNumbers.length >= MAX_MEMBER_COUNT;
+  }
+
   addMember(objectNumber: number, object: PDFObject): void {
     this.memberNumbers.push(objectNumber);
     this.header.writeText(`${objectNumber} ${this.body.length} `);
     this.serializer.writeValue(this.body, object);
     this.body.writeText('\n');
-    if (this.memberNumbers.length === MAX_MEMBER_COUNT) {
-      this.closeStream();
-    }
   }
 
-  finishStreams(): ObjectStream[] {
+  async finishStreams(): Promise<ObjectStream[]> {
     if (this.memberNumbers.length > 0) {
-      this.closeStream();
+      await this.closeStream();
     }
     return this.objectStreams;
   }
 
-  private closeStream(): void {
+  /** The next member starts a new stream. */
+  async closeStream(): Promise<void> {
     const { header, body, memberNumbers } = this;
     const firstOffset = header.length;
     header.writeBytes(body.takeBytes());
-    const stream = this.context.stream(zlibSync(header.takeBytes(), { level: 1 }), {
+    const chunks: Uint8Array[] = [];
+    await transformBytes(header.takeBytes(), new CompressionStream('deflate'), (chunk) =>
+      chunks.push(chunk),
+    );
+    const stream = this.context.stream(mergeUint8Arrays(chunks), {
       Type: 'ObjStm',
       N: memberNumbers.length,
       First: firstOffset,

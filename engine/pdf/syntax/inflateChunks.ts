@@ -1,8 +1,8 @@
 import { attempt } from 'es-toolkit';
 import { Inflate, inflateSync } from 'fflate';
 
-// Deflate expands at most 1032:1, so a chunk of this size inflates to at most 68 MB.
-const ENCODED_CHUNK_BYTES = 65_536;
+import { CODEC_CHUNK_BYTES } from '../transformBytes';
+
 const ZLIB_HEADER_BYTES = 2;
 // Without an output buffer, fflate allocates about 300 kB for even the shortest stream.
 const sharedOutput = new Uint8Array(1_048_576);
@@ -16,7 +16,7 @@ export function* inflateChunks(
   onTruncation?: () => void,
 ): Generator<Uint8Array> {
   const bytes = zlibBytes.subarray(ZLIB_HEADER_BYTES);
-  if (bytes.length <= ENCODED_CHUNK_BYTES) {
+  if (bytes.length <= CODEC_CHUNK_BYTES) {
     const [, output] = attempt(() => inflateSync(bytes, { out: sharedOutput }));
     if (output && output.length < sharedOutput.length) {
       yield output.slice();
@@ -25,8 +25,8 @@ export function* inflateChunks(
   }
   const chunks: Uint8Array[] = [];
   const inflater = new Inflate((chunk) => chunks.push(chunk));
-  for (let offset = 0; offset < bytes.length; offset += ENCODED_CHUNK_BYTES) {
-    inflater.push(bytes.subarray(offset, offset + ENCODED_CHUNK_BYTES));
+  for (let offset = 0; offset < bytes.length; offset += CODEC_CHUNK_BYTES) {
+    inflater.push(bytes.subarray(offset, offset + CODEC_CHUNK_BYTES));
     yield* chunks.splice(0);
   }
   // Only the one-shot decoder reports every truncation. The consumer has accepted the size by now.
