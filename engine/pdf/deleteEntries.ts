@@ -1,6 +1,6 @@
 import { PDFName, type PDFDict, type PDFObject } from '@cantoo/pdf-lib';
 
-import { lookupArray } from './lookups';
+import { decodeName, lookupArray } from './lookups';
 
 /** Returns how many of `keys` existed. */
 export function deleteEntries(dict: PDFDict | undefined, keys: string[]): number {
@@ -18,4 +18,9 @@ export function deleteItems(
     const keptItems = array.asArray().filter((_item, index) => !isMatch(array.lookup(index)));
     dict.set(PDFName.of(key), dict.context.obj(keptItems));
   }
+}
+
+/** Deletes every entry but those of `keys`, and returns how many it deleted. */
+export function keepEntries(dict: PDFDict, keys: string[]): number {
+  return dict.keys().filter((key) => !keys.includes(decodeName(key)) && dict.delete(key)).length;
 }

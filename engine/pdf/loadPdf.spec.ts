@@ -1,38 +1,18 @@
-import { PDFHexString, PDFName, PDFNumber, PDFRef, PDFString } from '@cantoo/pdf-lib';
 import { expect, test } from '@playwright/test';
 import fc from 'fast-check';
 
+import { loadFile, rewriteFile } from '../../test/engine/loadFile';
 import { createRawPdf, MINIMAL_OBJECTS, toStreamSyntax } from '../../test/fixtures/createRawPdf';
 import { createReportPdf } from '../../test/fixtures/createReportPdf';
 import { createProtectedPdf, createTextPdf } from '../../test/fixtures/createTextPdf';
-import { readTitle } from '../../test/readers/documentStructure';
+import { mutateBytes } from '../../test/fixtures/mutateBytes';
+import { replaceText } from '../../test/fixtures/replaceText';
 import { readPageTexts } from '../../test/readers/pdfjs';
 import { copyPages } from './copier/copyPages';
 import { SourceDocument } from './copier/SourceDocument';
 import { createPdf } from './createPdf';
 import { getPageGeometry } from './getPageGeometry';
-import { loadPdf } from './loadPdf';
 import { serializePdf } from './savePdf';
-
-function loadFile({ name, bytes, password }, permission = 'read') {
-  const file = {
-    index: 0,
-    name,
-    password,
-    sizeBytes: bytes.length,
-    readBytes: async () => new Uint8Array(bytes),
-  };
-  return loadPdf(file, permission);
-}
-
-async function rewriteFile(file) {
-  return { ...file, bytes: Buffer.from(await serializePdf(await loadFile(file))) };
-}
-
-function replaceText(file, pattern, replacement) {
-  const text = Buffer.from(file.bytes).toString('latin1').replace(pattern, replacement);
-  return { ...file, bytes: Buffer.from(text, 'latin1') };
-}
 
 test.describe('a damaged file', () => {
   for (const [description, pattern, replacement] of [
@@ -84,10 +64,10 @@ test.describe('a damaged file', () => {
 
     await fc.assert(
       fc.asyncProperty(fc.constantFrom(...originals), mutations, async (original, changes) => {
-        const bytes = original.slice();
-        for (const [offset, byte] of changes) {
-          bytes[offset % bytes.length] = byte;
-        }
+        const bytes = mutateBytes(
+          original,
+          changes.map(([offset, byte]) => [offset % original.length, byte]),
+        );
         try {
           const source = new SourceDocument(
             (await loadFile({ name: 'mutated.pdf', bytes })).document,
@@ -102,67 +82,6 @@ test.describe('a damaged file', () => {
       { seed: 1, numRuns: 400 },
     );
   });
-});
-
-test.describe('a saved file', () => {
-  test('holds only the latest revision of an object', async () => {
-    const file = createRawPdf(MINIMAL_OBJECTS, {
-      4: toStreamSyntax('BT /F1 12 Tf (Revised) Tj ET'),
-    });
-
-    expect((await rewriteFile(file)).bytes.toString().match(/Hello|Revised/g)).toEqual(['Revised']);
-  });
-
-  test('holds no unreachable object', async () => {
-    const file = createRawPdf({ ...MINIMAL_OBJECTS, 5: '(orphan)' });
-
-    expect((await rewriteFile(file)).bytes.toString()).not.toContain('orphan');
-  });
-
-  test('holds no usage rights', async () => {
-    const file = createRawPdf({ ...MINIMAL_OBJECTS, 1: '<</Pages 2 0 R /Perms <</UR3 <<>>>>>>' });
-
-    expect((await rewriteFile(file)).bytes.toString()).not.toContain('UR3');
-  });
-
-  test('keeps escapes and numbers', async () => {
-    const values = '[/A#20#2341 (a\\)b) <0F> -0.5 0.000001 12345678901 true null]';
-    const file = createRawPdf({ ...MINIMAL_OBJECTS, 1: `<</Pages 2 0 R /Values ${values}>>` });
-
-    expect((await rewriteFile(file)).bytes.toString()).toContain(values);
-  });
-
-  test('does not bind a dangling reference to a new object', async () => {
-    const file = createRawPdf({ ...MINIMAL_OBJECTS, 1: '<</Pages 2 0 R /Dangling 5 0 R>>' });
-
-    expect((await rewriteFile(file)).bytes.toString()).toContain('/Dangling null');
-  });
-
-  for (const algorithm of ['RC4-40', 'RC4-128', 'AES-128', 'AES-256']) {
-    test(`keeps the owner password of ${algorithm} when edited with the user password`, async () => {
-      const options = {
-        userPassword: 'user',
-        ownerPassword: 'owner',
-        algorithm,
-        allowWeakCryptography: true,
-      };
-      const file = await createTextPdf(['Secret'], {
-        customize: (document) => document.encrypt(options),
-      });
-      const pdf = await loadFile({
-        ...replaceText(file, '%PDF-1.7', '%PDF-1.4'),
-        password: 'user',
-      });
-      pdf.document.setTitle('New (title\\');
-
-      const output = { name: 'output.pdf', bytes: await serializePdf(pdf), password: 'owner' };
-
-      expect([await readTitle(output), await readPageTexts(output)]).toEqual([
-        'New (title\\',
-        ['Secret'],
-      ]);
-    });
-  }
 });
 
 test.describe('a protected file', () => {
@@ -206,28 +125,5 @@ test('page geometry follows inherited, indirect and inverted boxes', async () =>
     visibleBox: { x: 10, y: 20, width: 190, height: 60 },
     rotation: 270,
     userUnit: 1,
-  });
-});
-
-test.describe('the pdf-lib patch', () => {
-  test('decodes UTF-8 strings', () => {
-    const strings = [PDFHexString.of('EFBBBFC3B1'), PDFString.of('\xEF\xBB\xBF\xC3\xB1')];
-
-    expect(strings.map((string) => string.decodeText())).toEqual(['ñ', 'ñ']);
-  });
-
-  test('still writes numbers without an exponent', () => {
-    expect([1.5, 1e21].map((value) => PDFNumber.of(value).toString())).toEqual([
-      '1.5',
-      '1000000000000000000000',
-    ]);
-  });
-
-  test('still pools a name with its escaped spelling', () => {
-    expect(PDFName.of('A#20B')).toBe(PDFName.of('A B'));
-  });
-
-  test('still pools references by object and generation number', () => {
-    expect(new Set([PDFRef.of(7), PDFRef.of(7, 0), PDFRef.of(7, 1)]).size).toBe(2);
   });
 });

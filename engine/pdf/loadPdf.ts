@@ -1,4 +1,4 @@
-import { PDFDocument } from '@cantoo/pdf-lib';
+import { PDFDocument, type PDFContext } from '@cantoo/pdf-lib';
 
 import { AppError, hasErrorCode, toAppError } from '../../src/core/AppError';
 import { createFileError } from '../runtime/createFileError';
@@ -22,9 +22,13 @@ export async function loadPdf(file: InputFile, permission: Permission): Promise<
   if (!isPermitted(encryption, permission)) {
     throw createFileError('ownerPasswordRequired', file, `permission "${permission}" is withheld`);
   }
+  return { document: createDocument(context), encryption };
+}
+
+/** Wraps parsed objects without changing any. Call `normalizePageTree` first. */
+export function createDocument(context: PDFContext): PDFDocument {
   const [ignoreEncryption, updateMetadata, preserveXfa] = [false, false, true];
-  const document = new PDFDocument(context, ignoreEncryption, updateMetadata, preserveXfa);
-  return { document, encryption };
+  return new PDFDocument(context, ignoreEncryption, updateMetadata, preserveXfa);
 }
 
 async function parseOrRecover(bytes: Uint8Array, file: InputFile): Promise<ParsedPdf> {

@@ -10,13 +10,9 @@ import {
   TEXT_FORM_FONT_SIZE,
 } from '../../pdf/annotations/createTextForm';
 import { readOwnAnnotations } from '../../pdf/annotations/readOwnAnnotations';
-import { addPageResource, appendPageContent } from '../../pdf/appendPageContent';
 import { createPdf } from '../../pdf/createPdf';
 import { loadPdf } from '../../pdf/loadPdf';
-import { loadPdfium } from '../../pdf/pdfium/loadPdfium';
-import { PdfiumDocument } from '../../pdf/pdfium/PdfiumDocument';
-import { renderPage } from '../../pdf/pdfium/renderPage';
-import { serializePdf } from '../../pdf/savePdf';
+import { renderForm } from '../../pdf/renderForm';
 import { FontEmbedder } from '../../pdf/text/FontEmbedder';
 import { implementOperation } from '../../runtime/implementOperation';
 import type { OperationContext } from '../../runtime/OperationContext';
@@ -30,24 +26,15 @@ export const renderTextPreviewHandler = implementOperation(
   renderTextPreview,
   async ({ annotationId, content }, context) => {
     const pdf = await createPdf();
-    const { ref, width, height } = await addTextForm(pdf.document, annotationId, content, context);
-    const page = pdf.document.addPage([width, height]);
-    appendPageContent(page, `${addPageResource(page, 'XObject', ref)} Do`);
-
+    const form = await addTextForm(pdf.document, annotationId, content, context);
+    const { width, height } = form;
     const scale = Math.min(
       PIXELS_PER_EM / TEXT_FORM_FONT_SIZE,
       Math.sqrt(MAX_PIXEL_COUNT / (width * height)),
       MAX_EDGE_PX / Math.max(width, height),
     );
-    const document = new PdfiumDocument(await loadPdfium(context), await serializePdf(pdf));
-    try {
-      const options = { widthPx: Math.ceil(width * scale), isTransparent: true };
-      const image = await renderPage(document, 0, options, context);
-      const bytes = await context.imageCodec.encodePixels(image, { format: 'png' });
-      await context.writeFile('text.png', bytes);
-    } finally {
-      document.close();
-    }
+    const png = await renderForm(pdf, form, Math.ceil(width * scale), context);
+    await context.writeFile('text.png', png);
     return { widthEm: width / TEXT_FORM_FONT_SIZE, heightEm: height / TEXT_FORM_FONT_SIZE };
   },
 );

@@ -33,7 +33,7 @@ const LINE_HIGHLIGHT = createStroke({
 });
 const ONE_OF_EACH_KIND = [LINE_HIGHLIGHT, createStroke(), createText(), createPlacement()];
 
-async function annotate(engine: EngineHarness, files: TestFile[], annotations: Annotation[]) {
+async function annotateFile(engine: EngineHarness, files: TestFile[], annotations: Annotation[]) {
   return (await engine.run(writeAnnotations, files, { annotations })).outputFiles[0];
 }
 
@@ -59,7 +59,7 @@ async function compareWithPreview(
 }
 
 test('writes printable standard annotations with appearances', async ({ engine }) => {
-  const output = await annotate(engine, [await createTextPdf([''])], ONE_OF_EACH_KIND);
+  const output = await annotateFile(engine, [await createTextPdf([''])], ONE_OF_EACH_KIND);
 
   expect(await readWithPdfjs(output, 'print')).toMatchObject([
     { subtype: 'Highlight', hasAppearance: true },
@@ -85,7 +85,7 @@ for (const angle of [0, 90, 180, 270]) {
       createPlacement({ rotationDeg: 25 }),
     ];
 
-    const output = await annotate(engine, [file], annotations);
+    const output = await annotateFile(engine, [file], annotations);
 
     expect(await compareWithPreview(engine, output, annotations)).toBe(0);
   });
@@ -93,7 +93,7 @@ for (const angle of [0, 90, 180, 270]) {
 
 for (const text of ['Łukasz Петров', '₹', '山田太郎です', 'مرحبا بالعالم']) {
   test(`stores the text "${text}"`, async ({ engine }) => {
-    const output = await annotate(engine, [await createTextPdf([''])], [createText({ text })]);
+    const output = await annotateFile(engine, [await createTextPdf([''])], [createText({ text })]);
 
     expect(await readWithPdfjs(output)).toMatchObject([{ contentsObj: { str: text } }]);
   });
@@ -101,7 +101,7 @@ for (const text of ['Łukasz Петров', '₹', '山田太郎です', 'مرح
   test(`draws the text "${text}"`, { tag: '@webkit' }, async ({ engine }) => {
     const annotations = [createText({ text })];
 
-    const output = await annotate(engine, [await createTextPdf([''])], annotations);
+    const output = await annotateFile(engine, [await createTextPdf([''])], annotations);
 
     expect(await compareWithPreview(engine, output, annotations)).toBe(0);
   });
@@ -117,7 +117,7 @@ for (const texts of [
     const darkPixelCounts = new Set();
 
     for (const text of texts) {
-      const output = await annotate(engine, [file], [createText({ text, fontSize: 96 })]);
+      const output = await annotateFile(engine, [file], [createText({ text, fontSize: 96 })]);
       darkPixelCounts.add(countDarkPixels(await renderWithPdfjs(output)));
     }
 
@@ -129,7 +129,7 @@ test('draws the outlines of a CFF font', async ({ engine }) => {
   const inputs = [await createTextPdf(['']), { name: 'blocks', bytes: createCffFont() }];
   const text = createText({ text: 'B', fontId: 'blocks', fontSize: 80 });
 
-  const output = await annotate(engine, inputs, [text]);
+  const output = await annotateFile(engine, inputs, [text]);
 
   // A block of 20×40 points.
   expect(countDarkPixels(await renderWithPdfjs(output))).toBe(800);
@@ -140,7 +140,7 @@ test('leaves the text under a highlight dark', async ({ engine }) => {
     customize: (document) => document.getPage(0).drawSquare({ x: 70, y: 700, size: 12 }),
   });
 
-  const image = await renderWithPdfjs(await annotate(engine, [file], [LINE_HIGHLIGHT]));
+  const image = await renderWithPdfjs(await annotateFile(engine, [file], [LINE_HIGHLIGHT]));
 
   expect(getPixel(image, 76, 86)).toEqual([0, 0, 0, 255]);
   expect(getPixel(image, 200, 86)).toEqual([255, 255, 128, 255]);
@@ -150,7 +150,7 @@ test('lists what it wrote', { tag: '@webkit' }, async ({ engine }) => {
   const placement = createPlacement({ rotationDeg: 25 });
   const annotations = [LINE_HIGHLIGHT, createStroke(), createText(), placement];
 
-  const output = await annotate(engine, [await createTextPdf([''])], annotations);
+  const output = await annotateFile(engine, [await createTextPdf([''])], annotations);
 
   const { closeTo } = expect;
   expect(await readOwn(engine, output)).toMatchObject([
@@ -163,7 +163,7 @@ test('lists what it wrote', { tag: '@webkit' }, async ({ engine }) => {
 
 test('lists annotations where they are after their page was rotated', async ({ engine }) => {
   const annotations = [createStroke(), createText(), createPlacement({ rotationDeg: 25 })];
-  const file = await annotate(engine, [await createTextPdf([''])], annotations);
+  const file = await annotateFile(engine, [await createTextPdf([''])], annotations);
 
   const { outputFiles } = await engine.run(organizePages, [file], { pages: [{ rotation: 90 }] });
 
@@ -172,7 +172,7 @@ test('lists annotations where they are after their page was rotated', async ({ e
 });
 
 test('lists a signature where another program moved it', async ({ engine }) => {
-  const file = await annotate(engine, [await createTextPdf([''])], [createPlacement()]);
+  const file = await annotateFile(engine, [await createTextPdf([''])], [createPlacement()]);
   const document = await PDFDocument.load(file.bytes);
   const stamp = document.getPage(0).node.Annots()?.lookup(0, PDFDict);
   stamp?.set(PDFName.of('Rect'), document.context.obj([10, 0, 110, 33]));
@@ -185,7 +185,7 @@ test('lists a signature where another program moved it', async ({ engine }) => {
 test('removes the rich text that another program added when the text changes', async ({
   engine,
 }) => {
-  const file = await annotate(
+  const file = await annotateFile(
     engine,
     [await createTextPdf([''])],
     [createText({ text: 'Secret' })],
@@ -194,7 +194,7 @@ test('removes the rich text that another program added when the text changes', a
   const freeText = document.getPage(0).node.Annots()?.lookup(0, PDFDict);
   freeText?.set(PDFName.of('RC'), PDFString.of('<p>Secret</p>'));
 
-  const output = await annotate(
+  const output = await annotateFile(
     engine,
     [{ ...file, bytes: await document.save() }],
     [createText()],
@@ -210,7 +210,7 @@ test('removes its own annotation and keeps that of another program', async ({ en
       document.getPage(0).node.addAnnot(document.context.register(document.context.obj(note)));
     },
   });
-  const file = await annotate(engine, [source], [createText()]);
+  const file = await annotateFile(engine, [source], [createText()]);
 
   const options = { removedIds: ['text', 'note'] };
   const { outputFiles } = await engine.run(writeAnnotations, [file], options);
@@ -220,10 +220,10 @@ test('removes its own annotation and keeps that of another program', async ({ en
 
 test('keeps the font of a text that is moved after the font was deleted', async ({ engine }) => {
   const inputs = [await createTextPdf(['']), IMPORTED_FONT];
-  const file = await annotate(engine, inputs, [createText({ fontId: 'imported' })]);
+  const file = await annotateFile(engine, inputs, [createText({ fontId: 'imported' })]);
   const movedTexts = (await readOwn(engine, file)).map((text) => ({ ...text, x: 30 }));
 
-  const output = await annotate(engine, [file], movedTexts);
+  const output = await annotateFile(engine, [file], movedTexts);
 
   expect(await compareWithPreview(engine, output, movedTexts, [IMPORTED_FONT])).toBe(0);
 });
@@ -231,17 +231,21 @@ test('keeps the font of a text that is moved after the font was deleted', async 
 test('previews a saved text whose font was deleted', async ({ engine }) => {
   const inputs = [await createTextPdf(['']), IMPORTED_FONT];
 
-  const output = await annotate(engine, inputs, [createText({ fontId: 'imported' })]);
+  const output = await annotateFile(engine, inputs, [createText({ fontId: 'imported' })]);
 
   expect(await compareWithPreview(engine, output, await readOwn(engine, output))).toBe(0);
 });
 
 test('grows the file by less than 1% in twenty saves', async ({ engine }) => {
-  const firstOutput = await annotate(engine, [await createTextPdf(['Lease'])], ONE_OF_EACH_KIND);
+  const firstOutput = await annotateFile(
+    engine,
+    [await createTextPdf(['Lease'])],
+    ONE_OF_EACH_KIND,
+  );
 
   let file = firstOutput;
   for (let saveCount = 0; saveCount < 20; saveCount += 1) {
-    file = await annotate(engine, [file], await readOwn(engine, file));
+    file = await annotateFile(engine, [file], await readOwn(engine, file));
   }
 
   expect(file.bytes.length / firstOutput.bytes.length).toBeLessThan(1.01);
@@ -250,14 +254,14 @@ test('grows the file by less than 1% in twenty saves', async ({ engine }) => {
 test('keeps the password of a protected document', async ({ engine }) => {
   const file = { ...(await createProtectedPdf([''])), password: 'user' };
 
-  const output = await annotate(engine, [file], [createText()]);
+  const output = await annotateFile(engine, [file], [createText()]);
 
   await expect(openWithPdfjs(output)).rejects.toThrow('No password given');
   expect(await readOwn(engine, { ...output, password: 'user' })).toMatchObject([{ id: 'text' }]);
 });
 
 test('renders a page without the annotations that an editor draws', async ({ engine }) => {
-  const file = await annotate(engine, [await createTextPdf([''])], [createText()]);
+  const file = await annotateFile(engine, [await createTextPdf([''])], [createText()]);
 
   const { outputFiles } = await engine.run(renderPages, [file], { hiddenAnnotationIds: ['text'] });
 

@@ -11,10 +11,11 @@ import {
 import { getRectCenter, intersectRects } from '../../../src/core/geometry/rectOverlap';
 import type { Rect } from '../../../src/core/geometry/shapes';
 import { uniteRects } from '../../../src/core/geometry/uniteRects';
-import { addPageResource, appendPageContent } from '../../pdf/appendPageContent';
+import { addPageResource } from '../../pdf/addResource';
 import { formatNumbers } from '../../pdf/formatNumbers';
 import { getPageGeometry } from '../../pdf/getPageGeometry';
 import { createJpegStream, encodeImageStream } from '../../pdf/images/encodeImageStream';
+import { appendPageContent } from '../../pdf/pageContent';
 import type { PdfiumDocument } from '../../pdf/pdfium/PdfiumDocument';
 import { readPageWords } from '../../pdf/pdfium/readPageWords';
 import { renderPage } from '../../pdf/pdfium/renderPage';

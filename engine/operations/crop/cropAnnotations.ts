@@ -27,7 +27,7 @@ const INDIVISIBLE_SUBTYPES = new Set<string | undefined>([
 export async function cropAnnotations(page: PDFPage, region: CropRegion): Promise<void> {
   const removedAnnotations = new Set<PDFDict>();
   for (const annotation of lookupDicts(page.node, 'Annots')) {
-    if (!isPopup(annotation) && !(await cropAnnotation(annotation, page, region))) {
+    if (!isPopup(annotation) && !(await cropAnnotation(annotation, region))) {
       removedAnnotations.add(annotation);
     }
   }
@@ -35,11 +35,7 @@ export async function cropAnnotations(page: PDFPage, region: CropRegion): Promis
 }
 
 /** Returns whether the annotation stays. */
-async function cropAnnotation(
-  annotation: PDFDict,
-  page: PDFPage,
-  region: CropRegion,
-): Promise<boolean> {
+async function cropAnnotation(annotation: PDFDict, region: CropRegion): Promise<boolean> {
   // An invisible signature or field has an empty rectangle, and is nowhere on the page.
   const rect = lookupRect(annotation, 'Rect') ?? region.box;
   const overlap = getOverlap(rect, region.box);
@@ -58,7 +54,7 @@ async function cropAnnotation(
     }
     if (croppedAppearance || !isMostlyInside) {
       // Its value, text, points or tag would still hold what was cut off.
-      convertToStamp(annotation, page, region.log);
+      convertToStamp(annotation, region.log);
     }
     return true;
   } catch (error) {

@@ -131,6 +131,17 @@ const FILES_WITH_SECRET = {
       7: '<</Subtype /Widget /Rect [150 10 170 30] /Parent 6 0 R>>',
     },
   }),
+  'a field whose widgets have different depths': createContentPdf('', {
+    catalog: '/AcroForm <</Fields [5 0 R 6 0 R]>>',
+    page: '/Annots [5 0 R 7 0 R 9 0 R]',
+    objects: {
+      5: '<</Subtype /Widget /FT /Tx /T (a) /Rect [10 10 30 30] /V (Kept)>>',
+      6: '<</FT /Tx /T (b) /V (Secret) /Kids [7 0 R 8 0 R]>>',
+      7: '<</Subtype /Widget /Rect [150 10 170 30] /Parent 6 0 R>>',
+      8: '<</Parent 6 0 R /Kids [9 0 R]>>',
+      9: '<</Subtype /Widget /Rect [150 40 170 60] /Parent 8 0 R>>',
+    },
+  }),
   'a text box that the edge cuts': createContentPdf('', {
     page: '/Annots [<</Subtype /FreeText /Rect [0 0 200 200] /Contents (Secret) /AP <</N 5 0 R>>>>]',
     objects: {

@@ -15,7 +15,8 @@ import { deleteEntries } from '../../pdf/deleteEntries';
 import { formatNumbers } from '../../pdf/formatNumbers';
 import { getPageGeometry } from '../../pdf/getPageGeometry';
 import { loadPdf } from '../../pdf/loadPdf';
-import { lookupArray, lookupValue } from '../../pdf/lookups';
+import { lookupValue } from '../../pdf/lookups';
+import { prependPageContent } from '../../pdf/pageContent';
 import { openWithPdfium } from '../../pdf/pdfium/openWithPdfium';
 import { RemovalLog } from '../../pdf/removal/RemovalLog';
 import { savePdf } from '../../pdf/savePdf';
@@ -38,7 +39,7 @@ export const cropPagesHandler = implementOperation(cropPages, async (options, co
   const pageIndexes = uniq(resolvePageIndexes(options.pageIndexes, pages.length));
   const mediaBoxes = pageIndexes.map((pageIndex) => getMediaBox(pages, pageIndex, options));
   const boxesByPage = new Map(
-    pageIndexes.map((pageIndex, position) => [pages[pageIndex], mediaBoxes[position]]),
+    pageIndexes.map((pageIndex, index) => [pages[pageIndex], mediaBoxes[index]]),
   );
   await drawCutFields(document, boxesByPage, context);
 
@@ -46,9 +47,9 @@ export const cropPagesHandler = implementOperation(cropPages, async (options, co
   const log = new RemovalLog();
   const cache: CropRegion['cache'] = new Map();
   let rasterizedPageCount = 0;
-  for (const [position, pageIndex] of pageIndexes.entries()) {
+  for (const [index, pageIndex] of pageIndexes.entries()) {
     const page = pages[pageIndex];
-    const box = intersectRects(mediaBoxes[position], getPageGeometry(page).visibleBox);
+    const box = intersectRects(mediaBoxes[index], getPageGeometry(page).visibleBox);
     const getWordRects = once(() => rasterizer.readWordRects(pageIndex));
     const region = { box, getWordRects, cache, log, context };
     try {
@@ -62,8 +63,8 @@ export const cropPagesHandler = implementOperation(cropPages, async (options, co
       rasterizedPageCount += 1;
     }
     await cropAnnotations(page, region);
-    resizePage(page, mediaBoxes[position], box);
-    context.reportProgress((position + 1) / pageIndexes.length);
+    resizePage(page, mediaBoxes[index], box);
+    context.reportProgress((index + 1) / pageIndexes.length);
   }
 
   rasterizer.textLayer.embedFont();
@@ -98,15 +99,13 @@ async function cropPageContent({ node }: PDFPage, region: CropRegion): Promise<R
   return cutGlyphRects;
 }
 
-function resizePage({ node }: PDFPage, mediaBox: Rect, keptBox: Rect): void {
-  const { context } = node;
+function resizePage(page: PDFPage, mediaBox: Rect, keptBox: Rect): void {
+  const { node } = page;
   deleteEntries(node, OUTDATED_PAGE_KEYS);
-  node.set(PDFName.MediaBox, context.obj(toPdfRect(mediaBox)));
+  node.set(PDFName.MediaBox, node.context.obj(toPdfRect(mediaBox)));
   if (getOverlap(mediaBox, keptBox) !== 'inside') {
     // The padding must not reveal what lay beyond the old edge.
-    const clip = `${formatNumbers(keptBox.x, keptBox.y, keptBox.width, keptBox.height)} re W n\n`;
-    const contents = lookupArray(node, 'Contents')?.asArray() ?? node.get(PDFName.Contents) ?? [];
-    const clipRef = context.register(context.stream(clip));
-    node.set(PDFName.Contents, context.obj([clipRef, contents].flat()));
+    const { x, y, width, height } = keptBox;
+    prependPageContent(page, `${formatNumbers(x, y, width, height)} re W n`);
   }
 }

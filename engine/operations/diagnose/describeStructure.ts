@@ -18,11 +18,11 @@ import {
   lookupText,
   lookupValue,
 } from '../../pdf/lookups';
+import { readVersion } from '../../pdf/readVersion';
 import { lookupInherited } from '../forms/Field';
 import { readFields } from '../forms/readFields';
 
 const MAX_PROGRAM_NAME_LENGTH = 200;
-const VERSION_PATTERN = /^\d\.\d$/;
 const DEFAULT_RC4_KEY_BITS = 40;
 const CIPHERS_BY_METHOD = new Map<string | undefined, string>([
   ['V2', 'RC4-128'],
@@ -37,7 +37,7 @@ export function describeStructure({
   const { catalog } = document;
   const fields = readFields(document);
   return {
-    version: readVersion(document),
+    version: readVersion(catalog),
     producer: readInfoText(document, 'Producer'),
     creator: readInfoText(document, 'Creator'),
     pageCount: document.getPageCount(),
@@ -51,15 +51,6 @@ export function describeStructure({
     layerCount: lookupDicts(lookupDict(catalog, 'OCProperties'), 'OCGs').length,
     isTagged: lookupValue(lookupDict(catalog, 'MarkInfo'), 'Marked') === PDFBool.True,
   };
-}
-
-/** ISO 32000-2, 7.5.2: the catalog can name a later version than the header. */
-function readVersion({ catalog, context }: PDFDocument): string {
-  const headerVersion = context.header.getVersionString();
-  const catalogVersion = lookupName(catalog, 'Version') ?? '';
-  return VERSION_PATTERN.test(catalogVersion) && catalogVersion > headerVersion
-    ? catalogVersion
-    : headerVersion;
 }
 
 function readInfoText({ context }: PDFDocument, key: string): string {

@@ -1,10 +1,10 @@
-import { PDFDocument } from '@cantoo/pdf-lib';
 import { groupBy, partition } from 'es-toolkit';
 
 import { hasErrorCode, toAppError } from '../../../src/core/AppError';
 import { diagnoseDocument, type Diagnosis } from '../../../src/core/operations/diagnoseDocument';
 import { readPdfBytes } from '../../pdf/fileChecks';
 import { findReachableObjects } from '../../pdf/findReachableObjects';
+import { createDocument } from '../../pdf/loadPdf';
 import { normalizePageTree } from '../../pdf/normalizePageTree';
 import { countRevisions } from '../../pdf/syntax/countRevisions';
 import { parsePdf, type ParsedPdf } from '../../pdf/syntax/parsePdf';
@@ -97,8 +97,7 @@ function inspectObjects(
   const problems = [...objects]
     .filter(([ref, object]) => !object && !definedRefs.has(ref))
     .map(([{ objectNumber }]) => createProblem('missingObject', { objectNumber }));
-  const [ignoreEncryption, updateMetadata, preserveXfa] = [false, false, true];
-  const document = new PDFDocument(context, ignoreEncryption, updateMetadata, preserveXfa);
+  const document = createDocument(context);
   return {
     problems: missingPageCount > 0 ? [createProblem('missingPages'), ...problems] : problems,
     fonts: listFonts(document.getPages()),

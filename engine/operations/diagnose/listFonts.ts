@@ -4,23 +4,18 @@ import { memoize } from 'es-toolkit';
 import type { FontUsage } from '../../../src/core/operations/diagnoseDocument';
 import { toSingleLine } from '../../../src/core/text/toSingleLine';
 import { lookupAppearance } from '../../pdf/annotations/annotationLookups';
-import { ResourcePruner } from '../../pdf/copier/ResourcePruner';
 import { lookupDict, lookupDicts, lookupName, lookupStream, lookupValues } from '../../pdf/lookups';
+import { lookupResources, ResourcePruner, type ContentOwner } from '../../pdf/ResourcePruner';
 
 // ISO 32000-2, 9.9.2.
 const SUBSET_TAG_PATTERN = /^[A-Z]{6}\+/;
 const FONT_FILE_KEYS = ['FontFile', 'FontFile2', 'FontFile3'];
 const MAX_NAME_LENGTH = 127;
 
-/** A page, a form or a tiling pattern. */
-type ContentOwner = PDFDict | PDFStream;
-
 /** Lists the fonts among the resources of the pages, their forms and their annotations. */
 export function listFonts(pages: PDFPage[]): FontUsage[] {
   const ownersByPage = pages.map(({ node }) => [node, ...listShownAppearances(node)]);
-  const fonts = findFonts(ownersByPage.flat(), (owner) =>
-    lookupDict(owner instanceof PDFStream ? owner.dict : owner, 'Resources'),
-  );
+  const fonts = findFonts(ownersByPage.flat(), lookupResources);
   const usagesByFont = new Map(Array.from(fonts, (font) => [font, describeFont(font)]));
 
   // Pages often share one list of all fonts, so only their content tells which of them each uses.

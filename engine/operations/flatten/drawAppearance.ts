@@ -1,10 +1,10 @@
 import { PDFDict, PDFName, PDFRef, PDFStream, type PDFObject, type PDFPage } from '@cantoo/pdf-lib';
 
 import { multiplyMatrices } from '../../../src/core/geometry/matrix';
+import { addPageResource } from '../../pdf/addResource';
 import { isShownOnScreen } from '../../pdf/annotations/annotationLookups';
 import { completeAppearance, getUprightMatrix } from '../../pdf/annotations/appearanceForms';
 import { getAppearanceMatrix } from '../../pdf/annotations/getAppearanceMatrix';
-import { addPageResource } from '../../pdf/appendPageContent';
 import { formatNumbers } from '../../pdf/formatNumbers';
 import { lookupRect } from '../../pdf/getPageGeometry';
 import { lookupDict, lookupName, lookupValue } from '../../pdf/lookups';

@@ -19,7 +19,7 @@ async function createAnnotatedPdf(
   return (await engine.run(writeAnnotations, [file], { annotations })).outputFiles[0];
 }
 
-async function flatten(engine: EngineHarness, file: TestFile, scope: FlattenScope) {
+async function flattenFile(engine: EngineHarness, file: TestFile, scope: FlattenScope) {
   return (await engine.run(flattenDocument, [file], { scope })).outputFiles[0];
 }
 
@@ -46,7 +46,7 @@ test('turns only signatures into page content', { tag: '@webkit' }, async ({ eng
     addTextField(document, 20),
   );
 
-  const output = await flatten(engine, file, 'signatures');
+  const output = await flattenFile(engine, file, 'signatures');
 
   expect(await readSubtypes(output)).toEqual(['Ink', 'Widget']);
   expect(await countChangedSamples(file, output)).toBe(0);
@@ -55,7 +55,7 @@ test('turns only signatures into page content', { tag: '@webkit' }, async ({ eng
 test('writes no file when there is no signature', async ({ engine }) => {
   const file = await createAnnotatedPdf(engine, [createStroke()]);
 
-  expect(await flatten(engine, file, 'signatures')).toBeUndefined();
+  expect(await flattenFile(engine, file, 'signatures')).toBeUndefined();
 });
 
 test('writes no file where that would invalidate a digital signature', async ({ engine }) => {
@@ -67,14 +67,14 @@ test('writes no file where that would invalidate a digital signature', async ({ 
   // The comment after the header stands in for the signature's string.
   bytes.write('<00>', 10);
 
-  expect(await flatten(engine, { ...file, bytes }, 'signatures')).toBeUndefined();
+  expect(await flattenFile(engine, { ...file, bytes }, 'signatures')).toBeUndefined();
 });
 
 test('flattens an opaque field that would cover a signature', async ({ engine }) => {
   const addCoveringField = (document: PDFDocument) => addTextField(document, 230);
   const file = await createAnnotatedPdf(engine, [createPlacement()], addCoveringField);
 
-  expect(await readSubtypes(await flatten(engine, file, 'signatures'))).toEqual([]);
+  expect(await readSubtypes(await flattenFile(engine, file, 'signatures'))).toEqual([]);
 });
 
 for (const content of ['2 0 0 2 0 0 cm q 0 0 1 1 re W n q', 'Q Q 2 0 0 2 0 0 cm']) {
@@ -84,7 +84,7 @@ for (const content of ['2 0 0 2 0 0 cm q 0 0 1 1 re W n q', 'Q Q 2 0 0 2 0 0 cm'
       document.getPage(0).node.set(PDFName.Contents, context.register(context.stream(content)));
     });
 
-    expect(await countChangedSamples(file, await flatten(engine, file, 'signatures'))).toBe(0);
+    expect(await countChangedSamples(file, await flattenFile(engine, file, 'signatures'))).toBe(0);
   });
 }
 
@@ -94,7 +94,7 @@ test('turns fields and texts into searchable page content', async ({ engine }) =
     addTextField(document, 20),
   );
 
-  const output = await flatten(engine, file, 'all');
+  const output = await flattenFile(engine, file, 'all');
 
   expect(await readPageTexts(output)).toEqual(['Lease Ada Łukasz 山田']);
   expect(await readSubtypes(output)).toEqual([]);
@@ -109,7 +109,7 @@ test('draws a value whose appearance the file leaves to the reader', async ({ en
     form.acroForm.dict.set(PDFName.of('NeedAppearances'), PDFBool.True);
   });
 
-  expect(await readPageTexts(await flatten(engine, file, 'all'))).toEqual(['Lease Grace']);
+  expect(await readPageTexts(await flattenFile(engine, file, 'all'))).toEqual(['Lease Grace']);
 });
 
 test('removes the pop-up of a flattened annotation', async ({ engine }) => {
@@ -122,7 +122,7 @@ test('removes the pop-up of a flattened annotation', async ({ engine }) => {
     },
   });
 
-  expect(await readSubtypes(await flatten(engine, file, 'all'))).toEqual([]);
+  expect(await readSubtypes(await flattenFile(engine, file, 'all'))).toEqual([]);
 });
 
 test('keeps links when it flattens everything', async ({ engine }) => {
@@ -131,5 +131,21 @@ test('keeps links when it flattens everything', async ({ engine }) => {
     document.getPage(0).node.addAnnot(document.context.register(link));
   });
 
-  expect(await readSubtypes(await flatten(engine, file, 'all'))).toEqual(['Link']);
+  expect(await readSubtypes(await flattenFile(engine, file, 'all'))).toEqual(['Link']);
+});
+
+test('lists an appearance only in the resources of its own page', async ({ engine }) => {
+  const file = createContentPdf('', {
+    objects: {
+      2: '<</Type /Pages /Kids [3 0 R 5 0 R] /Count 2 /Resources <</XObject <<>>>>>>',
+      3: '<</Type /Page /Annots [<</Subtype /Stamp /Rect [0 0 9 9] /AP <</N 6 0 R>>>>]>>',
+      5: '<</Type /Page>>',
+      6: toFormSyntax('0 0 9 9 re f'),
+    },
+  });
+
+  const output = await PDFDocument.load((await flattenFile(engine, file, 'all')).bytes);
+
+  const xObjects = output.getPages().map(({ node }) => node.normalizedEntries().XObject);
+  expect(xObjects.map((entries) => entries.keys().length)).toEqual([1, 0]);
 });

@@ -3,9 +3,10 @@ import { PDFName, type PDFDict } from '@cantoo/pdf-lib';
 import { flattenDocument } from '../../../src/core/operations/flattenDocument';
 import { isWidget } from '../../pdf/annotations/annotationLookups';
 import { deleteAnnotations } from '../../pdf/annotations/pageAnnotations';
-import { appendPageContent } from '../../pdf/appendPageContent';
 import { loadPdf } from '../../pdf/loadPdf';
 import { lookupDict, lookupDicts, lookupNumbers } from '../../pdf/lookups';
+import { appendPageContent } from '../../pdf/pageContent';
+import { ResourcePruner } from '../../pdf/ResourcePruner';
 import { savePdf } from '../../pdf/savePdf';
 import { implementOperation } from '../../runtime/implementOperation';
 import { drawStaleFields } from '../forms/appearance/drawStaleFields';
@@ -35,9 +36,13 @@ export const flattenDocumentHandler = implementOperation(
 
     const widgets = selections.flat().filter(isWidget);
     await drawStaleFields(pdf.document, widgets, context);
+    const pruner = new ResourcePruner(pages);
     for (const [pageIndex, page] of pages.entries()) {
       const selection = selections[pageIndex];
       if (selection.length > 0) {
+        // Other pages that share the resources must not carry this page's signature or values.
+        const resources = pruner.pruneResources(page.node)?.clone();
+        page.node.set(PDFName.Resources, resources ?? page.node.context.obj({}));
         const operators = selection.map((annotation) => drawAppearance(page, annotation));
         appendPageContent(page, operators.join(''));
         deleteAnnotations(page, new Set(selection));

@@ -103,6 +103,26 @@ for (const [description, formResources] of [
   });
 }
 
+test('keeps only the colour spaces that apply to a page', async ({ engine }) => {
+  const file = createRawPdf({
+    ...MINIMAL_OBJECTS,
+    2: '<</Type /Pages /Kids [3 0 R 5 0 R] /Count 2 /Resources 6 0 R>>',
+    3: '<</Type /Page /Contents 4 0 R>>',
+    4: toStreamSyntax('/Fill cs /Photo Do'),
+    5: '<</Type /Page>>',
+    6: `<</XObject <</Photo 7 0 R>> /ColorSpace <</Fill [/Pattern /Base] /Base [(base space)]
+      /Palette [(image space)] /DefaultRGB [(default space)] /Other [(other space)]>>>>`,
+    7: toStreamSyntax('', '/Subtype /Image /ColorSpace /Palette'),
+  });
+
+  const { outputFiles } = await engine.run(splitDocument, [file], {});
+
+  const colorSpaces = Buffer.from(outputFiles[0].bytes)
+    .toString()
+    .match(/\w+(?= space)/g);
+  expect(new Set(colorSpaces)).toEqual(new Set(['base', 'default', 'image']));
+});
+
 test('writes one file per page range', async ({ engine }) => {
   const file = await createTextPdf(['One', 'Two', 'Three', 'Four']);
 

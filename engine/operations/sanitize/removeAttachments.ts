@@ -34,7 +34,7 @@ export function removeAttachments({ document, dicts, log, addFinding }: Sanitize
   for (const page of document.getPages()) {
     for (const annotation of lookupDicts(page.node, 'Annots')) {
       if (hasSubtype(annotation, MEDIA_SUBTYPES) && lookupDict(annotation, 'AP')) {
-        convertToStamp(annotation, page, log);
+        convertToStamp(annotation, log);
       }
     }
     const subtypes = [...ICON_SUBTYPES, ...MEDIA_SUBTYPES];

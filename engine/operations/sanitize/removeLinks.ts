@@ -28,7 +28,7 @@ export function removeLinks(job: SanitizeJob): void {
       }
       // What a link shows is visible content, and stays.
       if (lookupDict(link, 'AP')) {
-        convertToStamp(link, page, log);
+        convertToStamp(link, log);
       }
     }
     removeAnnotations(page, isLink, log);

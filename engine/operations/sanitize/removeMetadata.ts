@@ -1,11 +1,11 @@
 import { PDFDict, PDFName } from '@cantoo/pdf-lib';
-import { memoize } from 'es-toolkit';
+import { memoize, range } from 'es-toolkit';
 
 import type { Finding } from '../../../src/core/tools/hiddenData';
 import { lookupForm } from '../../pdf/acroForm';
 import { isWidget } from '../../pdf/annotations/annotationLookups';
 import { PRIVATE_DATA_KEY } from '../../pdf/annotations/pageAnnotations';
-import { deleteEntries } from '../../pdf/deleteEntries';
+import { deleteEntries, keepEntries } from '../../pdf/deleteEntries';
 import {
   decodeName,
   decodeTextString,
@@ -115,12 +115,7 @@ function removeSignatures({ document, dicts, addFinding }: SanitizeJob): void {
 }
 
 function removeOtherKeys(dict: PDFDict, keys: string[], { addFinding }: SanitizeJob): void {
-  for (const key of dict.keys()) {
-    if (!keys.includes(decodeName(key))) {
-      dict.delete(key);
-      addFinding('privateData');
-    }
-  }
+  range(keepEntries(dict, keys)).forEach(() => addFinding('privateData'));
 }
 
 function removeAuthorship(annotation: PDFDict, { addFinding }: SanitizeJob): void {

@@ -21,15 +21,15 @@ export const addTextLayerHandler = implementOperation(addTextLayer, async ({ pag
 
   const writer = new TextLayerWriter(pdf.document);
   let addedWordCount = 0;
-  for (const [position, pageIndex] of pageIndexes.entries()) {
+  for (const [index, pageIndex] of pageIndexes.entries()) {
     const page = pdf.document.getPage(pageIndex);
     const lines =
       reader.withPage(pageIndex, (readerPage) =>
-        omitExistingWords(pages[position].lines, readerPage, getPageGeometry(page)),
+        omitExistingWords(pages[index].lines, readerPage, getPageGeometry(page)),
       ) ?? [];
     writer.addLines(page, lines);
     addedWordCount += sumBy(lines, (line) => line.words.length);
-    context.reportProgress((position + 1) / pages.length);
+    context.reportProgress((index + 1) / pages.length);
   }
   writer.embedFont();
   await savePdf(pdf, file.name, context);

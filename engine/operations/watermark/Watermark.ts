@@ -5,16 +5,16 @@ import { getViewSize, getViewToPdfMatrix } from '../../../src/core/geometry/page
 import type { Size } from '../../../src/core/geometry/shapes';
 import { layOutWatermark, type WatermarkLayout } from '../../../src/core/tools/layOutWatermark';
 import type { ResourceCategory } from '../../pdf/addResource';
+import type { ContentForm } from '../../pdf/annotations/createForm';
 import { formatNumbers } from '../../pdf/formatNumbers';
 import { getPageGeometry } from '../../pdf/getPageGeometry';
-import type { Mark } from './embedMark';
 
 // ISO 32000-2, 14.8.2.2: screen readers and reflow skip an artifact.
 const BEGIN_ARTIFACT = '/Artifact <</Type /Pagination /Subtype /Watermark>> BDC';
 
 /** The copies of a mark on one page. */
 export interface Watermark {
-  mark: Mark;
+  mark: ContentForm;
   /** The graphics state that sets the opacity. */
   opacityRef: PDFRef;
   /** For each copy, the transform from the mark's space to PDF space. */

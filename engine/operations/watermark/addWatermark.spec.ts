@@ -92,6 +92,23 @@ test('ignores graphics state that the page does not restore', async ({ engine })
   expect(getPixel(await renderWithPdfjs(outputFiles[0]), 8, 8)).toEqual(RED);
 });
 
+test('writes a resource dictionary that the pages share only once', async ({ engine }) => {
+  const file = createRawPdf({
+    ...MINIMAL_OBJECTS,
+    2: '<</Type /Pages /Kids [3 0 R 5 0 R] /Count 2 /Resources <</XObject <</Shared 4 0 R>>>>>>',
+    3: '<</Type /Page>>',
+    5: '<</Type /Page>>',
+  });
+
+  const { outputFiles } = await engine.run(addWatermark, [file], { text: 'COPY' });
+
+  expect(
+    Buffer.from(outputFiles[0].bytes)
+      .toString()
+      .match(/Shared/g),
+  ).toEqual(['Shared']);
+});
+
 test('keeps the password', async ({ engine }) => {
   const file = { ...(await createProtectedPdf(['One'])), password: 'user' };
 

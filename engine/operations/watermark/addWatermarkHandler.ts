@@ -3,9 +3,10 @@ import { uniq } from 'es-toolkit';
 
 import { addWatermark } from '../../../src/core/operations/addWatermark';
 import { resolvePageIndexes } from '../../../src/core/pages/pageRanges';
+import { addPageResource } from '../../pdf/addResource';
 import { hasBackground } from '../../pdf/annotations/annotationLookups';
-import { addPageResource, appendPageContent } from '../../pdf/appendPageContent';
 import { loadPdf } from '../../pdf/loadPdf';
+import { appendPageContent } from '../../pdf/pageContent';
 import { savePdf } from '../../pdf/savePdf';
 import { implementOperation } from '../../runtime/implementOperation';
 import type { OperationContext } from '../../runtime/OperationContext';
@@ -28,7 +29,7 @@ export const addWatermarkHandler = implementOperation(addWatermark, async (optio
   await drawOpaqueFields(document, pages, context);
 
   for (const [index, page] of pages.entries()) {
-    const watermark = { mark, opacityRef, matrices: getMarkMatrices(page, mark.size, options) };
+    const watermark = { mark, opacityRef, matrices: getMarkMatrices(page, mark, options) };
     appendPageContent(
       page,
       drawWatermark(watermark, (category, ref) => addPageResource(page, category, ref)),

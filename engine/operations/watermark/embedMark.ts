@@ -1,4 +1,4 @@
-import type { PDFDict, PDFDocument, PDFRef } from '@cantoo/pdf-lib';
+import type { PDFDict, PDFDocument } from '@cantoo/pdf-lib';
 
 import { AppError } from '../../../src/core/AppError';
 import { parseHexColor } from '../../../src/core/colors';
@@ -9,7 +9,7 @@ import { limitSize } from '../../image/limitSize';
 import { openInputImage } from '../../image/openInputImage';
 import { readPixels } from '../../image/readPixels';
 import { addResource } from '../../pdf/addResource';
-import { createForm } from '../../pdf/annotations/createForm';
+import { createForm, type ContentForm } from '../../pdf/annotations/createForm';
 import { createJpegStream, encodeImageStream } from '../../pdf/images/encodeImageStream';
 import { FontEmbedder } from '../../pdf/text/FontEmbedder';
 import type { InputFile, OperationContext } from '../../runtime/OperationContext';
@@ -20,19 +20,13 @@ const TEXT_PADDING = 10;
 const MAX_IMAGE_LENGTH_PX = 2000;
 const JPEG_ENCODING = { format: 'jpeg', quality: 0.9 } as const;
 
-/** A form XObject with its origin at the bottom-left corner. */
-export interface Mark {
-  ref: PDFRef;
-  size: Size;
-}
-
 /** Embeds the text of `content` or, without one, `imageFile`. */
 export function embedMark(
   document: PDFDocument,
   { text, color }: WatermarkContent,
   imageFile: InputFile | undefined,
   context: OperationContext,
-): Promise<Mark> {
+): Promise<ContentForm> {
   if (text !== undefined) {
     return embedTextMark(document, text, color, context);
   }
@@ -47,7 +41,7 @@ async function embedTextMark(
   text: string,
   color: string,
   context: OperationContext,
-): Promise<Mark> {
+): Promise<ContentForm> {
   const typeface = await new FontEmbedder(document, context).loadTypeface(text);
   const lines = text.split(/\r\n?|\n/).map((line) => line.trim());
   const lineWidths = lines.map((line) => typeface.measureLine(line, FONT_SIZE));
@@ -69,7 +63,7 @@ async function embedImageMark(
   document: PDFDocument,
   file: InputFile,
   context: OperationContext,
-): Promise<Mark> {
+): Promise<ContentForm> {
   const source = await openInputImage(file, context.imageCodec);
   const image = await readPixels(source, limitSize(source, MAX_IMAGE_LENGTH_PX), {
     background: 'transparent',
@@ -86,9 +80,9 @@ async function embedImageMark(
   return createMark(`${width} 0 0 ${height} 0 0 cm ${name} Do`, resources, { width, height });
 }
 
-function createMark(operators: string, resources: PDFDict, size: Size): Mark {
+function createMark(operators: string, resources: PDFDict, size: Size): ContentForm {
   return {
     ref: createForm(resources.context, operators, { x: 0, y: 0, ...size }, resources),
-    size,
+    ...size,
   };
 }

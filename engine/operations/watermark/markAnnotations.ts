@@ -59,7 +59,7 @@ function findCoveredCopies(
   watermark: Watermark,
 ): Watermark {
   const pageToAnnotation = invertMatrix(getUprightMatrix(page, annotation, rect));
-  const markBox = { x: 0, y: 0, ...watermark.mark.size };
+  const markBox = { x: 0, y: 0, width: watermark.mark.width, height: watermark.mark.height };
   const matrices = watermark.matrices
     .map((matrix) => multiplyMatrices(matrix, pageToAnnotation))
     // Two rotated rectangles meet only if each meets the bounding box of the other.

@@ -14,8 +14,8 @@ import {
   type RotatedBox,
 } from '../../../src/core/geometry/rotatedBox';
 import type { Point } from '../../../src/core/geometry/shapes';
-import { findUnusedName } from '../copier/findUnusedName';
 import { decodeStreamIfIntact } from '../decodeStream';
+import { findUnusedName } from '../findUnusedName';
 import { getPageGeometry, lookupRect } from '../getPageGeometry';
 import {
   lookupDict,

@@ -9,10 +9,10 @@ import {
 } from '@cantoo/pdf-lib';
 
 import { lookupDict, lookupDicts, lookupItems, lookupValue } from '../lookups';
+import { ResourcePruner } from '../ResourcePruner';
 import { readNameTreeEntries, readNumberTree, toByteString } from './keyedTrees';
 import { appendToGroup, PageAnchoredTree } from './PageAnchoredTree';
 import { readPageLabels, type PageLabel } from './pageLabels';
-import { ResourcePruner } from './ResourcePruner';
 
 const ACTION_TYPE = PDFName.of('S');
 const GO_TO = PDFName.of('GoTo');

@@ -1,9 +1,10 @@
 import { PDFArray, PDFHeader, PDFName, type PDFDict, type PDFObject } from '@cantoo/pdf-lib';
 
-import { lookupDict, lookupName, lookupValue } from '../lookups';
+import { findUnusedName } from '../findUnusedName';
+import { lookupDict, lookupValue } from '../lookups';
+import { readVersion } from '../readVersion';
 import { removeConformanceClaims, removePageThumbnails } from '../xmpEdits';
 import { copyExplicitDestination } from './copyDestinations';
-import { findUnusedName } from './findUnusedName';
 import { readNameTreeEntries, writeNameTree } from './keyedTrees';
 import type { EntryOverrides, ObjectCopier } from './ObjectCopier';
 
@@ -131,12 +132,8 @@ function getTreeKeys(copier: ObjectCopier, sourceTrees: PDFDict | undefined): st
 }
 
 function setHighestVersion({ context }: PDFDict, copiers: ObjectCopier[]): void {
-  const versions = copiers.flatMap(({ source }) => [
-    source.catalog.context.header.getVersionString(),
-    lookupName(source.catalog, 'Version') ?? '',
-  ]);
-  const [highestVersion] = versions
-    .filter((version) => /^[12]\.\d$/.test(version))
+  const [highestVersion] = copiers
+    .map(({ source }) => readVersion(source.catalog))
     .sort()
     .reverse();
   const [major, minor] = highestVersion.split('.').map(Number);

@@ -1,6 +1,6 @@
 import { PDFArray, type PDFObject } from '@cantoo/pdf-lib';
 
-import { findUnusedName } from './findUnusedName';
+import { findUnusedName } from '../findUnusedName';
 import { fromByteString, toByteString } from './keyedTrees';
 import type { ObjectCopier } from './ObjectCopier';
 import { isGoToAction } from './SourceDocument';

@@ -7,8 +7,8 @@ import {
   type PDFObject,
 } from '@cantoo/pdf-lib';
 
+import { findUnusedName } from '../findUnusedName';
 import { decodeTextString, lookupDict, lookupName, lookupText, lookupValue } from '../lookups';
-import { findUnusedName } from './findUnusedName';
 import { fromByteString, toByteString } from './keyedTrees';
 import type { EntryOverrides, ObjectCopier } from './ObjectCopier';
 import { groupByParent, type TreeNode } from './PageAnchoredTree';

@@ -7,8 +7,8 @@ import {
   type PDFRef,
 } from '@cantoo/pdf-lib';
 
+import { findUnusedName } from '../findUnusedName';
 import { lookupDict, lookupValue } from '../lookups';
-import { findUnusedName } from './findUnusedName';
 import { fromByteString, toByteString, writeNameTree } from './keyedTrees';
 import type { EntryOverrides, ObjectCopier } from './ObjectCopier';
 import { groupByParent } from './PageAnchoredTree';

@@ -8,15 +8,17 @@ import {
 } from '@cantoo/pdf-lib';
 
 import { ALTERNATE_TEXT_KEYS } from '../content/ContentEditor';
-import { ResourcePruner } from '../copier/ResourcePruner';
 import { deleteEntries, deleteItems } from '../deleteEntries';
 import { lookupDict, lookupItems, lookupValue } from '../lookups';
+import { ResourcePruner } from '../ResourcePruner';
+import { detachWidgets } from './detachWidgets';
 import { listReachableObjects } from './listReachableObjects';
 
 /** Records what was taken off the pages, so that no other part of the file keeps it. */
 export class RemovalLog {
   private readonly objects = new Set<PDFObject | undefined>();
   private readonly contentIdsByPage = new Map<PDFDict | undefined, Set<number>>();
+  private readonly parentsByWidget = new Map<PDFDict, PDFDict | undefined>();
 
   /** Records an XObject or annotation that was removed or changed, or a page that lost all content. */
   addObject(object: PDFObject): void {
@@ -28,8 +30,16 @@ export class RemovalLog {
     this.contentIdsByPage.set(pageNode, new Set(contentIds));
   }
 
+  /** Records a widget that leaves the form. Call this while it still has its /Parent. */
+  addWidget(widget: PDFDict): void {
+    this.parentsByWidget.set(widget, lookupDict(widget, 'Parent'));
+  }
+
   /** Call this after the last removal. */
   purgeReferences(document: PDFDocument): void {
+    if (this.parentsByWidget.size > 0) {
+      detachWidgets(document, this.parentsByWidget);
+    }
     if (this.objects.size > 0 || this.contentIdsByPage.size > 0) {
       this.purgeStructureTree(lookupDict(document.catalog, 'StructTreeRoot'));
       pruneResources(document);

@@ -1,10 +1,9 @@
 import { PDFDict, PDFName, PDFNumber, type PDFObject, type PDFPage } from '@cantoo/pdf-lib';
 
-import { deleteXfa, lookupForm } from '../acroForm';
 import { isPopup, isWidget, lookupAppearance } from '../annotations/annotationLookups';
 import { ANNOTATION_FLAGS } from '../annotations/pageAnnotations';
-import { deleteItems } from '../deleteEntries';
-import { lookupDict, lookupDicts, lookupNumber, lookupValue } from '../lookups';
+import { deleteItems, keepEntries } from '../deleteEntries';
+import { lookupDicts, lookupNumber, lookupValue } from '../lookups';
 import type { RemovalLog } from './RemovalLog';
 
 const STAMP_KEYS = ['Type', 'Rect', 'OC', 'CA', 'BM'];
@@ -29,7 +28,7 @@ export function removeAnnotations(
     dependents.get(annotation)?.forEach((dependent) => removedAnnotations.add(dependent));
     log.addObject(annotation);
     if (isWidget(annotation)) {
-      detachWidget(annotation, page);
+      log.addWidget(annotation);
       keepEntries(annotation, []);
     }
   }
@@ -39,10 +38,10 @@ export function removeAnnotations(
 }
 
 /** Reduces an annotation to what it shows now, without its value, target, media or geometry. */
-export function convertToStamp(annotation: PDFDict, page: PDFPage, log: RemovalLog): void {
+export function convertToStamp(annotation: PDFDict, log: RemovalLog): void {
   log.addObject(annotation);
   if (isWidget(annotation)) {
-    detachWidget(annotation, page);
+    log.addWidget(annotation);
   }
   const flags = (lookupNumber(annotation, 'F') ?? 0) | ANNOTATION_FLAGS.readOnly;
   const { context } = annotation;
@@ -52,33 +51,4 @@ export function convertToStamp(annotation: PDFDict, page: PDFPage, log: RemovalL
   annotation.set(PDFName.of('Subtype'), PDFName.of('Stamp'));
   annotation.set(PDFName.of('F'), PDFNumber.of(flags));
   annotation.set(PDFName.of('AP'), context.obj({ N: appearance }));
-}
-
-/** Takes a widget out of the form, and with it each field that has no other widget. */
-function detachWidget(widget: PDFDict, { doc }: PDFPage): void {
-  const form = lookupForm(doc);
-  // XFA holds a second copy of every value.
-  deleteXfa(doc);
-  const detachedFields = new Set([widget]);
-  for (const field of detachedFields) {
-    const isField = (item: PDFObject | undefined): boolean => item === field;
-    const parent = lookupDict(field, 'Parent');
-    deleteItems(parent ?? form, parent ? 'Kids' : 'Fields', isField);
-    deleteItems(form, 'CO', isField);
-    if (parent && lookupDicts(parent, 'Kids').length === 0) {
-      detachedFields.add(parent);
-    }
-    if (field !== widget) {
-      // An action can still refer to the field.
-      keepEntries(field, []);
-    }
-  }
-}
-
-function keepEntries(dict: PDFDict, keys: string[]): void {
-  for (const key of dict.keys()) {
-    if (!keys.includes(key.decodeText())) {
-      dict.delete(key);
-    }
-  }
 }

@@ -3,9 +3,8 @@ import { deflateSync } from 'node:zlib';
 import { expect, test } from '@playwright/test';
 import fc from 'fast-check';
 
+import { rewriteFile } from '../../../test/engine/loadFile';
 import { createRawPdf, MINIMAL_OBJECTS, toStreamSyntax } from '../../../test/fixtures/createRawPdf';
-import { loadPdf } from '../loadPdf';
-import { serializePdf } from '../savePdf';
 
 const ERROR_CODES = [
   'damagedPdf',
@@ -75,15 +74,8 @@ function createEncryptedPdf() {
   return { bytes: Buffer.from(bytes.toString().replace('/Root', trailerEntries)) };
 }
 
-async function rewritePdf(text) {
-  const bytes = new Uint8Array(Buffer.from(text, 'latin1'));
-  const file = {
-    name: '',
-    password: 'user',
-    sizeBytes: bytes.length,
-    readBytes: async () => bytes,
-  };
-  await serializePdf(await loadPdf(file, 'read'));
+function rewritePdf(text) {
+  return rewriteFile({ name: '', password: 'user', bytes: Buffer.from(text, 'latin1') });
 }
 
 for (const [structureName, createFile] of [

@@ -1,12 +1,12 @@
-import { PDFName, type PDFDocument, type PDFPage } from '@cantoo/pdf-lib';
+import type { PDFDocument, PDFPage } from '@cantoo/pdf-lib';
 
 import { multiplyMatrices, type Matrix } from '../../../src/core/geometry/matrix';
 import { getViewSize, getViewToPdfMatrix } from '../../../src/core/geometry/pageGeometry';
 import type { RecognizedLine } from '../../../src/core/ocr/RecognizedLine';
-import { addPageResource } from '../appendPageContent';
+import { addPageResource } from '../addResource';
 import { formatNumbers } from '../formatNumbers';
 import { getPageGeometry } from '../getPageGeometry';
-import { lookupArray } from '../lookups';
+import { prependPageContent } from '../pageContent';
 import { GLYPH_WIDTH, UNITS_PER_EM } from './createGlyphlessFontFile';
 import { GlyphlessFont } from './GlyphlessFont';
 import { layOutLine, type LineLayout } from './layOutLine';
@@ -33,8 +33,9 @@ export class TextLayerWriter {
     const operators = layouts.flatMap((layout) =>
       this.createLineOperators(layout, fontName, viewToPdf),
     );
-    // Text rendering mode 3 neither fills nor strokes.
-    prependContent(page, ['q BT 3 Tr', ...operators, 'ET Q']);
+    // Text rendering mode 3 neither fills nor strokes. Content that comes first is not affected by
+    // graphics state that the page fails to restore.
+    prependPageContent(page, ['q BT 3 Tr', ...operators, 'ET Q'].join('\n'));
   }
 
   /** Call this after the last `addLines` and before saving. */
@@ -63,13 +64,4 @@ export class TextLayerWriter {
     }
     return operators;
   }
-}
-
-/** Content that comes first is not affected by graphics state that the page fails to restore. */
-function prependContent({ node }: PDFPage, operators: string[]): void {
-  const { context } = node;
-  const streamRef = context.register(context.flateStream(`${operators.join('\n')}\n`));
-  const streams = lookupArray(node, 'Contents')?.asArray() ?? [node.get(PDFName.Contents)];
-  const existingStreams = streams.filter((stream) => stream !== undefined);
-  node.set(PDFName.Contents, context.obj([streamRef, ...existingStreams]));
 }

@@ -1,6 +1,5 @@
-import { PDFName, PDFStream, type PDFPage, type PDFRef } from '@cantoo/pdf-lib';
+import { PDFName, PDFStream, type PDFObject, type PDFPage, type PDFRef } from '@cantoo/pdf-lib';
 
-import { addResource, type ResourceCategory } from './addResource';
 import { listOperators } from './content/parseContent';
 import { readPageContent } from './content/readPageContent';
 import { createStream } from './createStream';
@@ -16,31 +15,28 @@ const CLOSERS = new Set(CLOSERS_BY_OPENER.values());
 
 /** Draws `operators` over the page in PDF space, whatever state the page's own content ends in. */
 export function appendPageContent(page: PDFPage, operators: string): void {
-  const { node } = page;
-  const { context } = node;
   const { missingSaveCount, missingClosers } = findUnbalancedOperators(page);
-  const prefix = 'q\n'.repeat(missingSaveCount + 1);
+  prependPageContent(page, 'q '.repeat(missingSaveCount + 1));
   const suffix = ['', ...missingClosers, 'Q', 'q', operators, 'Q', ''].join('\n');
-  const contents = lookupArray(node, 'Contents')?.asArray() ?? [node.get(PDFName.Contents)];
-  node.set(
-    PDFName.Contents,
-    context.obj([
-      context.register(context.stream(prefix)),
-      ...contents.filter((item) => context.lookup(item) instanceof PDFStream),
-      context.register(createStream(context, suffix)),
-    ]),
-  );
+  setContents(page, [...listContents(page), registerContent(page, suffix)]);
 }
 
-/** Like `addResource`, but leaves alone the other pages that share this page's resources. */
-export function addPageResource(
-  { node }: PDFPage,
-  category: ResourceCategory,
-  ref: PDFRef,
-): string {
-  const resources = lookupDict(node, 'Resources')?.clone() ?? node.context.obj({});
-  node.set(PDFName.Resources, resources);
-  return addResource(resources, category, ref);
+/** Runs `operators` before the page's own content, which inherits the state that they leave. */
+export function prependPageContent(page: PDFPage, operators: string): void {
+  setContents(page, [registerContent(page, `${operators}\n`), ...listContents(page)]);
+}
+
+function listContents({ node }: PDFPage): (PDFObject | undefined)[] {
+  const items = lookupArray(node, 'Contents')?.asArray() ?? [node.get(PDFName.Contents)];
+  return items.filter((item) => node.context.lookup(item) instanceof PDFStream);
+}
+
+function setContents({ node }: PDFPage, items: (PDFObject | undefined)[]): void {
+  node.set(PDFName.Contents, node.context.obj(items));
+}
+
+function registerContent({ node: { context } }: PDFPage, operators: string): PDFRef {
+  return context.register(createStream(context, operators));
 }
 
 function findUnbalancedOperators({ node }: PDFPage): {

@@ -1,16 +1,21 @@
 import { PDFDict, PDFName, PDFStream, type PDFObject, type PDFPage } from '@cantoo/pdf-lib';
 
-import { decodeStreamIfIntact } from '../decodeStream';
-import { listAppearanceStreams } from '../listAppearanceStreams';
-import { lookupDict, lookupItems, lookupStream, lookupValue, lookupValues } from '../lookups';
-import { ObjectParser } from '../syntax/ObjectParser';
-import { SLASH } from '../syntax/Scanner';
+import { decodeStreamIfIntact } from './decodeStream';
+import { visitDirectValues } from './findReachableObjects';
+import { listAppearanceStreams } from './listAppearanceStreams';
+import { lookupDict, lookupItems, lookupStream, lookupValue, lookupValues } from './lookups';
+import { ObjectParser } from './syntax/ObjectParser';
+import { SLASH } from './syntax/Scanner';
 
 const GRAPHICS_CATEGORIES = ['XObject', 'Pattern', 'Shading', 'ExtGState', 'Properties'];
-const PRUNED_CATEGORIES = [...GRAPHICS_CATEGORIES, 'Font'];
+const PRUNED_CATEGORIES = [...GRAPHICS_CATEGORIES, 'Font', 'ColorSpace'];
+// ISO 32000-2, 8.6.5.6: these apply although no content names them.
+const DEFAULT_COLOR_SPACE_NAMES = ['DefaultGray', 'DefaultRGB', 'DefaultCMYK'].map((name) =>
+  PDFName.of(name),
+);
 
 /** What has content and may have resources: a page, a form, a tiling pattern or a Type 3 font. */
-type ContentOwner = PDFDict | PDFStream;
+export type ContentOwner = PDFDict | PDFStream;
 
 /**
  * Reduces a resource dictionary to the entries that its owner's content names. Many producers list
@@ -23,7 +28,7 @@ export class ResourcePruner {
   constructor(pages: PDFPage[]) {
     const fontDicts = new Set<PDFDict>();
     for (const { node } of pages) {
-      const fonts = lookupDict(getResources(node), 'Font');
+      const fonts = lookupDict(lookupResources(node), 'Font');
       if (fonts) {
         (fontDicts.has(fonts) ? this.sharedFontDicts : fontDicts).add(fonts);
       }
@@ -31,7 +36,7 @@ export class ResourcePruner {
   }
 
   pruneResources(owner: ContentOwner): PDFDict | undefined {
-    const resources = getResources(owner);
+    const resources = lookupResources(owner);
     const usedNames =
       resources && this.canHoldOtherPages(resources) && this.findUsedNames(owner, resources);
     if (!usedNames) {
@@ -58,20 +63,24 @@ export class ResourcePruner {
   /** Returns `undefined` when content cannot be decoded, so that nothing it may show is lost. */
   private findUsedNames(owner: ContentOwner, resources: PDFDict): Set<PDFName> | undefined {
     const categories = getCategoryDicts(resources);
-    const usedNames = new Set<PDFName>();
+    const usedNames = new Set(DEFAULT_COLOR_SPACE_NAMES);
     // Viewers look up in `resources` what nested content names but does not define.
     const owners = new Set([
       owner,
       ...(owner instanceof PDFDict ? listAppearanceStreams(owner) : []),
     ]);
     for (const currentOwner of owners) {
-      const ownResources = getResources(currentOwner);
+      const ownResources = lookupResources(currentOwner);
       const ownCategories = currentOwner === owner ? [] : getCategoryDicts(ownResources);
       const nameSets = getContentStreams(currentOwner).map((stream) => this.readNames(stream));
       if (nameSets.includes(undefined)) {
         return undefined;
       }
-      for (const name of nameSets.flatMap((names) => Array.from(names ?? []))) {
+      const names = new Set(nameSets.flatMap((nameSet) => Array.from(nameSet ?? [])));
+      for (const name of names) {
+        for (const entries of [...ownCategories, ...categories]) {
+          addColorSpaceNames(entries.lookup(name), names);
+        }
         if (!ownCategories.some((entries) => entries.has(name))) {
           usedNames.add(name);
           const nestedOwners = categories.flatMap(
@@ -107,12 +116,23 @@ export class ResourcePruner {
   }
 }
 
-function getResources(owner: ContentOwner): PDFDict | undefined {
+export function lookupResources(owner: ContentOwner): PDFDict | undefined {
   return lookupDict(owner instanceof PDFStream ? owner.dict : owner, 'Resources');
 }
 
 function getCategoryDicts(resources: PDFDict | undefined): PDFDict[] {
   return PRUNED_CATEGORIES.flatMap((category) => lookupDict(resources, category) ?? []);
+}
+
+/** Viewers accept the name of a resource where an image or a colour space needs a colour space. */
+function addColorSpaceNames(resource: PDFObject | undefined, names: Set<PDFName>): void {
+  const object = resource instanceof PDFStream ? resource.dict : resource;
+  const colorSpace = object instanceof PDFDict ? lookupValue(object, 'ColorSpace') : object;
+  visitDirectValues(colorSpace, (value) => {
+    if (value instanceof PDFName) {
+      names.add(value);
+    }
+  });
 }
 
 function toContentOwner(resource: PDFObject | undefined): ContentOwner | undefined {
