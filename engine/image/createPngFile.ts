@@ -2,7 +2,8 @@ import { mergeUint8Arrays, typedArrayFor } from '@cantoo/pdf-lib';
 import CRC32 from 'crc-32';
 import { zlibSync } from 'fflate';
 
-import type { RasterLayout } from './Raster';
+import { deflateRaster } from './deflateRaster';
+import type { Raster, RasterLayout } from './Raster';
 
 const SIGNATURE = typedArrayFor('\x89PNG\r\n\x1A\n');
 // The profile's name, its terminator and the compression method.
@@ -13,14 +14,19 @@ const PALETTE_COLOR_TYPE = 3;
 export interface PngColors {
   /** Red, green and blue of each index. */
   palette?: Uint8Array;
+  paletteAlphas?: Uint8Array;
   iccProfile?: Uint8Array;
+}
+
+export function encodePng(raster: Raster, colors?: PngColors): Uint8Array {
+  return createPngFile(raster, deflateRaster(raster), colors);
 }
 
 /** Puts the PNG container around `imageData`: filtered rows that are deflated already. */
 export function createPngFile(
   { width, height, channelCount, bitsPerComponent }: RasterLayout,
   imageData: Uint8Array,
-  { palette, iccProfile }: PngColors = {},
+  { palette, paletteAlphas, iccProfile }: PngColors = {},
 ): Uint8Array {
   const colorType = palette ? PALETTE_COLOR_TYPE : COLOR_TYPES_BY_CHANNEL_COUNT[channelCount];
   // The zeros select the only compression and filter methods, and no interlacing.
@@ -33,6 +39,7 @@ export function createPngFile(
       iccProfile && mergeUint8Arrays([ICC_CHUNK_PREFIX, zlibSync(iccProfile)]),
     ),
     ...createChunk('PLTE', palette),
+    ...createChunk('tRNS', paletteAlphas),
     ...createChunk('IDAT', imageData),
     ...createChunk('IEND', new Uint8Array()),
   ]);

@@ -15,10 +15,15 @@ export function deflateRaster(raster: Raster): Uint8Array {
   rows.set(samples.subarray(0, bytesPerRow), 1);
   for (let rowIndex = 1; rowIndex < height; rowIndex += 1) {
     const start = rowIndex * bytesPerRow;
-    rows[start + rowIndex] = UP_FILTER;
-    for (let offset = start; offset < start + bytesPerRow; offset += 1) {
-      rows[offset + rowIndex + 1] = samples[offset] - samples[offset - bytesPerRow];
-    }
+    const row = samples.subarray(start, start + bytesPerRow);
+    applyUpFilter(row, samples.subarray(start - bytesPerRow), rows.subarray(start + rowIndex));
   }
   return zlibSync(rows, DEFLATE_OPTIONS);
+}
+
+function applyUpFilter(row: Uint8Array, previousRow: Uint8Array, target: Uint8Array): void {
+  target[0] = UP_FILTER;
+  for (let offset = 0; offset < row.length; offset += 1) {
+    target[offset + 1] = row[offset] - previousRow[offset];
+  }
 }

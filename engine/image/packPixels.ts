@@ -1,30 +1,29 @@
+import type { Size } from '../../src/core/geometry/shapes';
 import type { RgbaImage } from '../runtime/ImageCodec';
 import { getBytesPerRow, type Raster } from './Raster';
+import { BYTES_PER_PIXEL, CHANNEL, COLOR_CHANNELS, isBilevel, isGray } from './rgbaPixels';
 
-const BYTES_PER_PIXEL = 4;
-export const CHANNEL = { red: 0, green: 1, blue: 2, alpha: 3 };
-
-/** Returns the channels that hold all colour of `image`: one if it is grey, otherwise three. */
-export function findColorChannels({ data }: RgbaImage): number[] {
-  for (let offset = 0; offset < data.length; offset += BYTES_PER_PIXEL) {
-    if (data[offset] !== data[offset + 1] || data[offset] !== data[offset + 2]) {
-      return [CHANNEL.red, CHANNEL.green, CHANNEL.blue];
-    }
+/** Returns the colours of `image` as bilevel, grey or RGB samples, whichever is the smallest. */
+export function packColors(image: RgbaImage): Raster {
+  if (isBilevel(image)) {
+    return packBits(packChannels(image, [CHANNEL.red]).samples, image, image.width);
   }
-  return [CHANNEL.red];
+  return packChannels(image, isGray(image) ? [CHANNEL.red] : COLOR_CHANNELS);
 }
 
-export function isOpaque({ data }: RgbaImage): boolean {
-  for (let offset = CHANNEL.alpha; offset < data.length; offset += BYTES_PER_PIXEL) {
-    if (data[offset] !== 255) {
-      return false;
-    }
-  }
-  return true;
+/** Returns grey or RGB samples, followed by alpha. The raster may share memory with `image`. */
+export function packColorsAndAlpha(image: RgbaImage): Raster {
+  return isGray(image) ? packChannels(image, [CHANNEL.red, CHANNEL.alpha]) : viewAsRaster(image);
 }
 
-/** Keeps the given channels. A single channel of only black and white takes one bit per pixel. */
-export function packPixels({ data, width, height }: RgbaImage, channels: number[]): Raster {
+/** The raster shares memory with `image`. */
+export function viewAsRaster({ data, width, height }: RgbaImage): Raster {
+  const samples = new Uint8Array(data.buffer);
+  return { width, height, channelCount: BYTES_PER_PIXEL, bitsPerComponent: 8, samples };
+}
+
+/** Returns the given channels as 8-bit samples. */
+export function packChannels({ data, width, height }: RgbaImage, channels: number[]): Raster {
   const channelCount = channels.length;
   const samples = new Uint8Array(width * height * channelCount);
   for (const [channelIndex, channel] of channels.entries()) {
@@ -34,27 +33,27 @@ export function packPixels({ data, width, height }: RgbaImage, channels: number[
       target += channelCount;
     }
   }
-  const raster = { width, height, channelCount, bitsPerComponent: 8, samples };
-  return channelCount === 1 && isBilevel(samples) ? packBits(raster) : raster;
+  return { width, height, channelCount, bitsPerComponent: 8, samples };
 }
 
-function isBilevel(samples: Uint8Array): boolean {
-  for (let offset = 0; offset < samples.length; offset += 1) {
-    if (samples[offset] !== 0 && samples[offset] !== 255) {
-      return false;
-    }
-  }
-  return true;
-}
-
-function packBits({ width, height, samples }: Raster): Raster {
+/** Keeps the highest bit of each level. The rows of `levels` start `stride` bytes apart. */
+export function packBits(levels: Uint8Array, { width, height }: Size, stride: number): Raster {
   const layout = { width, height, channelCount: 1, bitsPerComponent: 1 };
   const bytesPerRow = getBytesPerRow(layout);
-  const bits = new Uint8Array(bytesPerRow * height);
+  const samples = new Uint8Array(bytesPerRow * height);
   for (let y = 0; y < height; y += 1) {
-    for (let x = 0; x < width; x += 1) {
-      bits[y * bytesPerRow + (x >> 3)] |= samples[y * width + x] & (0x80 >> (x & 7));
-    }
+    packRowBits(levels.subarray(y * stride, y * stride + width), samples.subarray(y * bytesPerRow));
   }
-  return { ...layout, samples: bits };
+  return { ...layout, samples };
+}
+
+function packRowBits(levels: Uint8Array, target: Uint8Array): void {
+  for (let start = 0; start < levels.length; start += 8) {
+    const end = Math.min(start + 8, levels.length);
+    let byte = 0;
+    for (let x = start; x < end; x += 1) {
+      byte |= (levels[x] & 0x80) >> (x - start);
+    }
+    target[start >> 3] = byte;
+  }
 }

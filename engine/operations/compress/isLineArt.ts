@@ -1,7 +1,7 @@
 import type { PDFStream } from '@cantoo/pdf-lib';
 import { sum } from 'es-toolkit';
 
-import { findColorChannels } from '../../image/packPixels';
+import { isGray } from '../../image/rgbaPixels';
 import { describeImage } from '../../pdf/images/describeImage';
 import type { RgbaImage } from '../../runtime/ImageCodec';
 import { deflateStream } from './deflateStream';
@@ -22,12 +22,11 @@ export function isLineArt(image: PDFStream, scaledPixels: RgbaImage): boolean {
   }
   const { width, height } = describeImage(image);
   const bytesPerPixel = deflateStream(image).getContentsSize() / (width * height);
-  const isGray = findColorChannels(scaledPixels).length === 1;
-  return bytesPerPixel <= MAX_BYTES_PER_PIXEL[isGray ? 'gray' : 'color'];
+  return bytesPerPixel <= MAX_BYTES_PER_PIXEL[isGray(scaledPixels) ? 'gray' : 'color'];
 }
 
 function hasDominantColors(image: RgbaImage): boolean {
-  const pixels = new Uint32Array(image.data.buffer);
+  const pixels = new Int32Array(image.data.buffer);
   const sampleCount = Math.min(pixels.length, MAX_SAMPLE_COUNT);
   const countsByColor = new Map<number, number>();
   for (let sampleIndex = 0; sampleIndex < sampleCount; sampleIndex += 1) {

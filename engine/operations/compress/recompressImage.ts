@@ -6,7 +6,8 @@ import { MAX_IMAGE_SIZES_PX, type ImageQuality } from '../../../src/core/images/
 import { replaceJpegIccProfile } from '../../image/jpeg/jpegIccProfile';
 import { scaleJpeg } from '../../image/jpeg/scaleJpeg';
 import { limitSize } from '../../image/limitSize';
-import { isOpaque } from '../../image/packPixels';
+import { isOpaque } from '../../image/rgbaPixels';
+import { copyStreamEntries } from '../../pdf/images/copyStreamEntries';
 import { decodeImageStream } from '../../pdf/images/decodeImageStream';
 import { describeImage } from '../../pdf/images/describeImage';
 import { createJpegStream, encodeImageStream } from '../../pdf/images/encodeImageStream';
@@ -111,12 +112,7 @@ async function scaleSoftMask(
 
 /** Carries over the mask, the layer, the link to the structure tree and every unknown entry. */
 function inheritEntries(target: PDFStream, source: PDFStream, excludedKeys: string[]): PDFStream {
-  for (const [key, value] of source.dict.entries()) {
-    if (!excludedKeys.includes(key.decodeText())) {
-      target.dict.set(key, value);
-    }
-  }
-  return target;
+  return copyStreamEntries(source, target, (key) => !excludedKeys.includes(key));
 }
 
 function countBytes(streams: (PDFStream | undefined)[]): number {

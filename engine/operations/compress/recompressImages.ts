@@ -7,7 +7,7 @@ import { MAX_DECODED_IMAGE_PIXELS } from '../../../src/core/limits';
 import { findReachableStreams } from '../../pdf/findReachableObjects';
 import { describeImage } from '../../pdf/images/describeImage';
 import { findSizeError } from '../../pdf/images/findSizeError';
-import { lookupItems, lookupName, lookupNumbers } from '../../pdf/lookups';
+import { lookupItems, lookupName } from '../../pdf/lookups';
 import type { EnginePlatform, OperationContext } from '../../runtime/OperationContext';
 import { recompressImage } from './recompressImage';
 
@@ -53,10 +53,10 @@ export async function recompressImages(
 }
 
 function toleratesJpeg(image: PDFStream): boolean {
-  const { bitsPerComponent, codec, hasColorKey, mask, displayColorSpace } = describeImage(image);
+  const { bitsPerComponent, codec, hasColorKey, hasMatte, displayColorSpace } =
+    describeImage(image);
   const isContinuousTone = bitsPerComponent >= 8 && codec !== 'ccitt' && codec !== 'jbig2';
   // A colour key needs the exact samples, and /Matte needs their colour space.
-  const hasMatte = lookupNumbers(mask?.dict, 'Matte').length > 0;
   const keepsTransparency =
     !hasColorKey && (!hasMatte || displayColorSpace?.channelCount === RGB_CHANNEL_COUNT);
   // Readers convert Lab colours differently, so any one conversion changes them for the others.

@@ -5,7 +5,7 @@ import type { TestFile } from '../../../test/engine/EngineHarness';
 import { expect, test } from '../../../test/engine/engineTest';
 import { keepLeftHalf } from '../../../test/engine/keepLeftHalf';
 import { createContentPdf } from '../../../test/fixtures/createContentPdf';
-import { createImagePdf, toImageSyntax } from '../../../test/fixtures/createImagePdf';
+import { createImagePdf, toFaxSyntax, toImageSyntax } from '../../../test/fixtures/createImagePdf';
 import { toStreamSyntax } from '../../../test/fixtures/createRawPdf';
 import { countDarkPixels, getPixel } from '../../../test/readers/images';
 import { renderWithPdfjs } from '../../../test/readers/pdfjs';
@@ -32,6 +32,22 @@ test('blanks the outside pixels of a JPEG scan', { tag: '@webkit' }, async ({ en
   const image = await renderWithPdfjs(await restoreMediaBox(output));
   // The 100 kept columns, and a copy of the last one.
   expect([countDarkPixels(image), getPixel(image, 50, 50)]).toEqual([20_200, [0, 0, 0, 255]]);
+});
+
+test('blanks the outside pixels of a fax stencil, which keeps its fill colour', async ({
+  engine,
+}) => {
+  const file = createImagePdf([toFaxSyntax('/ImageMask true')], {
+    4: toStreamSyntax('1 0 0 rg 400 0 0 200 -200 0 cm /Image10 Do'),
+  });
+
+  const output = await keepLeftHalf(engine, file);
+
+  const image = await renderWithPdfjs(await restoreMediaBox(output));
+  expect([getPixel(image, 50, 50), getPixel(image, 190, 50)]).toEqual([
+    [255, 0, 0, 255],
+    [255, 255, 255, 255],
+  ]);
 });
 
 const NON_RGB_IMAGES = {

@@ -1,34 +1,32 @@
 import { PDFName, type PDFRawStream, type PDFStream } from '@cantoo/pdf-lib';
-import { zlibSync } from 'fflate';
 
 import { AppError } from '../../../src/core/AppError';
 import type { Matrix } from '../../../src/core/geometry/matrix';
 import type { Rect } from '../../../src/core/geometry/shapes';
 import { MAX_CANVAS_PIXELS } from '../../../src/core/limits';
-import { deflateRaster } from '../../image/deflateRaster';
 import { encodeUntransformedJpeg } from '../../image/jpeg/encodeUntransformedJpeg';
-import { CHANNEL, isOpaque, packPixels } from '../../image/packPixels';
-import { getBytesPerRow } from '../../image/Raster';
-import { decodeStream } from '../../pdf/decodeStream';
+import { viewAsRaster } from '../../image/packPixels';
+import { isOpaque } from '../../image/rgbaPixels';
+import { copyStreamEntries } from '../../pdf/images/copyStreamEntries';
 import { decodeImageStream } from '../../pdf/images/decodeImageStream';
 import { describeImage } from '../../pdf/images/describeImage';
 import {
-  PNG_OPTIMUM_PREDICTOR,
+  createFlateStream,
   createJpegStream,
   encodeImageStream,
 } from '../../pdf/images/encodeImageStream';
 import { findSizeError } from '../../pdf/images/findSizeError';
-import { getBitsPerPixel } from '../../pdf/images/getBitsPerPixel';
-import { lookupNumber, lookupStream } from '../../pdf/lookups';
+import { canReadRaster, readRaster } from '../../pdf/images/readRaster';
+import { lookupStream } from '../../pdf/lookups';
 import type { OperationContext } from '../../runtime/OperationContext';
 import { blankRaster, findKeptSpans, findMostFrequentByte, type Span } from './blankRaster';
 import { decodeJpegSamples, isNonRgbJpeg } from './decodeJpegSamples';
 
 const JPEG_ENCODING = { format: 'jpeg', quality: 0.9 } as const;
 const OPAQUE_WHITE = 0xff;
-const TRANSPARENT = 0;
 const APPEARANCE_KEYS = ['Interpolate', 'Intent', 'OC'];
-const SAMPLE_KEYS = ['ColorSpace', 'Decode', 'ImageMask', 'Mask', 'Matte'];
+const COLOR_KEYS = ['ColorSpace', 'Decode'];
+const SAMPLE_KEYS = [...COLOR_KEYS, 'ImageMask', 'Mask', 'Matte'];
 
 /**
  * Returns a copy of an image, and of its mask, in which the pixels outside `box` are blank. Returns
@@ -53,8 +51,7 @@ export async function cropImage(
   async function blankStream(stream: PDFStream): Promise<PDFRawStream> {
     const spans = findKeptSpans(describeImage(stream), ctm, box);
     const result = await blankImage(stream, spans, stream === mask, context);
-    copyEntries(stream, result, APPEARANCE_KEYS);
-    return result;
+    return copyStreamEntries(stream, result, (key) => APPEARANCE_KEYS.includes(key));
   }
 
   const result = await blankStream(image);
@@ -78,42 +75,28 @@ async function blankImage(
   if (isNonRgbJpeg(image)) {
     return blankNonRgbJpeg(image, spans, context);
   }
-  return describeImage(image).codec
-    ? blankDecodedPixels(image, spans, isMask, context)
-    : blankSamples(image, spans);
+  return canReadRaster(image)
+    ? blankSamples(image, spans, context)
+    : blankDecodedPixels(image, spans, isMask, context);
 }
 
 /** Loses nothing, whatever the colour space and the bit depth. */
-function blankSamples(image: PDFStream, spans: Span[]): PDFRawStream {
-  const { dict } = image;
-  const { width, height, isStencil } = describeImage(image);
-  const bitsPerComponent = isStencil ? 1 : (lookupNumber(dict, 'BitsPerComponent') ?? 1);
-  const channelCount = getBitsPerPixel(dict) / bitsPerComponent;
-  const layout = { width, height, channelCount, bitsPerComponent };
-  const byteCount = getBytesPerRow(layout) * height;
-  const samples = decodeStream(image).slice(0, byteCount);
-  if (samples.length !== byteCount) {
-    throw new AppError('damagedImage', `image has ${samples.length} of ${byteCount} bytes`);
+async function blankSamples(
+  image: PDFStream,
+  spans: Span[],
+  context: OperationContext,
+): Promise<PDFRawStream> {
+  const raster = await readRaster(image, context);
+  if (!raster) {
+    throw new AppError(
+      'damagedImage',
+      `samples are missing from the image ${image.dict.toString()}`,
+    );
   }
-  const raster = { ...layout, samples };
   // The paper's colour, so that scaling blends no dark line into the edge.
-  blankRaster(raster, spans, findMostFrequentByte(samples));
-  const result = dict.context.stream(deflateRaster(raster), {
-    Type: 'XObject',
-    Subtype: 'Image',
-    Width: width,
-    Height: height,
-    BitsPerComponent: bitsPerComponent,
-    Filter: 'FlateDecode',
-    DecodeParms: {
-      Predictor: PNG_OPTIMUM_PREDICTOR,
-      Colors: channelCount,
-      BitsPerComponent: bitsPerComponent,
-      Columns: width,
-    },
-  });
-  copyEntries(image, result, SAMPLE_KEYS);
-  return result;
+  blankRaster(raster, spans, findMostFrequentByte(raster.samples));
+  const result = createFlateStream(raster, image.dict.context);
+  return copyStreamEntries(image, result, (key) => SAMPLE_KEYS.includes(key));
 }
 
 /** Keeps the colour space, so that each reader shows the colours that it showed before. */
@@ -127,11 +110,10 @@ async function blankNonRgbJpeg(
   const pdfContext = image.dict.context;
   const result = createJpegStream(encodeUntransformedJpeg(raster), raster, pdfContext);
   result.dict.set(PDFName.of('DecodeParms'), pdfContext.obj({ ColorTransform: 0 }));
-  copyEntries(image, result, ['ColorSpace', 'Decode']);
-  return result;
+  return copyStreamEntries(image, result, (key) => COLOR_KEYS.includes(key));
 }
 
-/** A photograph becomes a JPEG. Masks and black-and-white scans stay lossless. */
+/** A photograph becomes a JPEG. A mask stays lossless. */
 async function blankDecodedPixels(
   image: PDFStream,
   spans: Span[],
@@ -139,35 +121,14 @@ async function blankDecodedPixels(
   context: OperationContext,
 ): Promise<PDFRawStream> {
   const pdfContext = image.dict.context;
-  const { codec, isStencil, mask } = describeImage(image);
+  const { codec, mask } = describeImage(image);
   const pixels = await decodeImageStream(image, context, { ignoresMasks: mask !== undefined });
   const { width, height } = pixels;
-  const samples = new Uint8Array(pixels.data.buffer);
-  const raster = { width, height, channelCount: 4, bitsPerComponent: 8, samples };
-  blankRaster(raster, spans, isStencil ? TRANSPARENT : OPAQUE_WHITE);
-  if (isStencil) {
-    return pdfContext.stream(zlibSync(packPixels(pixels, [CHANNEL.alpha]).samples), {
-      Type: 'XObject',
-      Subtype: 'Image',
-      Width: width,
-      Height: height,
-      ImageMask: true,
-      Decode: [1, 0],
-      Filter: 'FlateDecode',
-    });
-  }
+  blankRaster(viewAsRaster(pixels), spans, OPAQUE_WHITE);
   const isPhotograph = !isMask && (codec === 'jpeg' || codec === 'jpx');
   if (isPhotograph && width * height <= MAX_CANVAS_PIXELS && isOpaque(pixels)) {
     const jpeg = await context.imageCodec.encodePixels(pixels, JPEG_ENCODING);
     return createJpegStream(jpeg, pixels, pdfContext);
   }
   return encodeImageStream(pixels, pdfContext);
-}
-
-function copyEntries(source: PDFStream, target: PDFStream, keys: string[]): void {
-  for (const [key, value] of source.dict.entries()) {
-    if (keys.includes(key.decodeText())) {
-      target.dict.set(key, value);
-    }
-  }
 }

@@ -1,17 +1,16 @@
 import { PDFName, type PDFContext, type PDFObject, type PDFStream } from '@cantoo/pdf-lib';
 
 import { readJpegLayout, splitJpeg } from '../../image/jpeg/jpegSegments';
-import { CHANNEL, packPixels } from '../../image/packPixels';
+import { packChannels, viewAsRaster } from '../../image/packPixels';
 import type { Raster } from '../../image/Raster';
+import { CHANNEL, COLOR_CHANNELS } from '../../image/rgbaPixels';
 import { decodeStreamIfIntact } from '../../pdf/decodeStream';
 import { deleteEntries } from '../../pdf/deleteEntries';
 import { decodeImageStream } from '../../pdf/images/decodeImageStream';
 import { describeImage } from '../../pdf/images/describeImage';
-import { getBitsPerPixel } from '../../pdf/images/getBitsPerPixel';
 import type { RgbaImage } from '../../runtime/ImageCodec';
 import type { OperationContext } from '../../runtime/OperationContext';
 
-const BITS_PER_COMPONENT = 8;
 const CMYK_COMPONENT_COUNT = 4;
 // PostScript functions (ISO 32000-2, 7.10.5) from four components to red, green and blue.
 const FIRST_THREE_COMPONENTS = '{ pop }';
@@ -26,7 +25,7 @@ export function isNonRgbJpeg(image: PDFStream): boolean {
   const bytes = decodeStreamIfIntact(image);
   const parts = bytes && splitJpeg(bytes);
   const channelCount = (parts && readJpegLayout(parts))?.channelCount ?? 0;
-  return [3, 4].includes(channelCount) && channelCount === countComponents(image);
+  return [3, 4].includes(channelCount) && channelCount === describeImage(image).channelCount;
 }
 
 /**
@@ -44,24 +43,20 @@ export async function decodeJpegSamples(
     return decodeImageStream(copy, context, { ignoresMasks: true });
   }
 
-  if (countComponents(image) !== CMYK_COMPONENT_COUNT) {
+  if (describeImage(image).channelCount !== CMYK_COMPONENT_COUNT) {
     const pixels = await decodeInColorSpace(PDFName.of('DeviceRGB'));
-    return packPixels(pixels, [CHANNEL.red, CHANNEL.green, CHANNEL.blue]);
+    return packChannels(pixels, COLOR_CHANNELS);
   }
   const pdfContext = image.dict.context;
-  const { data, width, height } = await decodeInColorSpace(
-    createDeviceN(FIRST_THREE_COMPONENTS, pdfContext),
+  const raster = viewAsRaster(
+    await decodeInColorSpace(createDeviceN(FIRST_THREE_COMPONENTS, pdfContext)),
   );
+  const { samples } = raster;
   const fourth = await decodeInColorSpace(createDeviceN(FOURTH_COMPONENT_AS_RED, pdfContext));
-  for (let offset = 0; offset < data.length; offset += CMYK_COMPONENT_COUNT) {
-    data[offset + CHANNEL.alpha] = fourth.data[offset + CHANNEL.red];
+  for (let offset = 0; offset < samples.length; offset += CMYK_COMPONENT_COUNT) {
+    samples[offset + CHANNEL.alpha] = fourth.data[offset + CHANNEL.red];
   }
-  const layout = { channelCount: CMYK_COMPONENT_COUNT, bitsPerComponent: BITS_PER_COMPONENT };
-  return { ...layout, width, height, samples: new Uint8Array(data.buffer) };
-}
-
-function countComponents({ dict }: PDFStream): number {
-  return getBitsPerPixel(dict) / BITS_PER_COMPONENT;
+  return raster;
 }
 
 function createDeviceN(program: string, context: PDFContext): PDFObject {

@@ -1,11 +1,11 @@
 import { isEqual } from 'es-toolkit';
 
 import type { EmbeddedImage } from '../../../src/core/operations/listEmbeddedResources';
-import { createPngFile } from '../../image/createPngFile';
-import { deflateRaster } from '../../image/deflateRaster';
+import { encodePng } from '../../image/createPngFile';
 import { readJpegIccProfile, replaceJpegIccProfile } from '../../image/jpeg/jpegIccProfile';
 import { joinJpeg } from '../../image/jpeg/jpegSegments';
-import { CHANNEL, findColorChannels, isOpaque, packPixels } from '../../image/packPixels';
+import { packColors, packColorsAndAlpha } from '../../image/packPixels';
+import { isOpaque } from '../../image/rgbaPixels';
 import { decodeImageStream } from '../../pdf/images/decodeImageStream';
 import { describeImage } from '../../pdf/images/describeImage';
 import { findSizeError } from '../../pdf/images/findSizeError';
@@ -39,7 +39,7 @@ export async function exportImage(
   if (sizeError) {
     throw sizeError;
   }
-  const png = (await copySamplesToPng(image.stream)) ?? (await renderToPng(image, platform));
+  const png = (await copySamplesToPng(image, platform)) ?? (await renderToPng(image, platform));
   return { format: 'png', bytes: png };
 }
 
@@ -59,7 +59,5 @@ async function renderToPng(
   platform: EnginePlatform,
 ): Promise<Uint8Array> {
   const pixels = await decodeImageStream(stream, platform, { fillColor });
-  const alphaChannels = isOpaque(pixels) ? [] : [CHANNEL.alpha];
-  const raster = packPixels(pixels, [...findColorChannels(pixels), ...alphaChannels]);
-  return createPngFile(raster, deflateRaster(raster));
+  return encodePng(isOpaque(pixels) ? packColors(pixels) : packColorsAndAlpha(pixels));
 }

@@ -14,6 +14,7 @@ import {
   GRAY_ENTRIES,
   JPEG_ENTRIES,
   RGB_ENTRIES,
+  toFaxSyntax,
   toImageSyntax,
   toPhotoSyntax,
 } from '../../../test/fixtures/createImagePdf';
@@ -23,7 +24,9 @@ import { decodeImage } from '../../../test/readers/images';
 
 const RED = [255, 0, 0, 255];
 const BLUE = [0, 0, 255, 255];
-const CLEAR = [0, 0, 0, 0];
+const BLACK = [0, 0, 0, 255];
+const WHITE = [255, 255, 255, 255];
+const TRANSPARENT = [0, 0, 0, 0];
 const RED_AND_BLUE = [255, 0, 0, 0, 0, 255];
 const PNG_ENTRIES = `${RGB_ENTRIES} /Filter /FlateDecode /DecodeParms <</Predictor 15 /Colors 3 /Columns 2>>`;
 const PNG_DATA = deflateSync(Uint8Array.of(0, ...RED_AND_BLUE), { level: 0 });
@@ -115,7 +118,7 @@ test('applies a soft mask as alpha', { tag: '@webkit' }, async ({ engine }) => {
     5: toImageSyntax(2, 1, GRAY_ENTRIES, [128, 0]),
   });
 
-  expect(await extractPixels(engine, file)).toEqual([[255, 0, 0, 128], CLEAR]);
+  expect(await extractPixels(engine, file)).toEqual([[255, 0, 0, 128], TRANSPARENT]);
 });
 
 test('takes the size of an explicit mask that is larger', async ({ engine }) => {
@@ -123,13 +126,13 @@ test('takes the size of an explicit mask that is larger', async ({ engine }) => 
     5: toImageSyntax(3, 1, '/ImageMask true', [0b0100_0000]),
   });
 
-  expect(await extractPixels(engine, file)).toEqual([RED, CLEAR, RED]);
+  expect(await extractPixels(engine, file)).toEqual([RED, TRANSPARENT, RED]);
 });
 
 test('applies a colour key', async ({ engine }) => {
   const image = toImageSyntax(2, 1, `${RGB_ENTRIES} /Mask [250 255 0 0 0 0]`, RED_AND_BLUE);
 
-  expect(await extractPixels(engine, createImagePdf([image]))).toEqual([CLEAR, BLUE]);
+  expect(await extractPixels(engine, createImagePdf([image]))).toEqual([TRANSPARENT, BLUE]);
 });
 
 test('paints a stencil in its fill colour', async ({ engine }) => {
@@ -137,8 +140,20 @@ test('paints a stencil in its fill colour', async ({ engine }) => {
     4: toStreamSyntax('0 0 1 rg q 1 0 0 rg Q /Image10 Do'),
   });
 
-  expect(await extractPixels(engine, file)).toEqual([BLUE, CLEAR]);
+  expect(await extractPixels(engine, file)).toEqual([BLUE, TRANSPARENT]);
 });
+
+for (const [entries, expectedColors] of Object.entries({
+  '/ColorSpace /DeviceGray': [WHITE, BLACK],
+  '/ColorSpace /DeviceGray /Decode [1 0]': [BLACK, WHITE],
+  '/ImageMask true': [TRANSPARENT, BLACK],
+})) {
+  test(`decodes a fax image with ${entries}`, async ({ engine }) => {
+    const pixels = await extractPixels(engine, createImagePdf([toFaxSyntax(entries)]));
+
+    expect([pixels[7], pixels[8]]).toEqual(expectedColors);
+  });
+}
 
 test('extracts an image of a hidden layer', async ({ engine }) => {
   const entries = `${RGB_ENTRIES} /Decode [1 0 1 0 1 0] /OC 5 0 R`;

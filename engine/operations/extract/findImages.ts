@@ -3,7 +3,7 @@ import { arrayAsString, PDFStream, type PDFDict, type PDFDocument } from '@canto
 import { hasErrorCode } from '../../../src/core/AppError';
 import { readPageContent } from '../../pdf/content/readPageContent';
 import { decodeStream } from '../../pdf/decodeStream';
-import type { FillColor } from '../../pdf/images/decodeImageStream';
+import type { FillColor } from '../../pdf/images/withImagePage';
 import { listAppearanceStreams } from '../../pdf/listAppearanceStreams';
 import { lookupDict, lookupName, lookupValues } from '../../pdf/lookups';
 import { listPaintedStreams, type PaintedStreams } from './listPaintedStreams';

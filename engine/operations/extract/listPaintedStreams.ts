@@ -8,7 +8,7 @@ import {
 } from '@cantoo/pdf-lib';
 
 import { parseContent, type ContentOperation } from '../../pdf/content/parseContent';
-import type { FillColor } from '../../pdf/images/decodeImageStream';
+import type { FillColor } from '../../pdf/images/withImagePage';
 import { lookupDict, lookupStream, lookupValues } from '../../pdf/lookups';
 import { isRegular, Scanner } from '../../pdf/syntax/Scanner';
 

@@ -1,5 +1,5 @@
 import { decodeStreamIfIntact } from '../../pdf/decodeStream';
-import type { DisplayColorSpace } from '../../pdf/images/describeImage';
+import type { DisplayColorSpace } from '../../pdf/images/imageColorSpaces';
 
 // ICC.1, 7.2.9.
 const SIGNATURE_OFFSET = 36;

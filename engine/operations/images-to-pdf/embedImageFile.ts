@@ -13,9 +13,9 @@ import { MAX_CANVAS_PIXELS } from '../../../src/core/limits';
 import { parseJpeg, type ParsedJpeg } from '../../image/jpeg/parseJpeg';
 import { openInputImage } from '../../image/openInputImage';
 import { readPixels } from '../../image/readPixels';
+import { isBilevel } from '../../image/rgbaPixels';
 import { createJpegStream, encodeImageStream } from '../../pdf/images/encodeImageStream';
 import { createFileError } from '../../runtime/createFileError';
-import type { RgbaImage } from '../../runtime/ImageCodec';
 import type { InputFile, OperationContext } from '../../runtime/OperationContext';
 
 const JPEG_ENCODING = { format: 'jpeg', quality: 0.92 } as const;
@@ -78,10 +78,4 @@ function createColorSpace(context: PDFContext, { isGray, iccProfile }: ParsedJpe
   }
   // Phones shoot in Display P3, which looks washed out without its profile.
   return context.obj(['ICCBased', context.register(context.flateStream(iccProfile, { N: 3 }))]);
-}
-
-function isBilevel({ data }: RgbaImage): boolean {
-  return new Uint32Array(data.buffer).every(
-    (pixel) => pixel === 0xff_ff_ff_ff || pixel === 0xff_00_00_00,
-  );
 }

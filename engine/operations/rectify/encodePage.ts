@@ -1,4 +1,6 @@
 import type { ScanFilter } from '../../../src/core/operations/rectifyImage';
+import { encodePng } from '../../image/createPngFile';
+import { packColors } from '../../image/packPixels';
 import type { ImageCodec, RgbaImage } from '../../runtime/ImageCodec';
 
 const ORIGINAL_QUALITY = 0.85;
@@ -14,7 +16,7 @@ export async function encodePage(
   codec: ImageCodec,
 ): Promise<{ name: string; bytes: Uint8Array }> {
   if (filter === 'blackAndWhite') {
-    return { name: 'page.png', bytes: await codec.encodePixels(page, { format: 'png' }) };
+    return { name: 'page.png', bytes: encodePng(packColors(page)) };
   }
   const encodeJpeg = (quality: number): Promise<Uint8Array> =>
     codec.encodePixels(page, { format: 'jpeg', quality });

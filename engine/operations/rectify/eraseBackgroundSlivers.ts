@@ -1,6 +1,6 @@
+import { WHITE_PIXEL } from '../../image/rgbaPixels';
 import type { RgbaImage } from '../../runtime/ImageCodec';
 
-const WHITE = 0xff_ff_ff_ff;
 // Fractions of the page's shorter side. Print that touches the border is deeper or shorter.
 const MAX_SLIVER_DEPTH = 0.025;
 const MIN_SLIVER_LENGTH = 0.04;
@@ -15,7 +15,7 @@ interface Border {
 
 /** Whitens the thin strips of table that a straight crop leaves beside a curled page. */
 export function eraseBackgroundSlivers({ data, width, height }: RgbaImage): void {
-  const pixels = new Uint32Array(data.buffer);
+  const pixels = new Int32Array(data.buffer);
   const borders: Border[] = [
     { startIndex: 0, length: width, alongStep: 1, inwardStep: width },
     { startIndex: (height - 1) * width, length: width, alongStep: 1, inwardStep: -width },
@@ -27,7 +27,7 @@ export function eraseBackgroundSlivers({ data, width, height }: RgbaImage): void
   }
 }
 
-function eraseAlongBorder(pixels: Uint32Array, border: Border, shorterSide: number): void {
+function eraseAlongBorder(pixels: Int32Array, border: Border, shorterSide: number): void {
   const maxDepth = Math.floor(MAX_SLIVER_DEPTH * shorterSide);
   let sliver: number[][] = [];
   for (let position = 0; position < border.length; position += 1) {
@@ -39,7 +39,7 @@ function eraseAlongBorder(pixels: Uint32Array, border: Border, shorterSide: numb
     if (crossSection.length === 0 || position === border.length - 1) {
       if (sliver.length >= MIN_SLIVER_LENGTH * shorterSide) {
         for (const index of sliver.flat()) {
-          pixels[index] = WHITE;
+          pixels[index] = WHITE_PIXEL;
         }
       }
       sliver = [];
@@ -49,14 +49,14 @@ function eraseAlongBorder(pixels: Uint32Array, border: Border, shorterSide: numb
 
 /** Returns the pixel indexes up to the first white pixel, or none if that is beyond `maxDepth`. */
 function findCrossSection(
-  pixels: Uint32Array,
+  pixels: Int32Array,
   borderIndex: number,
   inwardStep: number,
   maxDepth: number,
 ): number[] {
   const indexes: number[] = [];
   for (let index = borderIndex; indexes.length <= maxDepth; index += inwardStep) {
-    if (pixels[index] === WHITE) {
+    if (pixels[index] === WHITE_PIXEL) {
       return indexes;
     }
     indexes.push(index);

@@ -1,9 +1,9 @@
 import type { Quadrilateral } from '../../../src/core/geometry/quadrilateral';
 import type { Size } from '../../../src/core/geometry/shapes';
 import { getSideVectors } from '../../image/getSideVectors';
+import { WHITE_PIXEL } from '../../image/rgbaPixels';
 import type { RgbaImage } from '../../runtime/ImageCodec';
 
-const WHITE = 0xff_ff_ff_ff;
 const EVEN_BYTES = 0x00_ff_00_ff;
 
 /** Resamples the area inside `corners` to a rectangle. What lies outside `source` is white. */
@@ -12,7 +12,7 @@ export function warpPerspective(source: RgbaImage, corners: Quadrilateral, size:
   const [origin] = corners;
   const { top, left } = getSideVectors(corners);
   const sourcePixels = new Int32Array(source.data.buffer);
-  const pixels = new Int32Array(width * height).fill(WHITE);
+  const pixels = new Int32Array(width * height).fill(WHITE_PIXEL);
   for (let row = 0; row < height; row += 1) {
     const v = (row + 0.5) / height;
     for (let column = 0; column < width; column += 1) {

@@ -1,6 +1,7 @@
-import { PDFBool, PDFDict, PDFName, PDFStream, type PDFObject } from '@cantoo/pdf-lib';
+import { PDFBool, type PDFStream } from '@cantoo/pdf-lib';
 
 import type { Size } from '../../../src/core/geometry/shapes';
+import type { RasterLayout } from '../../image/Raster';
 import { getFilterNames } from '../decodeStream';
 import {
   lookupArray,
@@ -10,6 +11,7 @@ import {
   lookupStream,
   lookupValue,
 } from '../lookups';
+import { countComponents, toDisplayColorSpace, type DisplayColorSpace } from './imageColorSpaces';
 
 type ImageCodecName = 'jpeg' | 'jpx' | 'jbig2' | 'ccitt';
 
@@ -21,24 +23,8 @@ const CODECS_BY_FILTER = new Map<string | undefined, ImageCodecName>([
   ['CCITTFaxDecode', 'ccitt'],
   ['CCF', 'ccitt'],
 ]);
-const CHANNEL_COUNTS_BY_FAMILY = new Map([
-  ['DeviceGray', 1],
-  ['CalGray', 1],
-  ['DeviceRGB', 3],
-  ['CalRGB', 3],
-]);
 
-// X of sRGB's red and Y of its green, between their values for the D50 and D65 white points.
-const SRGB_CALIBRATION = { redX: 0.42, greenY: 0.72, gamma: 2.2 };
-const MAX_CALIBRATION_DIFFERENCE = 0.05;
-
-/** A colour space whose components are a grey level, or red, green and blue. */
-export interface DisplayColorSpace {
-  channelCount: 1 | 3;
-  iccProfile: PDFStream | undefined;
-}
-
-interface ImageDescription extends Size {
+interface ImageDescription extends RasterLayout {
   /** The size that keeps all detail of both the image and its mask. */
   fullSize: Size;
   bitsPerComponent: number;
@@ -47,6 +33,8 @@ interface ImageDescription extends Size {
   /** The soft mask or the explicit mask. */
   mask: PDFStream | undefined;
   hasColorKey: boolean;
+  /** Whether the samples are preblended with the /Matte colour of the soft mask. */
+  hasMatte: boolean;
   hasTransparency: boolean;
   /** Whether /Decode is absent or maps every component to the range 0 to 1. */
   hasDefaultDecode: boolean;
@@ -60,6 +48,7 @@ export function describeImage(image: PDFStream): ImageDescription {
   const size = readSize(image);
   const mask = lookupStream(dict, 'SMask') ?? lookupStream(dict, 'Mask');
   const maskSize = mask ? readSize(mask) : size;
+  const colorSpace = lookupItems(dict, 'ColorSpace');
   const isStencil = lookupValue(dict, 'ImageMask') === PDFBool.True;
   const hasColorKey = lookupArray(dict, 'Mask') !== undefined;
   const hasAlphaChannel = (lookupNumber(dict, 'SMaskInData') ?? 0) > 0;
@@ -72,54 +61,17 @@ export function describeImage(image: PDFStream): ImageDescription {
       width: Math.max(size.width, maskSize.width),
       height: Math.max(size.height, maskSize.height),
     },
+    channelCount: isStencil ? 1 : countComponents(colorSpace),
     bitsPerComponent: isStencil ? 1 : (lookupNumber(dict, 'BitsPerComponent') ?? 8),
     codec: CODECS_BY_FILTER.get(getFilterNames(image).at(-1)),
     isStencil,
     mask,
     hasColorKey,
+    hasMatte: lookupNumbers(mask?.dict, 'Matte').length > 0,
     hasDefaultDecode,
     hasTransparency: isStencil || hasColorKey || hasAlphaChannel || mask !== undefined,
-    displayColorSpace:
-      hasDefaultDecode && !isStencil
-        ? toDisplayColorSpace(lookupItems(dict, 'ColorSpace'))
-        : undefined,
+    displayColorSpace: hasDefaultDecode && !isStencil ? toDisplayColorSpace(colorSpace) : undefined,
   };
-}
-
-/** Takes the resolved items of a colour space array, or a name as an array of one. */
-export function toDisplayColorSpace(
-  items: (PDFObject | undefined)[],
-): DisplayColorSpace | undefined {
-  if (hasCustomCalibration(items)) {
-    return undefined;
-  }
-  const [family, parameter] = items;
-  const familyName = family instanceof PDFName ? family.decodeText() : '';
-  const iccProfile =
-    familyName === 'ICCBased' && parameter instanceof PDFStream ? parameter : undefined;
-  const channelCount = iccProfile
-    ? lookupNumber(iccProfile.dict, 'N')
-    : CHANNEL_COUNTS_BY_FAMILY.get(familyName);
-  return channelCount === 1 || channelCount === 3 ? { channelCount, iccProfile } : undefined;
-}
-
-/** Whether the items are those of a CalRGB colour space that visibly differs from sRGB. */
-export function hasCustomCalibration([family, parameters]: (PDFObject | undefined)[]): boolean {
-  if (family !== PDFName.of('CalRGB') || !(parameters instanceof PDFDict)) {
-    return false;
-  }
-  const { redX, greenY, gamma } = SRGB_CALIBRATION;
-  const matrix = lookupNumbers(parameters, 'Matrix');
-  const differences = [
-    matrix[0] - redX,
-    matrix[4] - greenY,
-    (lookupNumbers(parameters, 'Gamma').at(0) ?? 1) - gamma,
-  ];
-  // Producers that give no matrix mean the screen's RGB, not the standard's default of XYZ.
-  return (
-    matrix.length > 0 &&
-    differences.some((difference) => Math.abs(difference) > MAX_CALIBRATION_DIFFERENCE)
-  );
 }
 
 function readSize({ dict }: PDFStream): Size {

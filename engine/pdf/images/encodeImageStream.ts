@@ -2,21 +2,22 @@ import { PDFName, type PDFContext, type PDFRawStream } from '@cantoo/pdf-lib';
 
 import type { Size } from '../../../src/core/geometry/shapes';
 import { deflateRaster } from '../../image/deflateRaster';
-import { CHANNEL, findColorChannels, isOpaque, packPixels } from '../../image/packPixels';
+import { packChannels, packColors } from '../../image/packPixels';
 import type { Raster } from '../../image/Raster';
+import { CHANNEL, isOpaque } from '../../image/rgbaPixels';
 import type { RgbaImage } from '../../runtime/ImageCodec';
 
 // ISO 32000-2, table 10: each row names its own PNG filter.
-export const PNG_OPTIMUM_PREDICTOR = 15;
+const PNG_OPTIMUM_PREDICTOR = 15;
 
 /**
  * Returns a lossless image XObject, not yet registered: bilevel, grey or RGB, whichever holds the
  * pixels, with a soft mask if any is transparent.
  */
 export function encodeImageStream(image: RgbaImage, context: PDFContext): PDFRawStream {
-  const stream = createFlateStream(packPixels(image, findColorChannels(image)), context);
+  const stream = createFlateStream(packColors(image), context);
   if (!isOpaque(image)) {
-    const softMask = createFlateStream(packPixels(image, [CHANNEL.alpha]), context);
+    const softMask = createFlateStream(packChannels(image, [CHANNEL.alpha]), context);
     stream.dict.set(PDFName.of('SMask'), context.register(softMask));
   }
   return stream;
@@ -35,7 +36,8 @@ export function createJpegStream(jpeg: Uint8Array, size: Size, context: PDFConte
   });
 }
 
-function createFlateStream(raster: Raster, context: PDFContext): PDFRawStream {
+/** Returns an image XObject, not yet registered, in DeviceGray for one channel and else DeviceRGB. */
+export function createFlateStream(raster: Raster, context: PDFContext): PDFRawStream {
   const { width, height, channelCount, bitsPerComponent } = raster;
   return context.stream(deflateRaster(raster), {
     Type: 'XObject',

@@ -1,28 +1,52 @@
 import type { PDFStream } from '@cantoo/pdf-lib';
-import { isEqual } from 'es-toolkit';
+import { inRange, isEqual } from 'es-toolkit';
 
-import { getBytesPerRow, type Raster, type RasterLayout } from '../../image/Raster';
+import { MAX_DECODED_STREAM_BYTES } from '../../../src/core/limits';
+import { getBytesPerRow, type Raster } from '../../image/Raster';
+import type { EnginePlatform } from '../../runtime/OperationContext';
 import { decodeStreamIfIntact, getFilterNames } from '../decodeStream';
 import { lookupDicts } from '../lookups';
 import { transformBytes } from '../transformBytes';
+import { decodeBilevelImage } from './decodeBilevelImage';
+import { describeImage } from './describeImage';
 
-/** Reads an image that needs no image codec. Returns `undefined` when samples are missing. */
+/** Whether the exact samples are available: the image needs no codec, or only a bilevel one. */
+export function canReadRaster(image: PDFStream): boolean {
+  const { codec, isStencil, channelCount, bitsPerComponent } = describeImage(image);
+  const hasBilevelCodec = codec === 'ccitt' || codec === 'jbig2';
+  return !codec || isStencil || (hasBilevelCodec && channelCount * bitsPerComponent === 1);
+}
+
+/**
+ * Returns the unconverted samples of an image for which `canReadRaster` holds, or `undefined` when
+ * some are missing. The caller owns them.
+ */
 export async function readRaster(
   image: PDFStream,
-  layout: RasterLayout,
+  platform: EnginePlatform,
 ): Promise<Raster | undefined> {
+  const { width, height, channelCount, bitsPerComponent, codec } = describeImage(image);
+  if (codec) {
+    return decodeBilevelImage(image, platform);
+  }
+  const layout = { width, height, channelCount, bitsPerComponent };
   const byteCount = getBytesPerRow(layout) * layout.height;
-  const samples = (await inflateWellFormed(image, byteCount)) ?? decodeStreamIfIntact(image);
-  return samples && samples.length >= byteCount ? { ...layout, samples } : undefined;
+  const samples =
+    (await inflateWellFormed(image, byteCount)) ?? decodeStreamIfIntact(image)?.slice(0, byteCount);
+  return samples?.length === byteCount ? { ...layout, samples } : undefined;
 }
 
 /** The browser inflates faster than `decodeStream`, but rejects a wrong checksum or extra data. */
 async function inflateWellFormed(
   stream: PDFStream,
   maxByteCount: number,
-): Promise<Uint8Array | undefined> {
+): Promise<Uint8Array<ArrayBuffer> | undefined> {
   const hasParameters = lookupDicts(stream.dict, 'DecodeParms').length > 0;
-  if (!isEqual(getFilterNames(stream), ['FlateDecode']) || hasParameters) {
+  if (
+    !isEqual(getFilterNames(stream), ['FlateDecode']) ||
+    hasParameters ||
+    !inRange(maxByteCount, MAX_DECODED_STREAM_BYTES)
+  ) {
     return undefined;
   }
   const bytes = new Uint8Array(maxByteCount);
