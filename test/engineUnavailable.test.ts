@@ -1,3 +1,4 @@
+import { serializeMessage } from '../src/core/engine/messageFraming';
 import { printDocument } from '../src/use-cases/sharing/printDocument';
 import { shareDocuments } from '../src/use-cases/sharing/shareDocuments';
 import { mergeTool } from '../src/use-cases/tools/mergeTool';
@@ -6,7 +7,7 @@ import { createTextPdf } from './fixtures/createTextPdf';
 import { importTestFile, startRuntimeWithoutEngine } from './testRuntime';
 
 const reportMissingFeature = (missingFeature) => (mount) =>
-  mount.onMessage(JSON.stringify({ type: 'unsupported', missingFeature }));
+  mount.onMessage(serializeMessage({ type: 'unsupported', missingFeature }));
 
 describe.each([
   ['in Lockdown Mode', 'engineWithoutWebAssembly', reportMissingFeature('WebAssembly')],

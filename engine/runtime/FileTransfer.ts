@@ -1,23 +1,24 @@
-import {
-  CHUNK_SIZE_BYTES,
-  type FileCall,
-  type OutputDescription,
-} from '../../src/core/engine/protocol';
+import { transfer } from 'comlink';
+
+import { CHUNK_SIZE_BYTES, type OutputDescription } from '../../src/core/engine/protocol';
 import type { PdfSummary } from '../../src/core/entities/Document';
 import type { AssetName } from '../../src/core/ports/AssetStore';
-
-// The WebView bridge has no flow control, so the number of unacknowledged chunks is bounded here.
-const MAX_PENDING_CHUNK_COUNT = 8;
+import type { RemoteAppChannel } from './AppChannel';
+import { waitForCapacity } from './waitForCapacity';
 
 /** Moves one request's files between the engine and the app. */
 export class FileTransfer {
   readonly outputs: OutputDescription[] = [];
+  /** Time during which the request waited for at least one transfer. */
   elapsedMs = 0;
-  private readonly pendingWrites: Promise<string>[] = [];
-  private readonly callApp: (call: FileCall) => Promise<string>;
+  private readonly channel: RemoteAppChannel;
+  private readonly requestId: number;
+  private readonly pendingWrites: Promise<void>[] = [];
+  private measuredUntilMs = 0;
 
-  constructor(callApp: (call: FileCall) => Promise<string>) {
-    this.callApp = callApp;
+  constructor(channel: RemoteAppChannel, requestId: number) {
+    this.channel = channel;
+    this.requestId = requestId;
   }
 
   readInput(
@@ -25,35 +26,13 @@ export class FileTransfer {
     position: number,
     length: number,
   ): Promise<Uint8Array<ArrayBuffer>> {
-    return this.measureTime(async () => {
-      const bytes = new Uint8Array(length);
-      const pendingReads: Promise<unknown>[] = [];
-      for (let offset = 0; offset < length; offset += CHUNK_SIZE_BYTES) {
-        const reply = this.callApp({
-          method: 'readInput',
-          inputIndex,
-          position: position + offset,
-          length: Math.min(CHUNK_SIZE_BYTES, length - offset),
-        });
-        pendingReads.push(reply.then((data) => bytes.set(Uint8Array.fromBase64(data), offset)));
-        await waitForCapacity(pendingReads);
-      }
-      await Promise.all(pendingReads);
-      return bytes;
-    });
+    return this.measureTime(() =>
+      this.channel.readInput(this.requestId, inputIndex, position, length),
+    );
   }
 
   readAsset(assetName: AssetName): Promise<Uint8Array<ArrayBuffer>> {
-    return this.measureTime(async () => {
-      let base64 = '';
-      for (let position = 0; ; position += CHUNK_SIZE_BYTES) {
-        const data = await this.callApp({ method: 'readAsset', assetName, position });
-        if (data === '') {
-          return Uint8Array.fromBase64(base64);
-        }
-        base64 += data;
-      }
-    });
+    return this.measureTime(() => this.channel.readAsset(this.requestId, assetName));
   }
 
   writeOutput(name: string, bytes: Uint8Array, pdfSummary?: PdfSummary): Promise<void> {
@@ -68,8 +47,10 @@ export class FileTransfer {
       // An empty output takes one empty chunk, which creates its file.
       let position = 0;
       do {
-        const data = bytes.subarray(position, position + CHUNK_SIZE_BYTES).toBase64();
-        this.pendingWrites.push(this.callApp({ method: 'appendOutput', outputIndex, data }));
+        const chunk = new Uint8Array(bytes.subarray(position, position + CHUNK_SIZE_BYTES));
+        this.pendingWrites.push(
+          this.channel.appendOutput(this.requestId, outputIndex, transfer(chunk, [chunk.buffer])),
+        );
         await waitForCapacity(this.pendingWrites);
         position += CHUNK_SIZE_BYTES;
       } while (position < bytes.length);
@@ -83,13 +64,10 @@ export class FileTransfer {
   private async measureTime<Result>(task: () => Promise<Result>): Promise<Result> {
     const startMs = performance.now();
     const result = await task();
-    this.elapsedMs += performance.now() - startMs;
+    const endMs = performance.now();
+    // A read and a write can overlap.
+    this.elapsedMs += endMs - Math.max(startMs, this.measuredUntilMs);
+    this.measuredUntilMs = endMs;
     return result;
-  }
-}
-
-async function waitForCapacity(pendingChunks: Promise<unknown>[]): Promise<void> {
-  if (pendingChunks.length >= MAX_PENDING_CHUNK_COUNT) {
-    await pendingChunks.shift();
   }
 }

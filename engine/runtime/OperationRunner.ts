@@ -2,12 +2,8 @@ import { clamp } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 
 import { AppError, toAppError } from '../../src/core/AppError';
-import type {
-  EngineMessage,
-  FileCall,
-  ReplyMessage,
-  RunMessage,
-} from '../../src/core/engine/protocol';
+import type { RunMessage } from '../../src/core/engine/protocol';
+import type { RemoteAppChannel } from './AppChannel';
 import { FileTransfer } from './FileTransfer';
 import type {
   EnginePlatform,
@@ -25,9 +21,7 @@ type Bytes = Uint8Array<ArrayBuffer>;
 export class OperationRunner {
   private readonly handlers: OperationHandler[];
   private readonly platform: EnginePlatform;
-  private readonly postMessage: (message: EngineMessage) => void;
-  private readonly resolversByCallId = new Map<number, (data: string) => void>();
-  private nextCallId = 0;
+  private readonly channel: RemoteAppChannel;
   // A file above the budget counts as the whole budget: it evicts the others but stays cached,
   // so paging through it transfers it once.
   private readonly fileCache = new LRUCache<string, Bytes>({
@@ -35,29 +29,17 @@ export class OperationRunner {
     sizeCalculation: (bytes) => Math.min(bytes.length + 1, CACHE_BUDGET_BYTES),
   });
 
-  constructor(
-    handlers: OperationHandler[],
-    platform: EnginePlatform,
-    postMessage: (message: EngineMessage) => void,
-  ) {
+  constructor(handlers: OperationHandler[], platform: EnginePlatform, channel: RemoteAppChannel) {
     this.handlers = handlers;
     this.platform = platform;
-    this.postMessage = postMessage;
+    this.channel = channel;
   }
 
-  handleMessage(message: RunMessage | ReplyMessage): void {
-    if (message.type === 'run') {
-      void this.runRequest(message);
-      return;
-    }
-    this.resolversByCallId.get(message.callId)?.(message.data);
-    this.resolversByCallId.delete(message.callId);
-  }
-
-  private async runRequest(request: RunMessage): Promise<void> {
+  /** Reports the outcome, a failure too, to the app. */
+  async runRequest(request: RunMessage): Promise<void> {
     const { requestId, operationName } = request;
     const startMs = performance.now();
-    const transfer = new FileTransfer((call) => this.callApp(requestId, call));
+    const transfer = new FileTransfer(this.channel, requestId);
     try {
       const handler = this.handlers.find(({ operation }) => operation.name === operationName);
       if (!handler) {
@@ -66,7 +48,7 @@ export class OperationRunner {
       const result = await handler.run(request.options, this.createContext(request, transfer));
       await transfer.flushOutputs();
       const durationMs = performance.now() - startMs - transfer.elapsedMs;
-      this.postMessage({
+      await this.channel.postMessage({
         type: 'result',
         requestId,
         result,
@@ -77,10 +59,10 @@ export class OperationRunner {
       const { code, message, details } = toAppError(error);
       if (error instanceof WebAssembly.RuntimeError) {
         // PDFium's heap is corrupt after a trap, so the app has to replace this thread.
-        this.postMessage({ type: 'crashed', thread: request.thread, message });
+        await this.channel.postMessage({ type: 'crashed', thread: request.thread, message });
         return;
       }
-      this.postMessage({ type: 'error', requestId, code, message, details });
+      await this.channel.postMessage({ type: 'error', requestId, code, message, details });
     }
   }
 
@@ -113,7 +95,11 @@ export class OperationRunner {
         // A timer cannot throttle here: synchronous work keeps it from firing.
         if (performance.now() - lastProgressMs >= PROGRESS_INTERVAL_MS) {
           lastProgressMs = performance.now();
-          this.postMessage({ type: 'progress', requestId: request.requestId, fraction });
+          void this.channel.postMessage({
+            type: 'progress',
+            requestId: request.requestId,
+            fraction,
+          });
         }
       },
     };
@@ -123,14 +109,5 @@ export class OperationRunner {
     const bytes = this.fileCache.get(cacheKey) ?? (await readFile());
     this.fileCache.set(cacheKey, bytes);
     return bytes;
-  }
-
-  private callApp(requestId: number, call: FileCall): Promise<string> {
-    const callId = this.nextCallId;
-    this.nextCallId += 1;
-    return new Promise((resolve) => {
-      this.resolversByCallId.set(callId, resolve);
-      this.postMessage({ type: 'call', requestId, callId, call });
-    });
   }
 }

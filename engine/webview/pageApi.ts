@@ -1,3 +1,4 @@
+import { fromBase64 } from '@exodus/bytes/base64.js';
 import { transfer } from 'comlink';
 
 import { pageImageApi } from './pageImageApi';
@@ -8,7 +9,7 @@ export const pageApi = {
   ...pageImageApi,
 
   async loadPdfiumBinary(): Promise<ArrayBuffer> {
-    const gzip = new Response(Uint8Array.fromBase64(readDataBlock('pdfiumGzipBase64')));
+    const gzip = new Response(fromBase64(readDataBlock('pdfiumGzipBase64')));
     const binary = new Response(gzip.body?.pipeThrough(new DecompressionStream('gzip')));
     const buffer = await binary.arrayBuffer();
     return transfer(buffer, [buffer]);

@@ -1,10 +1,10 @@
 /** A bundle of its own, because most launches never need the Office renderers. */
-import type { EngineMessage } from '../../src/core/engine/protocol';
 import { pageHandlers } from '../operations/pageHandlers';
+import type { AppChannel } from '../runtime/AppChannel';
 import { OperationRunner } from '../runtime/OperationRunner';
 import { createPlatform } from './createPlatform';
-import { pageApi } from './pageApi';
+import type { PageApi } from './pageApi';
 
-export function createRunner(postToApp: (message: EngineMessage) => void): OperationRunner {
-  return new OperationRunner(pageHandlers, createPlatform(pageApi), postToApp);
+export function createRunner(pageApi: PageApi, channel: AppChannel): OperationRunner {
+  return new OperationRunner(pageHandlers, createPlatform(pageApi), channel);
 }

@@ -1,3 +1,2 @@
-// Native from iOS 18.2 and Chromium 140.
-import 'core-js/modules/es.uint8-array.from-base64';
-import 'core-js/modules/es.uint8-array.to-base64';
+// Native from iOS 17.4 and Chromium 114.
+import 'core-js/modules/es.array-buffer.transfer';

@@ -1,4 +1,5 @@
 import { createFakeServices } from '../../test/fakes/createFakeServices';
+import { parseAppMessage, serializeMessage } from '../core/engine/messageFraming';
 import { createZip } from '../core/operations/createZip';
 import { EngineClient } from './EngineClient';
 
@@ -10,10 +11,10 @@ function createClient() {
   const client = new EngineClient(services);
   const { hostMount } = client.connection;
   const appMessages = [];
-  const postFromEngine = (message) => hostMount.getValue().onMessage(JSON.stringify(message));
+  const postFromEngine = (message) => hostMount.getValue().onMessage(serializeMessage(message));
   hostMount.subscribe(() =>
     hostMount.getValue()?.onConnect((text) => {
-      const message = JSON.parse(text);
+      const message = parseAppMessage(text);
       return message.type === 'start'
         ? postFromEngine({ type: 'ready' })
         : appMessages.push(message);
@@ -42,7 +43,8 @@ const APPEND_CALL = {
   type: 'call',
   requestId: 1,
   callId: 0,
-  call: { method: 'appendOutput', outputIndex: 0, data: 'AAAA' },
+  call: { method: 'appendOutput', outputIndex: 0 },
+  data: 'AAAA',
 };
 
 it('does not mount the host before the first request', () => {

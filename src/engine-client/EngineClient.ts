@@ -9,7 +9,6 @@ import {
   type EngineInputFile,
   type EngineMessage,
   type EngineThread,
-  type FileCall,
   type OutputDescription,
   type RunMessage,
 } from '../core/engine/protocol';
@@ -42,6 +41,7 @@ export interface EngineResponse<Result> {
 }
 
 type EngineServices = Pick<Services, 'assetStore' | 'createId' | 'fileStore'>;
+type CallMessage = Extract<EngineMessage, { type: 'call' }>;
 type ResultMessage = Extract<EngineMessage, { type: 'result' }>;
 
 /** Runs engine operations, one at a time per thread. */
@@ -137,7 +137,7 @@ export class EngineClient {
         } else if (event.type === 'crashed' && event.thread === thread) {
           abortRequest(new AppError('engineCrashed', event.message));
         } else if (event.type === 'call' && event.requestId === requestId) {
-          const reply = this.serveCall(event.call, message.inputFiles, sink);
+          const reply = this.serveCall(event, message.inputFiles, sink);
           reply.then((data) => postReply(event.callId, data), abortRequest);
         } else if (event.type === 'progress' && event.requestId === requestId) {
           onProgress?.(event.fraction);
@@ -160,12 +160,12 @@ export class EngineClient {
   }
 
   private async serveCall(
-    call: FileCall,
+    { call, data }: CallMessage,
     inputFiles: EngineInputFile[],
     sink: OutputSink,
   ): Promise<string> {
     if (call.method === 'appendOutput') {
-      await sink.appendChunk(call.outputIndex, call.data);
+      await sink.appendChunk(call.outputIndex, data);
       return '';
     }
     if (call.method === 'readAsset') {

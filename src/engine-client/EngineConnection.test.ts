@@ -1,3 +1,4 @@
+import { serializeMessage } from '../core/engine/messageFraming';
 import { EngineConnection } from './EngineConnection';
 
 jest.useFakeTimers();
@@ -32,7 +33,7 @@ it('connects again once a new WebView answers', async () => {
   const { connection } = await createTimedOutConnection();
   await connect(connection);
 
-  connection.hostMount.getValue()?.onMessage('{"type":"ready"}');
+  connection.hostMount.getValue()?.onMessage(serializeMessage({ type: 'ready' }));
 
   expect(await connect(connection)).toBe('connected');
 });

@@ -3,7 +3,8 @@ import { noop } from 'es-toolkit';
 import { AppError } from '../core/AppError';
 import { startForegroundTimer } from '../core/async/foregroundTimer';
 import { Observable } from '../core/async/Observable';
-import { engineMessageSchema, type AppMessage, type EngineMessage } from '../core/engine/protocol';
+import { parseEngineMessage, serializeMessage } from '../core/engine/messageFraming';
+import type { AppMessage, EngineMessage } from '../core/engine/protocol';
 import type { EngineHostProps } from '../core/ports/EngineHost';
 
 const DEFAULT_HANDSHAKE_TIMEOUT_MS = 45_000;
@@ -48,7 +49,7 @@ export class EngineConnection {
   }
 
   postMessage(message: AppMessage): void {
-    this.postToHost?.(JSON.stringify(message));
+    this.postToHost?.(serializeMessage(message));
   }
 
   /** Returns the function that unsubscribes. */
@@ -81,7 +82,7 @@ export class EngineConnection {
         }
       },
       onMessage: (text) => {
-        const message = engineMessageSchema.parse(JSON.parse(text));
+        const message = parseEngineMessage(text);
         this.timeoutError = undefined;
         if (message.type === 'ready') {
           onReady();

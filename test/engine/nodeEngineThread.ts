@@ -7,13 +7,11 @@ import { configure } from '@zip.js/zip.js/index-native.js';
 import { encode as encodePng } from 'fast-png';
 
 import { workerHandlers } from '../../engine/operations/workerHandlers';
+import { AppChannel } from '../../engine/runtime/AppChannel';
 import type { EnginePlatform } from '../../engine/runtime/OperationContext';
 import { OperationRunner } from '../../engine/runtime/OperationRunner';
-import {
-  appMessageSchema,
-  type EngineMessage,
-  type EngineThread,
-} from '../../src/core/engine/protocol';
+import { parseAppMessage, serializeMessage } from '../../src/core/engine/messageFraming';
+import type { EngineThread } from '../../src/core/engine/protocol';
 
 // Here a terminated request only stalls, and it would keep its slot in zip.js's pool for good.
 configure({ maxWorkers: Number.MAX_SAFE_INTEGER });
@@ -36,21 +34,24 @@ const nodePlatform: EnginePlatform = {
 };
 
 parentPort?.on('message', (port: MessagePort) => {
-  const runnersByThread = new Map<EngineThread, OperationRunner>();
-  const postToApp = (message: EngineMessage): void => port.postMessage(JSON.stringify(message));
+  const runningThreads = new Map<EngineThread, { channel: AppChannel; runner: OperationRunner }>();
+  const postText = (text: string): void => port.postMessage(text);
 
   port.on('message', (text: string) => {
-    const message = appMessageSchema.parse(JSON.parse(text));
+    const message = parseAppMessage(text);
     if (message.type === 'start') {
-      postToApp({ type: 'ready' });
+      postText(serializeMessage({ type: 'ready' }));
     } else if (message.type === 'terminate') {
-      runnersByThread.delete(message.thread);
+      runningThreads.delete(message.thread);
+    } else if (message.type === 'reply') {
+      runningThreads.get(message.thread)?.channel.handleReply(message);
     } else {
-      const runner =
-        runnersByThread.get(message.thread) ??
-        new OperationRunner(workerHandlers, nodePlatform, postToApp);
-      runnersByThread.set(message.thread, runner);
-      runner.handleMessage(message);
+      if (!runningThreads.has(message.thread)) {
+        const channel = new AppChannel(postText);
+        const runner = new OperationRunner(workerHandlers, nodePlatform, channel);
+        runningThreads.set(message.thread, { channel, runner });
+      }
+      void runningThreads.get(message.thread)?.runner.runRequest(message);
     }
   });
 });

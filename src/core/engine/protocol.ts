@@ -54,7 +54,7 @@ const fileCallSchema = z.discriminatedUnion('method', [
     length: z.int(),
   }),
   z.object({ method: z.literal('readAsset'), assetName: assetNameSchema, position: z.int() }),
-  z.object({ method: z.literal('appendOutput'), outputIndex: z.int(), data: z.string() }),
+  z.object({ method: z.literal('appendOutput'), outputIndex: z.int() }),
 ]);
 
 const outputDescriptionSchema = z.object({
@@ -67,7 +67,14 @@ export const engineMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('ready') }),
   z.object({ type: z.literal('unsupported'), missingFeature: z.string() }),
   z.object({ type: z.literal('crashed'), thread: threadSchema, message: z.string() }),
-  z.object({ type: z.literal('call'), requestId: z.int(), callId: z.int(), call: fileCallSchema }),
+  z.object({
+    type: z.literal('call'),
+    requestId: z.int(),
+    callId: z.int(),
+    call: fileCallSchema,
+    /** The base64 chunk of `appendOutput`. */
+    data: z.string(),
+  }),
   z.object({ type: z.literal('progress'), requestId: z.int(), fraction: z.number() }),
   z.object({
     type: z.literal('result'),

@@ -2,6 +2,8 @@
  * Carlito has the metrics of Calibri, which no phone includes, and Tinos those of Times New Roman,
  * which Android lacks. With them, lines break where they do in Office.
  */
+import { toBase64 } from '@exodus/bytes/base64.js';
+
 import type { AssetName } from '../../../../src/core/ports/AssetStore';
 import type { OperationContext } from '../../../runtime/OperationContext';
 
@@ -64,7 +66,7 @@ export async function createSubstituteFontCss(
 ): Promise<string> {
   let css = '';
   for (const { assetName, family, weight, style } of faces) {
-    const base64 = (await context.readAsset(assetName)).toBase64();
+    const base64 = toBase64(await context.readAsset(assetName));
     css += `@font-face{font-family:${family};font-weight:${weight};font-style:${style};font-display:swap;src:url(data:font/ttf;base64,${base64})}`;
   }
   return css;
