@@ -19,6 +19,5 @@ export async function addIndexedDocument(
   for (const [pageIndex, text] of pageTexts.entries()) {
     await storage.pageTexts.addPages(document, [{ pageIndex, text, fromOcr: false }]);
   }
-  await storage.pageTexts.markIndexed(document);
   return document;
 }

@@ -1,5 +1,6 @@
 import { compact, noop } from 'es-toolkit';
 
+import { mapConcurrently } from '../core/async/mapConcurrently';
 import type { Document, Revision } from '../core/entities/Document';
 import { toSafeFileName } from '../core/files/fileNames';
 import type { FileStore } from '../core/ports/FileStore';
@@ -12,6 +13,9 @@ const NATIVE_OUTPUT_DIRECTORY_NAMES = [
   'ImagePicker',
   'Print',
 ];
+
+/** A call to the file system spends most of its time waiting for another thread. */
+export const FILE_CALL_CONCURRENCY = 8;
 
 /** The layout of the app's files. */
 export class AppFiles {
@@ -97,11 +101,16 @@ export class AppFiles {
   }
 
   /** `directoryUri` ends with a slash. */
+  async deleteEntries(directoryUri: string, names: string[]): Promise<void> {
+    await mapConcurrently(names, FILE_CALL_CONCURRENCY, (name) =>
+      this.fileStore.deleteEntry(directoryUri + name),
+    );
+  }
+
+  /** `directoryUri` ends with a slash. */
   async deleteEntriesExcept(directoryUri: string, usedUris: string[]): Promise<void> {
-    for (const fileName of await this.fileStore.listDirectory(directoryUri)) {
-      if (!usedUris.includes(directoryUri + fileName)) {
-        await this.fileStore.deleteEntry(directoryUri + fileName);
-      }
-    }
+    const names = await this.fileStore.listDirectory(directoryUri);
+    const unusedNames = names.filter((name) => !usedUris.includes(directoryUri + name));
+    await this.deleteEntries(directoryUri, unusedNames);
   }
 }

@@ -14,6 +14,12 @@ export class ChatRepository {
     this.documents = documents;
   }
 
+  /** Leaves out protected documents, whose threads are in memory only. */
+  async listDocumentIdsWithStoredThread(): Promise<string[]> {
+    const threads = await this.databases.persistent.select().from(chatThreads);
+    return threads.map(({ documentId }) => documentId);
+  }
+
   async findThread(documentId: string): Promise<ChatThread | null> {
     const rows = await this.databases
       .getDatabase(this.documents.getDocument(documentId))
@@ -64,6 +70,6 @@ export class ChatRepository {
     await this.documents.writeDerivedData(documentId, (_document, database) =>
       database.delete(chatThreads).where(eq(chatThreads.documentId, documentId)),
     );
-    await this.databases.eraseDeletedContent();
+    await this.databases.truncateLog();
   }
 }

@@ -16,7 +16,7 @@ interface Dependencies {
 
 /**
  * Erases documents and their leftovers. Each erasure is recorded before it starts and can be
- * repeated, so that the next launch finishes an interrupted one. Callers hold the document's lock.
+ * repeated, so that the next launch finishes an interrupted one. Callers hold the documents' locks.
  */
 export class DocumentEraser {
   private readonly dependencies: Dependencies;
@@ -29,59 +29,58 @@ export class DocumentEraser {
     return this.dependencies.deletionStore.listRecords().map(({ id }) => id);
   }
 
-  async startDeletion(documentId: string): Promise<void> {
-    const { fileStore, files, documentStore } = this.dependencies;
-    await this.recordDeletion(documentId);
-    // The next launch would finish the deletion, so the document must not stay editable.
-    documentStore.unloadRecord(documentId);
+  async startDeletions(documentIds: string[]): Promise<void> {
+    const { files, documentStore } = this.dependencies;
+    await this.recordDeletions(documentIds);
+    // The next launch would finish the deletions, so the documents must not stay editable.
+    documentStore.unloadRecords(documentIds);
     // Files go first: on a full disk, deleting a record or a row needs the space that they free.
-    await fileStore.deleteEntry(files.documentsDirectoryUri + documentId);
-    await fileStore.deleteEntry(files.thumbnailsDirectoryUri + documentId);
-    await fileStore.deleteEntry(files.exportsDirectoryUri);
-    await this.deleteRowsAndDrafts(documentId);
-    await documentStore.deleteRecord(documentId);
+    await files.deleteEntries(files.documentsDirectoryUri, documentIds);
+    await files.deleteEntries(files.thumbnailsDirectoryUri, documentIds);
+    await this.deleteDerivedContent(documentIds);
+    await documentStore.deleteRecords(documentIds);
   }
 
+  /** Needs no lock. */
   async finishDeletions(documentIds: string[]): Promise<void> {
-    for (const documentId of documentIds) {
-      await this.dependencies.deletionStore.deleteRecord(documentId);
-    }
+    await this.dependencies.databases.eraseDeletedContent();
+    await this.dependencies.deletionStore.deleteRecords(documentIds);
   }
 
   /** Deletes unused revisions, and carries out the purge that the record asks for. */
   async eraseObsoleteData(document: Document, retainedRevision?: Revision): Promise<void> {
-    const { fileStore, files, databases, documentStore } = this.dependencies;
+    const { files, databases, documentStore } = this.dependencies;
     await files.deleteUnusedFiles(document, retainedRevision);
     if (!document.isPurgePending) {
       return;
     }
-    await fileStore.deleteEntry(files.exportsDirectoryUri);
-    // Chats, summaries, translations and drafts quote the earlier revisions.
-    await this.deleteRowsAndDrafts(document.id);
+    await this.deleteDerivedContent([document.id]);
     await databases.eraseDeletedContent();
     await documentStore.putRecord({ ...document, isPurgePending: false });
   }
 
-  private async recordDeletion(documentId: string): Promise<void> {
-    const { fileStore, files, deletionStore } = this.dependencies;
-    if (deletionStore.findRecord(documentId)) {
-      return;
-    }
+  private async recordDeletions(documentIds: string[]): Promise<void> {
+    const { files, deletionStore } = this.dependencies;
+    const deletions = documentIds
+      .filter((id) => !deletionStore.findRecord(id))
+      .map((id) => ({ id }));
     try {
-      await deletionStore.putRecord({ id: documentId });
+      await deletionStore.putRecords(deletions);
     } catch (error) {
       if (toAppError(error).code !== 'diskFull') {
         throw error;
       }
       // Deleting documents is how the user frees space, so it has to work without any.
-      await fileStore.deleteEntry(files.documentsDirectoryUri + documentId);
-      await deletionStore.putRecord({ id: documentId });
+      await files.deleteEntries(files.documentsDirectoryUri, documentIds);
+      await deletionStore.putRecords(deletions);
     }
   }
 
-  private async deleteRowsAndDrafts(documentId: string): Promise<void> {
+  /** Deletes shared copies, drafts, page texts, chats, summaries and translations. */
+  private async deleteDerivedContent(documentIds: string[]): Promise<void> {
     const { fileStore, files, databases } = this.dependencies;
-    await fileStore.deleteEntry(files.draftsDirectoryUri + documentId);
-    await databases.deleteDocumentRows(documentId);
+    await fileStore.deleteEntry(files.exportsDirectoryUri);
+    await files.deleteEntries(files.draftsDirectoryUri, documentIds);
+    await databases.deleteDocumentRows(documentIds);
   }
 }

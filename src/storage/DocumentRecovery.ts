@@ -1,8 +1,9 @@
 import { UNINSPECTED_PDF, type Document, type Revision } from '../core/entities/Document';
+import { createDocumentRecord } from '../core/library/createDocumentRecord';
 import type { FileStore } from '../core/ports/FileStore';
 import type { AppFiles } from './AppFiles';
 import type { DocumentEraser } from './DocumentEraser';
-import { createDocumentRecord, type DocumentRepository } from './DocumentRepository';
+import type { DocumentRepository } from './DocumentRepository';
 import type { RecordStore } from './RecordStore';
 
 interface Dependencies {
@@ -99,7 +100,7 @@ export class DocumentRecovery {
     }
     const fields = { id: documentId, title, source: 'import', folderId: null } as const;
     await documentStore.putRecord({
-      ...createDocumentRecord(fields, latestRevision),
+      ...createDocumentRecord(fields, latestRevision, new Date()),
       originalRevision: revisions.at(0) ?? null,
       previousRevision: revisions.at(-1) ?? null,
     });

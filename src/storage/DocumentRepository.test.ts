@@ -97,7 +97,7 @@ it('rejects the second of two commits on one revision', async () => {
 
 it('recovers a document whose record is unreadable', async () => {
   const { services } = await createDocument();
-  await services.keyValueStore.setValue(`document:${ID}`, '{"id":');
+  await services.keyValueStore.setValues([[`document:${ID}`, '{"id":']]);
 
   const storage = await openStorage(services);
   await storage.recovery.reconcileFiles('Recovered');
@@ -109,7 +109,7 @@ it('recovers a document whose record is unreadable', async () => {
 
 it('refuses to open data from a newer format version', async () => {
   const { services } = await createDocument();
-  await services.keyValueStore.setValue('formatVersion', '999');
+  await services.keyValueStore.setValues([['formatVersion', '999']]);
 
   await expect(openStorage(services)).rejects.toMatchObject({ code: 'newerFormatVersion' });
 });

@@ -1,14 +1,16 @@
-import { Mutex } from 'async-mutex';
 import { noop } from 'es-toolkit';
 
 import { AppError } from '../core/AppError';
+import { mapConcurrently } from '../core/async/mapConcurrently';
 import type { Document, PdfSummary, Revision } from '../core/entities/Document';
+import { createDocumentRecord, type NewDocument } from '../core/library/createDocumentRecord';
 import { applyRevision, type HistoryMode } from '../core/library/revisionHistory';
 import type { Services } from '../core/ports/Services';
-import type { AppFiles } from './AppFiles';
+import { FILE_CALL_CONCURRENCY, type AppFiles } from './AppFiles';
 import type { Databases } from './database/Databases';
 import type { Database } from './database/openDatabase';
 import type { DocumentEraser } from './DocumentEraser';
+import { DocumentLocks } from './DocumentLocks';
 import type { RecordStore } from './RecordStore';
 
 const SCAN_SOURCES: Document['source'][] = ['scan', 'idScan'];
@@ -20,8 +22,10 @@ export interface PendingPdf {
   pdfSummary: PdfSummary;
 }
 
-export type NewDocument = Pick<Document, 'id' | 'title' | 'source' | 'folderId'> &
-  Partial<Pick<Document, 'ocrStatus' | 'tags' | 'createdAt' | 'updatedAt' | 'lastPageIndex'>>;
+export interface PendingDocument {
+  fields: NewDocument;
+  pdf: PendingPdf;
+}
 
 export type DocumentChanges = Partial<
   Pick<Document, 'title' | 'folderId' | 'tags' | 'ocrStatus' | 'lastPageIndex'> & PdfSummary
@@ -42,7 +46,7 @@ interface Dependencies {
 export class DocumentRepository {
   readonly records: RecordStore<Document>['records'];
   private readonly dependencies: Dependencies;
-  private readonly mutexesByDocumentId = new Map<string, Mutex>();
+  private readonly locks = new DocumentLocks();
   /** The revisions that were replaced since both the launch and the document's last purge. */
   private readonly replacedRevisionIdsByDocumentId = new Map<string, string[]>();
 
@@ -81,10 +85,22 @@ export class DocumentRepository {
     this.getDocument(documentId, isReplaced ? undefined : revisionId);
   }
 
-  createDocument(fields: NewDocument, pdf: PendingPdf): Promise<Document> {
-    return this.lockDocument(fields.id, () =>
-      this.commitFile(fields.id, pdf, (revision) => createDocumentRecord(fields, revision)),
-    );
+  async createDocument(fields: NewDocument, pdf: PendingPdf): Promise<Document> {
+    const [document] = await this.createDocuments([{ fields, pdf }]);
+    return document;
+  }
+
+  async createDocuments(pendingDocuments: PendingDocument[]): Promise<Document[]> {
+    const now = new Date();
+    const commits = pendingDocuments.map(({ fields, pdf }) => ({
+      document: createDocumentRecord(fields, this.createRevision(fields.id, pdf), now),
+      tempUri: pdf.uri,
+    }));
+    const documentIds = commits.map(({ document }) => document.id);
+    if (commits.length > 0) {
+      await this.locks.runExclusive(documentIds, () => this.commitFiles(commits));
+    }
+    return commits.map(({ document }) => document);
   }
 
   commitRevision(
@@ -94,9 +110,9 @@ export class DocumentRepository {
   ): Promise<Document> {
     return this.lockDocument(documentId, async () => {
       const current = this.getDocument(documentId, expectedRevisionId);
-      const document = await this.commitFile(documentId, pdf, (revision) =>
-        this.replaceRevision(current, revision, historyMode),
-      );
+      const revision = this.createRevision(documentId, pdf);
+      const document = this.replaceRevision(current, revision, historyMode);
+      await this.commitFiles([{ document, tempUri: pdf.uri }]);
       // OCR amends in the background, while a share or print may be reading the replaced file. The
       // next change or launch deletes it.
       return this.cleanUpAfterCommit(document, historyMode === 'amend' ? current : undefined);
@@ -145,13 +161,17 @@ export class DocumentRepository {
     });
   }
 
+  updateDocuments(documentIds: string[], changes: DocumentChanges): Promise<void> {
+    return this.locks.runExclusive(documentIds, () => {
+      const documents = documentIds.map((id) => ({ ...this.getDocument(id), ...changes }));
+      return this.dependencies.store.putRecords(documents);
+    });
+  }
+
   async deleteDocuments(documentIds: string[]): Promise<void> {
-    const { eraser, databases } = this.dependencies;
-    for (const documentId of documentIds) {
-      await this.lockDocument(documentId, () => eraser.startDeletion(documentId));
-    }
+    const { eraser } = this.dependencies;
     if (documentIds.length > 0) {
-      await databases.eraseDeletedContent();
+      await this.locks.runExclusive(documentIds, () => eraser.startDeletions(documentIds));
       await eraser.finishDeletions(documentIds);
     }
   }
@@ -173,9 +193,15 @@ export class DocumentRepository {
 
   /** Runs `task` while no other change to the document runs. The lock is not reentrant. */
   lockDocument<Result>(documentId: string, task: () => Promise<Result>): Promise<Result> {
-    const mutex = this.mutexesByDocumentId.get(documentId) ?? new Mutex();
-    this.mutexesByDocumentId.set(documentId, mutex);
-    return mutex.runExclusive(task);
+    return this.locks.runExclusive([documentId], task);
+  }
+
+  private createRevision(documentId: string, { sizeBytes, pdfSummary }: PendingPdf): Revision {
+    const { services, files } = this.dependencies;
+    // The time prefix lets recovery find the latest revision without the record.
+    const revisionId = `${Date.now()}-${services.createId()}`;
+    const filePath = files.getRevisionPath(documentId, revisionId);
+    return { ...pdfSummary, revisionId, filePath, sizeBytes };
   }
 
   private replaceRevision(current: Document, revision: Revision, mode: HistoryMode): Document {
@@ -188,24 +214,20 @@ export class DocumentRepository {
     return document;
   }
 
-  private async commitFile(
-    documentId: string,
-    { uri, sizeBytes, pdfSummary }: PendingPdf,
-    createRecord: (revision: Revision) => Document,
-  ): Promise<Document> {
+  /** Moves each temp file to its document's current revision, then writes the records. */
+  private async commitFiles(commits: { document: Document; tempUri: string }[]): Promise<void> {
     const { services, store, files } = this.dependencies;
-    // The time prefix lets recovery find the latest revision without the record.
-    const revisionId = `${Date.now()}-${services.createId()}`;
-    const filePath = files.getRevisionPath(documentId, revisionId);
-    const document = createRecord({ ...pdfSummary, revisionId, filePath, sizeBytes });
     try {
-      await services.fileStore.moveFile(uri, files.getRevisionUri(document));
-      await store.putRecord(document);
+      await mapConcurrently(commits, FILE_CALL_CONCURRENCY, ({ document, tempUri }) =>
+        services.fileStore.moveFile(tempUri, files.getRevisionUri(document)),
+      );
+      await store.putRecords(commits.map(({ document }) => document));
     } catch (error) {
-      await services.fileStore.deleteEntry(files.getRevisionUri(document)).catch(noop);
+      for (const { document } of commits) {
+        await services.fileStore.deleteEntry(files.getRevisionUri(document)).catch(noop);
+      }
       throw error;
     }
-    return document;
   }
 
   /** The change is committed, so a failure here is not its failure. The next launch repeats it. */
@@ -216,23 +238,4 @@ export class DocumentRepository {
     await this.dependencies.eraser.eraseObsoleteData(document, retainedRevision).catch(noop);
     return this.getDocument(document.id);
   }
-}
-
-export function createDocumentRecord(fields: NewDocument, revision: Revision): Document {
-  const now = new Date().toISOString();
-  return {
-    ...revision,
-    id: fields.id,
-    title: fields.title,
-    source: fields.source,
-    folderId: fields.folderId,
-    createdAt: fields.createdAt ?? now,
-    updatedAt: fields.updatedAt ?? now,
-    tags: fields.tags ?? [],
-    ocrStatus: fields.ocrStatus ?? 'none',
-    lastPageIndex: fields.lastPageIndex ?? 0,
-    originalRevision: null,
-    previousRevision: null,
-    isPurgePending: false,
-  };
 }

@@ -1,14 +1,16 @@
 import { and, eq } from 'drizzle-orm';
+import type { BatchItem } from 'drizzle-orm/batch';
 
 import type { Document } from '../core/entities/Document';
 import type { PageText } from '../core/operations/extractText';
 import { normalizeText } from '../core/search/normalizeText';
 import { splitIntoChunks } from '../core/search/splitIntoChunks';
 import type { Databases } from './database/Databases';
-import { deletePageTexts } from './database/deletePageTexts';
 import type { Database } from './database/openDatabase';
 import { indexedRevisions, pageChunks, pageTexts } from './database/schema/pageTexts';
 import type { DocumentRepository } from './DocumentRepository';
+
+type Statements = [BatchItem<'sqlite'>, ...BatchItem<'sqlite'>[]];
 
 /** Page texts and their search index. A write throws once `document` is no longer current. */
 export class PageTextRepository {
@@ -36,11 +38,11 @@ export class PageTextRepository {
       .orderBy(pageIndex);
   }
 
-  clearPages(document: Document): Promise<void> {
-    return this.writeRows(document, (database) => deletePageTexts(database, document.id));
-  }
-
-  addPages(document: Document, pages: PageText[]): Promise<void> {
+  /**
+   * Takes a revision's pages in order, in any number of calls. The first page replaces those of the
+   * earlier revision, and the last one marks the revision as indexed.
+   */
+  async addPages(document: Document, pages: PageText[]): Promise<void> {
     const { id: documentId, revisionId } = document;
     const pageRows = pages.map((page) => ({ ...page, documentId, revisionId }));
     const chunkRows = pages.flatMap(({ pageIndex, text }) =>
@@ -52,22 +54,24 @@ export class PageTextRepository {
         searchText: normalizeText(text.slice(start, end)),
       })),
     );
-    return this.writeRows(document, (database) => {
-      const chunkInserts =
-        chunkRows.length > 0 ? [database.insert(pageChunks).values(chunkRows)] : [];
-      return database.batch([database.insert(pageTexts).values(pageRows), ...chunkInserts]);
-    });
-  }
+    const hasFirstPage = pages.some(({ pageIndex }) => pageIndex === 0);
+    const hasLastPage = pages.some(({ pageIndex }) => pageIndex === document.pageCount - 1);
 
-  markIndexed(document: Document): Promise<void> {
-    const row = { documentId: document.id, revisionId: document.revisionId };
-    return this.writeRows(document, (database) => database.insert(indexedRevisions).values(row));
-  }
-
-  private async writeRows(
-    { id, revisionId }: Document,
-    write: (database: Database) => Promise<unknown>,
-  ): Promise<void> {
-    await this.documents.writeDerivedData(id, (_document, database) => write(database), revisionId);
+    function writeRows(_document: Document, database: Database): Promise<unknown> {
+      const statements: Statements = [database.insert(pageTexts).values(pageRows)];
+      if (hasFirstPage) {
+        for (const table of [indexedRevisions, pageChunks, pageTexts]) {
+          statements.unshift(database.delete(table).where(eq(table.documentId, documentId)));
+        }
+      }
+      if (chunkRows.length > 0) {
+        statements.push(database.insert(pageChunks).values(chunkRows));
+      }
+      if (hasLastPage) {
+        statements.push(database.insert(indexedRevisions).values({ documentId, revisionId }));
+      }
+      return database.batch(statements);
+    }
+    await this.documents.writeDerivedData(documentId, writeRows, revisionId);
   }
 }

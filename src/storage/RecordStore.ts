@@ -2,7 +2,7 @@ import type { z } from 'zod';
 
 import { Observable } from '../core/async/Observable';
 import type { KeyValueStore } from '../core/ports/KeyValueStore';
-import { parseStoredValue, writeStoredValue } from './storedValues';
+import { parseStoredValue, writeStoredValues } from './storedValues';
 
 /** The records of one entity: one key each in the key-value store, and all of them in memory. */
 export class RecordStore<Entity extends { id: string }> {
@@ -42,21 +42,38 @@ export class RecordStore<Entity extends { id: string }> {
     return this.recordsById.get(id);
   }
 
-  async putRecord(record: Entity): Promise<void> {
-    const key = this.keyPrefix + record.id;
-    await writeStoredValue(this.keyValueStore, key, record, this.findRecord(record.id));
-    this.recordsById.set(record.id, record);
+  putRecord(record: Entity): Promise<void> {
+    return this.putRecords([record]);
+  }
+
+  /** Takes one write and one change notification for any number of records. */
+  async putRecords(records: Entity[]): Promise<void> {
+    const changes = records.map((record) => ({
+      key: this.keyPrefix + record.id,
+      value: record,
+      previousValue: this.findRecord(record.id),
+    }));
+    await writeStoredValues(this.keyValueStore, changes);
+    for (const record of records) {
+      this.recordsById.set(record.id, record);
+    }
     this.publishRecords();
   }
 
-  async deleteRecord(id: string): Promise<void> {
-    await this.keyValueStore.deleteValue(this.keyPrefix + id);
-    this.unloadRecord(id);
+  deleteRecord(id: string): Promise<void> {
+    return this.deleteRecords([id]);
   }
 
-  /** Removes a record from memory only. */
-  unloadRecord(id: string): void {
-    this.recordsById.delete(id);
+  async deleteRecords(ids: string[]): Promise<void> {
+    await this.keyValueStore.deleteValues(ids.map((id) => this.keyPrefix + id));
+    this.unloadRecords(ids);
+  }
+
+  /** Removes records from memory only. */
+  unloadRecords(ids: string[]): void {
+    for (const id of ids) {
+      this.recordsById.delete(id);
+    }
     this.publishRecords();
   }
 

@@ -3,7 +3,7 @@ import type { z } from 'zod';
 
 import { Observable } from '../core/async/Observable';
 import type { KeyValueStore } from '../core/ports/KeyValueStore';
-import { parseStoredValue, writeStoredValue } from './storedValues';
+import { parseStoredValue, writeStoredValues } from './storedValues';
 
 /** An entity of which there is exactly one, such as the settings. */
 export class ValueStore<Value> {
@@ -35,7 +35,8 @@ export class ValueStore<Value> {
   updateValue(update: (currentValue: Value) => Value): Promise<void> {
     return this.updateMutex.runExclusive(async () => {
       const nextValue = update(this.getValue());
-      await writeStoredValue(this.keyValueStore, this.key, nextValue, this.getValue());
+      const change = { key: this.key, value: nextValue, previousValue: this.getValue() };
+      await writeStoredValues(this.keyValueStore, [change]);
       this.value.setValue(nextValue);
     });
   }

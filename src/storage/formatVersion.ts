@@ -10,7 +10,7 @@ const FORMAT_VERSION_KEY = 'formatVersion';
 export async function checkFormatVersion(keyValueStore: KeyValueStore): Promise<void> {
   const [storedVersion] = await keyValueStore.getValues([FORMAT_VERSION_KEY]);
   if (storedVersion === null) {
-    await keyValueStore.setValue(FORMAT_VERSION_KEY, String(FORMAT_VERSION));
+    await keyValueStore.setValues([[FORMAT_VERSION_KEY, String(FORMAT_VERSION)]]);
   } else if (Number(storedVersion) > FORMAT_VERSION) {
     const message = `formatVersion ${storedVersion} exceeds ${FORMAT_VERSION}`;
     throw new AppError('newerFormatVersion', message);

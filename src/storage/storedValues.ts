@@ -1,4 +1,4 @@
-import { attempt, noop } from 'es-toolkit';
+import { attempt, partition } from 'es-toolkit';
 import type { z } from 'zod';
 
 import type { KeyValueStore } from '../core/ports/KeyValueStore';
@@ -12,22 +12,29 @@ export function parseStoredValue<Value>(
   return schema.safeParse(json).data;
 }
 
-export async function writeStoredValue(
+interface ValueChange {
+  key: string;
+  value: unknown;
+  /** Undefined for a new key. */
+  previousValue: unknown;
+}
+
+export async function writeStoredValues(
   store: KeyValueStore,
-  key: string,
-  value: unknown,
-  previousValue: unknown,
+  changes: ValueChange[],
 ): Promise<void> {
   try {
-    await store.setValue(key, JSON.stringify(value));
+    await store.setValues(changes.map(({ key, value }) => [key, JSON.stringify(value)]));
   } catch (error) {
     // On iOS a failed write stays in AsyncStorage's in-memory manifest, and the next successful
     // write of any key would persist it. Undoing corrects the manifest even if it fails too.
-    const undo =
-      previousValue === undefined
-        ? store.deleteValue(key)
-        : store.setValue(key, JSON.stringify(previousValue));
-    await undo.catch(noop);
+    const [additions, updates] = partition(changes, (change) => change.previousValue === undefined);
+    await Promise.allSettled([
+      store.deleteValues(additions.map(({ key }) => key)),
+      store.setValues(
+        updates.map(({ key, previousValue }) => [key, JSON.stringify(previousValue)]),
+      ),
+    ]);
     throw error;
   }
 }

@@ -16,14 +16,12 @@ export async function saveFolder(storage: Storage, fields: Folder): Promise<Fold
   return folder;
 }
 
-export async function moveDocuments(
+export function moveDocuments(
   storage: Storage,
   documentIds: string[],
   folderId: string | null,
 ): Promise<void> {
-  for (const documentId of documentIds) {
-    await storage.documents.updateDocument(documentId, { folderId });
-  }
+  return storage.documents.updateDocuments(documentIds, { folderId });
 }
 
 /** The folder's documents stay in the Library. */

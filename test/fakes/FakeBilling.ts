@@ -54,7 +54,7 @@ export class FakeBilling implements Billing {
 
   /** Simulates a change outside the app: an approval, a refund or a purchase on another device. */
   async setAccountStatus(status: AccountStatus): Promise<void> {
-    await this.accountStore.setValue(STATUS_KEY, status);
+    await this.accountStore.setValues([[STATUS_KEY, status]]);
     for (const listener of this.listeners) {
       listener();
     }

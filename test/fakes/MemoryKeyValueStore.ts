@@ -11,11 +11,15 @@ export class MemoryKeyValueStore implements KeyValueStore {
     return keys.map((key) => this.valuesByKey.get(key) ?? null);
   }
 
-  async setValue(key: string, value: string): Promise<void> {
-    this.valuesByKey.set(key, value);
+  async setValues(entries: [string, string][]): Promise<void> {
+    for (const [key, value] of entries) {
+      this.valuesByKey.set(key, value);
+    }
   }
 
-  async deleteValue(key: string): Promise<void> {
-    this.valuesByKey.delete(key);
+  async deleteValues(keys: string[]): Promise<void> {
+    for (const key of keys) {
+      this.valuesByKey.delete(key);
+    }
   }
 }

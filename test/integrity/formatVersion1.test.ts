@@ -29,7 +29,7 @@ beforeEach(async () => {
   const { fileStore, keyValueStore } = device.services;
   device.database.exec(readFileSync(path.join(FIXTURE_DIRECTORY, 'database.sql'), 'utf8'));
   for (const [key, value] of Object.entries(valuesByKey)) {
-    await keyValueStore.setValue(key, JSON.stringify(value));
+    await keyValueStore.setValues([[key, JSON.stringify(value)]]);
   }
   const filesDirectory = path.join(FIXTURE_DIRECTORY, 'files');
   for (const relativePath of readdirSync(filesDirectory, { recursive: true })) {

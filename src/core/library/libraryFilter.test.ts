@@ -21,3 +21,15 @@ it('filters by folder and tag together', () => {
 it('tidies tags as people type them', () => {
   expect(normalizeTags([' #Tax ', 'tax', '', 'new   car'])).toEqual(['Tax', 'new car']);
 });
+
+it('sorts the latest first, and documents of the same time by title', () => {
+  const documents = [
+    { title: 'Lease', updatedAt: '2027-01-01' },
+    { title: 'Page 10', updatedAt: '2027-01-02' },
+    { title: 'Page 2', updatedAt: '2027-01-02' },
+  ];
+
+  const titles = sortDocuments(documents, 'updatedAt').map(({ title }) => title);
+
+  expect(titles).toEqual(['Page 2', 'Page 10', 'Lease']);
+});

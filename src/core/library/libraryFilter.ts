@@ -1,4 +1,4 @@
-import { orderBy, uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
 
 import { MAX_TAG_LENGTH, type Document } from '../entities/Document';
 import type { Settings } from '../entities/Settings';
@@ -21,15 +21,17 @@ export function filterDocuments(
     .filter((document) => tag === undefined || includesTag(document.tags, tag));
 }
 
-/** Titles ascend. Dates and sizes descend. */
+/** Titles ascend. Dates and sizes descend, and titles order the documents of one batch. */
 export function sortDocuments(
   documents: readonly Document[],
   sortKey: Settings['librarySortKey'],
 ): Document[] {
-  if (sortKey === 'title') {
-    return [...documents].sort((first, second) => COLLATOR.compare(first.title, second.title));
-  }
-  return orderBy(documents, [sortKey], ['desc']);
+  return [...documents].sort((first, second) => {
+    if (sortKey === 'title' || first[sortKey] === second[sortKey]) {
+      return COLLATOR.compare(first.title, second.title);
+    }
+    return first[sortKey] < second[sortKey] ? 1 : -1;
+  });
 }
 
 /** Returns the tags in use, in alphabetical order. */

@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
 
 import type { Document } from '../../core/entities/Document';
 import type { SqlExecutors } from '../../core/ports/SqlExecutor';
@@ -35,9 +35,10 @@ export class Databases {
     return database;
   }
 
-  async deleteDocumentRows(documentId: string): Promise<void> {
+  async deleteDocumentRows(documentIds: string[]): Promise<void> {
+    const ids = sql`(SELECT value FROM json_each(${JSON.stringify(documentIds)}))`;
     for (const database of [this.persistent, this.inMemory]) {
-      await database.delete(documents).where(eq(documents.id, documentId));
+      await database.delete(documents).where(inArray(documents.id, ids));
     }
   }
 
@@ -51,12 +52,17 @@ export class Databases {
   /** Shrinks the database file, which otherwise keeps the pages of deleted rows for reuse. */
   async releaseFreePages(): Promise<void> {
     await this.persistent.run(sql`VACUUM`);
-    await this.persistent.run(sql`PRAGMA wal_checkpoint(TRUNCATE)`);
+    await this.truncateLog();
   }
 
   /** Deleted text stays in the FTS5 index and in the write-ahead log until this rewrites both. */
   async eraseDeletedContent(): Promise<void> {
     await this.persistent.run(sql`INSERT INTO chunk_index(chunk_index) VALUES ('optimize')`);
+    await this.truncateLog();
+  }
+
+  /** The write-ahead log keeps earlier versions of rows until this empties it. */
+  async truncateLog(): Promise<void> {
     await this.persistent.run(sql`PRAGMA wal_checkpoint(TRUNCATE)`);
   }
 }

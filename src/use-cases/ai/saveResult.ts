@@ -5,7 +5,7 @@ import type { LocalFile } from '../../core/ports/FileStore';
 import { getRegionalPageSize, PAPER_SIZES } from '../../core/scan/pageLayout';
 import type { OutputFile } from '../../engine-client/EngineClient';
 import { toEngineInput, withPasswords } from '../documents/runOnDocuments';
-import { summarizePdf } from '../documents/summarizePdf';
+import { toPendingPdf } from '../documents/summarizePdf';
 import { printToFile } from '../printToFile';
 import type { Runtime } from '../Runtime';
 import { shareText } from '../sharing/shareText';
@@ -30,12 +30,12 @@ export async function saveResultAsPdf(
     files.withTempDirectory(async (directoryUri) => {
       const printedFile = await printResult(runtime, result, directoryUri);
       const file = await inheritProtection(runtime, source, printedFile, directoryUri);
-      const pdfSummary = file.pdfSummary ?? (await summarizePdf(runtime, file));
+      const pdf = await toPendingPdf(runtime, file);
       const usedTitles = new Set(documents.listDocuments().map(({ title }) => title));
       const title = toUniqueTitle(toTitle(result.title), usedTitles);
       return documents.createDocument(
         { id: runtime.services.createId(), title, source: 'tool', folderId: source.folderId },
-        { ...file, pdfSummary },
+        pdf,
       );
     }),
   );

@@ -9,11 +9,11 @@ import {
 } from '../../core/ai/summaryPrompts';
 import { estimateTokens } from '../../core/ai/tokenEstimates';
 import { AppError } from '../../core/AppError';
+import { mapConcurrently } from '../../core/async/mapConcurrently';
 import type { Summary, SummaryOptions } from '../../core/entities/Summary';
 import type { Runtime } from '../Runtime';
 import { connectToModel, type ModelOptions } from './connectToModel';
 import { loadReadablePages } from './documentText';
-import { mapConcurrently } from './mapConcurrently';
 import type { ModelClient } from './ModelClient';
 
 /** Each level takes this share of the progress that is left. */

@@ -7,11 +7,11 @@ import {
   getTranslationPromptShare,
 } from '../../core/ai/translationPrompts';
 import { AppError, hasErrorCode, toAppError } from '../../core/AppError';
+import { mapConcurrently } from '../../core/async/mapConcurrently';
 import type { TranslationKey } from '../../storage/AiResultRepository';
 import type { Runtime } from '../Runtime';
 import { connectToModel, type ModelOptions } from './connectToModel';
 import { loadReadablePages } from './documentText';
-import { mapConcurrently } from './mapConcurrently';
 import type { ModelClient } from './ModelClient';
 
 const MAX_CONSECUTIVE_FAILURES = 3;

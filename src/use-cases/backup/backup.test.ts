@@ -15,7 +15,7 @@ import {
   startTestRuntime,
   type TestRuntime,
 } from '../../../test/testRuntime';
-import type { NewDocument } from '../../storage/DocumentRepository';
+import type { NewDocument } from '../../core/library/createDocumentRecord';
 import { deleteDocuments } from '../documents/deleteDocuments';
 import { createFolder } from '../folders';
 import { importFont, listFontFiles } from '../fonts';

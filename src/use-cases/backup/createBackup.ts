@@ -91,9 +91,11 @@ async function createManifest(
   const folders = [...storage.folders.listRecords()];
   const entryPaths = listDocumentEntryPaths(documents, folders);
   const backupDocuments: BackupDocument[] = [];
+  // A chat quotes its document, so that of a protected one must not be written in the clear.
+  const idsWithChat = new Set(await storage.chats.listDocumentIdsWithStoredThread());
   for (const [index, document] of documents.entries()) {
-    // A chat quotes its document, so that of a protected one must not be written in the clear.
-    const chat = document.encrypted ? null : await storage.chats.findThread(document.id);
+    const hasChat = !document.encrypted && idsWithChat.has(document.id);
+    const chat = hasChat ? await storage.chats.findThread(document.id) : null;
     const entryPath = entryPaths[index];
     backupDocuments.push(backupDocumentSchema.parse({ ...document, entryPath, chat }));
   }

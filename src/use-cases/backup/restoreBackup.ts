@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { chunk, noop } from 'es-toolkit';
 
 import { AppError, throwIfCancelled, toAppError } from '../../core/AppError';
 import { pdfSummarySchema } from '../../core/entities/Document';
@@ -13,6 +13,8 @@ import { openBackup } from './openBackup';
 import { planRestore, type RestorePlan } from './planRestore';
 
 const EXTRACTION_PROGRESS_SHARE = 0.8;
+/** Progress and Cancel take effect between two commits. */
+const DOCUMENTS_PER_COMMIT = 200;
 
 export interface RestoreResult {
   addedDocumentCount: number;
@@ -119,19 +121,22 @@ async function addDocuments(
   files: LocalFile[],
   { signal, onProgress = noop }: JobControls,
 ): Promise<void> {
-  for (const folder of folders) {
-    await storage.folders.putRecord(folder);
-  }
-  for (const [index, document] of documents.entries()) {
+  await storage.folders.putRecords(folders);
+  const pendingDocuments = documents.map((fields, index) => ({
+    fields,
+    pdf: { ...files[index], pdfSummary: pdfSummarySchema.parse(fields) },
+  }));
+  const batches = chunk(pendingDocuments, DOCUMENTS_PER_COMMIT);
+  for (const [index, batch] of batches.entries()) {
+    await storage.documents.createDocuments(batch);
     throwIfCancelled(signal);
-    const pdf = { ...files[index], pdfSummary: pdfSummarySchema.parse(document) };
-    await storage.documents.createDocument(document, pdf);
-    if (document.chat) {
-      const { providerId, messages } = document.chat;
-      const thread = { id: services.createId(), documentId: document.id, providerId };
-      await storage.chats.addThread(thread, messages);
+    onProgress((index + 1) / batches.length);
+  }
+  for (const { id: documentId, chat } of documents) {
+    if (chat) {
+      const thread = { id: services.createId(), documentId, providerId: chat.providerId };
+      await storage.chats.addThread(thread, chat.messages);
     }
-    onProgress((index + 1) / documents.length);
   }
 }
 
@@ -148,9 +153,7 @@ async function addPersonalRecords(
     await fileStore.moveFile(fontFiles[index].uri, fontUri);
     await storage.fonts.putRecord(fontAssetSchema.parse({ ...font, filePath }));
   }
-  for (const signature of signatures) {
-    await storage.signatures.putRecord(signature);
-  }
+  await storage.signatures.putRecords(signatures);
   await storage.profile.updateValue(({ fields }) => ({ fields: { ...fields, ...profileFields } }));
 }
 

@@ -8,6 +8,6 @@ export async function deleteDocuments(
   await storage.documents.deleteDocuments(documentIds);
   for (const documentId of documentIds) {
     passwords.deletePassword(documentId);
-    await storage.passwordAttempts.deleteRecord(documentId);
   }
+  await storage.passwordAttempts.deleteRecords(documentIds);
 }

@@ -68,7 +68,7 @@ it('refuses a file above 300 MB without reading it', async () => {
 
 it('reports a full disk', async () => {
   const runtime = await startTestRuntime();
-  runtime.services.keyValueStore.setValue = () =>
+  runtime.services.keyValueStore.setValues = () =>
     Promise.reject(new Error('database or disk is full'));
 
   const importing = importTestFile(runtime, await createTextPdf(['One']));

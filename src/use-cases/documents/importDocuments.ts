@@ -1,5 +1,3 @@
-import { noop } from 'es-toolkit';
-
 import { toAppError, type AppError } from '../../core/AppError';
 import { isEngineUnavailable } from '../../core/engine/isEngineUnavailable';
 import {
@@ -9,8 +7,17 @@ import {
   type PdfSummary,
 } from '../../core/entities/Document';
 import type { LocalFile } from '../../core/ports/FileStore';
+import type { PendingDocument } from '../../storage/DocumentRepository';
+import { deleteFiles } from '../deleteFiles';
 import type { DocumentRuntime } from '../Runtime';
 import { summarizePdf } from './summarizePdf';
+
+/** Each commit redraws the Library, so the files that are read within this time share one. */
+const COMMIT_INTERVAL_MS = 500;
+
+interface PendingImport extends PendingDocument {
+  file: LocalFile;
+}
 
 export interface ImportFailure {
   fileName: string;
@@ -28,22 +35,50 @@ export async function importDocuments(
   files: LocalFile[],
   folderId: string | null = null,
 ): Promise<ImportResult> {
-  const { services, storage } = runtime;
   const result: ImportResult = { documents: [], failures: [] };
+  const pendingImports: PendingImport[] = [];
+  let lastCommitMs = Date.now();
+
+  async function rejectFile(file: LocalFile, error: unknown): Promise<void> {
+    result.failures.push({ fileName: file.name, error: toAppError(error) });
+    await deleteFiles(runtime, [file]);
+  }
+
+  async function commitPendingImports(): Promise<void> {
+    const batch = pendingImports.splice(0);
+    try {
+      result.documents.push(...(await runtime.storage.documents.createDocuments(batch)));
+    } catch (error) {
+      await Promise.all(batch.map(({ file }) => rejectFile(file, error)));
+    }
+    lastCommitMs = Date.now();
+  }
+
   for (const file of files) {
     try {
-      const pdfSummary = await summarizeIfEngineRuns(runtime, file);
-      const title = toTitle(file.name.replace(/\.pdf$/i, '')) || file.name;
-      const fields = { id: services.createId(), title, source: 'import', folderId } as const;
-      result.documents.push(
-        await storage.documents.createDocument(fields, { ...file, pdfSummary }),
-      );
+      pendingImports.push(await prepareImport(runtime, file, folderId));
     } catch (error) {
-      result.failures.push({ fileName: file.name, error: toAppError(error) });
-      await services.fileStore.deleteEntry(file.uri).catch(noop);
+      await rejectFile(file, error);
+    }
+    if (Date.now() - lastCommitMs >= COMMIT_INTERVAL_MS) {
+      await commitPendingImports();
     }
   }
+  await commitPendingImports();
   return result;
+}
+
+async function prepareImport(
+  runtime: DocumentRuntime,
+  file: LocalFile,
+  folderId: string | null,
+): Promise<PendingImport> {
+  const title = toTitle(file.name.replace(/\.pdf$/i, '')) || file.name;
+  return {
+    file,
+    fields: { id: runtime.services.createId(), title, source: 'import', folderId },
+    pdf: { ...file, pdfSummary: await summarizeIfEngineRuns(runtime, file) },
+  };
 }
 
 /** The Viewer is native, so a phone whose WebView cannot run the engine still reads PDFs. */

@@ -116,13 +116,11 @@ export class DocumentIndexer {
     for (const revision of [document.originalRevision, document.previousRevision]) {
       this.indexedRevisionIds.delete(revision?.revisionId ?? '');
     }
-    await storage.pageTexts.clearPages(document);
     for (const pageIndexes of chunk(range(document.pageCount), PAGES_PER_BATCH)) {
       const request = { inputFiles: [inputFile], options: { pageIndexes }, isBackground: true };
       const { result } = await engine.run(extractText, request);
       await storage.pageTexts.addPages(document, result.pages);
     }
-    await storage.pageTexts.markIndexed(document);
     this.indexedRevisionIds.add(document.revisionId);
     this.indexVersion.setValue(this.indexVersion.getValue() + 1);
 

@@ -36,8 +36,9 @@ export class PasswordVault {
 
   deletePassword(documentId: string): void {
     const passwords = new Map(this.passwordsByDocumentId.getValue());
-    passwords.delete(documentId);
-    this.passwordsByDocumentId.setValue(passwords);
+    if (passwords.delete(documentId)) {
+      this.passwordsByDocumentId.setValue(passwords);
+    }
   }
 
   /** Asks the user for a password, and resolves with whether they gave the right one. */

@@ -10,7 +10,7 @@ import type { EngineResponse, OutputFile } from '../../engine-client/EngineClien
 import type { DocumentRequest } from '../documents/runOnDocuments';
 import type { Runtime } from '../Runtime';
 
-interface NewDocumentOutput {
+export interface NewDocumentOutput {
   kind: 'newDocument';
   file: OutputFile;
   title: string;

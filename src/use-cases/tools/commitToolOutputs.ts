@@ -1,14 +1,19 @@
-import { noop } from 'es-toolkit';
-
 import { throwIfCancelled, toAppError } from '../../core/AppError';
 import { toTitle, toUniqueTitle, type Document } from '../../core/entities/Document';
 import type { LocalFile } from '../../core/ports/FileStore';
-import type { OutputFile } from '../../engine-client/EngineClient';
-import type { PendingPdf } from '../../storage/DocumentRepository';
-import { summarizePdf } from '../documents/summarizePdf';
+import type { PendingDocument } from '../../storage/DocumentRepository';
+import { deleteFiles } from '../deleteFiles';
+import { toPendingPdf } from '../documents/summarizePdf';
 import { createFolder } from '../folders';
 import type { Runtime } from '../Runtime';
-import type { RevisionOutput, ToolExecution, ToolJobContext, ToolOutput, ToolResult } from './Tool';
+import type {
+  NewDocumentOutput,
+  RevisionOutput,
+  ToolExecution,
+  ToolJobContext,
+  ToolOutput,
+  ToolResult,
+} from './Tool';
 
 /** Moves a job's temp files into the Library and marks the job as done. */
 export async function commitToolOutputs<Details>(
@@ -16,45 +21,27 @@ export async function commitToolOutputs<Details>(
   job: ToolJobContext<unknown>,
   execution: ToolExecution<Details>,
 ): Promise<ToolResult<Details>> {
-  const { runtime, documents: inputs, signal } = job;
-  const { storage, services } = runtime;
+  const { runtime, signal } = job;
   const outputs = execution.outputs.map(convertSignedRevisionToCopy);
-  const documentIds = outputs.map(() => services.createId());
-  const outputFolderId = services.createId();
-  // The ids are recorded first, so that a rollback finds everything that the job created.
-  await storage.toolJobs.updateJob(jobId, { outputIds: [...documentIds, outputFolderId] });
+  const newOutputs = outputs.filter((output) => output.kind === 'newDocument');
+  throwIfCancelled(signal);
+  const newDocuments = await commitNewDocuments(jobId, job, newOutputs, execution.outputFolderName);
 
-  let defaultFolderId = inputs.at(0)?.folderId ?? null;
-  if (execution.outputFolderName !== undefined) {
-    await createFolder(storage, outputFolderId, execution.outputFolderName);
-    defaultFolderId = outputFolderId;
-  }
-
-  const usedTitles = new Set(storage.documents.listDocuments().map(({ title }) => title));
+  // A revision is not rolled back, so Cancel comes too late after this.
+  throwIfCancelled(signal);
   const documents: Document[] = [];
-  let hasRevision = false;
-  for (const [index, output] of outputs.entries()) {
-    // A revision is not rolled back, so Cancel comes too late after the first one.
-    if (!hasRevision) {
-      throwIfCancelled(signal);
-    }
+  for (const output of outputs) {
     if (output.kind === 'revision') {
-      hasRevision = true;
       documents.push(...(await commitRevisionOutput(runtime, output)));
     } else if (output.kind === 'newDocument') {
-      const { source, ocrStatus, folderId = defaultFolderId } = output;
-      const title = toUniqueTitle(toTitle(output.title), usedTitles);
-      usedTitles.add(title);
-      const fields = { id: documentIds[index], title, source, ocrStatus, folderId };
-      const pdf = await toPendingPdf(runtime, output.file);
-      documents.push(await storage.documents.createDocument(fields, pdf));
+      documents.push(...newDocuments.splice(0, 1));
     }
   }
   const exportedFiles = await moveToExports(job, outputs);
 
   try {
     const outputIds = documents.map(({ id }) => id);
-    await storage.toolJobs.updateJob(jobId, { status: 'done', progress: 1, outputIds });
+    await runtime.storage.toolJobs.updateJob(jobId, { status: 'done', progress: 1, outputIds });
   } catch (error) {
     // A revision is not rolled back. Reporting a failure would invite applying the edit twice.
     if (outputs.some((output) => output.kind !== 'revision')) {
@@ -63,6 +50,41 @@ export async function commitToolOutputs<Details>(
   }
   const isSignedCopy = execution.outputs.some(isSignedRevision);
   return { documents, exportedFiles, isSignedCopy, details: execution.details };
+}
+
+async function commitNewDocuments(
+  jobId: string,
+  { runtime, documents: inputs }: ToolJobContext<unknown>,
+  outputs: NewDocumentOutput[],
+  outputFolderName: string | undefined,
+): Promise<Document[]> {
+  if (outputs.length === 0) {
+    return [];
+  }
+  const { storage, services } = runtime;
+  const documentIds = outputs.map(() => services.createId());
+  const outputFolderId = services.createId();
+  // The ids are recorded first, so that a rollback finds everything that the job created.
+  await storage.toolJobs.updateJob(jobId, { outputIds: [...documentIds, outputFolderId] });
+
+  let defaultFolderId = inputs.at(0)?.folderId ?? null;
+  if (outputFolderName !== undefined) {
+    await createFolder(storage, outputFolderId, outputFolderName);
+    defaultFolderId = outputFolderId;
+  }
+
+  const usedTitles = new Set(storage.documents.listDocuments().map(({ title }) => title));
+  const pendingDocuments: PendingDocument[] = [];
+  for (const [index, output] of outputs.entries()) {
+    const { file, source, ocrStatus, folderId = defaultFolderId } = output;
+    const title = toUniqueTitle(toTitle(output.title), usedTitles);
+    usedTitles.add(title);
+    pendingDocuments.push({
+      fields: { id: documentIds[index], title, source, ocrStatus, folderId },
+      pdf: await toPendingPdf(runtime, file),
+    });
+  }
+  return storage.documents.createDocuments(pendingDocuments);
 }
 
 /** Returns the changed document, or none when `onCommitError` took the failure. */
@@ -96,16 +118,12 @@ function convertSignedRevisionToCopy(output: ToolOutput): ToolOutput {
   return { kind: 'newDocument', file: output.file, title, folderId, source: 'tool' };
 }
 
-/** A PDF that the engine did not write, such as printed HTML, comes without a summary. */
-async function toPendingPdf(runtime: Runtime, file: OutputFile): Promise<PendingPdf> {
-  return { ...file, pdfSummary: file.pdfSummary ?? (await summarizePdf(runtime, file)) };
-}
-
 /** Moves all `export` outputs, or none. */
 async function moveToExports(
-  { runtime: { services, storage }, documents: inputs, signal }: ToolJobContext<unknown>,
+  { runtime, documents: inputs, signal }: ToolJobContext<unknown>,
   outputs: ToolOutput[],
 ): Promise<LocalFile[]> {
+  const { services, storage } = runtime;
   const exportedFiles: LocalFile[] = [];
   try {
     for (const { file } of outputs.filter(({ kind }) => kind === 'export')) {
@@ -120,9 +138,7 @@ async function moveToExports(
     }
     return exportedFiles;
   } catch (error) {
-    for (const { uri } of exportedFiles) {
-      await services.fileStore.deleteEntry(uri).catch(noop);
-    }
+    await deleteFiles(runtime, exportedFiles);
     throw error;
   }
 }

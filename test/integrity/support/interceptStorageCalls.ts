@@ -49,6 +49,6 @@ export function interceptStorageCalls(
   }
 
   interceptMethods(fileStore, FILE_METHOD_NAMES);
-  interceptMethods(keyValueStore, ['listKeys', 'getValues', 'setValue', 'deleteValue']);
+  interceptMethods(keyValueStore, ['listKeys', 'getValues', 'setValues', 'deleteValues']);
   interceptMethods(sqlExecutors, ['persistent']);
 }
