@@ -25,7 +25,9 @@ function outlineShadowedShapes(root: Element): void {
   for (const shadow of getDescendants(root, 'sp > spPr > effectLst > outerShdw')) {
     const properties = shadow.closest('spPr');
     const line = getChild(properties, 'ln');
-    const hasOutline = line ? !getChild(line, 'noFill') : getChild(shadow.closest('sp'), 'style');
+    const lineColor =
+      line?.querySelector('solidFill, gradFill') ?? getChild(shadow.closest('sp'), 'style');
+    const hasOutline = lineColor && !getChild(line, 'noFill');
     if (getChild(properties, 'solidFill') && !hasOutline) {
       line?.remove();
       properties?.append(createXmlElement(SHADOW_OUTLINE));
