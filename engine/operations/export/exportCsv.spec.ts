@@ -85,6 +85,36 @@ test('finds the rows of a table that rules only its columns', async ({ exportTex
   expect(await exportText(file, 'csv')).toBe('Rent,900\r\nWater,40\r\nPower,75');
 });
 
+test('keeps labels without borders in the rows of a ruled table', async ({ exportText }) => {
+  const file = await createLayoutPdf([layOutRows(ROWS)], (document) => {
+    for (const y of [630, 660, 690]) {
+      drawFrame(document, { x: 185, y, width: 120, height: 30 });
+      drawFrame(document, { x: 305, y, width: 120, height: 30 });
+    }
+  });
+
+  expect(await exportText(file, 'csv')).toBe('Item,Debit,Credit\r\nRent,900,\r\nSalary,,2500');
+});
+
+test('puts a centred year above the right-aligned figures of its column', async ({
+  exportText,
+}) => {
+  const header = layOutRows([['Item', '2025', '2026']]);
+  const body = layOutRows(
+    [
+      ['Rent', '9', '8'],
+      ['Fee', '5', '4'],
+      ['Tax', '3', '2'],
+    ],
+    670,
+  );
+  const file = await createLayoutPdf([
+    [...header, ...body.map((cell) => ({ ...cell, x: cell.x === 72 ? 72 : Number(cell.x) + 40 }))],
+  ]);
+
+  expect(await exportText(file, 'csv')).toBe('Item,2025,2026\r\nRent,9,8\r\nFee,5,4\r\nTax,3,2');
+});
+
 test('joins a table across pages without its repeated header', async ({ exportText }) => {
   const file = await createLayoutPdf([
     layOutRows(ROWS, 150),

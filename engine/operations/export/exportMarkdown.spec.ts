@@ -93,6 +93,17 @@ test('leaves out running headers and page numbers', async ({ exportText }) => {
   expect(await exportText(file, 'md')).toBe(`${BODY}\n\n${BODY}`);
 });
 
+test('keeps a year at the foot of a title page', async ({ exportText }) => {
+  const file = await createLayoutPdf([
+    [
+      { text: BODY, y: 500 },
+      { text: '2027', y: 100 },
+    ],
+  ]);
+
+  expect(await exportText(file, 'md')).toBe(`${BODY}\n\n2027`);
+});
+
 test('keeps a subtotal at the foot of each page', async ({ exportText }) => {
   const file = await createLayoutPdf(
     ['Subtotal 120', 'Subtotal 345'].map((text) => [

@@ -1,10 +1,11 @@
 import { degrees } from '@cantoo/pdf-lib';
+import { chunk } from 'es-toolkit';
 
 import { exportDocument } from '../../../src/core/operations/exportDocument';
 import { expect } from '../../../test/engine/engineTest';
 import { test } from '../../../test/engine/exportTest';
 import { createContentPdf, toTextSyntax } from '../../../test/fixtures/createContentPdf';
-import { createLayoutPdf } from '../../../test/fixtures/createLayoutPdf';
+import { createLayoutPdf, layOutRows } from '../../../test/fixtures/createLayoutPdf';
 import { toStreamSyntax } from '../../../test/fixtures/createRawPdf';
 import { createTextPdf } from '../../../test/fixtures/createTextPdf';
 
@@ -21,6 +22,7 @@ const RIGHT_LINES = [
   'that lists the duties one by one.',
 ];
 const SENTENCE = [...LEFT_LINES, ...RIGHT_LINES].join(' ');
+const WIDE_LINES = chunk([...LEFT_LINES, ...RIGHT_LINES], 2).map((pair) => pair.join(' '));
 
 test('rejoins a paragraph across two columns', { tag: '@webkit' }, async ({ exportText }) => {
   const file = await createLayoutPdf([
@@ -42,6 +44,45 @@ test('reads columns in order when they are painted line by line', async ({ expor
   ]);
 
   expect(await exportText(file, 'txt')).toBe(SENTENCE);
+});
+
+test('reads two columns in order directly below a table', async ({ exportText }) => {
+  const [leftLines, rightLines] = [LEFT_LINES, RIGHT_LINES].map((lines) => [...lines, ...lines]);
+  const file = await createLayoutPdf([
+    [
+      ...layOutRows([
+        ['Item', 'Debit', 'Credit'],
+        ['Rent', '900', '0'],
+        ['Fee', '5', '0'],
+      ]),
+      { text: leftLines.join('\n'), x: 72, y: 620 },
+      { text: rightLines.join('\n'), x: 260, y: 620 },
+    ],
+  ]);
+
+  expect(await exportText(file, 'txt')).toContain(SENTENCE);
+});
+
+test('rejoins a paragraph that is spaced wider than the others', async ({ exportText }) => {
+  const file = await createLayoutPdf([
+    [
+      { text: 'Ada Lovelace\n12 Long Meadow Road\nLondon\nEngland', y: 700 },
+      ...WIDE_LINES.map((text, index) => ({ text, y: 600 - 20 * index })),
+    ],
+  ]);
+
+  expect(await exportText(file, 'txt')).toContain(SENTENCE);
+});
+
+test('rejoins the short lines beside a picture', async ({ exportText }) => {
+  const lines = [...WIDE_LINES.slice(0, 2), WIDE_LINES.slice(2).join(' ')];
+  const file = await createLayoutPdf([[{ text: lines.join('\n'), y: 700, size: 8 }]]);
+
+  expect(await exportText(file, 'txt')).toBe(SENTENCE);
+});
+
+test('leaves out characters that have no width', async ({ exportText }) => {
+  expect(await exportText(createMappedPdf('rentA due', '200B'), 'txt')).toBe('rent due');
 });
 
 test('rejoins a paragraph across pages', async ({ exportText }) => {

@@ -1,23 +1,14 @@
-import { clamp } from 'es-toolkit';
-
 import { isRightToLeft } from '../bidiOrder';
 import { getCenter, getWidth, uniteBoxes, type Interval } from '../Box';
 import { splitBetween } from '../splitBetween';
-import {
-  BULLET_PATTERN,
-  isListMarker,
-  LOWERCASE_START_PATTERN,
-  SENTENCE_END_PATTERN,
-  UNSPACED_SCRIPT_PATTERN,
-} from '../textPatterns';
+import { BULLET_PATTERN, isListMarker, UNSPACED_SCRIPT_PATTERN } from '../textPatterns';
 import { getPlainText, type Paragraph, type Span } from './Block';
-import { hasSameFontSize, isBold, type Line } from './buildLines';
+import type { Line } from './buildLines';
 import { createCodeListing, isCodeListing } from './codeListings';
 import { createSpans } from './createSpans';
+import { groupEvenLines } from './groupEvenLines';
+import { continuesSentence, endsSentence, isWrappedProse } from './sentences';
 
-const MIN_LINE_PITCH_EM = 1.15;
-const MAX_LINE_PITCH_EM = 2.4;
-const PARAGRAPH_SPACING_EM = 0.25;
 const MIN_INDENT_EM = 0.7;
 // A space, and the slack of a line breaker that balances its lines.
 const WRAP_TOLERANCE_EM = 1.5;
@@ -35,12 +26,7 @@ interface TextFrame extends Interval {
 
 /** Groups consecutive lines of one text column into paragraphs and list items. */
 export function buildParagraphs(lines: Line[], column: Interval): Paragraph[] {
-  const maxPitchEm = estimateLinePitchEm(lines) + PARAGRAPH_SPACING_EM;
-  const groups = splitBetween(
-    lines,
-    (previous, next) => getPitchEm(previous, next) > maxPitchEm || isStyleChange(previous, next),
-  );
-  return groups.flatMap((group) => {
+  return groupEvenLines(lines).flatMap((group) => {
     if (isCodeListing(group)) {
       return [createCodeListing(group)];
     }
@@ -56,42 +42,6 @@ export function buildParagraphs(lines: Line[], column: Interval): Paragraph[] {
       [previous, next].some((part) => part.length > 1 || findMarker(part[0]) !== undefined),
     ).map((parts) => createParagraph(parts, frame));
   });
-}
-
-function getPitchEm(previous: Line, next: Line): number {
-  return (next.bottom - previous.bottom) / next.fontSize;
-}
-
-/** The lower quartile, because the larger distances lie between paragraphs. */
-function estimateLinePitchEm(lines: Line[]): number {
-  const pitches = lines
-    .slice(1)
-    .map((line, index) => getPitchEm(lines[index], line))
-    .filter((pitch) => pitch >= 1)
-    .sort((first, second) => first - second);
-  const quartile = pitches.at(Math.floor(pitches.length / 4)) ?? 0;
-  return clamp(quartile, MIN_LINE_PITCH_EM, MAX_LINE_PITCH_EM);
-}
-
-/** A few words in another style, such as a run-in heading, change nothing. */
-function isStyleChange(previous: Line, next: Line): boolean {
-  const [lastWord, firstWord] = [previous.words[previous.words.length - 1], next.words[0]];
-  if (!hasSameFontSize(previous, next) && !hasSameFontSize(lastWord, firstWord)) {
-    return true;
-  }
-  return (
-    isBold(previous) !== isBold(next) &&
-    lastWord.style.isBold !== firstWord.style.isBold &&
-    !continuesSentence(previous, next)
-  );
-}
-
-function endsSentence({ words }: Line): boolean {
-  return SENTENCE_END_PATTERN.test(words[words.length - 1].text);
-}
-
-function continuesSentence(previous: Line, next: Line): boolean {
-  return LOWERCASE_START_PATTERN.test(next.words[0].text) && !endsSentence(previous);
 }
 
 /** Each part is text that only automatic line breaks divide. */
@@ -110,6 +60,9 @@ function splitAtHardBreaks(lines: Line[], frame: TextFrame): Line[][] {
 
 /** A line was wrapped when the first word of the next one would not have fitted on it. */
 function isWrapped(line: Line, next: Line, frame: TextFrame): boolean {
+  if (isWrappedProse(line, next)) {
+    return true;
+  }
   const { fontSize } = line;
   const nextWord = next.words[frame.isRightToLeft ? next.words.length - 1 : 0];
   const wordWidth = UNSPACED_SCRIPT_PATTERN.test(nextWord.text) ? fontSize : getWidth(nextWord);
@@ -172,7 +125,10 @@ function createParagraph(parts: Line[][], frame: TextFrame): Paragraph {
     partSpans[partSpans.length - 1].text += index < parts.length - 1 ? '\n' : '';
     return partSpans;
   });
-  const marker = findMarker(lines[0]);
+  const lineMarker = findMarker(lines[0]);
+  // In a right-to-left paragraph, a line that reads left to right can have its marker elsewhere.
+  const marker =
+    lineMarker && getPlainText(spans).startsWith(`${lineMarker} `) ? lineMarker : undefined;
   return {
     kind: 'paragraph',
     ...uniteBoxes(lines),

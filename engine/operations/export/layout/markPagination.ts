@@ -22,23 +22,39 @@ interface Candidate {
 
 /** Marks page numbers, and margin text that a nearby page repeats at the same height. */
 export function markPagination(pages: PageLayout[], bodyFontSize: number): void {
-  const candidatesByPage = pages.map((page) =>
-    listMarginParagraphs(page, MARGIN_RATIO)
-      .filter(({ fontSize }) => fontSize <= MAX_FONT_SIZE_RATIO * bodyFontSize)
-      .map((paragraph) => createCandidate(paragraph, page.pageIndex)),
-  );
+  const candidatesByPage = pages.map((page) => listCandidates(page, bodyFontSize));
   for (const [index, page] of pages.entries()) {
     const neighbors = candidatesByPage
       .slice(Math.max(0, index - NEIGHBOR_DISTANCE), index + NEIGHBOR_DISTANCE + 1)
       .flat();
-    const repeatedParagraphs = candidatesByPage[index]
-      .filter((candidate) => neighbors.some((neighbor) => isRepetition(candidate, neighbor)))
+    const paragraphs = candidatesByPage[index]
+      .filter(
+        (candidate) =>
+          isEvidentPageNumber(candidate) ||
+          neighbors.some((neighbor) => isRepetition(candidate, neighbor)),
+      )
       .map(({ paragraph }) => paragraph);
-    const pageNumbers = listMarginParagraphs(page, PAGE_NUMBER_MARGIN_RATIO).filter(({ spans }) =>
-      PAGE_NUMBER_PATTERN.test(getPlainText(spans)),
-    );
-    markOutsideBody(page, [...repeatedParagraphs, ...pageNumbers]);
+    markOutsideBody(page, paragraphs);
   }
+}
+
+function listCandidates(page: PageLayout, bodyFontSize: number): Candidate[] {
+  const marginTexts = listMarginParagraphs(page, MARGIN_RATIO).filter(
+    ({ fontSize }) => fontSize <= MAX_FONT_SIZE_RATIO * bodyFontSize,
+  );
+  const pageNumbers = listMarginParagraphs(page, PAGE_NUMBER_MARGIN_RATIO).filter(({ spans }) =>
+    PAGE_NUMBER_PATTERN.test(getPlainText(spans)),
+  );
+  return [...marginTexts, ...pageNumbers].map((paragraph) =>
+    createCandidate(paragraph, page.pageIndex),
+  );
+}
+
+/** A bare number above the page's position can be a year or an amount, unless nearby pages count on. */
+function isEvidentPageNumber({ paragraph, pageIndex }: Candidate): boolean {
+  const text = getPlainText(paragraph.spans);
+  const exceedsPosition = Math.abs(Number(text)) > pageIndex + 1;
+  return PAGE_NUMBER_PATTERN.test(text) && !exceedsPosition;
 }
 
 /** Text that has body text both above and below it, or is all that its page holds, is content. */

@@ -1,6 +1,6 @@
-import { medianBy, partition } from 'es-toolkit';
+import { medianBy, partition, windowed } from 'es-toolkit';
 
-import { getCenter, getVerticalOverlap, getWidth, type Box } from '../Box';
+import { getCenter, getVerticalOverlap, getWidth, uniteBoxes, type Box } from '../Box';
 import { splitBetween } from '../splitBetween';
 import type { Table } from './Block';
 import { isOnSameLine, type Phrase } from './buildLines';
@@ -9,6 +9,7 @@ import { findGutters } from './findGutters';
 const MAX_CELL_WIDTH_EM = 6;
 const MIN_PROSE_WIDTH_EM = 11;
 const MIN_PROSE_LINE_COUNT = 4;
+const MIN_EMBEDDED_COLUMN_LINE_COUNT = 5;
 const MIN_ALIGNED_ROW_RATIO = 0.8;
 const BASELINE_TOLERANCE_EM = 0.25;
 const MAX_DEPTH = 24;
@@ -26,9 +27,7 @@ export function splitIntoRegions(
     return [items];
   }
   const fontSize = medianBy(phrases, (phrase) => phrase.fontSize);
-  const gutter = findGutters(items, fontSize).find((candidate) =>
-    separatesTextColumns(candidate, items),
-  );
+  const gutter = findTextGutter(findGutters(items, fontSize), items);
   if (!gutter) {
     return [items];
   }
@@ -39,11 +38,48 @@ export function splitIntoRegions(
   return parts.flatMap((part) => splitIntoRegions(part, isRightToLeft, depth + 1));
 }
 
+function findTextGutter(gutters: Box[], items: RegionItem[]): Box | undefined {
+  const isTextGutter = (gutter: Box): boolean => separatesTextColumns(gutter, items);
+  return (
+    gutters.find(isTextGutter) ??
+    gutters.flatMap((gutter) => findEmbeddedColumns(gutter, items) ?? []).find(isTextGutter)
+  );
+}
+
+/**
+ * A gutter can run on through a table, a header or a footer. Returns the part of it that lies
+ * between the only two blocks of lines that are painted one after the other.
+ */
+function findEmbeddedColumns(gutter: Box, items: RegionItem[]): Box | undefined {
+  const runs = listPaintRuns(
+    gutter,
+    items.filter((item) => item.kind === 'phrase').filter((phrase) => isLevelWith(gutter, phrase)),
+  );
+  const isColumn = (run: Phrase[]): boolean =>
+    run.length >= MIN_EMBEDDED_COLUMN_LINE_COUNT &&
+    groupIntoRows(run).length >= MIN_EMBEDDED_COLUMN_LINE_COUNT;
+  const pairs = windowed(runs, 2)
+    .filter((pair) => pair.every(isColumn))
+    .map((pair) => pair.map(uniteBoxes))
+    .filter(([first, second]) => getVerticalOverlap(first, second) > 0);
+  if (pairs.length !== 1) {
+    return undefined;
+  }
+  const [[first, second]] = pairs;
+  return {
+    ...gutter,
+    top: Math.max(first.top, second.top),
+    bottom: Math.max(first.bottom, second.bottom),
+  };
+}
+
+function isLevelWith(gutter: Box, item: RegionItem): boolean {
+  const { y } = getCenter(item);
+  return y >= gutter.top && y <= gutter.bottom;
+}
+
 function listSides(gutter: Box, items: RegionItem[]): RegionItem[][] {
-  const neighbors = items.filter((item) => {
-    const { y } = getCenter(item);
-    return y >= gutter.top && y <= gutter.bottom;
-  });
+  const neighbors = items.filter((item) => isLevelWith(gutter, item));
   return partition(neighbors, (item) => item.left < gutter.right);
 }
 
@@ -64,7 +100,7 @@ function separatesTextColumns(gutter: Box, items: RegionItem[]): boolean {
   const widthEm = Math.min(getMedianWidthEm(leftNeighbors), getMedianWidthEm(rightNeighbors));
 
   const isAligned = hasAlignedRows(leftNeighbors, rightNeighbors);
-  const crossingCount = countCrossings(gutter, [...left, ...right]);
+  const crossingCount = listPaintRuns(gutter, [...left, ...right]).length - 1;
   const isPaintedByColumn = crossingCount <= Math.max(2, rowCount / 5);
   if (isPaintedByColumn) {
     return widthEm > MAX_CELL_WIDTH_EM || (rowCount >= MIN_PROSE_LINE_COUNT && !isAligned);
@@ -96,12 +132,11 @@ function getMedianWidthEm(phrases: Phrase[]): number {
   return medianBy(phrases, (phrase) => getWidth(phrase) / phrase.fontSize);
 }
 
-/** Counts how often painting moves from one side of `gutter` to the other. */
-function countCrossings(gutter: Box, phrases: Phrase[]): number {
-  const isLeftByPaintOrder = phrases
-    .sort((first, second) => first.words[0].paintIndex - second.words[0].paintIndex)
-    .map((phrase) => phrase.left < gutter.right);
-  return splitBetween(isLeftByPaintOrder, (previous, next) => previous !== next).length - 1;
+/** Sorts `phrases` as they are painted, and splits them wherever painting crosses `gutter`. */
+function listPaintRuns(gutter: Box, phrases: Phrase[]): Phrase[][] {
+  const isOnLeft = (phrase: Phrase): boolean => phrase.left < gutter.right;
+  phrases.sort((first, second) => first.words[0].paintIndex - second.words[0].paintIndex);
+  return splitBetween(phrases, (previous, next) => isOnLeft(previous) !== isOnLeft(next));
 }
 
 function hasAlignedRows(left: Phrase[], right: Phrase[]): boolean {

@@ -37,7 +37,9 @@ export function readLayoutInput(document: PdfiumDocument, page: PdfiumPage): Pag
   return {
     box,
     rulings,
-    words: allWords.filter((word) => word.fontSize > 0 && containsCenter(box, word)),
+    words: allWords.filter(
+      (word) => word.text !== '' && word.fontSize > 0 && containsCenter(box, word),
+    ),
   };
 }
 

@@ -12,6 +12,7 @@ import type { PdfiumPage } from '../../../pdf/pdfium/PdfiumDocument';
 import { findWordRanges, measureWords, type TextPageWord } from '../../../pdf/pdfium/readPageWords';
 import { getHeight, toBox } from '../Box';
 import { RIGHT_TO_LEFT_PATTERN, UNSPACED_SCRIPT_PATTERN } from '../textPatterns';
+import { normalizeGlyphText } from './normalizeGlyphText';
 import type { FontStyle, Word } from './PageContent';
 import { readFontStyle } from './readFontStyle';
 import { readVisualText } from './readVisualText';
@@ -21,8 +22,6 @@ const ASCENT_EM = 0.8;
 const MAX_SKEW_DEG = 10;
 const MAX_HEIGHT_EM = 4;
 const DOUBLE_BYTES = 8;
-// The soft hyphen and the Latin ligatures.
-const GLYPH_VARIANT_PATTERN = /[\u00ad\ufb00-\ufb06]/g;
 
 /** What the words of one text object share. */
 interface TextRun {
@@ -89,7 +88,7 @@ export function readWords(
         top: box.top,
         right: box.right,
         bottom: box.bottom,
-        text: normalizeText(text) + (word.isHyphenated ? '-' : ''),
+        text: normalizeGlyphText(text) + (word.isHyphenated ? '-' : ''),
         fontSize,
         style: run.style,
         url: undefined,
@@ -100,13 +99,6 @@ export function readWords(
     });
   });
   return { words, pdfToLayout };
-}
-
-/** A soft hyphen that a page paints is as visible as any other hyphen. */
-function normalizeText(text: string): string {
-  return text.replace(GLYPH_VARIANT_PATTERN, (variant) =>
-    variant === '\u00ad' ? '-' : variant.normalize('NFKC'),
-  );
 }
 
 /** Vertical Chinese or Japanese reads like horizontal text on a page that is turned clockwise. */

@@ -2,7 +2,7 @@ import { partition, sumBy } from 'es-toolkit';
 
 import { containsCenter, getCenter, getHeight, getWidth, type Box } from '../Box';
 import type { Table } from '../layout/Block';
-import { buildLines } from '../layout/buildLines';
+import { buildLines, isOnSameLine } from '../layout/buildLines';
 import type { Word } from '../read/PageContent';
 import { countFilledCells, createTable, isNumeric, type WordRow } from './createTable';
 import { findGrids, type Grid } from './findGrids';
@@ -12,6 +12,8 @@ import { mergeWrappedRows } from './mergeWrappedRows';
 const MIN_FILLED_CELL_RATIO = 0.2;
 const MAX_DIVIDED_LINE_RATIO = 0.3;
 const MIN_UNRULED_ROW_COUNT = 3;
+const MIN_CONTINUED_ROW_RATIO = 0.7;
+const MIN_BODY_WORD_RATIO = 0.7;
 
 /** Finds the tables whose cells have borders. */
 export function extractRuledTables(
@@ -29,12 +31,27 @@ export function extractRuledTables(
       containsCenter(grid, word),
     );
     const table = buildTable(grid, innerWords);
-    if (table) {
+    if (table && !hasUnruledCellsOutside(table, innerWords, outerWords)) {
       tables.push(table);
       remainingWords = outerWords;
     }
   }
   return { tables, remainingWords };
+}
+
+/** Where only some columns have borders, painting goes straight on across the edge of the grid. */
+function hasUnruledCellsOutside(table: Table, innerWords: Word[], outerWords: Word[]): boolean {
+  const innerWordsByPaintIndex = new Map(innerWords.map((word) => [word.paintIndex, word]));
+  const adjacentWords = outerWords.filter((word) =>
+    [word.paintIndex - 1, word.paintIndex + 1].some((paintIndex) => {
+      const neighbor = innerWordsByPaintIndex.get(paintIndex);
+      return neighbor && isOnSameLine(neighbor, word);
+    }),
+  );
+  return (
+    adjacentWords.length >=
+    Math.max(MIN_UNRULED_ROW_COUNT, MIN_CONTINUED_ROW_RATIO * table.rows.length)
+  );
 }
 
 function getArea(box: Box): number {
@@ -94,7 +111,7 @@ function splitUnruledRows(row: WordRow, tableWordCount: number): WordRow[] {
   const figureCount = stacks.flat().filter((line) => isNumeric(line.words)).length;
   const hasStackedFigures = figureCount >= Math.max(MIN_UNRULED_ROW_COUNT, 2 * stacks.length);
   const isWholeBody =
-    words.length > 0.7 * tableWordCount &&
+    words.length > MIN_BODY_WORD_RATIO * tableWordCount &&
     lines.length >= MIN_UNRULED_ROW_COUNT &&
     cellLines.every((stack) => stack.length === lines.length);
   if (!hasStackedFigures && !isWholeBody) {

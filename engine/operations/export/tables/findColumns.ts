@@ -7,6 +7,7 @@ import { isNumeric, type WordRow } from './createTable';
 import { canDivideCells } from './splitAtTabStops';
 
 const MAX_HEADER_LINE_COUNT = 3;
+const YEAR_PATTERN = /^(19|20)\d\d$/;
 
 /** Returns the columns that the phrases of `lines` form, from left to right. */
 export function findColumns(lines: Line[]): Interval[] {
@@ -52,8 +53,13 @@ function isOneColumn(first: Interval, second: Interval, lines: Line[]): boolean 
   }
   const body = pairs.slice(Math.min(MAX_HEADER_LINE_COUNT, Math.floor(lines.length / 2)));
   const isHeaderOnly = (side: 'left' | 'right'): boolean =>
-    body.every((pair) => !pair[side]) && pairs.every((pair) => !isNumeric(pair[side]?.words ?? []));
+    body.every((pair) => !pair[side]) && pairs.every((pair) => !isAmount(pair[side]?.words ?? []));
   return isHeaderOnly('left') !== isHeaderOnly('right');
+}
+
+/** A year is a figure that can head a column. */
+function isAmount(words: Word[]): boolean {
+  return isNumeric(words) && !YEAR_PATTERN.test(words[0].text);
 }
 
 export function distributeWords({ phrases }: Line, columns: Interval[]): WordRow {
