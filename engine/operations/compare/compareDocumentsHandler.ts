@@ -21,8 +21,8 @@ export const compareDocumentsHandler = implementOperation(
 
     const pages = pageIndexes.map((pageIndex, position) => {
       context.reportProgress(position / pageIndexes.length);
-      const original = tokenizePage(originalDocument, pageIndex);
-      const revised = tokenizePage(revisedDocument, pageIndex);
+      const original = tokenizePage(originalDocument, pageIndex, options.includesChanges);
+      const revised = tokenizePage(revisedDocument, pageIndex, options.includesChanges);
       const edits = findEdits(getKeys(original), getKeys(revised));
       const deletions = sumBy(edits, (edit) => edit.originalEnd - edit.originalStart);
       return {
@@ -40,10 +40,14 @@ export const compareDocumentsHandler = implementOperation(
   },
 );
 
-function tokenizePage(document: PdfiumDocument, pageIndex: number): TokenizedPage {
+function tokenizePage(
+  document: PdfiumDocument,
+  pageIndex: number,
+  measuresWords: boolean,
+): TokenizedPage {
   const { pdfium } = document;
   const tokenizedPage = document.withPage(pageIndex, (page) => ({
-    tokens: readPageTokens(page),
+    tokens: readPageTokens(page, measuresWords),
     size: {
       width: pdfium.FPDF_GetPageWidthF(page.handle),
       height: pdfium.FPDF_GetPageHeightF(page.handle),

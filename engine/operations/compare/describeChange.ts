@@ -3,7 +3,7 @@ import type { Rect, Size } from '../../../src/core/geometry/shapes';
 import { uniteRects } from '../../../src/core/geometry/uniteRects';
 import type { Change } from '../../../src/core/operations/compareDocuments';
 import type { Edit } from './findEdits';
-import type { Token } from './readPageTokens';
+import type { Token } from './splitIntoTokens';
 
 const CONTEXT_TOKEN_COUNT = 6;
 

@@ -1,4 +1,5 @@
 import diffSequences from 'diff-sequences';
+import { intersection } from 'es-toolkit';
 
 /** Replaces the original's items from `originalStart` up to `originalEnd` with the revision's. */
 export interface Edit {
@@ -12,8 +13,9 @@ export interface Edit {
 export function findEdits(originalKeys: string[], revisedKeys: string[]): Edit[] {
   // The search is quadratic in the number of differences. A key that one side lacks can never
   // match, so leaving it out keeps the result and makes unrelated pages quick.
-  const originalIndexes = findSharedIndexes(originalKeys, revisedKeys);
-  const revisedIndexes = findSharedIndexes(revisedKeys, originalKeys);
+  const idsByKey = new Map(intersection(originalKeys, revisedKeys).map((key, id) => [key, id]));
+  const original = findSharedItems(originalKeys, idsByKey);
+  const revised = findSharedItems(revisedKeys, idsByKey);
 
   const edits: Edit[] = [];
   let originalStart = 0;
@@ -27,13 +29,12 @@ export function findEdits(originalKeys: string[], revisedKeys: string[]): Edit[]
   }
 
   diffSequences(
-    originalIndexes.length,
-    revisedIndexes.length,
-    (original, revised) =>
-      originalKeys[originalIndexes[original]] === revisedKeys[revisedIndexes[revised]],
-    (matchCount, original, revised) => {
+    original.ids.length,
+    revised.ids.length,
+    (originalIndex, revisedIndex) => original.ids[originalIndex] === revised.ids[revisedIndex],
+    (matchCount, originalIndex, revisedIndex) => {
       for (let offset = 0; offset < matchCount; offset += 1) {
-        addMatch(originalIndexes[original + offset], revisedIndexes[revised + offset]);
+        addMatch(original.indexes[originalIndex + offset], revised.indexes[revisedIndex + offset]);
       }
     },
   );
@@ -42,7 +43,19 @@ export function findEdits(originalKeys: string[], revisedKeys: string[]): Edit[]
   return edits;
 }
 
-function findSharedIndexes(keys: string[], otherKeys: string[]): number[] {
-  const otherKeySet = new Set(otherKeys);
-  return [...keys.keys()].filter((index) => otherKeySet.has(keys[index]));
+/** Returns the indexes of the keys that have an id, and those ids, which compare faster. */
+function findSharedItems(
+  keys: string[],
+  idsByKey: Map<string, number>,
+): { indexes: number[]; ids: number[] } {
+  const indexes = [];
+  const ids = [];
+  for (const [index, key] of keys.entries()) {
+    const id = idsByKey.get(key);
+    if (id !== undefined) {
+      indexes.push(index);
+      ids.push(id);
+    }
+  }
+  return { indexes, ids };
 }
