@@ -1,4 +1,4 @@
-import { FormulaEvaluator, UnsupportedFormulaError } from './FormulaEvaluator';
+import { FormulaEvaluator, UnsupportedFormulaError, type FormulaScope } from './FormulaEvaluator';
 
 const ROWS = [
   ['Paid', 10, 45_352],
@@ -7,18 +7,18 @@ const ROWS = [
 ];
 const DEFINITIONS: Record<string, string> = { limit: 'Sheet1!$B$3', amount: '$B1', loop: 'loop' };
 const FIRST_CELL = { rowIndex: 0, columnIndex: 0 };
+const SCOPE: FormulaScope = {
+  usesEpoch1904: false,
+  now: new Date(2024, 2, 15, 12),
+  findDefinition: (name) => DEFINITIONS[name],
+  readRange: ({ firstRow, lastRow, firstColumn, lastColumn }, sheetName = 'Sheet1') =>
+    sheetName === 'Sheet1'
+      ? ROWS.slice(firstRow, lastRow + 1).flatMap((row) => row.slice(firstColumn, lastColumn + 1))
+      : undefined,
+};
 
 function evaluateFormula(formula: string, cell = FIRST_CELL) {
-  const evaluator = new FormulaEvaluator({
-    usesEpoch1904: false,
-    now: new Date(2024, 2, 15, 12),
-    findDefinition: (name) => DEFINITIONS[name],
-    readRange: ({ firstRow, lastRow, firstColumn, lastColumn }, sheetName = 'Sheet1') =>
-      sheetName === 'Sheet1'
-        ? ROWS.slice(firstRow, lastRow + 1).flatMap((row) => row.slice(firstColumn, lastColumn + 1))
-        : undefined,
-  });
-  return evaluator.evaluateFormula(formula, { cell, origin: FIRST_CELL });
+  return new FormulaEvaluator(SCOPE).evaluateFormula(formula, { cell, origin: FIRST_CELL });
 }
 
 it.each([
@@ -67,3 +67,17 @@ it.each(['VLOOKUP(A1,A:B,2)', 'B1:B3>5', 'Missing!A1', 'Sales[Amount]', 'unknown
     expect(() => evaluateFormula(formula)).toThrow(UnsupportedFormulaError);
   },
 );
+
+it('reads an absolute range once for all the cells of a rule', () => {
+  const readRange = jest.fn(() => [1, 2]);
+  const evaluator = new FormulaEvaluator({ ...SCOPE, readRange });
+
+  for (const rowIndex of [0, 1]) {
+    evaluator.evaluateFormula('MAX($A$1:$A$2)', {
+      cell: { rowIndex, columnIndex: 0 },
+      origin: FIRST_CELL,
+    });
+  }
+
+  expect(readRange).toHaveBeenCalledTimes(1);
+});

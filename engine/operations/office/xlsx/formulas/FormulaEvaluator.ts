@@ -1,4 +1,11 @@
-import { parse, parseA1Ref, tokenize, type AstExpression, type RangeA1 } from '@borgar/fx';
+import {
+  parse,
+  parseA1Ref,
+  tokenize,
+  type AstExpression,
+  type CallExpression,
+  type RangeA1,
+} from '@borgar/fx';
 import { attempt, memoize } from 'es-toolkit';
 
 import { MAX_COLUMN_INDEX, MAX_ROW_INDEX, type CellPosition, type CellRange } from '../cellRanges';
@@ -30,9 +37,12 @@ export interface FormulaSite {
 
 export class UnsupportedFormulaError extends Error {}
 
-// A rule that reads a whole column for each of its cells takes quadratic time.
-const MAX_STEP_COUNT = 30_000_000;
+// A rule that reads a whole column for each of its cells takes quadratic time. A step is one
+// cell of a range or one use of a defined name.
+const MAX_STEP_COUNT = 10_000_000;
 const MAX_NAME_DEPTH = 16;
+// "$A$1:$B$9" or "$A:$B", after an optional sheet name.
+const ABSOLUTE_RANGE_PATTERN = /(^|!)(\$[A-Z]+(\$\d+)?:?){2}$/;
 const FIRST_CELL = { rowIndex: 0, columnIndex: 0 };
 
 /** Moves the relative edges of `range`, which wrap around at the edge of the sheet. */
@@ -64,6 +74,7 @@ export class FormulaEvaluator {
     }
     return expression;
   });
+  private readonly constantResultsByCall = new Map<CallExpression, FormulaValue>();
   private stepCount = 0;
 
   constructor(scope: FormulaScope) {
@@ -94,10 +105,6 @@ export class FormulaEvaluator {
     site: FormulaSite,
     nameDepth: number,
   ): FormulaValue[] {
-    this.stepCount += 1;
-    if (this.stepCount > MAX_STEP_COUNT || nameDepth > MAX_NAME_DEPTH) {
-      throw new UnsupportedFormulaError(`stepCount ${this.stepCount}, nameDepth ${nameDepth}`);
-    }
     const evaluateArguments = (nodes: AstExpression[]): FormulaValue[] =>
       nodes.map((argument) => this.evaluateScalar(argument, site, nameDepth));
     switch (node?.type) {
@@ -113,27 +120,46 @@ export class FormulaEvaluator {
         return [callFunction(UNARY_OPERATORS, node.operator, evaluateArguments(node.arguments))];
       case 'BinaryExpression':
         return [callFunction(BINARY_OPERATORS, node.operator, evaluateArguments(node.arguments))];
-      case 'CallExpression': {
-        const name = node.callee.name.toUpperCase();
-        if (name === 'ROW' || name === 'COLUMN') {
-          const { rowIndex, columnIndex } = this.locateArgument(node.arguments.at(0), site);
-          return [(name === 'ROW' ? rowIndex : columnIndex) + 1];
-        }
-        const rangeFunction = RANGE_FUNCTIONS[name];
-        if (!rangeFunction) {
-          return [callFunction(this.functions, name, evaluateArguments(node.arguments))];
-        }
-        const ranges = node.arguments.map((range) => this.evaluateNode(range, site, nameDepth));
-        return [rangeFunction(...ranges)];
-      }
+      case 'CallExpression':
+        return [this.evaluateCall(node, site, nameDepth)];
       default:
         throw new UnsupportedFormulaError(`unknown node type ${node?.type}`);
+    }
+  }
+
+  private evaluateCall(node: CallExpression, site: FormulaSite, nameDepth: number): FormulaValue {
+    const name = node.callee.name.toUpperCase();
+    if (name === 'ROW' || name === 'COLUMN') {
+      const { rowIndex, columnIndex } = this.locateArgument(node.arguments.at(0), site);
+      return (name === 'ROW' ? rowIndex : columnIndex) + 1;
+    }
+    const rangeFunction = RANGE_FUNCTIONS[name];
+    if (!rangeFunction) {
+      const values = node.arguments.map((value) => this.evaluateScalar(value, site, nameDepth));
+      return callFunction(this.functions, name, values);
+    }
+    const result =
+      this.constantResultsByCall.get(node) ??
+      rangeFunction(...node.arguments.map((range) => this.evaluateNode(range, site, nameDepth)));
+    if (node.arguments.every(isAbsoluteRange)) {
+      this.constantResultsByCall.set(node, result);
+    }
+    return result;
+  }
+
+  private countSteps(stepCount: number, nameDepth: number): void {
+    this.stepCount += stepCount;
+    if (this.stepCount > MAX_STEP_COUNT || nameDepth > MAX_NAME_DEPTH) {
+      throw new UnsupportedFormulaError(
+        `stepCount ${this.stepCount} or nameDepth ${nameDepth} exceeds its limit`,
+      );
     }
   }
 
   private readReference(text: string, site: FormulaSite, nameDepth: number): FormulaValue[] {
     const reference = this.parseReference(text);
     if (reference && 'name' in reference) {
+      this.countSteps(1, nameDepth);
       const definition = this.parseFormula(this.scope.findDefinition(reference.name) ?? '');
       // A file stores the relative references of a defined name as seen from A1.
       return this.evaluateNode(definition, { ...site, origin: FIRST_CELL }, nameDepth + 1);
@@ -147,7 +173,9 @@ export class FormulaEvaluator {
     if (!values) {
       throw new UnsupportedFormulaError(`cannot resolve reference "${text}"`);
     }
-    this.stepCount += values.length;
+    if (values.length > 1) {
+      this.countSteps(values.length, nameDepth);
+    }
     return values;
   }
 
@@ -162,6 +190,10 @@ export class FormulaEvaluator {
     const { firstRow, firstColumn } = moveRange(reference.range, site);
     return { rowIndex: firstRow, columnIndex: firstColumn };
   }
+}
+
+function isAbsoluteRange(node: AstExpression | null): boolean {
+  return node?.type === 'ReferenceIdentifier' && ABSOLUTE_RANGE_PATTERN.test(node.value);
 }
 
 function callFunction(
