@@ -3,7 +3,6 @@ import { sumBy } from 'es-toolkit';
 
 import type { Word } from './read/PageContent';
 import { splitBetween } from './splitBetween';
-import { RIGHT_TO_LEFT_PATTERN } from './textPatterns';
 
 const LETTER_PATTERN = /\p{L}/u;
 const PRESENTATION_FORM_PATTERN = /[\ufb1d-\ufdff\ufe70-\ufefc]/g;
@@ -13,10 +12,12 @@ const bidi = createBidi();
 
 /** Tells whether most letters of `words` are of a right-to-left script. */
 export function isRightToLeft(words: Word[]): boolean {
-  const countCharacters = (pattern: RegExp): number =>
-    sumBy(words, ({ text }) => (pattern.test(text) ? text.length : 0));
-  const rightToLeftCount = countCharacters(RIGHT_TO_LEFT_PATTERN);
-  return rightToLeftCount > 0 && 2 * rightToLeftCount >= countCharacters(LETTER_PATTERN);
+  if (!words.some((word) => word.isRightToLeft)) {
+    return false;
+  }
+  const rightToLeftCount = sumBy(words, (word) => (word.isRightToLeft ? word.text.length : 0));
+  const letterCount = sumBy(words, ({ text }) => (LETTER_PATTERN.test(text) ? text.length : 0));
+  return 2 * rightToLeftCount >= letterCount;
 }
 
 export function toVisualOrder(text: string): string {
@@ -29,7 +30,7 @@ export function toVisualOrder(text: string): string {
  * only reverses runs, so the Unicode Bidirectional Algorithm also serves as its own inverse.
  */
 export function toLogicalOrder(words: Word[], isRightToLeftParagraph: boolean): Word[] {
-  if (!isRightToLeftParagraph && !words.some(({ text }) => RIGHT_TO_LEFT_PATTERN.test(text))) {
+  if (!isRightToLeftParagraph && !words.some((word) => word.isRightToLeft)) {
     return words;
   }
   const visualText = words.map(({ text }) => text).join(' ');

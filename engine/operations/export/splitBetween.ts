@@ -4,11 +4,11 @@ export function splitBetween<Item>(
   isBoundary: (previous: Item, next: Item) => boolean,
 ): Item[][] {
   const groups: Item[][] = [];
-  for (const [index, item] of items.entries()) {
-    if (index === 0 || isBoundary(items[index - 1], item)) {
-      groups.push([item]);
-    } else {
-      groups[groups.length - 1].push(item);
+  let startIndex = 0;
+  for (let index = 1; index <= items.length; index += 1) {
+    if (index === items.length || isBoundary(items[index - 1], items[index])) {
+      groups.push(items.slice(startIndex, index));
+      startIndex = index;
     }
   }
   return groups;

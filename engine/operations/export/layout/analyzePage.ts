@@ -8,10 +8,11 @@ import { extractRuledTables } from '../tables/extractRuledTables';
 import { extractUnruledTables } from '../tables/extractUnruledTables';
 import { appendRotatedText } from './appendRotatedText';
 import type { Block } from './Block';
-import { buildLines } from './buildLines';
+import { buildLines, listWords } from './buildLines';
 import { buildParagraphs } from './buildParagraphs';
+import type { RegionItem } from './findTextGutter';
 import { omitLeaders } from './omitLeaders';
-import { splitIntoRegions, type RegionItem } from './splitIntoRegions';
+import { splitIntoRegions } from './splitIntoRegions';
 
 /** Returns a page's paragraphs and tables in reading order. */
 export function analyzePage({ words, rulings, box }: PageContent): Block[] {
@@ -33,7 +34,7 @@ function analyzeRegion(items: RegionItem[], rulings: Box[], pageBox: Box | undef
     column.left = pageBox.left + margin;
     column.right = pageBox.right - margin;
   }
-  const lines = buildLines(items.flatMap((item) => (item.kind === 'phrase' ? item.words : [])));
+  const lines = buildLines(listWords(items.filter((item) => item.kind === 'phrase')));
   const { tables: unruledTables, remainingLines } = extractUnruledTables(lines, rulings);
   const tables = [...items.filter((item) => item.kind === 'table'), ...unruledTables];
   const paragraphs = splitBetween(remainingLines, (previous, next) =>

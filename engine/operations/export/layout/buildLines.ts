@@ -1,3 +1,5 @@
+import { flatMap } from 'es-toolkit';
+
 import { getHeight, getVerticalOverlap, uniteBoxes, type Box } from '../Box';
 import type { Word } from '../read/PageContent';
 import { splitBetween } from '../splitBetween';
@@ -45,6 +47,11 @@ export function buildLines(words: Word[]): Line[] {
   });
 }
 
+/** The library's `flatMap` is several times faster than the native one, and runs for every word. */
+export function listWords(groups: { words: Word[] }[]): Word[] {
+  return flatMap(groups, ({ words }) => words);
+}
+
 export function isOnSameLine(first: Box, second: Box): boolean {
   const minHeight = Math.min(getHeight(first), getHeight(second));
   return getVerticalOverlap(first, second) > MIN_LINE_OVERLAP_RATIO * minHeight;
@@ -69,16 +76,22 @@ function selectReferenceWord(current: Word, candidate: Word): Word {
 }
 
 function isPhraseBoundary(previous: Word, next: Word): boolean {
+  const gapEm = (next.left - previous.right) / Math.min(previous.fontSize, next.fontSize);
+  if (gapEm <= MIN_COLUMN_GAP_EM) {
+    return false;
+  }
   // In a table, a dash or a tick is a cell of its own.
   const isBullet = BULLET_PATTERN.test(previous.text) && !DASH_PATTERN.test(previous.text);
-  const maxGapEm = isBullet ? MAX_BULLET_GAP_EM : MIN_COLUMN_GAP_EM;
-  return next.left - previous.right > maxGapEm * Math.min(previous.fontSize, next.fontSize);
+  return !isBullet || gapEm > MAX_BULLET_GAP_EM;
 }
 
 /** Takes its height from the word of median size, so that superscripts and symbols add none. */
 export function createPhrase(words: Word[]): Phrase {
   const { left, right } = uniteBoxes(words);
-  const wordsBySize = [...words].sort((first, second) => first.fontSize - second.fontSize);
+  const hasOneSize = words.every((word) => word.fontSize === words[0].fontSize);
+  const wordsBySize = hasOneSize
+    ? words
+    : [...words].sort((first, second) => first.fontSize - second.fontSize);
   const { top, bottom, fontSize } = wordsBySize[Math.floor(words.length / 2)];
   return { kind: 'phrase', left, top, right, bottom, words, fontSize };
 }

@@ -3,7 +3,7 @@ import { getCenter, getWidth, uniteBoxes, type Interval } from '../Box';
 import { splitBetween } from '../splitBetween';
 import { BULLET_PATTERN, isListMarker, UNSPACED_SCRIPT_PATTERN } from '../textPatterns';
 import { getPlainText, type Paragraph, type Span } from './Block';
-import type { Line } from './buildLines';
+import { listWords, type Line } from './buildLines';
 import { createCodeListing, isCodeListing } from './codeListings';
 import { createSpans } from './createSpans';
 import { groupEvenLines } from './groupEvenLines';
@@ -16,6 +16,7 @@ const MIN_WRAPPED_WIDTH_EM = 10;
 const MIN_INSET_TEXT_WIDTH_EM = 25;
 const MIN_TAB_WIDTH_EM = 3;
 const MIN_SENTENCE_LINE_RATIO = 0.7;
+const MAX_MARKER_LENGTH = '(viii)'.length;
 
 /** Evenly spaced lines in one font size, and where they can extend to. */
 interface TextFrame extends Interval {
@@ -33,7 +34,7 @@ export function buildParagraphs(lines: Line[], column: Interval): Paragraph[] {
     const frame = {
       ...uniteBoxes(group),
       column,
-      isRightToLeft: isRightToLeft(group.flatMap((line) => line.words)),
+      isRightToLeft: isRightToLeft(listWords(group)),
       hasSentencePerLine:
         group.filter(endsSentence).length > MIN_SENTENCE_LINE_RATIO * group.length,
     };
@@ -113,7 +114,11 @@ function getIndent(line: Line, frame: TextFrame): number {
 }
 
 function findMarker({ words }: Line): string | undefined {
-  const leadingWords = isRightToLeft(words) ? words : words.slice(0, 2);
+  const isLeftToRight = !isRightToLeft(words);
+  if (isLeftToRight && words[0].text.length > MAX_MARKER_LENGTH) {
+    return undefined;
+  }
+  const leadingWords = isLeftToRight ? words.slice(0, 2) : words;
   const [text, ...rest] = getPlainText(createSpans([leadingWords])).split(' ');
   return rest.length > 0 && isListMarker(text) ? text : undefined;
 }

@@ -1,3 +1,5 @@
+import { flatten } from 'es-toolkit';
+
 import { isRightToLeft, orientBrackets, toLogicalOrder } from '../bidiOrder';
 import type { Word } from '../read/PageContent';
 import { UNSPACED_SCRIPT_PATTERN } from '../textPatterns';
@@ -15,7 +17,7 @@ const LINE_END_JOINER_PATTERN = /\S[-–—/]$/;
 
 /** Joins the words of wrapped lines, each given from left to right, into running text. */
 export function createSpans(lines: Word[][]): Span[] {
-  const isRightToLeftParagraph = isRightToLeft(lines.flat());
+  const isRightToLeftParagraph = isRightToLeft(flatten(lines));
   const spans: Span[] = [];
   for (const words of lines) {
     appendWrappedText(spans, createLineSpans(toLogicalOrder(words, isRightToLeftParagraph)));
@@ -43,9 +45,11 @@ export function appendWrappedText(spans: Span[], continuation: Span[]): void {
 
 function createLineSpans(words: Word[]): Span[] {
   const spans: Span[] = [];
+  let previousWord: Word | undefined;
   for (const [index, word] of words.entries()) {
     const nextWord = words.at(index + 1);
-    const isRaised = isSuperscript(word, words[index - 1]) || isSuperscript(word, nextWord);
+    const isRaised = isSuperscript(word, previousWord) || isSuperscript(word, nextWord);
+    previousWord = word;
     const separator = nextWord && hasSpaceBetween(word, nextWord) ? ' ' : '';
     const text = (isRaised ? raiseDigits(word.text) : word.text) + separator;
     const { isBold, isItalic } = word.style;

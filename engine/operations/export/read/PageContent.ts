@@ -21,6 +21,8 @@ export interface Word extends Box {
   /** Whether the page moves to this word, instead of reaching it through a space character. */
   isPositioned: boolean;
   isUpright: boolean;
+  /** Whether `text` has a letter of a right-to-left script. */
+  isRightToLeft: boolean;
 }
 
 /** A page, turned so that most of its text is upright. */

@@ -6,6 +6,7 @@ import type { PdfiumDocument, PdfiumPage } from '../../../pdf/pdfium/PdfiumDocum
 import { withTextPage } from '../../../pdf/pdfium/readPageText';
 import { toVisualOrder } from '../bidiOrder';
 import { containsCenter, getCenter, getHeight, getWidth, toBox, type Box } from '../Box';
+import { RIGHT_TO_LEFT_PATTERN } from '../textPatterns';
 import { REGULAR_STYLE, type PageContent, type Word } from './PageContent';
 import { readAnnotations } from './readAnnotations';
 import { readShapes } from './readShapes';
@@ -60,6 +61,7 @@ function createAnnotationWord(text: string, box: Box, words: Word[]): Word {
     paintIndex: label?.paintIndex ?? 0,
     isPositioned: true,
     isUpright: true,
+    isRightToLeft: RIGHT_TO_LEFT_PATTERN.test(text),
   };
 }
 
@@ -74,5 +76,12 @@ function toBullet(dot: Box, words: Word[]): Word | undefined {
   if (!word || word.left < dot.right || getWidth(dot) > MAX_BULLET_SIZE_EM * word.fontSize) {
     return undefined;
   }
-  return { ...word, left: dot.left, right: dot.right, text: '•', url: undefined };
+  return {
+    ...word,
+    left: dot.left,
+    right: dot.right,
+    text: '•',
+    url: undefined,
+    isRightToLeft: false,
+  };
 }

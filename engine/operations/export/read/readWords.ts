@@ -1,4 +1,4 @@
-import { maxBy, memoize, sumBy } from 'es-toolkit';
+import { maxBy, memoize, partition, sumBy } from 'es-toolkit';
 
 import {
   multiplyMatrices,
@@ -29,8 +29,13 @@ interface TextRun {
   style: FontStyle;
 }
 
-/** Each matrix makes text of its angle upright. */
-const ORIENTATIONS: { angleDeg: number; matrix: Matrix }[] = [
+interface Orientation {
+  angleDeg: number;
+  /** Makes text of that angle upright. */
+  matrix: Matrix;
+}
+
+const ORIENTATIONS: Orientation[] = [
   { angleDeg: 0, matrix: [1, 0, 0, 1, 0, 0] },
   { angleDeg: 90, matrix: [0, -1, 1, 0, 0, 0] },
   { angleDeg: 180, matrix: [-1, 0, 0, -1, 0, 0] },
@@ -46,10 +51,7 @@ export function readWords(
   const pdfToView = readPdfToViewMatrix(page);
   const ranges = splitAtFontChanges(pdfium, textPage, findWordRanges(page, textPage));
   const pageWords = measureWords(page, textPage, ranges, pdfToView);
-  const orientation =
-    maxBy(ORIENTATIONS, ({ angleDeg }) =>
-      sumBy(pageWords, (word) => (hasAngle(word, angleDeg) ? word.text.length : 0)),
-    ) ?? ORIENTATIONS[0];
+  const orientation = findOrientation(pageWords);
   const pdfToLayout = multiplyMatrices(pdfToView, orientation.matrix);
   const hasRightToLeftText = pageWords.some(({ text }) => RIGHT_TO_LEFT_PATTERN.test(text));
   const getFontStyle = memoize((font: number) => readFontStyle(pdfium, font));
@@ -71,7 +73,9 @@ export function readWords(
       const run = runsByTextObject.get(word.textObject) ?? readRun(word);
       runsByTextObject.set(word.textObject, run);
       const isUpright = hasAngle(word, orientation.angleDeg);
-      const box = toBox(transformRect(orientation.matrix, word.box));
+      const box = toBox(
+        orientation.angleDeg === 0 ? word.box : transformRect(orientation.matrix, word.box),
+      );
       let { fontSize } = word;
       if (isUpright && !isVerticalWriting(word)) {
         // The size of a Type 3 font says nothing about the size of its glyphs.
@@ -95,10 +99,22 @@ export function readWords(
         paintIndex,
         isPositioned: startsRun && pdfium.FPDFText_IsGenerated(textPage, word.firstIndex - 1) === 1,
         isUpright,
+        isRightToLeft: hasRightToLeftText && RIGHT_TO_LEFT_PATTERN.test(text),
       };
     });
   });
   return { words, pdfToLayout };
+}
+
+/** Returns the orientation that most characters have. */
+function findOrientation(words: TextPageWord[]): Orientation {
+  const [uprightWords, otherWords] = partition(words, (word) => hasAngle(word, 0));
+  const countCharacters = ({ angleDeg }: Orientation): number =>
+    sumBy(
+      angleDeg === 0 ? uprightWords : otherWords.filter((word) => hasAngle(word, angleDeg)),
+      ({ text }) => text.length,
+    );
+  return maxBy(ORIENTATIONS, countCharacters) ?? ORIENTATIONS[0];
 }
 
 /** Vertical Chinese or Japanese reads like horizontal text on a page that is turned clockwise. */

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { flatMap, range } from 'es-toolkit';
 
 import { decodeMatrix, MATRIX_STRUCT_BYTES } from '../../../pdf/pdfium/decodeMatrix';
 import type { Pdfium } from '../../../pdf/pdfium/loadPdfium';
@@ -28,7 +28,7 @@ export function splitAtFontChanges(
       );
     }
 
-    return words.flatMap((word) => {
+    return flatMap(words, (word): WordRange | WordRange[] => {
       if (!isFontChange(word.firstIndex, word.lastIndex)) {
         return word;
       }

@@ -1,3 +1,5 @@
+import { flatten } from 'es-toolkit';
+
 import { createPhrase, type Line } from '../layout/buildLines';
 import type { Word } from '../read/PageContent';
 import { splitBetween } from '../splitBetween';
@@ -19,9 +21,9 @@ export function splitAtTabStops(lines: Line[]): Line[] {
     if (stopsByLine[index].length < line.phrases.length) {
       return line;
     }
-    const stops = stopsByLine
-      .slice(Math.max(0, index - NEIGHBOR_DISTANCE), index + NEIGHBOR_DISTANCE + 1)
-      .flat();
+    const stops = flatten(
+      stopsByLine.slice(Math.max(0, index - NEIGHBOR_DISTANCE), index + NEIGHBOR_DISTANCE + 1),
+    );
     const isTab = (previous: Word, next: Word): boolean =>
       canDivideCells(previous, next) &&
       stops.filter((x) => Math.abs(x - next.left) < POSITION_TOLERANCE_EM * next.fontSize).length >=
