@@ -13,6 +13,8 @@ it.each([
   ['ollama', '１０.０.０.５：8080', 'http://10.0.0.5:8080/v1'],
   ['lmstudio', '100.64.0.7', 'http://100.64.0.7:1234/v1'],
   ['lmstudio', 'http://[fd00::5]:1234//v1/chat/completions', 'http://[fd00::5]:1234/v1'],
+  ['openaiCompatible', '"https://api.example.com/v1",', 'https://api.example.com/v1'],
+  ['ollama', 'http://localhost:11434.', 'http://localhost:11434/v1'],
   ['gateway', 'openrouter.ai', 'https://openrouter.ai/api/v1'],
   [
     'gemini',
@@ -40,12 +42,17 @@ it.each([
   expect(parseBaseUrl(address, 'ollama')).toEqual({ problem: 'insecureAddress' });
 });
 
-it.each(['', 'http://', 'ftp://example.com', 'https://user:key@example.com', '0.0.0.0:11434'])(
-  'rejects "%s" as an address',
-  (address) => {
-    expect(parseBaseUrl(address, 'ollama')).toEqual({ problem: 'invalidAddress' });
-  },
-);
+it.each([
+  '',
+  'http://',
+  'ftp://example.com',
+  'https://user:key@example.com',
+  '0.0.0.0:11434',
+  'http//192.168.1.20',
+  '192,168,1,20',
+])('rejects "%s" as an address', (address) => {
+  expect(parseBaseUrl(address, 'ollama')).toEqual({ problem: 'invalidAddress' });
+});
 
 it('yields a problem, an HTTPS address or a local address for any text', () => {
   const addresses = fc.oneof(fc.string(), fc.webUrl(), fc.domain(), fc.ipV4());

@@ -1,4 +1,4 @@
-import { attempt } from 'es-toolkit';
+import { attempt, trim } from 'es-toolkit';
 
 import type { ProviderKind } from '../entities/AIProvider';
 import { getIpRange, isLocalHostname } from './hostnames';
@@ -10,6 +10,10 @@ type ParsedBaseUrl =
   | { baseUrl: string; problem?: undefined }
   | { baseUrl?: undefined; problem: AddressProblem };
 
+/** What comes along with an address that is copied from a code sample or a sentence. */
+const SURROUNDING_CHARACTERS = Array.from('"\'`“”‘’<>.,;');
+/** A scheme without its colon, or a comma for a dot, would pass as the name of a local host. */
+const HOSTNAME_PATTERN = /^(?!https?$)[\w.:[\]-]+$/;
 const SCHEME_PATTERN = /^[a-z][a-z0-9+]*:\//i;
 const PORT_PATTERN = /:\d+(\/|$)/;
 const ENDPOINT_PATTERN = /\/(chat\/completions|completions|models|responses)$/;
@@ -18,7 +22,7 @@ const NATIVE_API_PATTERN = /\/api(\/v[01])?(\/(chat|generate|tags))?$/;
 
 /** Turns an address as people type or paste it into the base URL of a chat-completions API. */
 export function parseBaseUrl(address: string, kind: ProviderKind): ParsedBaseUrl {
-  const text = address.normalize('NFKC').replace(/[\s\p{Cf}]/gu, '');
+  const text = trim(address.normalize('NFKC').replace(/[\s\p{Cf}]/gu, ''), SURROUNDING_CHARACTERS);
   const url = parseWebUrl(text);
   if (!url) {
     return { problem: 'invalidAddress' };
@@ -42,7 +46,7 @@ function parseWebUrl(text: string): URL | undefined {
     return undefined;
   }
   // A server listens on 0.0.0.0, but no client can reach it there.
-  if (getIpRange(url.hostname) === 'unspecified') {
+  if (getIpRange(url.hostname) === 'unspecified' || !HOSTNAME_PATTERN.test(url.hostname)) {
     return undefined;
   }
   return hasScheme || isLocalHostname(url.hostname) ? url : new URL(`https://${text}`);

@@ -1,3 +1,5 @@
+import { trim } from 'es-toolkit';
+
 import type { AIProvider, ProviderKind } from '../entities/AIProvider';
 import { parseBaseUrl, type AddressProblem } from './parseBaseUrl';
 import { RULES_BY_PROVIDER_KIND } from './providerKinds';
@@ -6,6 +8,7 @@ export const MAX_PROVIDER_LABEL_LENGTH = 60;
 
 // An HTTP header holds printable ASCII, and the secure store may reject more than 2 KB.
 const KEY_PATTERN = /^[!-~]{1,2048}$/;
+const KEY_PREFIX_PATTERN = /^.*\bBearer\s|^.*API_KEY\s*=/i;
 
 /** The provider form's fields, as typed. */
 export interface ProviderDraft extends Pick<
@@ -54,7 +57,7 @@ export function parseProviderDraft(
     savedProvider !== undefined &&
     new URL(baseUrl).origin === new URL(savedProvider.baseUrl).origin;
   const keepsStoredKey = isSameOrigin && savedProvider.hasKey;
-  const newKey = draft.typedKey.replace(/^\s*Bearer\s|[\s\p{Cf}]/giu, '') || undefined;
+  const newKey = parseKey(draft.typedKey) || undefined;
   const model = draft.model.trim();
 
   const problems: ParsedProviderDraft['problems'] = { address: problem };
@@ -67,4 +70,9 @@ export function parseProviderDraft(
     problems.model = 'missingModel';
   }
   return { baseUrl, model, newKey, isSameOrigin, problems };
+}
+
+/** Removes what comes along with a key that is copied from a header or an environment file. */
+function parseKey(typedKey: string): string {
+  return trim(typedKey.replace(KEY_PREFIX_PATTERN, '').replace(/[\s\p{Cf}]/gu, ''), ['"', "'"]);
 }

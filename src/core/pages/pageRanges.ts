@@ -2,8 +2,8 @@ import { range } from 'es-toolkit';
 
 import { AppError } from '../AppError';
 
-const DASH_PATTERN = /\s*[-\u2010-\u2015\u2212]\s*/g;
-const SEPARATOR_PATTERN = /[,;\u3001\s]+/;
+const DASH_PATTERN = /\s*([-~\u2010-\u2015\u2212]|\b(to|al?)\b)\s*/gi;
+const SEPARATOR_PATTERN = /[,;&\u3001\s]|\b(?:and|y)\b/i;
 const RANGE_PATTERN = /^(\d*)(-?)(\d*)$/;
 
 /**

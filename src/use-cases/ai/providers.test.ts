@@ -11,8 +11,13 @@ async function startWithProvider(fields = {}) {
   return { runtime, providerId, draft, secrets: runtime.services.secretStore.secretsById };
 }
 
-it('stores a pasted key under the id of its provider, without "Bearer" and spaces', async () => {
-  const { providerId, secrets } = await startWithProvider({ typedKey: ' Bearer sk-123\n' });
+it.each([
+  ' Bearer sk-123\n',
+  '\u200bsk-123\u00a0',
+  '"Authorization: Bearer sk-123"',
+  'export OPENAI_API_KEY="sk-123"',
+])('stores the key in %j under the id of its provider', async (typedKey) => {
+  const { providerId, secrets } = await startWithProvider({ typedKey });
 
   expect([...secrets]).toEqual([[providerId, 'sk-123']]);
 });

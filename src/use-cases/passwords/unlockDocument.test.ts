@@ -18,6 +18,14 @@ it('counts the pages on the first unlock', async () => {
   expect(runtime.storage.documents.getDocument(id).pageCount).toBe(2);
 });
 
+it('accepts a password that was pasted with a space', async () => {
+  const { runtime, id } = await importProtectedPdf();
+
+  await unlockDocument(runtime, id, 'user ');
+
+  expect(runtime.passwords.getPassword(id)).toBe('user');
+});
+
 it('rejects a wrong password', async () => {
   const { runtime, id } = await importProtectedPdf();
 

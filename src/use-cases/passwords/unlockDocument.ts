@@ -1,3 +1,5 @@
+import { uniq } from 'es-toolkit';
+
 import { AppError, hasErrorCode } from '../../core/AppError';
 import { pdfSummarySchema, type Document } from '../../core/entities/Document';
 import { inspectDocument, type DocumentInspection } from '../../core/operations/inspectDocument';
@@ -23,8 +25,7 @@ export async function unlockDocument(
     });
   }
 
-  // AES-256 writers should apply SASLprep, which includes NFKC, but not all of them do.
-  for (const password of new Set([typedPassword, typedPassword.normalize('NFKC')])) {
+  for (const password of listPasswordForms(typedPassword)) {
     const inspection = await inspectWithPassword(runtime, document, password);
     if (inspection && (kind === 'user' || inspection.hasOwnerAccess)) {
       // A full disk must not keep a document locked. The indexer repeats a missing summary.
@@ -46,6 +47,15 @@ export async function unlockDocument(
   const failureCount = (attempts?.failureCount ?? 0) + 1;
   await passwordAttempts.putRecord({ id: documentId, failureCount, lastFailureMs: Date.now() });
   throw new AppError('wrongPassword', `the password is not the ${kind} password`);
+}
+
+/**
+ * AES-256 writers should apply SASLprep, which includes NFKC, but not all of them do. A password
+ * that is pasted from a message can bring whitespace along.
+ */
+function listPasswordForms(typedPassword: string): string[] {
+  const passwords = [typedPassword, typedPassword.trim()];
+  return uniq(passwords.flatMap((password) => [password, password.normalize('NFKC')]));
 }
 
 /** Returns undefined when `password` does not open the document. */
