@@ -23,7 +23,8 @@ export function fitValueToField(field: FormField, key: string, value: string): s
     text = text.replace(/,?\s*\n\s*/g, ', ');
   }
   // A number that is too long may fit without its separators. Nothing is ever cut off.
-  const candidates = /\p{Ll}/u.test(text) ? [text] : [text, text.replace(/[\s()./-]/g, '')];
+  const isNumber = /\d/.test(text) && !/\p{Ll}/u.test(text);
+  const candidates = isNumber ? [text, text.replace(/[\s()./-]/g, '')] : [text];
   return candidates.find((candidate) => candidate.length <= (field.maxLength ?? Infinity));
 }
 

@@ -51,6 +51,7 @@ it.each([
   "Spouse's name",
   'Employer name',
   'Nombre del cónyuge',
+  'Firma',
   'Name of bank',
   'Foreign country name',
   'Name (maiden)',
@@ -134,6 +135,12 @@ it('drops the separators of a number that would not fit', () => {
   expect(autofillFields(createFormFields({ label: 'Phone', maxLength: 10 }))).toEqual([
     '5550102030',
   ]);
+});
+
+it('does not join the words of a name in capitals to make it fit', () => {
+  const fields = createFormFields({ label: 'Full name', maxLength: 7 });
+
+  expect(autofillFields(fields, { fullName: 'ANA RUIZ' })).toEqual([undefined]);
 });
 
 it('matches a custom key through its synonyms', () => {

@@ -39,9 +39,10 @@ const SYNONYMS_BY_KEY = {
   country: 'country, country of residence, país, pays, land',
   dateOfBirth: `date of birth, dob, birth date, birthday, fecha de nacimiento, date de naissance,
     geburtsdatum`,
+  // Not the German "Firma", which is a signature in Spanish.
   company: `company, company name, name of company, business name, organization, organisation,
     organization name, organisation name, empresa, nombre de la empresa, razón social, compañía,
-    société, entreprise, firma`,
+    société, entreprise, firmenname, unternehmen`,
   socialSecurityNumber: 'ssn, social security number, social security no',
   passportNumber: 'passport, passport number, passport no, pasaporte, número de pasaporte',
   nationality: 'nationality, citizenship, nacionalidad, nationalité, staatsangehörigkeit',
