@@ -74,9 +74,13 @@ async function commitNewDocuments(
   }
 
   const usedTitles = new Set(storage.documents.listDocuments().map(({ title }) => title));
+  // The copy of a scan whose OCR has not finished lacks its text layer too.
+  const defaultOcrStatus = inputs.some((input) => input.ocrStatus === 'pending')
+    ? 'pending'
+    : 'none';
   const pendingDocuments: PendingDocument[] = [];
   for (const [index, output] of outputs.entries()) {
-    const { file, source, ocrStatus, folderId = defaultFolderId } = output;
+    const { file, source, ocrStatus = defaultOcrStatus, folderId = defaultFolderId } = output;
     const title = toUniqueTitle(toTitle(output.title), usedTitles);
     usedTitles.add(title);
     pendingDocuments.push({

@@ -4,6 +4,7 @@ import { createTextPdf } from '../../../test/fixtures/createTextPdf';
 import { importTestFile, startTestRuntime } from '../../../test/testRuntime';
 import { inspectDocument } from '../../core/operations/inspectDocument';
 import { runToolJob } from './runToolJob';
+import { splitTool } from './splitTool';
 
 /** Replaces its input with a new one-page PDF that says "Edited". */
 const editTool = {
@@ -56,6 +57,15 @@ it('saves the edit of a digitally signed document as a copy', async () => {
     signedDocument,
     { title: 'Lease (2)' },
   ]);
+});
+
+it('queues OCR for the output of a document that still waits for OCR', async () => {
+  const { runtime, id, request } = await importOriginal();
+  await runtime.storage.documents.updateDocument(id, { ocrStatus: 'pending' });
+
+  const { documents } = await runToolJob(runtime, splitTool, request);
+
+  expect(documents).toMatchObject([{ ocrStatus: 'pending' }]);
 });
 
 it('refuses a Pro tool without the entitlement', async () => {
