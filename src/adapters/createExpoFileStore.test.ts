@@ -62,3 +62,11 @@ it('refuses to append when the disk is nearly full', async () => {
     code: 'diskFull',
   });
 });
+
+it('names a full disk as the cause of a failed move', async () => {
+  Paths.availableDiskSpace = 0;
+
+  const moving = fileStore.moveFile('file:///cache/missing', 'file:///data/moved');
+
+  await expect(moving).rejects.toMatchObject({ code: 'diskFull' });
+});

@@ -45,32 +45,38 @@ export function createExpoFileStore(): FileStore {
 
     async appendBase64(uri, data) {
       // iOS appends with `FileHandle.write`, which ends the process when the disk is full.
-      if (Paths.availableDiskSpace < MIN_FREE_BYTES) {
-        throw new AppError('diskFull', `availableDiskSpace is below ${MIN_FREE_BYTES}`);
-      }
+      assertFreeSpace();
       await createParentDirectory(uri);
       await FileSystem.writeAsStringAsync(uri, data, { encoding: 'base64', append: true });
     },
 
     readText: (uri) => FileSystem.readAsStringAsync(uri),
 
-    async writeText(uri, text) {
-      await createParentDirectory(uri);
-      await FileSystem.writeAsStringAsync(uri, text);
-    },
+    writeText: (uri, text) => createFile(uri, () => FileSystem.writeAsStringAsync(uri, text)),
 
-    async copyFile(sourceUri, destinationUri) {
-      await createParentDirectory(destinationUri);
-      await FileSystem.copyAsync({ from: sourceUri, to: destinationUri });
-    },
+    copyFile: (from, to) => createFile(to, () => FileSystem.copyAsync({ from, to })),
 
-    async moveFile(sourceUri, destinationUri) {
-      await createParentDirectory(destinationUri);
-      await FileSystem.moveAsync({ from: sourceUri, to: destinationUri });
-    },
+    moveFile: (from, to) => createFile(to, () => FileSystem.moveAsync({ from, to })),
 
     deleteEntry: (uri) => FileSystem.deleteAsync(uri, { idempotent: true }),
   };
+}
+
+async function createFile(uri: string, writeFile: () => Promise<void>): Promise<void> {
+  try {
+    await createParentDirectory(uri);
+    await writeFile();
+  } catch (error) {
+    // Android gives no cause when it cannot create a directory or rename a file.
+    assertFreeSpace();
+    throw error;
+  }
+}
+
+function assertFreeSpace(): void {
+  if (Paths.availableDiskSpace < MIN_FREE_BYTES) {
+    throw new AppError('diskFull', `availableDiskSpace is below ${MIN_FREE_BYTES}`);
+  }
 }
 
 /** Copies the range to `sliceUri` with react-native-blob-util, which takes 64-bit positions. */
