@@ -1,4 +1,4 @@
-import { AppError, toAppError } from '../core/AppError';
+import { toFileError } from '../core/AppError';
 import type { FileStore } from '../core/ports/FileStore';
 import type { ImageScaler } from '../core/ports/ImageScaler';
 import { saveScaledImage } from './saveScaledImage';
@@ -9,10 +9,7 @@ export function createExpoImageScaler(fileStore: FileStore): ImageScaler {
       try {
         return await saveScaledImage(fileStore, uri, name, maxPixelCount);
       } catch (error) {
-        const { code, message } = toAppError(error);
-        throw new AppError(code === 'unexpected' ? 'unreadableImage' : code, message, {
-          fileName: name,
-        });
+        throw toFileError(error, name, 'unreadableImage');
       }
     },
   };

@@ -39,6 +39,12 @@ export function toAppError(error: unknown): AppError {
   return new AppError('unexpected', message);
 }
 
+/** Names the file that `error` concerns, and gives an unexpected error `defaultCode`. */
+export function toFileError(error: unknown, fileName: string, defaultCode: ErrorCode): AppError {
+  const { code, message } = toAppError(error);
+  return new AppError(code === 'unexpected' ? defaultCode : code, message, { fileName });
+}
+
 export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): error is AppError {
   return error instanceof AppError && codes.includes(error.code);
 }

@@ -1,14 +1,11 @@
-import mime from 'mime';
-
-import { AppError, toAppError } from '../../core/AppError';
+import { toAppError, toFileError } from '../../core/AppError';
 import type { Document } from '../../core/entities/Document';
-import { getMimeType } from '../../core/files/getMimeType';
-import { OFFICE_MIME_TYPES } from '../../core/files/officeMimeTypes';
+import { classifyIncomingFile } from '../../core/files/classifyIncomingFile';
 import type { LocalFile } from '../../core/ports/FileStore';
 import type { IncomingFile } from '../../core/ports/IncomingFileSource';
 import type { DocumentRuntime } from '../Runtime';
 import { findIdenticalDocument } from './findIdenticalDocument';
-import { importDocuments, type ImportFailure, type ImportResult } from './importDocuments';
+import { importDocuments, type ImportFailure } from './importDocuments';
 
 export interface ReceivedFiles {
   documents: Document[];
@@ -19,47 +16,39 @@ export interface ReceivedFiles {
 }
 
 /** Imports another app's PDFs and copies its images and Office files. A failure stops no other. */
-export async function receiveFiles(
+export function receiveFiles(
   runtime: DocumentRuntime,
   incomingFiles: IncomingFile[],
 ): Promise<ReceivedFiles> {
-  const { exportsDirectoryUri } = runtime.storage.files;
-  const received: ReceivedFiles = { documents: [], images: [], officeFiles: [], failures: [] };
-  for (const file of incomingFiles.map(addMissingExtension)) {
-    const mimeType = getMimeType(file.name);
-    try {
-      // Unlike the temp directory, this one is also cleared when a document is deleted.
-      if (mimeType.startsWith('image/')) {
-        received.images.push(await copyFile(runtime, file, exportsDirectoryUri));
-      } else if (OFFICE_MIME_TYPES.includes(mimeType)) {
-        received.officeFiles.push(await copyFile(runtime, file, exportsDirectoryUri));
-      } else {
-        const { documents, failures } = await importUnlessPresent(runtime, file);
-        received.documents.push(...documents);
-        received.failures.push(...failures);
+  const { files } = runtime.storage;
+  return files.withTempDirectory(async (tempDirectoryUri) => {
+    const received: ReceivedFiles = { documents: [], images: [], officeFiles: [], failures: [] };
+    const newPdfs: LocalFile[] = [];
+    for (const file of incomingFiles.map(classifyIncomingFile)) {
+      try {
+        // Unlike the temp directory, that of exports is also cleared when a document is deleted.
+        if (file.kind === 'image') {
+          received.images.push(await copyFile(runtime, file, files.exportsDirectoryUri));
+        } else if (file.kind === 'office') {
+          received.officeFiles.push(await copyFile(runtime, file, files.exportsDirectoryUri));
+        } else {
+          const copy = await copyFile(runtime, file, tempDirectoryUri);
+          // Opening the same attachment again leads to the document that the Library has already.
+          const document = await findIdenticalDocument(runtime, copy);
+          if (document) {
+            received.documents.push(document);
+          } else {
+            newPdfs.push(copy);
+          }
+        }
+      } catch (error) {
+        received.failures.push({ fileName: file.name, error: toAppError(error) });
       }
-    } catch (error) {
-      received.failures.push({ fileName: file.name, error: toAppError(error) });
     }
-  }
-  return received;
-}
-
-/** An Android provider can name a file "IMG 12" and give its type separately. */
-function addMissingExtension(file: IncomingFile): IncomingFile {
-  const isTypeKnown = file.mimeType !== 'application/octet-stream';
-  const extension = isTypeKnown && mime.getExtension(file.mimeType ?? '');
-  return extension && !mime.getType(file.name)
-    ? { ...file, name: `${file.name}.${extension}` }
-    : file;
-}
-
-/** Opening the same attachment again leads to the document that the Library has already. */
-function importUnlessPresent(runtime: DocumentRuntime, file: IncomingFile): Promise<ImportResult> {
-  return runtime.storage.files.withTempDirectory(async (directoryUri) => {
-    const copy = await copyFile(runtime, file, directoryUri);
-    const document = await findIdenticalDocument(runtime, copy);
-    return document ? { documents: [document], failures: [] } : importDocuments(runtime, [copy]);
+    const { documents, failures } = await importDocuments(runtime, newPdfs);
+    received.documents.push(...documents);
+    received.failures.push(...failures);
+    return received;
   });
 }
 
@@ -72,10 +61,7 @@ async function copyFile(
   try {
     await fileStore.copyFile(sourceUri, uri);
   } catch (error) {
-    const { code, message } = toAppError(error);
-    throw new AppError(code === 'unexpected' ? 'fileUnreadable' : code, message, {
-      fileName: name,
-    });
+    throw toFileError(error, name, 'fileUnreadable');
   }
   return { uri, name, sizeBytes: (await fileStore.getFileSize(uri)) ?? 0 };
 }
