@@ -1,8 +1,8 @@
 import JSZip from 'jszip';
 
 import { createBackup } from '../src/use-cases/backup/createBackup';
-import type { JobControls } from '../src/use-cases/backup/JobControls';
 import { restoreBackup, type RestoreResult } from '../src/use-cases/backup/restoreBackup';
+import type { JobControls } from '../src/use-cases/JobControls';
 import type { TestFile } from './engine/EngineHarness';
 import type { TestRuntime } from './testRuntime';
 

@@ -60,12 +60,17 @@ it('delivers a file that is opened while the app runs', async () => {
   expect(receivedFiles).toMatchObject([{ uri: FILE_URI }]);
 });
 
-it('delivers the files of a share without its web address, then clears it', async () => {
+it('delivers the files of a share without its web address', async () => {
   getSharedPayloads.mockReturnValue([{ value: 'https://example.com' }, { value: FILE_URI }]);
 
   const { receivedFiles } = await launchApp('ownleaf://expo-sharing');
 
   expect(receivedFiles).toMatchObject([{ uri: FILE_URI }]);
+});
+
+it('clears a share after its delivery', async () => {
+  await launchApp('ownleaf://expo-sharing');
+
   expect(clearSharedPayloads).toHaveBeenCalledTimes(1);
 });
 

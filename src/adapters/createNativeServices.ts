@@ -38,6 +38,7 @@ export function createNativeServices(): Services {
     // AI
     chatProvider: axiosChatProvider,
     secretStore: expoSecretStore,
+
     // Photos and OCR
     camera: createExpoCamera(fileStore),
     imageScaler: createExpoImageScaler(fileStore),

@@ -68,6 +68,7 @@ export const errorCodeSchema = z.enum([
   'ocrFailed',
   'photosDenied',
   'unreadableImage',
+
   // Office
   'damagedOfficeFile',
   'emptyOfficeFile',

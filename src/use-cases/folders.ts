@@ -1,11 +1,15 @@
-import { folderSchema, MAX_FOLDER_NAME_LENGTH, type Folder } from '../core/entities/Folder';
+import {
+  folderSchema,
+  getNextSortIndex,
+  MAX_FOLDER_NAME_LENGTH,
+  type Folder,
+} from '../core/entities/Folder';
 import { toSingleLine } from '../core/text/toSingleLine';
 import type { Storage } from '../storage/Storage';
 
 export async function createFolder(storage: Storage, id: string, name: string): Promise<Folder> {
-  const sortIndexes = storage.folders.listRecords().map((folder) => folder.sortIndex);
   const createdAt = new Date().toISOString();
-  const sortIndex = Math.max(-1, ...sortIndexes) + 1;
+  const sortIndex = getNextSortIndex(storage.folders.listRecords());
   return saveFolder(storage, { id, name, createdAt, sortIndex });
 }
 

@@ -1,9 +1,8 @@
-import { noop } from 'es-toolkit';
-
 import { AppError } from '../core/AppError';
-import type { FontAsset } from '../core/entities/FontAsset';
+import { isSameFont, type FontAsset } from '../core/entities/FontAsset';
 import { inspectFont } from '../core/operations/inspectFont';
 import type { LocalFile } from '../core/ports/FileStore';
+import { deleteFiles } from './deleteFiles';
 import type { DocumentRuntime } from './Runtime';
 
 const FONT_NAME_PATTERN = /\.(ttf|otf)$/i;
@@ -17,20 +16,27 @@ export async function importFont(runtime: DocumentRuntime, file: LocalFile): Pro
       throw new AppError('invalidFont', 'fileName ends with neither .ttf nor .otf', { fileName });
     }
     const { result } = await engine.run(inspectFont, { inputFiles: [file], options: {} });
-    const existingFont = storage.fonts
-      .listRecords()
-      .find((font) => font.family === result.family && font.sizeBytes === sizeBytes);
-    if (existingFont) {
-      return existingFont;
-    }
-    const id = services.createId();
-    const font = { ...result, id, sizeBytes, filePath: `fonts/${id}.${result.format}` };
-    await services.fileStore.moveFile(file.uri, getFontUri(runtime, font));
-    await storage.fonts.putRecord(font);
-    return font;
+    const fields = { ...result, id: services.createId(), sizeBytes };
+    const existingFont = storage.fonts.listRecords().find((font) => isSameFont(font, fields));
+    return existingFont ?? (await addFont(runtime, fields, file.uri));
   } finally {
-    await services.fileStore.deleteEntry(file.uri).catch(noop);
+    await deleteFiles(runtime, [file]);
   }
+}
+
+/** Moves the file at `tempUri` into the fonts directory, then writes its record. */
+export async function addFont(
+  runtime: DocumentRuntime,
+  { id, family, format, sizeBytes }: Omit<FontAsset, 'filePath'>,
+  tempUri: string,
+): Promise<FontAsset> {
+  const { fileStore } = runtime.services;
+  const font = { id, family, format, sizeBytes, filePath: `fonts/${id}.${format}` };
+  // An interrupted restore can have left the file without its record.
+  await fileStore.deleteEntry(getFontUri(runtime, font));
+  await fileStore.moveFile(tempUri, getFontUri(runtime, font));
+  await runtime.storage.fonts.putRecord(font);
+  return font;
 }
 
 /** Saved documents keep their own subsets of the font. */

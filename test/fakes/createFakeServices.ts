@@ -38,6 +38,7 @@ export function createFakeServices() {
     // AI
     chatProvider: new FakeChatProvider(),
     secretStore: new MemorySecretStore(),
+
     // Photos and OCR
     ...createFakeImageServices(fileStore),
 

@@ -7,7 +7,7 @@ import { findErasedIds } from '../../core/annotations/findErasedIds';
 import type { StrokePoint } from '../../core/annotations/strokePath';
 import { toPagePoint, type Viewport } from '../../core/annotations/viewport';
 import { isBoxAnnotation, type TextAnnotation } from '../../core/entities/Annotation';
-import { containsPoint } from '../../core/geometry/rotatedBox';
+import { isPointInBox } from '../../core/geometry/rotatedBox';
 import type { Point, Size } from '../../core/geometry/shapes';
 import { playImpactHaptic } from '../haptics';
 import type { CanvasEditor } from './useCanvasEditor';
@@ -105,7 +105,7 @@ function applySelectGesture(
 }
 
 function isOnPage(point: Point, pageSize: Size): boolean {
-  return containsPoint({ x: 0, y: 0, ...pageSize, rotationDeg: 0 }, point, 0);
+  return isPointInBox({ x: 0, y: 0, ...pageSize, rotationDeg: 0 }, point, 0);
 }
 
 function toPagePath(points: StrokePoint[], viewport: Viewport): StrokePoint[] {

@@ -24,7 +24,7 @@ function toTouches(points: number[][]) {
   return points.map(([x, y], id) => ({ id, x: x + 8, y: y + 8 }));
 }
 
-function drag(scene: CanvasScene, from: number[][], to: number[][], initialState = IDLE) {
+function dragTouches(scene: CanvasScene, from: number[][], to: number[][], initialState = IDLE) {
   let state = initialState;
   for (const touch of toTouches(from)) {
     state = addTouch(state, touch, false, scene);
@@ -33,11 +33,11 @@ function drag(scene: CanvasScene, from: number[][], to: number[][], initialState
 }
 
 it('draws with one finger', () => {
-  expect(drag(DRAWING, [[10, 10]], [[50, 50]]).mode).toBe('draw');
+  expect(dragTouches(DRAWING, [[10, 10]], [[50, 50]]).mode).toBe('draw');
 });
 
 it('zooms about the midpoint of two fingers', () => {
-  const { viewport } = drag(
+  const { viewport } = dragTouches(
     DRAWING,
     [
       [80, 100],
@@ -53,7 +53,7 @@ it('zooms about the midpoint of two fingers', () => {
 });
 
 it('does not zoom out beyond the whole page', () => {
-  const { viewport } = drag(
+  const { viewport } = dragTouches(
     DRAWING,
     [
       [60, 100],
@@ -69,7 +69,7 @@ it('does not zoom out beyond the whole page', () => {
 });
 
 it('pans with one finger once a stylus has been used', () => {
-  const state = drag(DRAWING, [[10, 10]], [[50, 50]], { ...IDLE, hasUsedStylus: true });
+  const state = dragTouches(DRAWING, [[10, 10]], [[50, 50]], { ...IDLE, hasUsedStylus: true });
 
   expect(state.mode).toBe('pan');
 });
@@ -86,31 +86,31 @@ it('ignores a palm while a stylus draws', () => {
 });
 
 it('leaves a box in place under a tap that slips', () => {
-  expect(drag(SELECTING, [[150, 150]], [[153, 152]]).draggedBox?.box).toEqual(BOX);
+  expect(dragTouches(SELECTING, [[150, 150]], [[153, 152]]).draggedBox?.box).toEqual(BOX);
 });
 
 it('keeps the centre of a dragged box on the page', () => {
-  expect(drag(SELECTING, [[150, 150]], [[900, 160]]).draggedBox?.box).toMatchObject({
+  expect(dragTouches(SELECTING, [[150, 150]], [[900, 160]]).draggedBox?.box).toMatchObject({
     x: 350,
     y: 110,
   });
 });
 
 it('resizes a box about its centre by the bottom-right handle', () => {
-  const { draggedBox } = drag(SELECTING, [[210, 210]], [[270, 270]]);
+  const { draggedBox } = dragTouches(SELECTING, [[210, 210]], [[270, 270]]);
 
   expect(draggedBox?.box).toEqual({ x: 50, y: 50, width: 200, height: 200, rotationDeg: 0 });
 });
 
 it('rotates a box by the top-right handle', () => {
-  expect(drag(SELECTING, [[210, 90]], [[210, 210]]).draggedBox?.box).toEqual({
+  expect(dragTouches(SELECTING, [[210, 90]], [[210, 210]]).draggedBox?.box).toEqual({
     ...BOX,
     rotationDeg: 90,
   });
 });
 
 it('resizes the selection with two fingers on either side of it', () => {
-  const { draggedBox } = drag(
+  const { draggedBox } = dragTouches(
     SELECTING,
     [
       [50, 150],

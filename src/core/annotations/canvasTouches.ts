@@ -1,7 +1,7 @@
 import { getDistance } from '../geometry/quadrilateral';
 import { getRectCenter } from '../geometry/rectOverlap';
 /** What touches do on the page canvas. These functions run on the UI thread. */
-import { containsPoint, toBoxPoint, type RotatedBox } from '../geometry/rotatedBox';
+import { isPointInBox, toBoxPoint, type RotatedBox } from '../geometry/rotatedBox';
 import type { Point } from '../geometry/shapes';
 import { changeBox } from './boxEdits';
 import { moveViewport, toPagePoint, type CanvasLayout, type Viewport } from './viewport';
@@ -80,7 +80,7 @@ function findTarget(
   'worklet';
   const point = toPagePoint(viewport, touch);
   const selected = boxes.find(({ id }) => id === selectedId);
-  if (selected && containsPoint(selected.box, point, 0)) {
+  if (selected && isPointInBox(selected.box, point, 0)) {
     return { mode: 'move', draggedBox: selected };
   }
   const handle = selected && findHandle(selected.box, point, viewport.scale);
@@ -88,8 +88,8 @@ function findTarget(
     return { mode: handle, draggedBox: selected };
   }
   const draggedBox =
-    boxes.find(({ box }) => containsPoint(box, point, 0)) ??
-    boxes.find(({ box }) => containsPoint(box, point, BOX_TOUCH_MARGIN / viewport.scale));
+    boxes.find(({ box }) => isPointInBox(box, point, 0)) ??
+    boxes.find(({ box }) => isPointInBox(box, point, BOX_TOUCH_MARGIN / viewport.scale));
   if (draggedBox) {
     return { mode: 'move', draggedBox };
   }
@@ -121,7 +121,7 @@ export function addTouch(
   const focus = toPagePoint(viewport, getMidpoint(touches));
   const pinchedBox = scene.boxes.find(
     ({ id, box }) =>
-      id === scene.selectedId && containsPoint(box, focus, BOX_PINCH_MARGIN / viewport.scale),
+      id === scene.selectedId && isPointInBox(box, focus, BOX_PINCH_MARGIN / viewport.scale),
   );
   const draggedBox = state.draggedBox ?? pinchedBox;
   return { ...state, mode: draggedBox ? 'move' : 'pan', touches, tapPoint: undefined, draggedBox };

@@ -1,7 +1,7 @@
 import { clamp } from 'es-toolkit';
 
 import { isStroke, type Annotation } from '../entities/Annotation';
-import { containsPoint } from '../geometry/rotatedBox';
+import { isPointInBox } from '../geometry/rotatedBox';
 import type { Point } from '../geometry/shapes';
 import { getPointBounds } from './signaturePath';
 import type { StrokePoint } from './strokePath';
@@ -19,7 +19,7 @@ export function findErasedIds(
 function isErased(annotation: Annotation, samples: Point[], radius: number): boolean {
   if (!isStroke(annotation)) {
     return (
-      annotation.kind === 'text' && samples.some((point) => containsPoint(annotation, point, 0))
+      annotation.kind === 'text' && samples.some((point) => isPointInBox(annotation, point, 0))
     );
   }
   const { points, width } = annotation;
@@ -27,7 +27,7 @@ function isErased(annotation: Annotation, samples: Point[], radius: number): boo
   const bounds = { ...getPointBounds(points, reach), rotationDeg: 0 };
   return samples.some(
     (sample) =>
-      containsPoint(bounds, sample, 0) &&
+      isPointInBox(bounds, sample, 0) &&
       points.some(
         (end, index) => getSegmentDistance(sample, points[index - 1] ?? end, end) <= reach,
       ),

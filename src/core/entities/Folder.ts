@@ -10,3 +10,8 @@ export const folderSchema = z.object({
 });
 
 export type Folder = z.infer<typeof folderSchema>;
+
+/** Returns the `sortIndex` that puts a new folder after all of `folders`. */
+export function getNextSortIndex(folders: readonly Folder[]): number {
+  return Math.max(-1, ...folders.map(({ sortIndex }) => sortIndex)) + 1;
+}

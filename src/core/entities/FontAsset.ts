@@ -25,3 +25,9 @@ export const fontAssetSchema = z.object({
 });
 
 export type FontAsset = z.infer<typeof fontAssetSchema>;
+
+type FontIdentity = Pick<FontAsset, 'family' | 'sizeBytes'>;
+
+export function isSameFont(first: FontIdentity, second: FontIdentity): boolean {
+  return first.family === second.family && first.sizeBytes === second.sizeBytes;
+}

@@ -29,7 +29,7 @@ export function toBoxPoint(box: RotatedBox, point: Point): Point {
   return rotatePoint({ x: point.x - center.x, y: point.y - center.y }, -box.rotationDeg);
 }
 
-export function containsPoint(box: RotatedBox, point: Point, margin: number): boolean {
+export function isPointInBox(box: RotatedBox, point: Point, margin: number): boolean {
   'worklet';
   const { x, y } = toBoxPoint(box, point);
   return Math.abs(x) <= box.width / 2 + margin && Math.abs(y) <= box.height / 2 + margin;

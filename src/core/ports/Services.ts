@@ -29,6 +29,7 @@ export interface Services {
   // AI
   chatProvider: ChatProvider;
   secretStore: SecretStore;
+
   // Photos and OCR
   camera: Camera;
   imageScaler: ImageScaler;

@@ -18,8 +18,8 @@ import { getMimeType } from '../../core/files/getMimeType';
 import { createZip } from '../../core/operations/createZip';
 import type { LocalFile } from '../../core/ports/FileStore';
 import type { Storage } from '../../storage/Storage';
+import type { JobControls } from '../JobControls';
 import type { Runtime } from '../Runtime';
-import type { JobControls } from './JobControls';
 
 export interface BackupFile extends LocalFile {
   /** The archive holds every save up to this time. */

@@ -2,7 +2,8 @@ import { pickBy, sortBy } from 'es-toolkit';
 
 import type { BackupDocument, BackupFont, BackupManifest } from '../../core/backup/backupManifest';
 import { toUniqueTitle } from '../../core/entities/Document';
-import type { Folder } from '../../core/entities/Folder';
+import { getNextSortIndex, type Folder } from '../../core/entities/Folder';
+import { isSameFont } from '../../core/entities/FontAsset';
 import type { Profile } from '../../core/entities/Profile';
 import type { Signature } from '../../core/entities/Signature';
 import type { Runtime } from '../Runtime';
@@ -39,10 +40,10 @@ export function planRestore(
       : { ...document, folderId };
   });
 
-  const hasFont = ({ id, family, sizeBytes }: BackupFont): boolean =>
+  const hasFont = (backupFont: BackupFont): boolean =>
     storage.fonts
       .listRecords()
-      .some((font) => font.id === id || (font.family === family && font.sizeBytes === sizeBytes));
+      .some((font) => font.id === backupFont.id || isSameFont(font, backupFont));
   const filledFields = pickBy(storage.profile.getValue().fields, (value) => value !== '');
   return {
     documents,
@@ -60,7 +61,7 @@ function mergeFolders(
   existingFolders: readonly Folder[],
   backupFolders: Folder[],
 ): { newFolders: Folder[]; folderIdsByBackupId: Map<string | null, string> } {
-  const firstSortIndex = Math.max(-1, ...existingFolders.map(({ sortIndex }) => sortIndex)) + 1;
+  const firstSortIndex = getNextSortIndex(existingFolders);
   const newFolders: Folder[] = [];
   const folderIdsByBackupId = new Map<string | null, string>();
   for (const folder of sortBy(backupFolders, ['sortIndex'])) {

@@ -2,13 +2,14 @@ import { chunk, noop } from 'es-toolkit';
 
 import { AppError, throwIfCancelled, toAppError } from '../../core/AppError';
 import { pdfSummarySchema } from '../../core/entities/Document';
-import { fontAssetSchema } from '../../core/entities/FontAsset';
 import { extractBackupEntries } from '../../core/operations/extractBackupEntries';
 import type { LocalFile } from '../../core/ports/FileStore';
+import { deleteFiles } from '../deleteFiles';
+import { addFont } from '../fonts';
+import type { JobControls } from '../JobControls';
 import type { Runtime } from '../Runtime';
 import { rollBackJob } from '../tools/rollBackJobs';
 import { findMissingDocuments } from './findMissingDocuments';
-import type { JobControls } from './JobControls';
 import { openBackup } from './openBackup';
 import { planRestore, type RestorePlan } from './planRestore';
 
@@ -40,7 +41,7 @@ export async function restoreBackup(
   } catch (error) {
     throw toAppError(error);
   } finally {
-    await runtime.services.fileStore.deleteEntry(file.uri).catch(noop);
+    await deleteFiles(runtime, [file]);
   }
 }
 
@@ -141,17 +142,13 @@ async function addDocuments(
 }
 
 async function addPersonalRecords(
-  { services: { fileStore }, storage }: Runtime,
+  runtime: Runtime,
   { fonts, profileFields, signatures }: RestorePlan,
   fontFiles: LocalFile[],
 ): Promise<void> {
+  const { storage } = runtime;
   for (const [index, font] of fonts.entries()) {
-    const filePath = `fonts/${font.id}.${font.format}`;
-    const fontUri = fileStore.documentDirectoryUri + filePath;
-    // An interrupted restore can have left the file without its record.
-    await fileStore.deleteEntry(fontUri);
-    await fileStore.moveFile(fontFiles[index].uri, fontUri);
-    await storage.fonts.putRecord(fontAssetSchema.parse({ ...font, filePath }));
+    await addFont(runtime, font, fontFiles[index].uri);
   }
   await storage.signatures.putRecords(signatures);
   await storage.profile.updateValue(({ fields }) => ({ fields: { ...fields, ...profileFields } }));

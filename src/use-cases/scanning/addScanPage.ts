@@ -1,10 +1,9 @@
-import { noop } from 'es-toolkit';
-
 import type { ScanPage } from '../../core/entities/ScanDraft';
 import type { LocalFile } from '../../core/ports/FileStore';
 import type { ImageFile } from '../../core/ports/ImageScaler';
 import { getIdGuideCorners } from '../../core/scan/getIdGuideCorners';
 import type { IdFormat } from '../../core/scan/pageLayout';
+import { deleteFiles } from '../deleteFiles';
 import type { Runtime } from '../Runtime';
 import { detectCorners } from './detectCorners';
 
@@ -55,7 +54,7 @@ export async function addScanPagesFromPhotos(
   photos: LocalFile[],
   options: NewPageOptions,
 ): Promise<PhotoImport> {
-  const { imageScaler, fileStore } = runtime.services;
+  const { imageScaler } = runtime.services;
   const result: PhotoImport = { pages: [], errors: [] };
   for (const photo of photos) {
     try {
@@ -64,7 +63,7 @@ export async function addScanPagesFromPhotos(
     } catch (error) {
       result.errors.push(error);
     }
-    await fileStore.deleteEntry(photo.uri).catch(noop);
+    await deleteFiles(runtime, [photo]);
   }
   return result;
 }

@@ -4,8 +4,9 @@ import type { Document } from '../../core/entities/Document';
 import type { ScanPage } from '../../core/entities/ScanDraft';
 import { rectifyImage } from '../../core/operations/rectifyImage';
 import type { PageSize } from '../../core/scan/pageLayout';
+import type { JobControls } from '../JobControls';
 import type { Runtime } from '../Runtime';
-import { runToolJob, type ToolJobRequest } from '../tools/runToolJob';
+import { runToolJob } from '../tools/runToolJob';
 import type { Tool } from '../tools/Tool';
 import { buildImagePdf } from './buildImagePdf';
 import { getRectifyOptions } from './getRectifyOptions';
@@ -41,7 +42,7 @@ const scanTool: Tool<ScanDetails & { pages: ScanPage[] }> = {
 export async function saveScan(
   runtime: Runtime,
   details: ScanDetails,
-  controls: Pick<ToolJobRequest<unknown>, 'signal' | 'onProgress'> = {},
+  controls: JobControls = {},
 ): Promise<Document> {
   const { scanDraft } = runtime.storage;
   const { pages } = scanDraft.draft.getValue();

@@ -6,17 +6,16 @@ import type { ToolJob } from '../../core/entities/ToolJob';
 import { MAX_JOB_INPUT_BYTES, toMegabytes } from '../../core/limits';
 import { getToolRules, type ToolId } from '../../core/tools/tools';
 import { runOnDocuments } from '../documents/runOnDocuments';
+import type { JobControls } from '../JobControls';
 import type { Runtime } from '../Runtime';
 import { assertToolUnlocked } from './assertToolUnlocked';
 import { commitToolOutputs } from './commitToolOutputs';
 import { rollBackJob } from './rollBackJobs';
 import type { Tool, ToolJobContext, ToolResult } from './Tool';
 
-export interface ToolJobRequest<Options> {
+export interface ToolJobRequest<Options> extends JobControls {
   inputIds: string[];
   options: Options;
-  signal?: AbortSignal;
-  onProgress?: (fraction: number) => void;
 }
 
 /**
