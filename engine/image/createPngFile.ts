@@ -2,6 +2,7 @@ import { mergeUint8Arrays, typedArrayFor } from '@cantoo/pdf-lib';
 import CRC32 from 'crc-32';
 import { zlibSync } from 'fflate';
 
+import { releaseBytes } from '../runtime/releaseBytes';
 import { deflateRaster } from './deflateRaster';
 import type { Raster, RasterLayout } from './Raster';
 
@@ -18,8 +19,13 @@ export interface PngColors {
   iccProfile?: Uint8Array;
 }
 
+/** Releases the samples of `raster`. */
 export function encodePng(raster: Raster, colors?: PngColors): Uint8Array {
-  return createPngFile(raster, deflateRaster(raster), colors);
+  const imageData = deflateRaster(raster);
+  releaseBytes(raster.samples);
+  const png = createPngFile(raster, imageData, colors);
+  releaseBytes(imageData);
+  return png;
 }
 
 /** Puts the PNG container around `imageData`: filtered rows that are deflated already. */

@@ -1,5 +1,6 @@
 import { zlibSync } from 'fflate';
 
+import { releaseBytes } from '../runtime/releaseBytes';
 import { getBytesPerRow, type Raster } from './Raster';
 
 const UP_FILTER = 2;
@@ -7,7 +8,7 @@ const UP_FILTER = 2;
 const DEFLATE_OPTIONS = { level: 1, mem: 0 } as const;
 
 /** Returns data that is valid both as a PNG's IDAT and as a Flate stream with a PNG predictor. */
-export function deflateRaster(raster: Raster): Uint8Array {
+export function deflateRaster(raster: Raster): Uint8Array<ArrayBuffer> {
   const { samples, height } = raster;
   const bytesPerRow = getBytesPerRow(raster);
   // Each row starts with its filter type. The first row stays unfiltered, which is type 0.
@@ -18,7 +19,9 @@ export function deflateRaster(raster: Raster): Uint8Array {
     const row = samples.subarray(start, start + bytesPerRow);
     applyUpFilter(row, samples.subarray(start - bytesPerRow), rows.subarray(start + rowIndex));
   }
-  return zlibSync(rows, DEFLATE_OPTIONS);
+  const data = zlibSync(rows, DEFLATE_OPTIONS);
+  releaseBytes(rows);
+  return data;
 }
 
 function applyUpFilter(row: Uint8Array, previousRow: Uint8Array, target: Uint8Array): void {

@@ -5,7 +5,7 @@ export const CODEC_CHUNK_BYTES = 65_536;
 export async function transformBytes(
   bytes: Uint8Array,
   codec: CompressionStream | DecompressionStream,
-  onChunk: (chunk: Uint8Array) => void,
+  onChunk: (chunk: Uint8Array<ArrayBuffer>) => void,
 ): Promise<void> {
   await Promise.all([writeChunks(bytes, codec.writable), readChunks(codec.readable, onChunk)]);
 }
@@ -19,8 +19,8 @@ async function writeChunks(bytes: Uint8Array, stream: WritableStream<BufferSourc
 }
 
 async function readChunks(
-  stream: ReadableStream<Uint8Array>,
-  onChunk: (chunk: Uint8Array) => void,
+  stream: ReadableStream<Uint8Array<ArrayBuffer>>,
+  onChunk: (chunk: Uint8Array<ArrayBuffer>) => void,
 ): Promise<void> {
   const reader = stream.getReader();
   for (let result = await reader.read(); !result.done; result = await reader.read()) {

@@ -5,10 +5,15 @@ import { drawOnNewCanvas } from '../drawOnNewCanvas';
 import { decodeJpegForSize } from './decodeJpegForSize';
 import type { JpegParts } from './jpegSegments';
 
+export interface JpegTarget extends Size {
+  /** Between 0 and 1. */
+  quality: number;
+}
+
 /** Re-encodes with the browser's codec, which decodes off this thread. Throws `damagedImage`. */
 export async function scaleJpeg(
   jpeg: JpegParts,
-  { quality, ...size }: Size & { quality: number },
+  { quality, ...size }: JpegTarget,
   imageCodec: ImageCodec,
 ): Promise<Uint8Array> {
   const bitmap = await decodeJpegForSize(jpeg, size, imageCodec).catch((error: unknown) => {

@@ -191,14 +191,18 @@ test('keeps the password', async ({ engine }) => {
   expect(await readHalfColors({ ...output, password: 'user' })).toEqual(['red', 'blue']);
 });
 
-test('previews the size that compressing gives', { tag: '@webkit' }, async ({ engine }) => {
+test('previews the size that compressing gives', async ({ engine }) => {
   const file = createImagePdf([PHOTO]);
 
-  const { result, outputFiles } = await engine.run(previewCompression, [file], {
-    pageIndex: 0,
-    widthPx: 100,
-  });
+  const { result } = await engine.run(previewCompression, [file], {});
+
+  expect(result.compressedSizeBytes).toBe((await compressFile(engine, file)).bytes.length);
+});
+
+test('previews a page before and after', { tag: '@webkit' }, async ({ engine }) => {
+  const options = { pageIndex: 0, widthPx: 100 };
+
+  const { outputFiles } = await engine.run(previewCompression, [createImagePdf([PHOTO])], options);
 
   expect(outputFiles.map(({ name }) => name)).toEqual(['before.jpg', 'after.jpg']);
-  expect(result.compressedSizeBytes).toBe((await compressFile(engine, file)).bytes.length);
 });

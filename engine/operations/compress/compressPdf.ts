@@ -1,8 +1,9 @@
+import { PDFStream } from '@cantoo/pdf-lib';
+
 import type { PdfSummary } from '../../../src/core/entities/Document';
 import type { ImageQuality } from '../../../src/core/images/compressionLevels';
 import type { CompressionSizes } from '../../../src/core/operations/compressDocument';
 import { FileResultCache } from '../../pdf/FileResultCache';
-import { findReachableStreams } from '../../pdf/findReachableObjects';
 import { loadPdf } from '../../pdf/loadPdf';
 import { serializePdf, summarizePdf } from '../../pdf/savePdf';
 import type { OperationContext } from '../../runtime/OperationContext';
@@ -28,10 +29,11 @@ export function compressPdf(
   return compressionCache.getOrCompute(file, imageQuality, async () => {
     const pdf = await loadPdf(file, 'modify');
     // Merging comes first, so that each distinct image is decoded once.
-    mergeDuplicateStreams(pdf.document);
-    await recompressImages(pdf.document.context, imageQuality, context);
-    for (const [ref, stream] of findReachableStreams(pdf.document.context)) {
-      pdf.document.context.assign(ref, deflateStream(stream));
+    const streams = mergeDuplicateStreams(pdf.document);
+    await recompressImages(streams, imageQuality, context);
+    const pdfContext = pdf.document.context;
+    for (const [ref] of streams) {
+      pdfContext.assign(ref, deflateStream(pdfContext.lookup(ref, PDFStream)));
     }
     const bytes = await serializePdf(pdf);
     return {

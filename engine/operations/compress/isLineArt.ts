@@ -10,17 +10,18 @@ import { deflateStream } from './deflateStream';
 const MAX_BYTES_PER_PIXEL = { gray: 0.2, color: 0.6 };
 const DOMINANT_COLOR_COUNT = 8;
 const MIN_DOMINANT_SHARE = 0.5;
-const MAX_SAMPLE_COUNT = 20_000;
+// A prime, so that the samples do not fall on the same few columns of every row.
+const MAX_SAMPLE_COUNT = 4999;
 
 /**
- * Whether a losslessly stored image is a diagram, a screenshot or text, which JPEG would blur:
- * it deflates well, and a few exact colours cover most of it.
+ * Whether an image is a diagram, a screenshot or text, which JPEG would blur: it is stored
+ * losslessly, it deflates well, and a few exact colours cover most of it.
  */
 export function isLineArt(image: PDFStream, scaledPixels: RgbaImage): boolean {
-  if (!hasDominantColors(scaledPixels)) {
+  const { width, height, codec } = describeImage(image);
+  if (codec || !hasDominantColors(scaledPixels)) {
     return false;
   }
-  const { width, height } = describeImage(image);
   const bytesPerPixel = deflateStream(image).getContentsSize() / (width * height);
   return bytesPerPixel <= MAX_BYTES_PER_PIXEL[isGray(scaledPixels) ? 'gray' : 'color'];
 }

@@ -19,15 +19,18 @@ import { lookupName } from '../../pdf/lookups';
 const VALUE_DICT_TYPES = new Set(['Font', 'FontDescriptor', 'Encoding', 'ExtGState']);
 const MAX_REFERENCE_DEPTH = 16;
 
-/** Points all references to equal streams at one of them, which leaves the others unreachable. */
-export function mergeDuplicateStreams(document: PDFDocument): void {
+/** Points all references to equal streams at one of them. Returns the streams that remain. */
+export function mergeDuplicateStreams(document: PDFDocument): [PDFRef, PDFStream][] {
   const { context } = document;
   // Viewers redraw a field's appearance in place, which would change every field that shared it.
   const appearances = new Set(
     document.getPages().flatMap(({ node }) => listAppearanceStreams(node)),
   );
-  const streams = findReachableStreams(context).filter(([, stream]) => !appearances.has(stream));
-  const candidates = Object.values(groupBy(streams, ([, stream]) => stream.getContentsSize()))
+  const streams = findReachableStreams(context);
+  const sharableStreams = streams.filter(([, stream]) => !appearances.has(stream));
+  const candidates = Object.values(
+    groupBy(sharableStreams, ([, stream]) => stream.getContentsSize()),
+  )
     .filter((group) => group.length > 1)
     .flat();
 
@@ -46,6 +49,7 @@ export function mergeDuplicateStreams(document: PDFDocument): void {
   if (replacements.size > 0) {
     replaceReferences(context, replacements);
   }
+  return streams.filter(([ref]) => !replacements.has(ref));
 }
 
 function replaceReferences(context: PDFContext, replacements: Map<PDFObject, PDFRef>): void {

@@ -1,10 +1,9 @@
 import { PDFName, type PDFStream } from '@cantoo/pdf-lib';
 import { compact, isEqual, sumBy } from 'es-toolkit';
 
-import type { Size } from '../../../src/core/geometry/shapes';
 import { MAX_IMAGE_SIZES_PX, type ImageQuality } from '../../../src/core/images/compressionLevels';
 import { replaceJpegIccProfile } from '../../image/jpeg/jpegIccProfile';
-import { scaleJpeg } from '../../image/jpeg/scaleJpeg';
+import { scaleJpeg, type JpegTarget } from '../../image/jpeg/scaleJpeg';
 import { limitSize } from '../../image/limitSize';
 import { isOpaque } from '../../image/rgbaPixels';
 import { copyStreamEntries } from '../../pdf/images/copyStreamEntries';
@@ -14,6 +13,7 @@ import { createJpegStream, encodeImageStream } from '../../pdf/images/encodeImag
 import { readPlainJpeg } from '../../pdf/images/readPlainJpeg';
 import { lookupNumbers, lookupStream } from '../../pdf/lookups';
 import type { EnginePlatform } from '../../runtime/OperationContext';
+import { releaseBytes } from '../../runtime/releaseBytes';
 import { isLineArt } from './isLineArt';
 
 // A smaller gain does not justify another generation of JPEG loss.
@@ -56,33 +56,36 @@ export async function recompressImage(
 
 async function encodeAsJpeg(
   image: PDFStream,
-  target: Size & { quality: number },
+  target: JpegTarget,
   platform: EnginePlatform,
 ): Promise<PDFStream | undefined> {
-  const { context } = image.dict;
-  const { codec, displayColorSpace } = describeImage(image);
+  const { displayColorSpace } = describeImage(image);
   // The browser encodes only RGB. RGB samples stay in their colour space, but grey ones cannot.
   const isRgb = displayColorSpace?.channelCount === 3;
   const plainJpeg = (isRgb || !displayColorSpace?.iccProfile) && readPlainJpeg(image);
-  if (plainJpeg) {
-    const jpeg = await scaleJpeg(replaceJpegIccProfile(plainJpeg), target, platform.imageCodec);
-    return inheritEntries(
-      createJpegStream(jpeg, target, context),
-      image,
-      isRgb ? ENCODING_KEYS : COLOR_ENCODING_KEYS,
-    );
-  }
+  const jpeg = plainJpeg
+    ? await scaleJpeg(replaceJpegIccProfile(plainJpeg), target, platform.imageCodec)
+    : await renderToJpeg(image, target, platform);
+  const excludedKeys = plainJpeg && isRgb ? ENCODING_KEYS : COLOR_ENCODING_KEYS;
+  return (
+    jpeg && inheritEntries(createJpegStream(jpeg, target, image.dict.context), image, excludedKeys)
+  );
+}
 
-  const pixels = await decodeImageStream(image, platform, { size: target, ignoresMasks: true });
+/** Returns `undefined` for an image that has to stay lossless. */
+async function renderToJpeg(
+  image: PDFStream,
+  { quality, ...size }: JpegTarget,
+  platform: EnginePlatform,
+): Promise<Uint8Array | undefined> {
+  const pixels = await decodeImageStream(image, platform, { size, ignoresMasks: true });
   // Even without its mask an image can be transparent, through the alpha channel of a JPEG 2000.
-  if (!isOpaque(pixels) || (!codec && isLineArt(image, pixels))) {
-    return undefined;
-  }
-  const jpeg = await platform.imageCodec.encodePixels(pixels, {
-    format: 'jpeg',
-    quality: target.quality,
-  });
-  return inheritEntries(createJpegStream(jpeg, target, context), image, COLOR_ENCODING_KEYS);
+  const isPhoto = isOpaque(pixels) && !isLineArt(image, pixels);
+  const jpeg = isPhoto
+    ? await platform.imageCodec.encodePixels(pixels, { format: 'jpeg', quality })
+    : undefined;
+  releaseBytes(pixels.data);
+  return jpeg;
 }
 
 /** A mask stays lossless, because JPEG noise would show as a haze around the visible part. */
@@ -105,6 +108,7 @@ async function scaleSoftMask(
     mask,
     COLOR_ENCODING_KEYS,
   );
+  releaseBytes(pixels.data);
   return mustMatchImage || scaledMask.getContentsSize() < mask.getContentsSize()
     ? scaledMask
     : mask;

@@ -5,6 +5,7 @@ import { expect, test } from '@playwright/test';
 import { range } from 'es-toolkit';
 
 import { createImagePdf, toPhotoSyntax } from '../../../test/fixtures/createImagePdf';
+import { findReachableStreams } from '../../pdf/findReachableObjects';
 import { recompressImages } from './recompressImages';
 
 test('decodes at most four of many images at a time', async () => {
@@ -21,7 +22,7 @@ test('decodes at most four of many images at a time', async () => {
     return rejectCall();
   }
 
-  await recompressImages(context, 60, {
+  await recompressImages(findReachableStreams(context), 60, {
     imageCodec: {
       readImageSize: rejectCall,
       decodeImage,

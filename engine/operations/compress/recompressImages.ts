@@ -1,10 +1,9 @@
-import { PDFName, type PDFContext, type PDFRef, type PDFStream } from '@cantoo/pdf-lib';
+import { PDFName, type PDFRef, type PDFStream } from '@cantoo/pdf-lib';
 import { Semaphore } from 'async-mutex';
 
 import { hasErrorCode } from '../../../src/core/AppError';
 import type { ImageQuality } from '../../../src/core/images/compressionLevels';
 import { MAX_DECODED_IMAGE_PIXELS } from '../../../src/core/limits';
-import { findReachableStreams } from '../../pdf/findReachableObjects';
 import { describeImage } from '../../pdf/images/describeImage';
 import { findSizeError } from '../../pdf/images/findSizeError';
 import { lookupItems, lookupName } from '../../pdf/lookups';
@@ -12,28 +11,29 @@ import type { EnginePlatform, OperationContext } from '../../runtime/OperationCo
 import { recompressImage } from './recompressImage';
 
 // The browser decodes JPEGs on other threads, so several at a time use several cores.
-const MAX_CONCURRENT_IMAGE_COUNT = 4;
+const MAX_CONCURRENT_JPEG_COUNT = 4;
 const MIN_IMAGE_BYTES = 4096;
 const RGB_CHANNEL_COUNT = 3;
 
 /** Replaces each photo that gets smaller. An image that cannot be decoded stays as it is. */
 export async function recompressImages(
-  pdfContext: PDFContext,
+  streams: [PDFRef, PDFStream][],
   imageQuality: ImageQuality,
   context: EnginePlatform & Pick<OperationContext, 'reportProgress'>,
 ): Promise<void> {
-  const images = findReachableStreams(pdfContext).filter(
-    ([, { dict }]) => lookupName(dict, 'Subtype') === 'Image',
-  );
+  const images = streams.filter(([, { dict }]) => lookupName(dict, 'Subtype') === 'Image');
   const masks = new Set(images.map(([, image]) => describeImage(image).mask));
-  const candidates = images.filter(([, image]) => !masks.has(image) && toleratesJpeg(image));
+  const candidates = images.filter(([, image]) => !masks.has(image) && canStoreAsJpeg(image));
   // The images in progress together take no more memory than one of the largest size.
   const pixelBudget = new Semaphore(MAX_DECODED_IMAGE_PIXELS);
   let finishedCount = 0;
 
   async function replaceImage(ref: PDFRef, image: PDFStream): Promise<void> {
     try {
-      pdfContext.assign(ref, (await recompressImage(image, imageQuality, context)) ?? image);
+      image.dict.context.assign(
+        ref,
+        (await recompressImage(image, imageQuality, context)) ?? image,
+      );
     } catch (error) {
       if (!hasErrorCode(error, 'damagedImage')) {
         throw error;
@@ -43,16 +43,22 @@ export async function recompressImages(
     context.reportProgress(finishedCount / candidates.length);
   }
 
-  const tasks = candidates.map(([ref, image]) => {
-    const { width, height } = describeImage(image);
-    const weight = Math.max(width * height, MAX_DECODED_IMAGE_PIXELS / MAX_CONCURRENT_IMAGE_COUNT);
-    return pixelBudget.runExclusive(() => replaceImage(ref, image), weight);
-  });
+  const tasks = candidates.map(([ref, image]) =>
+    pixelBudget.runExclusive(() => replaceImage(ref, image), getSemaphoreWeight(image)),
+  );
   // After a failure, the queued images must not start.
   await Promise.all(tasks).finally(() => pixelBudget.cancel());
 }
 
-function toleratesJpeg(image: PDFStream): boolean {
+function getSemaphoreWeight(image: PDFStream): number {
+  const { width, height, codec, displayColorSpace } = describeImage(image);
+  const isDecodedByBrowser = codec === 'jpeg' && displayColorSpace;
+  // PDFium decodes on this thread, so a second image at a time would only add memory.
+  const concurrency = isDecodedByBrowser ? MAX_CONCURRENT_JPEG_COUNT : 1;
+  return Math.max(width * height, MAX_DECODED_IMAGE_PIXELS / concurrency);
+}
+
+function canStoreAsJpeg(image: PDFStream): boolean {
   const { bitsPerComponent, codec, hasColorKey, hasMatte, displayColorSpace } =
     describeImage(image);
   const isContinuousTone = bitsPerComponent >= 8 && codec !== 'ccitt' && codec !== 'jbig2';

@@ -11,6 +11,7 @@ import { describeImage } from '../../pdf/images/describeImage';
 import { findSizeError } from '../../pdf/images/findSizeError';
 import { readPlainJpeg } from '../../pdf/images/readPlainJpeg';
 import type { EnginePlatform } from '../../runtime/OperationContext';
+import { releaseBytes } from '../../runtime/releaseBytes';
 import { copySamplesToPng } from './copySamplesToPng';
 import type { PaintedImage } from './findImages';
 import { readIccProfile } from './readIccProfile';
@@ -59,5 +60,9 @@ async function renderToPng(
   platform: EnginePlatform,
 ): Promise<Uint8Array> {
   const pixels = await decodeImageStream(stream, platform, { fillColor });
-  return encodePng(isOpaque(pixels) ? packColors(pixels) : packColorsAndAlpha(pixels));
+  const raster = isOpaque(pixels) ? packColors(pixels) : packColorsAndAlpha(pixels);
+  if (raster.samples.buffer !== pixels.data.buffer) {
+    releaseBytes(pixels.data);
+  }
+  return encodePng(raster);
 }

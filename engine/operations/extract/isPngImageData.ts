@@ -5,6 +5,7 @@ import { getBytesPerRow, type RasterLayout } from '../../image/Raster';
 import { getFilterNames } from '../../pdf/decodeStream';
 import { lookupDicts, lookupNumber } from '../../pdf/lookups';
 import { transformBytes } from '../../pdf/transformBytes';
+import { releaseBytes } from '../../runtime/releaseBytes';
 
 const FIRST_PNG_PREDICTOR = 10;
 const LAST_PNG_FILTER_TYPE = 4;
@@ -32,13 +33,14 @@ async function hasValidRows(data: Uint8Array, layout: RasterLayout): Promise<boo
   const expectedByteCount = rowLength * layout.height;
   let byteCount = 0;
   let rowOffset = 0;
-  function checkRows(rows: Uint8Array): void {
+  function checkRows(rows: Uint8Array<ArrayBuffer>): void {
     for (; rowOffset < byteCount + rows.length; rowOffset += rowLength) {
       if (rowOffset >= expectedByteCount || rows[rowOffset - byteCount] > LAST_PNG_FILTER_TYPE) {
         throw new RangeError(`no valid row starts at rowOffset ${rowOffset}`);
       }
     }
     byteCount += rows.length;
+    releaseBytes(rows);
   }
   return transformBytes(data, new DecompressionStream('deflate'), checkRows).then(
     () => byteCount === expectedByteCount,

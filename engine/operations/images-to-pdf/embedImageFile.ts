@@ -15,8 +15,9 @@ import { openInputImage } from '../../image/openInputImage';
 import { readPixels } from '../../image/readPixels';
 import { isBilevel } from '../../image/rgbaPixels';
 import { createJpegStream, encodeImageStream } from '../../pdf/images/encodeImageStream';
-import { createFileError } from '../../runtime/createFileError';
+import type { ImageCodec } from '../../runtime/ImageCodec';
 import type { InputFile, OperationContext } from '../../runtime/OperationContext';
+import { releaseBytes } from '../../runtime/releaseBytes';
 
 const JPEG_ENCODING = { format: 'jpeg', quality: 0.92 } as const;
 
@@ -45,22 +46,33 @@ export async function embedImageFile(
   file: InputFile,
   context: OperationContext,
 ): Promise<EmbeddedImage> {
-  const sourceJpeg = parseJpeg(await file.readBytes());
-  if (sourceJpeg) {
-    return embedJpeg(document.context, sourceJpeg);
-  }
-  const source = await openInputImage(file, context.imageCodec);
-  const image = await readPixels(source, limitPixelCount(source, MAX_CANVAS_PIXELS));
-  if (isBilevel(image)) {
-    const ref = document.context.register(encodeImageStream(image, document.context));
-    return { width: image.width, height: image.height, ref, uprightMatrix: UPRIGHT_MATRICES[0] };
-  }
-  const jpeg = parseJpeg(await context.imageCodec.encodePixels(image, JPEG_ENCODING));
-  if (!jpeg) {
-    const message = `cannot encode ${image.width}x${image.height} pixels as JPEG`;
-    throw createFileError('unreadableImage', file, message);
-  }
-  return embedJpeg(document.context, jpeg);
+  // The file cache would keep every photo beside its copy in the document.
+  const bytes = await file.readRange(0, file.sizeBytes);
+  const jpeg = parseJpeg(bytes);
+  const image = jpeg
+    ? embedJpeg(document.context, jpeg)
+    : await embedPixels(
+        document.context,
+        { ...file, readBytes: async () => bytes },
+        context.imageCodec,
+      );
+  releaseBytes(bytes);
+  return image;
+}
+
+async function embedPixels(
+  context: PDFContext,
+  file: InputFile,
+  codec: ImageCodec,
+): Promise<EmbeddedImage> {
+  const image = await openInputImage(file, codec);
+  const size = limitPixelCount(image, MAX_CANVAS_PIXELS);
+  const pixels = await readPixels(image, size);
+  const stream = isBilevel(pixels)
+    ? encodeImageStream(pixels, context)
+    : createJpegStream(await codec.encodePixels(pixels, JPEG_ENCODING), size, context);
+  releaseBytes(pixels.data);
+  return { ...size, ref: context.register(stream), uprightMatrix: UPRIGHT_MATRICES[0] };
 }
 
 function embedJpeg(context: PDFContext, jpeg: ParsedJpeg): EmbeddedImage {

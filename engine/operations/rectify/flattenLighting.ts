@@ -23,7 +23,11 @@ export function flattenLighting(page: RgbaImage): void {
     const lowerOffset = Math.ceil(cellRow) * rowLength;
     const rowWeight = cellRow - Math.floor(cellRow);
     for (let index = 0; index < rowLength; index += 1) {
-      rowGains[index] = mix(gains[upperOffset + index], gains[lowerOffset + index], rowWeight);
+      rowGains[index] = interpolate(
+        gains[upperOffset + index],
+        gains[lowerOffset + index],
+        rowWeight,
+      );
     }
     multiplyRow(data.subarray(4 * y * width, 4 * (y + 1) * width), rowGains, cellColumns);
   }
@@ -33,9 +37,9 @@ function multiplyRow(row: Uint8ClampedArray, gains: Float32Array, cellColumns: F
   for (let x = 0; x < cellColumns.length; x += 1) {
     const cell = cellColumns[x] | 0;
     const weight = cellColumns[x] - cell;
-    row[4 * x] *= mix(gains[3 * cell], gains[3 * cell + 3], weight);
-    row[4 * x + 1] *= mix(gains[3 * cell + 1], gains[3 * cell + 4], weight);
-    row[4 * x + 2] *= mix(gains[3 * cell + 2], gains[3 * cell + 5], weight);
+    row[4 * x] *= interpolate(gains[3 * cell], gains[3 * cell + 3], weight);
+    row[4 * x + 1] *= interpolate(gains[3 * cell + 1], gains[3 * cell + 4], weight);
+    row[4 * x + 2] *= interpolate(gains[3 * cell + 2], gains[3 * cell + 5], weight);
   }
 }
 
@@ -63,6 +67,6 @@ function getCellCoordinates(pixelCount: number, cellCount: number): Float32Array
   );
 }
 
-function mix(first: number, second: number, weight: number): number {
+function interpolate(first: number, second: number, weight: number): number {
   return first + weight * (second - first);
 }

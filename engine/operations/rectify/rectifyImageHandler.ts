@@ -8,6 +8,7 @@ import { estimatePageShape } from '../../image/estimatePageShape';
 import { openInputImage } from '../../image/openInputImage';
 import { readPixels } from '../../image/readPixels';
 import { implementOperation } from '../../runtime/implementOperation';
+import { releaseBytes } from '../../runtime/releaseBytes';
 import { applyFilter } from './applyFilter';
 import { encodePage } from './encodePage';
 import { eraseBackgroundSlivers } from './eraseBackgroundSlivers';
@@ -29,6 +30,7 @@ export const rectifyImageHandler = implementOperation(rectifyImage, async (optio
     width: Math.max(1, Math.round(Math.sqrt(pixelCount * aspectRatio))),
     height: Math.max(1, Math.round(Math.sqrt(pixelCount / aspectRatio))),
   });
+  releaseBytes(photo.data);
 
   if (filter !== 'original') {
     applyFilter(page, filter);
@@ -37,6 +39,7 @@ export const rectifyImageHandler = implementOperation(rectifyImage, async (optio
     }
   }
   const { name, bytes } = await encodePage(page, filter, context.imageCodec);
+  releaseBytes(page.data);
   await context.writeFile(name, bytes);
   return { widthPx: page.width, heightPx: page.height };
 });

@@ -4,6 +4,7 @@ import { inRange, isEqual } from 'es-toolkit';
 import { MAX_DECODED_STREAM_BYTES } from '../../../src/core/limits';
 import { getBytesPerRow, type Raster } from '../../image/Raster';
 import type { EnginePlatform } from '../../runtime/OperationContext';
+import { releaseBytes } from '../../runtime/releaseBytes';
 import { decodeStreamIfIntact, getFilterNames } from '../decodeStream';
 import { lookupDicts } from '../lookups';
 import { transformBytes } from '../transformBytes';
@@ -54,6 +55,7 @@ async function inflateWellFormed(
   return transformBytes(stream.getContents(), new DecompressionStream('deflate'), (chunk) => {
     bytes.set(chunk, byteCount);
     byteCount += chunk.length;
+    releaseBytes(chunk);
   }).then(
     () => bytes.subarray(0, byteCount),
     () => undefined,

@@ -10,6 +10,7 @@ import {
 import { AppError } from '../../../src/core/AppError';
 import type { Size } from '../../../src/core/geometry/shapes';
 import type { EnginePlatform } from '../../runtime/OperationContext';
+import { releaseBytes } from '../../runtime/releaseBytes';
 import { createPdf } from '../createPdf';
 import { decodeStreamIfIntact } from '../decodeStream';
 import { deleteEntries } from '../deleteEntries';
@@ -62,6 +63,7 @@ export async function withImagePage<Result>(
     return result;
   } finally {
     document.close();
+    releaseBytes(bytes);
   }
 }
 
