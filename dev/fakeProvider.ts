@@ -3,7 +3,7 @@ import { createServer, type IncomingMessage, type ServerResponse } from 'node:ht
 import { text } from 'node:stream/consumers';
 
 import { attempt } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { FAKE_MODELS, type FakeResponse } from './fake-provider/fakeModels';
 

@@ -2,7 +2,7 @@ import { createServer, type IncomingMessage, type Server, type ServerResponse } 
 import { json } from 'node:stream/consumers';
 
 import type { Browser } from '@playwright/test';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { printWithChromium } from '../scripts/printWithChromium';
 import { getServerPorts } from './ports';

@@ -4,7 +4,7 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 
 import { groupBy, sortBy, uniq } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { PROJECT_DIRECTORY } from './paths';
 

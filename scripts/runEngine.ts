@@ -10,7 +10,7 @@ import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { AppError, toAppError } from '../src/core/AppError';
 import type { Operation } from '../src/core/engine/defineOperation';

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** Returns a loopback port on which nothing listens. */
 export async function findFreePort(): Promise<number> {

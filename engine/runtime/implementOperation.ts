@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { AppError } from '../../src/core/AppError';
 import type { Operation } from '../../src/core/engine/defineOperation';

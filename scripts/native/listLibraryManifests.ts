@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import { uniq } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { PROJECT_DIRECTORY } from '../paths';
 

@@ -1,5 +1,5 @@
 import { requireNativeModule } from 'expo';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { AppError } from '../core/AppError';
 import type { ErrorCode } from '../core/errorCodes';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const hexColorSchema = z.string().regex(/^#[\da-f]{6}$/i);
 

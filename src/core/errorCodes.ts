@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** Every failure that a screen can explain. `src/i18n/errorMessages.ts` has the text of each. */
 export const errorCodeSchema = z.enum([

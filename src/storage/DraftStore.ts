@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { Document } from '../core/entities/Document';
 import type { FileStore } from '../core/ports/FileStore';

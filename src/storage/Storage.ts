@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { aiProviderSchema, type AIProvider } from '../core/entities/AIProvider';
 import { documentSchema } from '../core/entities/Document';

@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { pathToFileURL } from 'node:url';
 
 import { retry } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { ENGINE_HTML_PATH } from '../../scripts/paths';
 import type { EngineConnection, HostMount } from '../../src/engine-client/EngineConnection';

@@ -5,7 +5,7 @@
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { annotationSchema } from '../../src/core/entities/Annotation';
 import { fillStateSchema } from '../../src/core/forms/fillState';

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 
-import { z } from 'zod';
+import * as z from 'zod';
 
 const entrySchema = z.object({
   file: z.string(),

@@ -1,5 +1,5 @@
 import { sumBy, uniq } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { PdfOnDisk } from './PdfOnDisk';
 import { runQpdf } from './qpdf';

@@ -2,7 +2,7 @@ import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { meanBy } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { createChatPrompt } from '../../../src/core/ai/chatPrompts';
 import { getMaxPromptTokens } from '../../../src/core/ai/getMaxPromptTokens';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { isLocalServer } from '../../core/ai/providerKinds';
 import { AppError, hasErrorCode } from '../../core/AppError';

@@ -1,6 +1,6 @@
 import { clamp } from 'es-toolkit';
 import { useRef, useState, type RefObject } from 'react';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import {
   annotationSchema,

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { Excerpt } from '../entities/ChatThread';
 import { normalizeTags } from '../library/libraryFilter';

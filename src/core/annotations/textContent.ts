@@ -1,5 +1,5 @@
 import { round } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { textAnnotationSchema, type TextAnnotation } from '../entities/Annotation';
 

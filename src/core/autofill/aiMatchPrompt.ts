@@ -1,5 +1,5 @@
 import { escapeRegExp } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { groupByTokens } from '../ai/textSplitting';
 import { estimatePromptTokens } from '../ai/tokenEstimates';

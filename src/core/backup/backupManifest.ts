@@ -1,5 +1,5 @@
 import { attempt } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { AppError } from '../AppError';
 import { documentSchema, MAX_TAG_LENGTH, toTitle } from '../entities/Document';

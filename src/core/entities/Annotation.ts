@@ -1,5 +1,5 @@
 /** Annotations live in their PDF. All coordinates and sizes are in view space. */
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { hexColorSchema } from '../colors';
 import { rotatedBoxSchema } from '../geometry/rotatedBox';

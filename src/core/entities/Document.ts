@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { appendCopyNumber } from '../files/fileNames';
 import { toSingleLine } from '../text/toSingleLine';

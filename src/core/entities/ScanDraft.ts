@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { sizeSchema } from '../geometry/shapes';
 import { scanFilterSchema } from '../operations/rectifyImage';

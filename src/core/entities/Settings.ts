@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { ocrLanguageSchema } from '../ocr/ocrLanguages';
 import { pageSizeSchema } from '../scan/pageLayout';

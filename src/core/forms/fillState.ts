@@ -1,5 +1,5 @@
 import { isEqual, union } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { FieldMatch } from '../autofill/matchProfile';
 import { fieldValueSchema, type FieldValue, type FormField } from '../entities/FormField';

@@ -1,5 +1,5 @@
 import { clamp } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { AppError } from '../AppError';
 import { getRectCenter } from './rectOverlap';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { getRectCenter } from './rectOverlap';
 import { pointSchema, type Point, type Rect } from './shapes';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const pointSchema = z.object({ x: z.number(), y: z.number() });
 export const sizeSchema = z.object({ width: z.number(), height: z.number() });

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** From the lightest compression to the strongest. */
 export const IMAGE_QUALITIES = [80, 60, 40] as const;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** Each language's name for itself, and its ISO 15924 script. */
 const LANGUAGES = [

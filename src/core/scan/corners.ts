@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { isConvexAndClockwise, mapCorners, type Quadrilateral } from '../geometry/quadrilateral';
 import type { Size } from '../geometry/shapes';

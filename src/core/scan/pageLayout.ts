@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { POINTS_PER_MILLIMETER } from '../geometry/lengthUnits';
 import { fitSize, type Rect, type Size } from '../geometry/shapes';

@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import { PDFDocument, PDFName, PDFObjectCopier, PDFRef } from '@cantoo/pdf-lib';
 import { createCanvas, loadImage } from '@napi-rs/canvas';
 import { mean, minBy } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { extractEmbeddedResources } from '../../../../src/core/operations/extractEmbeddedResources';
 import type { TestFile } from '../../../../test/engine/EngineHarness';

@@ -1,5 +1,5 @@
 import type { EChartsType } from 'echarts/core';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { findElements } from '../../html/elements';
 import { getChild, getDescendants, getString } from '../../package/xml';

@@ -1,5 +1,5 @@
 import type { EChartsType } from 'echarts/core';
-import { z } from 'zod';
+import * as z from 'zod';
 
 const categoryAxesSchema = z.array(z.object({ type: z.literal('category') })).min(1);
 

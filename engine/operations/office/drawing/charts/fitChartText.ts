@@ -1,6 +1,6 @@
 import type { EChartsType } from 'echarts/core';
 import { clamp, maxBy } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 
 const categoryAxisSchema = z.object({
   type: z.literal('category'),
