@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { noop } from 'es-toolkit';
 
 import { getMimeType } from '../core/files/getMimeType';
 import type { FileStore } from '../core/ports/FileStore';
@@ -13,14 +14,21 @@ export interface OutputSink {
 
 /** Writes each output to its own file. `directoryUri` ends with a slash and is this sink's alone. */
 export function createFileSink(fileStore: FileStore, directoryUri: string): OutputSink {
-  // Chunks arrive in order but several at a time.
-  const writeMutex = new Mutex();
+  // Chunks arrive in order but several at a time. Those of different files are written together.
+  const writeMutexes: Mutex[] = [];
   const getUri = (outputIndex: number): string => `${directoryUri}${outputIndex}`;
   return {
     getUri,
-    appendChunk: (outputIndex, data) =>
-      writeMutex.runExclusive(() => fileStore.appendBase64(getUri(outputIndex), data)),
-    discardOutputs: () => writeMutex.runExclusive(() => fileStore.deleteEntry(directoryUri)),
+    appendChunk(outputIndex, data) {
+      writeMutexes[outputIndex] ??= new Mutex();
+      return writeMutexes[outputIndex].runExclusive(() =>
+        fileStore.appendBase64(getUri(outputIndex), data),
+      );
+    },
+    async discardOutputs() {
+      await Promise.all(writeMutexes.map((mutex) => mutex.runExclusive(noop)));
+      await fileStore.deleteEntry(directoryUri);
+    },
   };
 }
 
