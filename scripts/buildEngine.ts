@@ -43,12 +43,14 @@ function createDataBlock(id: string, text: string): string {
 }
 
 async function buildEngine(): Promise<void> {
-  const [mainSource, workerSource, pageThreadSource, pdfiumBinary] = await Promise.all([
-    bundleScript('engine/webview/main.ts'),
-    bundleScript('engine/webview/worker.ts'),
-    bundleScript('engine/webview/pageThread.ts', 'pageThread'),
-    readFile(require.resolve('@embedpdf/pdfium/pdfium.wasm')),
-  ]);
+  const [mainSource, workerSource, taskWorkerSource, pageThreadSource, pdfiumBinary] =
+    await Promise.all([
+      bundleScript('engine/webview/main.ts'),
+      bundleScript('engine/webview/worker.ts'),
+      bundleScript('engine/webview/taskWorker.ts'),
+      bundleScript('engine/webview/pageThread.ts', 'pageThread'),
+      readFile(require.resolve('@embedpdf/pdfium/pdfium.wasm')),
+    ]);
   const html = `<!doctype html>
 <html>
 <head>
@@ -57,6 +59,7 @@ async function buildEngine(): Promise<void> {
 </head>
 <body>
 ${createDataBlock('workerSource', workerSource)}
+${createDataBlock('taskWorkerSource', taskWorkerSource)}
 ${createDataBlock('pageThreadSource', pageThreadSource)}
 ${createDataBlock('pdfiumGzipBase64', gzipSync(pdfiumBinary).toString('base64'))}
 <script>${mainSource}</script>

@@ -4,13 +4,13 @@ import { transfer } from 'comlink';
 import { serializeMessage } from '../../src/core/engine/messageFraming';
 import {
   CHUNK_SIZE_BYTES,
+  MAX_PENDING_CHUNK_COUNT,
   type EngineMessage,
   type FileCall,
   type ReplyMessage,
 } from '../../src/core/engine/protocol';
 import type { AssetName } from '../../src/core/ports/AssetStore';
 import { releaseBytes } from './releaseBytes';
-import { waitForCapacity } from './waitForCapacity';
 
 type Bytes = Uint8Array<ArrayBuffer>;
 
@@ -52,7 +52,9 @@ export class AppChannel {
         length: Math.min(CHUNK_SIZE_BYTES, length - offset),
       });
       pendingReads.push(reply.then((data) => decodeInto(bytes, offset, data)));
-      await waitForCapacity(pendingReads);
+      if (pendingReads.length >= MAX_PENDING_CHUNK_COUNT) {
+        await pendingReads.shift();
+      }
     }
     await Promise.all(pendingReads);
     return transfer(bytes, [bytes.buffer]);

@@ -1,10 +1,13 @@
 import { transfer } from 'comlink';
 
-import { CHUNK_SIZE_BYTES, type OutputDescription } from '../../src/core/engine/protocol';
+import {
+  CHUNK_SIZE_BYTES,
+  MAX_PENDING_CHUNK_COUNT,
+  type OutputDescription,
+} from '../../src/core/engine/protocol';
 import type { PdfSummary } from '../../src/core/entities/Document';
 import type { AssetName } from '../../src/core/ports/AssetStore';
 import type { RemoteAppChannel } from './AppChannel';
-import { waitForCapacity } from './waitForCapacity';
 
 /** Moves one request's files between the engine and the app. */
 export class FileTransfer {
@@ -13,7 +16,9 @@ export class FileTransfer {
   elapsedMs = 0;
   private readonly channel: RemoteAppChannel;
   private readonly requestId: number;
-  private readonly pendingWrites: Promise<void>[] = [];
+  private readonly pendingWrites = new Set<Promise<unknown>>();
+  private readonly buffer = new Uint8Array(CHUNK_SIZE_BYTES);
+  private bufferedByteCount = 0;
   private measuredUntilMs = 0;
 
   constructor(channel: RemoteAppChannel, requestId: number) {
@@ -35,30 +40,46 @@ export class FileTransfer {
     return this.measureTime(() => this.channel.readAsset(this.requestId, assetName));
   }
 
-  writeOutput(name: string, bytes: Uint8Array, pdfSummary?: PdfSummary): Promise<void> {
+  async writeOutput(name: string, bytes: Uint8Array, pdfSummary?: PdfSummary): Promise<void> {
+    await this.sendBufferedBytes();
     this.outputs.push({ name, sizeBytes: 0, pdfSummary });
-    return this.appendToLastOutput(bytes);
+    await this.appendToLastOutput(bytes);
   }
 
-  appendToLastOutput(bytes: Uint8Array): Promise<void> {
-    const outputIndex = this.outputs.length - 1;
-    this.outputs[outputIndex].sizeBytes += bytes.length;
-    return this.measureTime(async () => {
-      // An empty output takes one empty chunk, which creates its file.
-      let position = 0;
-      do {
-        const chunk = new Uint8Array(bytes.subarray(position, position + CHUNK_SIZE_BYTES));
-        this.pendingWrites.push(
-          this.channel.appendOutput(this.requestId, outputIndex, transfer(chunk, [chunk.buffer])),
-        );
-        await waitForCapacity(this.pendingWrites);
-        position += CHUNK_SIZE_BYTES;
-      } while (position < bytes.length);
-    });
+  /** Every chunk but an output's last is full, however small the pieces are. */
+  async appendToLastOutput(bytes: Uint8Array): Promise<void> {
+    this.outputs[this.outputs.length - 1].sizeBytes += bytes.length;
+    let remainingBytes = bytes;
+    while (remainingBytes.length > 0) {
+      if (this.bufferedByteCount === CHUNK_SIZE_BYTES) {
+        await this.sendBufferedBytes();
+      }
+      const piece = remainingBytes.subarray(0, CHUNK_SIZE_BYTES - this.bufferedByteCount);
+      this.buffer.set(piece, this.bufferedByteCount);
+      this.bufferedByteCount += piece.length;
+      remainingBytes = remainingBytes.subarray(piece.length);
+    }
   }
 
   async flushOutputs(): Promise<void> {
+    await this.sendBufferedBytes();
     await this.measureTime(() => Promise.all(this.pendingWrites));
+  }
+
+  /** An empty output takes one empty chunk, which creates its file. */
+  private async sendBufferedBytes(): Promise<void> {
+    if (this.outputs.length === 0) {
+      return;
+    }
+    const chunk = this.buffer.slice(0, this.bufferedByteCount);
+    this.bufferedByteCount = 0;
+    const write: Promise<unknown> = this.channel
+      .appendOutput(this.requestId, this.outputs.length - 1, transfer(chunk, [chunk.buffer]))
+      .then(() => this.pendingWrites.delete(write));
+    this.pendingWrites.add(write);
+    if (this.pendingWrites.size >= MAX_PENDING_CHUNK_COUNT) {
+      await this.measureTime(() => Promise.race(this.pendingWrites));
+    }
   }
 
   private async measureTime<Result>(task: () => Promise<Result>): Promise<Result> {

@@ -1,33 +1,29 @@
 import { clamp } from 'es-toolkit';
-import { LRUCache } from 'lru-cache';
 
-import { AppError, toAppError } from '../../src/core/AppError';
+import { AppError } from '../../src/core/AppError';
 import type { RunMessage } from '../../src/core/engine/protocol';
+import type { AssetName } from '../../src/core/ports/AssetStore';
 import type { RemoteAppChannel } from './AppChannel';
+import { FileCache } from './FileCache';
 import { FileTransfer } from './FileTransfer';
 import type {
   EnginePlatform,
-  InputFile,
+  SeekableFile,
   OperationContext,
   OperationHandler,
 } from './OperationContext';
+import type { FileSource } from './tasks/TaskRunner';
+import { toEngineError } from './toEngineError';
 
-const CACHE_BUDGET_BYTES = 64_000_000;
 const PROGRESS_INTERVAL_MS = 100;
 
-type Bytes = Uint8Array<ArrayBuffer>;
-
-/** Runs the requests of one thread. The app sends a thread one request at a time. */
-export class OperationRunner {
+/** Runs the requests of one thread, one at a time, and serves their files to its task Workers. */
+export class OperationRunner implements FileSource {
   private readonly handlers: OperationHandler[];
   private readonly platform: EnginePlatform;
   private readonly channel: RemoteAppChannel;
-  // A file above the budget counts as the whole budget: it evicts the others but stays cached,
-  // so paging through it transfers it once.
-  private readonly fileCache = new LRUCache<string, Bytes>({
-    maxSize: CACHE_BUDGET_BYTES,
-    sizeCalculation: (bytes) => Math.min(bytes.length + 1, CACHE_BUDGET_BYTES),
-  });
+  private readonly fileCache = new FileCache();
+  private context: OperationContext | undefined;
 
   constructor(handlers: OperationHandler[], platform: EnginePlatform, channel: RemoteAppChannel) {
     this.handlers = handlers;
@@ -45,7 +41,8 @@ export class OperationRunner {
       if (!handler) {
         throw new AppError('invalidOptions', `operationName "${operationName}" has no handler`);
       }
-      const result = await handler.run(request.options, this.createContext(request, transfer));
+      this.context = this.createContext(request, transfer);
+      const result = await handler.run(request.options, this.context);
       await transfer.flushOutputs();
       const durationMs = performance.now() - startMs - transfer.elapsedMs;
       await this.channel.postMessage({
@@ -56,9 +53,8 @@ export class OperationRunner {
         durationMs,
       });
     } catch (error) {
-      const { code, message, details } = toAppError(error);
-      if (error instanceof WebAssembly.RuntimeError) {
-        // PDFium's heap is corrupt after a trap, so the app has to replace this thread.
+      const { code, message, details } = toEngineError(error);
+      if (code === 'engineCrashed') {
         await this.channel.postMessage({ type: 'crashed', thread: request.thread, message });
         return;
       }
@@ -66,14 +62,31 @@ export class OperationRunner {
     }
   }
 
+  readInput(inputIndex: number): Promise<Uint8Array<ArrayBuffer>> {
+    return this.getContext().getInputFile(inputIndex).readBytes();
+  }
+
+  readAsset(assetName: AssetName): Promise<Uint8Array<ArrayBuffer>> {
+    return this.getContext().readAsset(assetName);
+  }
+
+  private getContext(): OperationContext {
+    if (!this.context) {
+      throw new Error('no request has started');
+    }
+    return this.context;
+  }
+
   private createContext(request: RunMessage, transfer: FileTransfer): OperationContext {
     const inputFiles = request.inputFiles.map(
-      ({ uri, name, sizeBytes, password }, index): InputFile => ({
+      ({ uri, name, sizeBytes, password }, index): SeekableFile => ({
         index,
+        uri,
         name,
         sizeBytes,
         password,
-        readBytes: () => this.readCachedFile(uri, () => transfer.readInput(index, 0, sizeBytes)),
+        readBytes: () =>
+          this.fileCache.getBytes(uri, () => transfer.readInput(index, 0, sizeBytes)),
         readRange: (position, length) =>
           transfer.readInput(index, position, clamp(sizeBytes - position, 0, length)),
       }),
@@ -88,7 +101,8 @@ export class OperationRunner {
         }
         return inputFiles[index];
       },
-      readAsset: (assetName) => this.readCachedFile(assetName, () => transfer.readAsset(assetName)),
+      readAsset: (assetName) =>
+        this.fileCache.getBytes(assetName, () => transfer.readAsset(assetName)),
       writeFile: (name, bytes, pdfSummary) => transfer.writeOutput(name, bytes, pdfSummary),
       appendToLastFile: (bytes) => transfer.appendToLastOutput(bytes),
       reportProgress: (fraction) => {
@@ -103,11 +117,5 @@ export class OperationRunner {
         }
       },
     };
-  }
-
-  private async readCachedFile(cacheKey: string, readFile: () => Promise<Bytes>): Promise<Bytes> {
-    const bytes = this.fileCache.get(cacheKey) ?? (await readFile());
-    this.fileCache.set(cacheKey, bytes);
-    return bytes;
   }
 }

@@ -23,7 +23,7 @@ export function takeCanvasPixels(context: OffscreenCanvasRenderingContext2D): Rg
 }
 
 /** Frees the pixels now: WebKit caps total canvas memory and collects canvases late. */
-export function releaseCanvas(canvas: OffscreenCanvas): void {
+export function releaseCanvas(canvas: OffscreenCanvas | HTMLCanvasElement): void {
   canvas.width = 0;
   canvas.height = 0;
 }

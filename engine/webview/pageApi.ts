@@ -1,5 +1,5 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
-import { transfer } from 'comlink';
+import { once } from 'es-toolkit';
 
 import { pageImageApi } from './pageImageApi';
 import { readDataBlock } from './readDataBlock';
@@ -8,12 +8,10 @@ import { readDataBlock } from './readDataBlock';
 export const pageApi = {
   ...pageImageApi,
 
-  async loadPdfiumBinary(): Promise<ArrayBuffer> {
+  loadPdfiumBinary: once((): Promise<ArrayBuffer> => {
     const gzip = new Response(fromBase64(readDataBlock('pdfiumGzipBase64')));
-    const binary = new Response(gzip.body?.pipeThrough(new DecompressionStream('gzip')));
-    const buffer = await binary.arrayBuffer();
-    return transfer(buffer, [buffer]);
-  },
+    return new Response(gzip.body?.pipeThrough(new DecompressionStream('gzip'))).arrayBuffer();
+  }),
 };
 
 export type PageApi = typeof pageApi;

@@ -1,6 +1,6 @@
 /** Returns text that scripts/buildEngine.ts put in the page. */
 export function readDataBlock(
-  id: 'workerSource' | 'pageThreadSource' | 'pdfiumGzipBase64',
+  id: 'workerSource' | 'taskWorkerSource' | 'pageThreadSource' | 'pdfiumGzipBase64',
 ): string {
   const element = document.getElementById(id);
   if (!element) {

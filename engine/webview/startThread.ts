@@ -1,20 +1,29 @@
-import { expose, proxy, wrap, type ProxyMarked } from 'comlink';
+import { proxy, type ProxyMarked } from 'comlink';
 import { noop } from 'es-toolkit';
 
 import type { EngineThread } from '../../src/core/engine/protocol';
 import type { AppChannel } from '../runtime/AppChannel';
 import type { OperationRunner } from '../runtime/OperationRunner';
+import type { FileSource } from '../runtime/tasks/TaskRunner';
+import type { TaskWorkers } from '../runtime/tasks/TaskWorkers';
 import { pageApi, type PageApi } from './pageApi';
 import type * as PageThread from './pageThread';
 import { readDataBlock } from './readDataBlock';
+import { startWorker } from './startWorker';
+import { TaskWorkerPool } from './TaskWorkerPool';
 
 /** Defined by the script in the data block `pageThreadSource`. */
 declare const pageThread: typeof PageThread;
 
-/** What the page exposes to a Worker. */
-export interface WorkerHost {
+/** What the page exposes to a thread's Worker. */
+export interface WorkerHost extends Pick<TaskWorkers, 'runTask'> {
   pageApi: PageApi & ProxyMarked;
   channel: AppChannel & ProxyMarked;
+}
+
+/** What the page exposes to a task Worker. */
+export interface TaskWorkerHost extends FileSource {
+  pageApi: PageApi & ProxyMarked;
 }
 
 export interface RunningThread {
@@ -23,24 +32,37 @@ export interface RunningThread {
   terminate(): void;
 }
 
-// A classic Worker from a Blob is the only kind that a `file://` page may start.
-const workerUrl = URL.createObjectURL(
-  new Blob([readDataBlock('workerSource')], { type: 'text/javascript' }),
-);
-
 export function startThread(thread: EngineThread, channel: AppChannel): RunningThread {
   return thread === 'page' ? startPageThread(channel) : startWorkerThread(thread, channel);
 }
 
+/** The page relays tasks from the thread's Worker to its task Workers, and files to them. */
 function startWorkerThread(thread: EngineThread, channel: AppChannel): RunningThread {
-  const worker = new Worker(workerUrl, { name: thread });
-  const host: WorkerHost = { pageApi: proxy(pageApi), channel: proxy(channel) };
-  // Both directions use the Worker's own port: a separate MessageChannel would copy every bitmap.
-  expose(host, worker);
-  worker.addEventListener('error', ({ message }) => {
+  const reportCrash = ({ message }: ErrorEvent): void => {
     void channel.postMessage({ type: 'crashed', thread, message: `Worker error: ${message}` });
-  });
-  return { channel, runner: wrap<OperationRunner>(worker), terminate: () => worker.terminate() };
+  };
+  const workerHost: WorkerHost = {
+    pageApi: proxy(pageApi),
+    channel: proxy(channel),
+    runTask: (workerIndex, request) => taskWorkers.runTask(workerIndex, request),
+  };
+  const taskWorkerHost: TaskWorkerHost = {
+    pageApi: proxy(pageApi),
+    readInput: (inputIndex) => worker.api.readInput(inputIndex),
+    readAsset: (assetName) => worker.api.readAsset(assetName),
+  };
+  const worker = startWorker<OperationRunner>('workerSource', workerHost, reportCrash);
+  const taskWorkers = new TaskWorkerPool(() =>
+    startWorker('taskWorkerSource', taskWorkerHost, reportCrash),
+  );
+  return {
+    channel,
+    runner: worker.api,
+    terminate() {
+      worker.terminate();
+      taskWorkers.terminate();
+    },
+  };
 }
 
 function startPageThread(channel: AppChannel): RunningThread {

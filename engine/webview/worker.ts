@@ -5,10 +5,9 @@ import { workerHandlers } from '../operations/workerHandlers';
 import { OperationRunner } from '../runtime/OperationRunner';
 import { createPlatform } from './createPlatform';
 import type { WorkerHost } from './startThread';
+import { workerPort } from './workerPort';
 
-// The DOM library types `self` as a Window; a Worker's scope has the messaging methods of a port.
-declare const self: MessagePort;
+const { pageApi, channel, runTask } = wrap<WorkerHost>(workerPort);
+const taskWorkers = { maxCount: navigator.hardwareConcurrency - 1, runTask };
 
-const { pageApi, channel } = wrap<WorkerHost>(self);
-
-expose(new OperationRunner(workerHandlers, createPlatform(pageApi), channel));
+expose(new OperationRunner(workerHandlers, { ...createPlatform(pageApi), taskWorkers }, channel));

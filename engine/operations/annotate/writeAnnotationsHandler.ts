@@ -5,6 +5,7 @@ import { getTextContent } from '../../../src/core/annotations/textContent';
 import { isStroke, type Annotation } from '../../../src/core/entities/Annotation';
 import { writeAnnotations } from '../../../src/core/operations/writeAnnotations';
 import { assertPageIndex } from '../../../src/core/pages/pageRanges';
+import { ANNOTATION_FLAGS } from '../../pdf/annotations/annotationFlags';
 import { lookupOwnKind } from '../../pdf/annotations/annotationLookups';
 import { createSignatureEntries, createTextEntries } from '../../pdf/annotations/createBoxEntries';
 import { createStrokeEntries } from '../../pdf/annotations/createStrokeEntries';
@@ -14,7 +15,6 @@ import {
   findSavedTextForm,
 } from '../../pdf/annotations/createTextForm';
 import {
-  ANNOTATION_FLAGS,
   deleteAnnotations,
   listAnnotationEntries,
   setAnnotationEntries,

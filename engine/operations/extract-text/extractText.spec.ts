@@ -1,8 +1,9 @@
 import { PDFHexString, setTextRenderingMode, TextRenderingMode } from '@cantoo/pdf-lib';
+import { range } from 'es-toolkit';
 
 import { extractText } from '../../../src/core/operations/extractText';
 import { expect, test } from '../../../test/engine/engineTest';
-import { createTextPdf } from '../../../test/fixtures/createTextPdf';
+import { createProtectedPdf, createTextPdf } from '../../../test/fixtures/createTextPdf';
 
 test('returns the text of every page', { tag: '@webkit' }, async ({ engine }) => {
   const file = await createTextPdf(['First', 'Second']);
@@ -14,6 +15,19 @@ test('returns the text of every page', { tag: '@webkit' }, async ({ engine }) =>
     { pageIndex: 1, text: 'Second', fromOcr: false },
   ]);
 });
+
+test(
+  'returns the pages of a long protected file in order',
+  { tag: '@webkit' },
+  async ({ engine }) => {
+    const pageTexts = range(100).map((pageIndex) => `Page ${pageIndex}`);
+    const file = { ...(await createProtectedPdf(pageTexts)), password: 'user' };
+
+    const { result } = await engine.run(extractText, [file], {});
+
+    expect(result.pages.map(({ text }) => text)).toEqual(pageTexts);
+  },
+);
 
 test('joins a word that a line-end hyphen splits', async ({ engine }) => {
   const file = await createTextPdf(['early termi-\nnation fee']);

@@ -3,7 +3,7 @@ import { sumBy } from 'es-toolkit';
 
 import { MANIFEST_ENTRY_PATH } from '../../../src/core/backup/backupManifest';
 import { createFileError } from '../../runtime/createFileError';
-import type { InputFile } from '../../runtime/OperationContext';
+import type { SeekableFile } from '../../runtime/OperationContext';
 import { InputFileReader } from './InputFileReader';
 
 // APPNOTE 4.3.7: an entry's name follows the 30 bytes of its local header.
@@ -13,16 +13,16 @@ const STORED_METHOD = 0;
 /** A backup's ZIP, read by range. Every failure is `notBackup` or `damagedBackup`. */
 export class BackupArchive {
   readonly entries: FileEntry[];
-  private readonly file: InputFile;
+  private readonly file: SeekableFile;
   private readonly entriesByPath: Map<string, FileEntry>;
 
-  private constructor(file: InputFile, entries: FileEntry[]) {
+  private constructor(file: SeekableFile, entries: FileEntry[]) {
     this.file = file;
     this.entries = entries;
     this.entriesByPath = new Map(entries.map((entry) => [entry.filename, entry]));
   }
 
-  static async open(file: InputFile): Promise<BackupArchive> {
+  static async open(file: SeekableFile): Promise<BackupArchive> {
     // The manifest is the first entry, which identifies a backup even when its end is missing.
     const firstPath = await file.readRange(FIRST_ENTRY_PATH_OFFSET, MANIFEST_ENTRY_PATH.length);
     if (new TextDecoder().decode(firstPath) !== MANIFEST_ENTRY_PATH) {

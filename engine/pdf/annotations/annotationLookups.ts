@@ -1,7 +1,8 @@
 import type { PDFDict, PDFStream } from '@cantoo/pdf-lib';
 
 import { lookupDict, lookupName, lookupNumber, lookupNumbers, lookupStream } from '../lookups';
-import { ANNOTATION_FLAGS, PRIVATE_DATA_KEY } from './pageAnnotations';
+import { ANNOTATION_FLAGS } from './annotationFlags';
+import { PRIVATE_DATA_KEY } from './pageAnnotations';
 
 export function isWidget(annotation: PDFDict): boolean {
   return lookupName(annotation, 'Subtype') === 'Widget';

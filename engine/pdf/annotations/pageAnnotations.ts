@@ -6,9 +6,6 @@ import { lookupArray, lookupDict } from '../lookups';
 /** The key of the dictionary that marks an annotation as Ownleaf's and holds its further data. */
 export const PRIVATE_DATA_KEY = 'Ownleaf';
 
-/** ISO 32000-2, table 167. */
-export const ANNOTATION_FLAGS = { hidden: 2, print: 4, noRotate: 16, noView: 32, readOnly: 64 };
-
 export interface AnnotationEntry {
   /** The item of /Annots: a reference or, rarely, the dictionary itself. */
   item: PDFObject;

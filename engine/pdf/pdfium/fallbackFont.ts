@@ -5,7 +5,7 @@
  */
 import type { WrappedPdfiumModule } from '@embedpdf/pdfium';
 
-import type { OperationContext } from '../../runtime/OperationContext';
+import type { TaskContext } from '../../runtime/OperationContext';
 import { allocateStruct } from './memory';
 
 // FXFONT_SHIFTJIS_CHARSET, _HANGEUL_, _GB2312_ and _CHINESEBIG5_ in fpdf_sysfontinfo.h.
@@ -62,7 +62,7 @@ export function isFallbackFontLoaded(): boolean {
   return fontBytes !== undefined;
 }
 
-export async function loadFallbackFontIfRequested(context: OperationContext): Promise<void> {
+export async function loadFallbackFontIfRequested(context: TaskContext): Promise<void> {
   if (isFontRequested) {
     fontBytes ??= await context.readAsset('cjkFallbackFont');
   }

@@ -1,9 +1,31 @@
-import { init, type WrappedPdfiumModule } from '@embedpdf/pdfium';
+import { init, type Methods, type WrappedPdfiumModule } from '@embedpdf/pdfium';
+import { pick } from 'es-toolkit';
 
 import type { EnginePlatform } from '../../runtime/OperationContext';
 import { installFallbackFontProvider } from './fallbackFont';
 
 export type Pdfium = WrappedPdfiumModule;
+
+// The library's wrapper costs several times what these functions do. They take only numbers and
+// are called once per character or page object, so they are called as WebAssembly exports.
+const DIRECT_FUNCTION_NAMES = [
+  'FPDFPage_GetObject',
+  'FPDFPageObj_GetType',
+  'FPDFText_GetCharBox',
+  'FPDFText_GetCharOrigin',
+  'FPDFText_GetFontSize',
+  'FPDFText_GetLooseCharBox',
+  'FPDFText_GetMatrix',
+  'FPDFText_GetTextObject',
+  'FPDFText_GetUnicode',
+  'FPDFTextObj_GetFont',
+] as const;
+
+declare module '@embedpdf/pdfium' {
+  interface PdfiumModule {
+    wasmExports: Pick<Methods, (typeof DIRECT_FUNCTION_NAMES)[number]>;
+  }
+}
 
 let instance: Promise<Pdfium> | undefined;
 
@@ -21,5 +43,5 @@ async function startPdfium(platform: EnginePlatform): Promise<Pdfium> {
   });
   pdfium.PDFiumExt_Init();
   installFallbackFontProvider(pdfium);
-  return pdfium;
+  return { ...pdfium, ...pick(pdfium.pdfium.wasmExports, DIRECT_FUNCTION_NAMES) };
 }

@@ -4,7 +4,7 @@ import { LRUCache } from 'lru-cache';
 import type { ErrorCode } from '../../../src/core/errorCodes';
 import { toPdfPassword } from '../../../src/core/protection/toPdfPassword';
 import { createFileError } from '../../runtime/createFileError';
-import type { InputFile, OperationContext } from '../../runtime/OperationContext';
+import type { InputFile, TaskContext } from '../../runtime/OperationContext';
 import { assertPageCountWithinLimit, hasEndOfFileMarker, readPdfBytes } from '../fileChecks';
 import { loadPdfium } from './loadPdfium';
 import { withBuffer } from './memory';
@@ -27,7 +27,7 @@ const openDocuments = new LRUCache<Uint8Array, { document: PdfiumDocument; passw
  */
 export async function openWithPdfium(
   file: InputFile,
-  context: OperationContext,
+  context: TaskContext,
 ): Promise<PdfiumDocument> {
   const [pdfium, bytes] = await Promise.all([loadPdfium(context), readPdfBytes(file)]);
   const password = toPdfPassword(file.password ?? '');

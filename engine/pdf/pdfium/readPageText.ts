@@ -1,3 +1,4 @@
+import { ANNOTATION_FLAGS } from '../annotations/annotationFlags';
 import { decodeUtf16, readUtf16String, withBuffer } from './memory';
 import type { PdfiumPage } from './PdfiumDocument';
 
@@ -5,7 +6,6 @@ import type { PdfiumPage } from './PdfiumDocument';
 export const LINK_SUBTYPE = 2;
 const POPUP_SUBTYPE = 16;
 export const WIDGET_SUBTYPE = 20;
-const HIDDEN_ANNOTATION_FLAG = 1 << 1;
 const PASSWORD_FIELD_FLAG = 1 << 13;
 const COMBO_BOX_FIELD_TYPE = 4;
 const LIST_BOX_FIELD_TYPE = 5;
@@ -90,7 +90,7 @@ export function readAnnotationText({ pdfium, formHandle }: PdfiumPage, annotatio
   if (subtype === LINK_SUBTYPE || subtype === POPUP_SUBTYPE) {
     return '';
   }
-  if (pdfium.FPDFAnnot_GetFlags(annotation) & HIDDEN_ANNOTATION_FLAG) {
+  if (pdfium.FPDFAnnot_GetFlags(annotation) & ANNOTATION_FLAGS.hidden) {
     return '';
   }
   if (subtype !== WIDGET_SUBTYPE) {

@@ -2,7 +2,7 @@ import { AppError } from '../../../src/core/AppError';
 import type { Rect } from '../../../src/core/geometry/shapes';
 import { MAX_CANVAS_PIXELS } from '../../../src/core/limits';
 import type { RgbaImage } from '../../runtime/ImageCodec';
-import type { OperationContext } from '../../runtime/OperationContext';
+import type { TaskContext } from '../../runtime/OperationContext';
 import { isFallbackFontLoaded, loadFallbackFontIfRequested } from './fallbackFont';
 import type { PdfiumDocument, PdfiumPage } from './PdfiumDocument';
 import { withAnnotationsHidden } from './withAnnotationsHidden';
@@ -32,8 +32,9 @@ export async function renderPage(
   document: PdfiumDocument,
   pageIndex: number,
   options: RenderOptions,
-  context: OperationContext,
+  context: TaskContext,
 ): Promise<RgbaImage> {
+  const hadFallbackFont = document.hasFallbackFont;
   const image = document.withPage(pageIndex, (page) =>
     withAnnotationsHidden(page, options.hiddenAnnotationIds ?? [], () =>
       rasterizePage(page, options),
@@ -45,7 +46,7 @@ export async function renderPage(
     });
   }
   await loadFallbackFontIfRequested(context);
-  if (isFallbackFontLoaded() && !document.hasFallbackFont) {
+  if (isFallbackFontLoaded() && !hadFallbackFont) {
     document.reopen();
     return renderPage(document, pageIndex, options, context);
   }

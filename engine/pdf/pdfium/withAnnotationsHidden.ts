@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 
-import { ANNOTATION_FLAGS } from '../annotations/pageAnnotations';
+import { ANNOTATION_FLAGS } from '../annotations/annotationFlags';
 import { readUtf16String } from './memory';
 import type { PdfiumPage } from './PdfiumDocument';
 

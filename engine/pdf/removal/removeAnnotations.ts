@@ -1,7 +1,7 @@
 import { PDFDict, PDFName, PDFNumber, type PDFObject, type PDFPage } from '@cantoo/pdf-lib';
 
+import { ANNOTATION_FLAGS } from '../annotations/annotationFlags';
 import { isPopup, isWidget, lookupAppearance } from '../annotations/annotationLookups';
-import { ANNOTATION_FLAGS } from '../annotations/pageAnnotations';
 import { deleteItems, keepEntries } from '../deleteEntries';
 import { lookupDicts, lookupNumber, lookupValue } from '../lookups';
 import type { RemovalLog } from './RemovalLog';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { errorDetailsSchema } from '../AppError';
 import { pdfSummarySchema } from '../entities/Document';
@@ -7,6 +7,9 @@ import { assetNameSchema } from '../ports/AssetStore';
 
 /** A multiple of 3, so that the base64 of consecutive chunks concatenates. 512 KiB encoded. */
 export const CHUNK_SIZE_BYTES = 384 * 1024;
+
+/** The bridge has no flow control, so the engine bounds its unacknowledged chunks. */
+export const MAX_PENDING_CHUNK_COUNT = 8;
 
 /**
  * `render` and `job` are Workers, so a long job never delays a visible page. `page` is the

@@ -5,6 +5,7 @@ import {
   startRuntimeWithoutEngine,
   startTestRuntime,
 } from '../../../test/testRuntime';
+import { serializeMessage } from '../../core/engine/messageFraming';
 import { importDocuments } from './importDocuments';
 
 const NOT_A_PDF = { name: 'notes.pdf', bytes: Buffer.from('plain text') };
@@ -80,7 +81,9 @@ it('imports a PDF on a phone whose WebView cannot run the engine', async () => {
   const runtime = await startRuntimeWithoutEngine();
   const { hostMount } = runtime.engine.connection;
   hostMount.subscribe(() => {
-    hostMount.getValue().onMessage('{"type":"unsupported","missingFeature":"WebAssembly"}');
+    hostMount
+      .getValue()
+      .onMessage(serializeMessage({ type: 'unsupported', missingFeature: 'WebAssembly' }));
   });
 
   const document = await importTestFile(runtime, await createTextPdf(['One']));
