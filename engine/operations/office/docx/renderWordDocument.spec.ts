@@ -195,6 +195,16 @@ test('wraps body text beside a floating text box', async ({ convertFile }) => {
   expect((await findTextBox(pdf, 'Beside')).left).toBeCloseTo(369, 0);
 });
 
+test('keeps a subscript inside its word in the text of the PDF', async ({ convertFile }) => {
+  const subscript = '<w:r><w:rPr><w:vertAlign w:val="subscript"/></w:rPr><w:t>2</w:t></w:r>';
+
+  const { pageTexts } = await convertFile(
+    createDocx(`<w:p>${createRun('H')}${subscript}${createRun('O')}</w:p>`),
+  );
+
+  expect(pageTexts[0].replaceAll(' ', '')).toBe('H2O');
+});
+
 test('keeps both scripts of an equation', async ({ convertFile }) => {
   const [base, subscript, superscript] = ['x', '1', '2'].map(
     (text) => `<m:r><m:t>${text}</m:t></m:r>`,

@@ -132,6 +132,21 @@ test('continues a footnote that is longer than its page', async ({ convertFile }
   expect(pageTexts.join(' ')).toBe(`1 ${LONG_TEXT}`);
 });
 
+for (const [restart, expectedNumbers] of Object.entries({
+  newPage: ['40', '40'],
+  continuous: ['40', '80'],
+})) {
+  test(`numbers every 40th line with the restart rule ${restart}`, async ({ convertFile }) => {
+    const section = `<w:sectPr><w:lnNumType w:countBy="40" w:restart="${restart}"/></w:sectPr>`;
+
+    const { pageTexts } = await convertFile(
+      createDocx(createParagraph('line').repeat(LINES_PER_PAGE + 40) + section),
+    );
+
+    expect(pageTexts.join(' ').match(/\d+/g)).toEqual(expectedNumbers);
+  });
+}
+
 test('gives each section its own page size', async ({ convertFile }) => {
   const portrait = createParagraph(
     'Portrait',

@@ -18,7 +18,7 @@ export interface Font {
 }
 
 const DEFAULT_FONT: Font = { name: 'Times New Roman', sizePt: 10 };
-const SCRIPT_OFFSETS: Partial<Record<string, string>> = { superscript: '-.5em', subscript: '.2em' };
+const SCRIPT_OFFSETS: Partial<Record<string, string>> = { superscript: '.5em', subscript: '-.2em' };
 const EAST_ASIAN_PATTERN = /[\u2E80-\u9FFF\uAC00-\uD7AF]/;
 // Word gives lines of East Asian text extra leading.
 const EAST_ASIAN_LINE_HEIGHT = 1.3;
@@ -71,7 +71,8 @@ export function writeRunProperties(
     'font-variant-ligatures:inherit',
     `font-kerning:${parseNumber(properties.kern?.val) ? 'normal' : 'none'}`,
     `letter-spacing:${parseLengthPx(properties.spacing?.val) ?? 0}px`,
-    scriptOffset ? `position:relative;top:${scriptOffset}` : '',
+    // A positioned run would be painted last, and so come last in the text of the PDF's page.
+    scriptOffset ? `vertical-align:${scriptOffset};line-height:0` : '',
     fill ? `color:${getAutomaticTextColor(fill)}` : '',
   ];
   const styleId = context.simplifiedDocument.addRunStyle(declarations.join(';'));
