@@ -5,15 +5,14 @@ import {
   CHART_GRAPHIC,
   createChartPart,
   EXTENT,
+  type ChartOptions,
 } from '../../../../../test/fixtures/office/graphics';
 
 const FRAME = `<p:graphicFrame><p:xfrm><a:off x="0" y="0"/><a:ext ${EXTENT}/></p:xfrm>${CHART_GRAPHIC}</p:graphicFrame>`;
 const GREEN_FILL = '<a:solidFill><a:srgbClr val="008800"/></a:solidFill>';
 
-function createChartSlide(series: string, plotName?: string, plotMarkup?: string) {
-  const part = createChartPart(series, plotName, plotMarkup);
-  const content = String(part.content).replace('</c:chart>', '<c:legend/></c:chart>');
-  return createPptx([{ shapes: FRAME, parts: { chart: { ...part, content } } }]);
+function createChartSlide(series: string, options?: ChartOptions) {
+  return createPptx([{ shapes: FRAME, parts: { chart: createChartPart(series, options) } }]);
 }
 
 function writePoints(values: (string | number)[]) {
@@ -36,7 +35,7 @@ test('draws a trendline in its own line style', async ({ convertFile }) => {
 test('prints the equation of a trendline', async ({ convertFile }) => {
   const series = `<c:trendline><c:dispEq val="1"/></c:trendline>${writeNumbers('xVal', [10, 20])}${writeNumbers('yVal', [25, 45])}`;
 
-  const { pageTexts } = await convertFile(createChartSlide(series, 'scatterChart'));
+  const { pageTexts } = await convertFile(createChartSlide(series, { plotName: 'scatterChart' }));
 
   expect(pageTexts[0]).toContain('y = 2x + 5');
 });
@@ -65,16 +64,47 @@ test('labels categories that have two levels', async ({ convertFile }) => {
 test("gives a legend entry its slice's own colour", async ({ convertFile }) => {
   const slice = `<c:dPt><c:idx val="0"/><c:spPr>${GREEN_FILL}</c:spPr></c:dPt>`;
 
-  const { html } = await convertFile(createChartSlide(slice + CACHED_SERIES, 'pieChart'));
+  const { html } = await convertFile(
+    createChartSlide(slice + CACHED_SERIES, { plotName: 'pieChart', chartMarkup: '<c:legend/>' }),
+  );
 
   expect(html).toMatch(/custom-legend.*fill="#008800"/s);
+});
+
+test('draws a negative bar in the colour of its series', async ({ convertFile }) => {
+  const { html } = await convertFile(
+    createChartSlide(`<c:spPr>${GREEN_FILL}</c:spPr>${writeNumbers('val', [-4])}`),
+  );
+
+  expect(html).toContain('fill="#008800"');
+});
+
+test('draws markers without a line in their own colour', async ({ convertFile }) => {
+  const format = `<c:spPr><a:ln><a:noFill/></a:ln></c:spPr><c:marker><c:spPr>${GREEN_FILL}</c:spPr></c:marker>`;
+
+  const { html } = await convertFile(
+    createChartSlide(format + writeNumbers('xVal', [1]) + writeNumbers('yVal', [4]), {
+      plotName: 'scatterChart',
+    }),
+  );
+
+  expect(html).toContain('fill="#008800"');
+});
+
+test('wraps a title whose large text is wider than the chart', async ({ convertFile }) => {
+  const title = `<c:title><c:tx><c:rich><a:p><a:r><a:rPr sz="3000"/>
+    <a:t>Sales of apples and pears by region</a:t></a:r></a:p></c:rich></c:tx></c:title>`;
+
+  const { html } = await convertFile(createChartSlide(CACHED_SERIES, { chartMarkup: title }));
+
+  expect(html).toMatch(/Sales of[^<]*<\/text><text[^>]*>[^<]*region/);
 });
 
 test('extends the axis below zero for a stack of mixed signs', async ({ convertFile }) => {
   const plotMarkup = `<c:ser>${writeNumbers('val', [-40])}</c:ser><c:grouping val="stacked"/>`;
 
   const { pageTexts } = await convertFile(
-    createChartSlide(writeNumbers('val', [60]), 'barChart', plotMarkup),
+    createChartSlide(writeNumbers('val', [60]), { plotMarkup }),
   );
 
   expect(pageTexts[0]).toContain('-40');

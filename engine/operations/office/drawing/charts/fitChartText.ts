@@ -9,7 +9,11 @@ const categoryAxisSchema = z.object({
 });
 const titleSchema = z.object({
   text: z.string(),
-  textStyle: z.object({ fontSize: z.number() }),
+  textStyle: z.object({
+    fontSize: z.number(),
+    /** The styles of the title's runs. */
+    rich: z.optional(z.record(z.string(), z.object({ fontSize: z.optional(z.number()) }))),
+  }),
 });
 
 // Estimates: the mean glyph width in ems, and the plot's share of the chart's width.
@@ -64,10 +68,18 @@ export function fitChartText(chart: EChartsType): void {
     fitCategoryLabels(chart, axis);
   }
   const title = titleSchema.safeParse([option.title].flat()[0]).data;
-  const width = chart.getWidth() * PLOT_WIDTH_FRACTION;
+  if (title) {
+    wrapTitle(chart, title);
+  }
+}
+
+function wrapTitle(chart: EChartsType, { text, textStyle }: z.infer<typeof titleSchema>): void {
+  const styles = [textStyle, ...Object.values(textStyle.rich ?? {})];
+  const fontSize = Math.max(...styles.map((style) => style.fontSize ?? 0));
   // ECharts marks styled text up as "{name|text}".
-  const titleLines = title?.text.replace(/\{\w+\||\}/g, '').split('\n') ?? [];
-  if (title && getMaxWidthEm(titleLines) * title.textStyle.fontSize > chart.getWidth()) {
+  const lines = text.replace(/\{\w+\||\}/g, '').split('\n');
+  if (getMaxWidthEm(lines) * fontSize > chart.getWidth()) {
+    const width = chart.getWidth() * PLOT_WIDTH_FRACTION;
     chart.setOption({
       title: { left: '50%', textAlign: 'center', textStyle: { width, overflow: 'break' } },
     });

@@ -76,6 +76,16 @@ function numberUnlabelledPoints(chart: Element): void {
   }
 }
 
+/** The renderer colours markers from their series, which has no colour when it has no line. */
+function copyMarkerColors(chart: Element): void {
+  for (const fill of getDescendants(chart, 'ser > marker > spPr > solidFill')) {
+    const properties = getChild(fill.closest('ser'), 'spPr');
+    if (getChild(properties, 'ln', 'noFill')) {
+      properties?.prepend(fill);
+    }
+  }
+}
+
 /** Rewrites a chart part in place, to the markup that the renderer reads. */
 export function normalizeChart(chart: Element, readChartCells: ReadChartCells | undefined): void {
   // Series that a chart filter hides are kept in an extension.
@@ -88,7 +98,11 @@ export function normalizeChart(chart: Element, readChartCells: ReadChartCells | 
   formatCategories(chart);
   flattenCategoryLevels(chart);
   numberUnlabelledPoints(chart);
-  // Office reads a missing `varyColors` as off, and the renderer as on.
+  copyMarkerColors(chart);
+  // Office reads a missing `invertIfNegative` or `varyColors` as off, and the renderer as on.
+  for (const series of getDescendants(chart, ':is(barChart, bar3DChart) > ser')) {
+    series.append(createXmlElement('<invertIfNegative val="0"/>'));
+  }
   for (const plot of getDescendants(chart, 'barChart, bar3DChart, lineChart, scatterChart')) {
     plot.append(createXmlElement('<varyColors val="0"/>'));
   }
