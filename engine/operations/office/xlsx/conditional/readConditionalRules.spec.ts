@@ -47,6 +47,21 @@ test('applies a rule that reads another sheet', async ({ convertFile }) => {
   expect(await readFills(await convertFile(file))).toEqual([RED, WHITE]);
 });
 
+test('applies a rule that reads a table column through a name', async ({ convertFile }) => {
+  const content = `<table displayName="Costs" ref="A2:A3"><tableColumns><tableColumn name="Amount"/></tableColumns></table>`;
+  const sheet = {
+    rows: [[9, 1], ['Amount'], [5]],
+    markup: `<conditionalFormatting sqref="A1:B1">${createFormulaRule('A1>Total')}</conditionalFormatting>`,
+    parts: { table: { type: 'table', path: 'xl/tables/table1.xml', content } },
+  };
+  const markup =
+    '<definedNames><definedName name="Total">SUM(Costs[Amount])</definedName></definedNames>';
+
+  expect(
+    await readFills(await convertFile(createXlsx([sheet], { styles: STYLES, markup }))),
+  ).toEqual([RED, WHITE]);
+});
+
 test('skips the weaker rules after one that stops if true', async ({ convertFile }) => {
   const rules =
     createFormulaRule('TRUE', 'dxfId="0" priority="2"') +

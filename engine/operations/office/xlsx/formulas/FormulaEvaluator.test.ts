@@ -10,6 +10,7 @@ const FIRST_CELL = { rowIndex: 0, columnIndex: 0 };
 const SCOPE: FormulaScope = {
   usesEpoch1904: false,
   now: new Date(2024, 2, 15, 12),
+  findTableColumn: () => undefined,
   findDefinition: (name) => DEFINITIONS[name],
   readRange: ({ firstRow, lastRow, firstColumn, lastColumn }, sheetName = 'Sheet1') =>
     sheetName === 'Sheet1'
@@ -32,6 +33,7 @@ it.each([
   ['MOD(-1,3)', 2],
   ['ROUND(-1.005,2)', -1.01],
   ['AND(B1<B2,NOT(ISBLANK(A1)))', true],
+  ['AND(A1:C2)', true],
   ['IF(B1>5,,1)', undefined],
   ['ISNUMBER(SEARCH("over*e",A2))', true],
   ['ISERROR(FIND("p",A1))', true],

@@ -5,6 +5,7 @@ import {
   type AstExpression,
   type CallExpression,
   type RangeA1,
+  type ReferenceIdentifier,
 } from '@borgar/fx';
 import { attempt, memoize } from 'es-toolkit';
 
@@ -25,6 +26,8 @@ export interface FormulaScope {
   now: Date;
   /** Returns undefined for an unknown sheet. Without `sheetName`, reads the formula's own. */
   readRange(range: CellRange, sheetName: string | undefined): FormulaValue[] | undefined;
+  /** Returns the cells of a reference such as `Sales[Amount]` to a table on the formula's sheet. */
+  findTableColumn(referenceText: string): CellRange | undefined;
   /** Returns the formula of a defined name. */
   findDefinition(name: string): string | undefined;
 }
@@ -115,7 +118,7 @@ export class FormulaEvaluator {
       case 'ErrorLiteral':
         return [NaN];
       case 'ReferenceIdentifier':
-        return this.readReference(node.value, site, nameDepth);
+        return this.readReference(node, site, nameDepth);
       case 'UnaryExpression':
         return [callFunction(UNARY_OPERATORS, node.operator, evaluateArguments(node.arguments))];
       case 'BinaryExpression':
@@ -156,20 +159,20 @@ export class FormulaEvaluator {
     }
   }
 
-  private readReference(text: string, site: FormulaSite, nameDepth: number): FormulaValue[] {
-    const reference = this.parseReference(text);
+  private readReference(
+    { kind, value: text }: ReferenceIdentifier,
+    site: FormulaSite,
+    nameDepth: number,
+  ): FormulaValue[] {
+    const reference = kind === 'table' ? undefined : this.parseReference(text);
     if (reference && 'name' in reference) {
       this.countSteps(1, nameDepth);
       const definition = this.parseFormula(this.scope.findDefinition(reference.name) ?? '');
       // A file stores the relative references of a defined name as seen from A1.
       return this.evaluateNode(definition, { ...site, origin: FIRST_CELL }, nameDepth + 1);
     }
-    const values =
-      reference &&
-      this.scope.readRange(
-        moveRange(reference.range, site),
-        reference.context?.join() || undefined,
-      );
+    const range = reference ? moveRange(reference.range, site) : this.scope.findTableColumn(text);
+    const values = range && this.scope.readRange(range, reference?.context?.join() || undefined);
     if (!values) {
       throw new UnsupportedFormulaError(`cannot resolve reference "${text}"`);
     }
@@ -193,7 +196,10 @@ export class FormulaEvaluator {
 }
 
 function isAbsoluteRange(node: AstExpression | null): boolean {
-  return node?.type === 'ReferenceIdentifier' && ABSOLUTE_RANGE_PATTERN.test(node.value);
+  return (
+    node?.type === 'ReferenceIdentifier' &&
+    (node.kind === 'table' || ABSOLUTE_RANGE_PATTERN.test(node.value))
+  );
 }
 
 function callFunction(

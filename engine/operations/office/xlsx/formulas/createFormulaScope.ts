@@ -1,5 +1,9 @@
+import { parseStructRef } from '@borgar/fx';
+import { memoize } from 'es-toolkit';
+
 import { getChild, getChildren, getNumber, getString } from '../../package/xml';
 import type { CellRange } from '../cellRanges';
+import { readTableParts, type TablePart } from '../readTableParts';
 import type { Sheet } from '../Sheet';
 import type { Workbook } from '../Workbook';
 import type { FormulaScope } from './FormulaEvaluator';
@@ -36,12 +40,28 @@ function readDefinitions(sheet: Sheet, { root }: Workbook): Map<string | undefin
   );
 }
 
+function findTableColumn(referenceText: string, tables: TablePart[]): CellRange | undefined {
+  const { table: tableName, columns = [], sections = [] } = parseStructRef(referenceText) ?? {};
+  const table = tables.find(({ root }) => getString(root, 'displayName') === tableName);
+  const columnOffset = getChildren(getChild(table?.root, 'tableColumns')).findIndex(
+    (column) => getString(column, 'name') === columns[0],
+  );
+  if (!table || columnOffset === -1 || columns.length > 1 || sections.length > 0) {
+    return undefined;
+  }
+  const columnIndex = table.range.firstColumn + columnOffset;
+  return { ...table.dataRange, firstColumn: columnIndex, lastColumn: columnIndex };
+}
+
 export function createFormulaScope(sheet: Sheet, workbook: Workbook): FormulaScope {
   const definitionsByName = readDefinitions(sheet, workbook);
   return {
     usesEpoch1904: workbook.usesEpoch1904,
     now: new Date(),
     findDefinition: (name) => definitionsByName.get(name.toLowerCase()),
+    findTableColumn: memoize((referenceText: string) =>
+      findTableColumn(referenceText, readTableParts(sheet.partPath, workbook.officePackage)),
+    ),
     readRange(range, sheetName) {
       const source = sheetName === undefined ? sheet : workbook.findSheet(sheetName);
       return source && readValues(source, range);

@@ -22,6 +22,16 @@ function createAggregate(aggregate: (numbers: number[]) => number | undefined): 
   };
 }
 
+/** Logical functions ignore text and blank cells. */
+function createLogical(combine: (conditions: FormulaValue[]) => boolean): RangeFunction {
+  return (...ranges) => {
+    const conditions = ranges
+      .flat()
+      .filter((value) => value !== undefined && typeof value !== 'string');
+    return conditions.length === 0 || conditions.some(isErrorValue) ? NaN : combine(conditions);
+  };
+}
+
 /** A criterion is a value, or text such as ">=5", "<>Paid" or "INV-*". */
 function parseCriterion(criterion: FormulaValue = 0): (value: FormulaValue) => boolean {
   const operator = CRITERION_OPERATOR_PATTERN.exec(toText(criterion))?.[0] ?? '=';
@@ -46,6 +56,8 @@ function countMatches(...rangesAndCriteria: FormulaValue[][]): number {
 }
 
 export const RANGE_FUNCTIONS: Partial<Record<string, RangeFunction>> = {
+  AND: createLogical((conditions) => conditions.every(Boolean)),
+  OR: createLogical((conditions) => conditions.some(Boolean)),
   SUM: createAggregate(sum),
   AVERAGE: createAggregate(mean),
   MIN: createAggregate((numbers) => minBy(numbers, identity)),

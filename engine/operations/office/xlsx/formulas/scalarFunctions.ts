@@ -75,8 +75,6 @@ export const VALUE_FUNCTIONS: ScalarFunctions = {
   TRUE: () => true,
   FALSE: () => false,
   NOT: (value) => !isTrue(value),
-  AND: (...values) => values.every(isTrue),
-  OR: (...values) => values.some(isTrue),
   ABS: withNumbers(Math.abs),
   INT: withNumbers(Math.floor),
   MOD: withNumbers((value, divisor) => value - divisor * Math.floor(value / divisor)),

@@ -13,6 +13,7 @@ import type { PrintedSheet } from './PrintedSheet';
 import { toLocalRect, toSheetRectStyle } from './sheetRects';
 
 export const INCOMPLETE_CLASS_NAME = 'incomplete';
+export const ICON_WIDTH_PX = 12;
 
 const GRIDLINE = '1px solid #c0c0c0';
 const GRIDLINES = {
@@ -25,7 +26,7 @@ const ICON_STYLE: Style = {
   display: 'flex',
   alignItems: 'end',
   padding: toPx(CELL_PADDING_PX),
-  font: 'bold 12px/1.2 sans-serif',
+  font: `bold ${ICON_WIDTH_PX}px/1.2 sans-serif`,
 };
 
 /** Returns the merged cells and the other visible cells of `range`. */

@@ -2,7 +2,7 @@ import { cloneElement, createElement, toPx, toSizeStyle } from '../../html/eleme
 import { formatValue } from '../../package/numberFormats';
 import { doRangesOverlap, toCellRange, type CellRange } from '../cellRanges';
 import { findMerge, getCell, getCellsInRange, getRangeRect, type Cell } from '../Sheet';
-import { drawCellBoxes } from './drawCellBoxes';
+import { drawCellBoxes, ICON_WIDTH_PX } from './drawCellBoxes';
 import { drawCellText } from './drawCellText';
 import { getLayeredStyle } from './getLayeredStyle';
 import { getTextRect } from './getTextRect';
@@ -72,7 +72,9 @@ function drawTexts(sheet: PrintedSheet, range: CellRange): HTMLElement[] {
     const style = getLayeredStyle(sheet, storedCell);
     const cell = applyNumberFormat(storedCell, style.conditionalNumberFormat, sheet);
     if (cell.text) {
-      texts.push(drawCellText(cell, rect, style.text ?? {}, sheet));
+      const inset = style.icon ? ICON_WIDTH_PX : 0;
+      const textRect = { ...rect, x: rect.x + inset, width: rect.width - inset };
+      texts.push(drawCellText(cell, textRect, style.text ?? {}, sheet));
     }
   }
   return texts;

@@ -1,5 +1,6 @@
 import { getBoolean, getChild, getChildren, getNumber, getString } from '../../package/xml';
-import { parseRange, type CellPosition, type CellRange } from '../cellRanges';
+import type { CellPosition, CellRange } from '../cellRanges';
+import { readTableParts } from '../readTableParts';
 import type { Workbook } from '../Workbook';
 import { getBuiltInTableStyle, type TableStyle } from './builtInTableStyles';
 import type { CellStyle } from './readStyles';
@@ -34,17 +35,13 @@ function findTableStyle(
 
 /** Returns the sheet's tables that have a style. */
 export function readTables(sheetPath: string, workbook: Workbook): Table[] {
-  const { officePackage } = workbook;
-  return officePackage.findRelatedPaths(sheetPath, 'table').flatMap((tablePath) => {
-    const table = officePackage.readXml(tablePath);
-    const range = parseRange(getString(table, 'ref'));
-    const options = getChild(table, 'tableStyleInfo');
-    if (!range || !options) {
+  return readTableParts(sheetPath, workbook.officePackage).flatMap(({ root, range, dataRange }) => {
+    const options = getChild(root, 'tableStyleInfo');
+    if (!options) {
       return [];
     }
     const style = findTableStyle(getString(options, 'name') ?? '', workbook);
-    const firstDataRow = range.firstRow + (getNumber(table, 'headerRowCount') ?? 1);
-    const lastDataRow = range.lastRow - (getNumber(table, 'totalsRowCount') ?? 0);
+    const { firstRow: firstDataRow, lastRow: lastDataRow } = dataRange;
     const [hasStripes, hasFirstColumn, hasLastColumn] = [
       'showRowStripes',
       'showFirstColumn',
