@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 
-const CACHE_BUDGET_BYTES = 64_000_000;
+export const CACHE_BUDGET_BYTES = 64_000_000;
 
 type Bytes = Uint8Array<ArrayBuffer>;
 

@@ -62,8 +62,13 @@ export class OperationRunner implements FileSource {
     }
   }
 
-  readInput(inputIndex: number): Promise<Uint8Array<ArrayBuffer>> {
-    return this.getContext().getInputFile(inputIndex).readBytes();
+  /** Takes a URI, because a task of a failed request can ask during the next one. */
+  async readInput(uri: string): Promise<Uint8Array<ArrayBuffer>> {
+    const file = this.getContext().inputFiles.find((inputFile) => inputFile.uri === uri);
+    if (!file) {
+      throw new Error(`uri "${uri}" is no input of the running request`);
+    }
+    return file.readBytes();
   }
 
   readAsset(assetName: AssetName): Promise<Uint8Array<ArrayBuffer>> {

@@ -1,7 +1,6 @@
-import { debounce } from 'es-toolkit';
-
 import type { TaskRunner } from '../runtime/tasks/TaskRunner';
 import type { TaskOutcome, TaskRequest } from '../runtime/tasks/TaskWorkers';
+import { IdleTimer } from './IdleTimer';
 import type { RunningWorker } from './startWorker';
 
 // Long enough for the next request of a job that the app sends in batches.
@@ -11,29 +10,20 @@ const IDLE_TIMEOUT_MS = 3000;
 export class TaskWorkerPool {
   private readonly startWorker: () => RunningWorker<TaskRunner>;
   private readonly workersByIndex = new Map<number, RunningWorker<TaskRunner>>();
-  private readonly scheduleTermination = debounce(() => this.terminate(), IDLE_TIMEOUT_MS);
-  private pendingTaskCount = 0;
+  private readonly idleTimer = new IdleTimer(IDLE_TIMEOUT_MS, () => this.terminate());
 
   constructor(startWorker: () => RunningWorker<TaskRunner>) {
     this.startWorker = startWorker;
   }
 
-  async runTask(workerIndex: number, request: TaskRequest): Promise<TaskOutcome> {
+  runTask(workerIndex: number, request: TaskRequest): Promise<TaskOutcome> {
     const worker = this.workersByIndex.get(workerIndex) ?? this.startWorker();
     this.workersByIndex.set(workerIndex, worker);
-    this.scheduleTermination.cancel();
-    this.pendingTaskCount += 1;
-    try {
-      return await worker.api.runTask(request);
-    } finally {
-      this.pendingTaskCount -= 1;
-      if (this.pendingTaskCount === 0) {
-        this.scheduleTermination();
-      }
-    }
+    return this.idleTimer.trackWork<TaskOutcome>(worker.api.runTask(request));
   }
 
   terminate(): void {
+    this.idleTimer.reset();
     for (const worker of this.workersByIndex.values()) {
       worker.terminate();
     }

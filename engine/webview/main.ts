@@ -2,7 +2,8 @@ import './polyfills';
 import { parseAppMessage, serializeMessage } from '../../src/core/engine/messageFraming';
 import type { AppMessage, EngineThread } from '../../src/core/engine/protocol';
 import { AppChannel } from '../runtime/AppChannel';
-import { startThread, type RunningThread } from './startThread';
+import type { RequestRunner } from './RecyclingRunner';
+import { startThread } from './startThread';
 
 declare const ReactNativeWebView: { postMessage(message: string): void };
 
@@ -14,7 +15,7 @@ const REQUIRED_FEATURES = [
   'structuredClone',
 ];
 
-const runningThreads = new Map<EngineThread, RunningThread>();
+const runningThreads = new Map<EngineThread, { channel: AppChannel; runner: RequestRunner }>();
 
 function postText(text: string): void {
   ReactNativeWebView.postMessage(text);
@@ -32,13 +33,16 @@ function handleMessage(message: AppMessage): void {
   }
   let thread = runningThreads.get(message.thread);
   if (message.type === 'run') {
-    thread ??= startThread(message.thread, new AppChannel(postText));
-    runningThreads.set(message.thread, thread);
+    if (!thread) {
+      const channel = new AppChannel(postText);
+      thread = { channel, runner: startThread(message.thread, channel) };
+      runningThreads.set(message.thread, thread);
+    }
     void thread.runner.runRequest(message);
   } else if (message.type === 'reply') {
     thread?.channel.handleReply(message);
   } else {
-    thread?.terminate();
+    thread?.runner.terminate();
     runningThreads.delete(message.thread);
   }
 }

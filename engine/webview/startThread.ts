@@ -9,6 +9,7 @@ import type { TaskWorkers } from '../runtime/tasks/TaskWorkers';
 import { pageApi, type PageApi } from './pageApi';
 import type * as PageThread from './pageThread';
 import { readDataBlock } from './readDataBlock';
+import { RecyclingRunner, type RequestRunner } from './RecyclingRunner';
 import { startWorker } from './startWorker';
 import { TaskWorkerPool } from './TaskWorkerPool';
 
@@ -26,18 +27,14 @@ export interface TaskWorkerHost extends FileSource {
   pageApi: PageApi & ProxyMarked;
 }
 
-export interface RunningThread {
-  channel: AppChannel;
-  runner: Pick<OperationRunner, 'runRequest'>;
-  terminate(): void;
-}
-
-export function startThread(thread: EngineThread, channel: AppChannel): RunningThread {
-  return thread === 'page' ? startPageThread(channel) : startWorkerThread(thread, channel);
+export function startThread(thread: EngineThread, channel: AppChannel): RequestRunner {
+  return thread === 'page'
+    ? startPageThread(channel)
+    : new RecyclingRunner(() => startWorkerThread(thread, channel));
 }
 
 /** The page relays tasks from the thread's Worker to its task Workers, and files to them. */
-function startWorkerThread(thread: EngineThread, channel: AppChannel): RunningThread {
+function startWorkerThread(thread: EngineThread, channel: AppChannel): RequestRunner {
   const reportCrash = ({ message }: ErrorEvent): void => {
     void channel.postMessage({ type: 'crashed', thread, message: `Worker error: ${message}` });
   };
@@ -48,7 +45,7 @@ function startWorkerThread(thread: EngineThread, channel: AppChannel): RunningTh
   };
   const taskWorkerHost: TaskWorkerHost = {
     pageApi: proxy(pageApi),
-    readInput: (inputIndex) => worker.api.readInput(inputIndex),
+    readInput: (uri) => worker.api.readInput(uri),
     readAsset: (assetName) => worker.api.readAsset(assetName),
   };
   const worker = startWorker<OperationRunner>('workerSource', workerHost, reportCrash);
@@ -56,8 +53,7 @@ function startWorkerThread(thread: EngineThread, channel: AppChannel): RunningTh
     startWorker('taskWorkerSource', taskWorkerHost, reportCrash),
   );
   return {
-    channel,
-    runner: worker.api,
+    runRequest: worker.api.runRequest,
     terminate() {
       worker.terminate();
       taskWorkers.terminate();
@@ -65,10 +61,11 @@ function startWorkerThread(thread: EngineThread, channel: AppChannel): RunningTh
   };
 }
 
-function startPageThread(channel: AppChannel): RunningThread {
+function startPageThread(channel: AppChannel): RequestRunner {
   const script = document.createElement('script');
   script.text = readDataBlock('pageThreadSource');
   document.head.append(script);
+  const runner = pageThread.createRunner(pageApi, channel);
   // The app ends this thread by unmounting the WebView.
-  return { channel, runner: pageThread.createRunner(pageApi, channel), terminate: noop };
+  return { runRequest: (request) => runner.runRequest(request), terminate: noop };
 }

@@ -8,7 +8,7 @@ import type { TaskOutcome, TaskRequest } from './TaskWorkers';
 
 /** The files of the thread that a task Worker works for. */
 export interface FileSource {
-  readInput(inputIndex: number): Promise<Uint8Array<ArrayBuffer>>;
+  readInput(uri: string): Promise<Uint8Array<ArrayBuffer>>;
   readAsset(assetName: AssetName): Promise<Uint8Array<ArrayBuffer>>;
 }
 
@@ -45,7 +45,7 @@ export class TaskRunner {
       getInputFile(index = 0) {
         const { uri, name, sizeBytes, password } = inputFiles[index];
         const readBytes = (): Promise<Uint8Array<ArrayBuffer>> =>
-          fileCache.getBytes(uri, () => fileSource.readInput(index));
+          fileCache.getBytes(uri, () => fileSource.readInput(uri));
         return { index, uri, name, sizeBytes, password, readBytes };
       },
       readAsset: (name) => fileCache.getBytes(name, () => fileSource.readAsset(name)),
