@@ -16,7 +16,7 @@ import { readPixels } from '../../image/readPixels';
 import { isBilevel } from '../../image/rgbaPixels';
 import { createJpegStream, encodeImageStream } from '../../pdf/images/encodeImageStream';
 import type { ImageCodec } from '../../runtime/ImageCodec';
-import type { InputFile, OperationContext } from '../../runtime/OperationContext';
+import type { SeekableFile, OperationContext } from '../../runtime/OperationContext';
 import { releaseBytes } from '../../runtime/releaseBytes';
 
 const JPEG_ENCODING = { format: 'jpeg', quality: 0.92 } as const;
@@ -43,7 +43,7 @@ export interface EmbeddedImage extends Size {
 /** Adds an opaque image XObject without metadata. A JPEG's pixels are copied, not decoded. */
 export async function embedImageFile(
   document: PDFDocument,
-  file: InputFile,
+  file: SeekableFile,
   context: OperationContext,
 ): Promise<EmbeddedImage> {
   // The file cache would keep every photo beside its copy in the document.
@@ -62,7 +62,7 @@ export async function embedImageFile(
 
 async function embedPixels(
   context: PDFContext,
-  file: InputFile,
+  file: SeekableFile,
   codec: ImageCodec,
 ): Promise<EmbeddedImage> {
   const image = await openInputImage(file, codec);

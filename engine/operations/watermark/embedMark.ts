@@ -12,7 +12,7 @@ import { addResource } from '../../pdf/addResource';
 import { createForm, type ContentForm } from '../../pdf/annotations/createForm';
 import { createJpegStream, encodeImageStream } from '../../pdf/images/encodeImageStream';
 import { FontEmbedder } from '../../pdf/text/FontEmbedder';
-import type { InputFile, OperationContext } from '../../runtime/OperationContext';
+import type { SeekableFile, OperationContext } from '../../runtime/OperationContext';
 
 const FONT_SIZE = 100;
 /** Room for glyphs that reach beyond their advance width. */
@@ -24,7 +24,7 @@ const JPEG_ENCODING = { format: 'jpeg', quality: 0.9 } as const;
 export function embedMark(
   document: PDFDocument,
   { text, color }: WatermarkContent,
-  imageFile: InputFile | undefined,
+  imageFile: SeekableFile | undefined,
   context: OperationContext,
 ): Promise<ContentForm> {
   if (text !== undefined) {
@@ -61,7 +61,7 @@ async function embedTextMark(
 
 async function embedImageMark(
   document: PDFDocument,
-  file: InputFile,
+  file: SeekableFile,
   context: OperationContext,
 ): Promise<ContentForm> {
   const source = await openInputImage(file, context.imageCodec);
