@@ -9,7 +9,7 @@ import {
 
 import { AppError, hasErrorCode, toAppError } from '../../src/core/AppError';
 import { MAX_DECODED_STREAM_BYTES, toMegabytes } from '../../src/core/limits';
-import { lookupItems } from './lookups';
+import { decodeName, lookupItems } from './lookups';
 import { inflateChunks } from './syntax/inflateChunks';
 import { reversePredictor } from './syntax/reversePredictor';
 
@@ -67,7 +67,7 @@ export function decodeStreamIfIntact(
 export function getFilterNames({ dict }: PDFStream): string[] {
   return lookupItems(dict, 'Filter')
     .filter((item) => item instanceof PDFName)
-    .map((item) => item.decodeText())
+    .map((item) => decodeName(item))
     .map((name) => FILTERS_BY_ABBREVIATION.get(name) ?? name);
 }
 

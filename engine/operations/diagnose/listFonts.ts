@@ -1,4 +1,4 @@
-import { PDFDict, PDFStream, type PDFPage } from '@cantoo/pdf-lib';
+import { PDFDict, PDFStream, type PDFObject, type PDFPage } from '@cantoo/pdf-lib';
 import { memoize } from 'es-toolkit';
 
 import type { FontUsage } from '../../../src/core/operations/diagnoseDocument';
@@ -41,15 +41,22 @@ function findFonts(
 ): Set<PDFDict> {
   const fonts = new Set<PDFDict>();
   const owners = new Set(firstOwners);
+  const visitedDicts = new Set<PDFDict | undefined>();
+  // Thousands of pages can share one dictionary that lists the images of them all.
+  const listNewValues = (dict: PDFDict | undefined): (PDFObject | undefined)[] => {
+    const isVisited = visitedDicts.has(dict);
+    visitedDicts.add(dict);
+    return isVisited ? [] : lookupValues(dict);
+  };
   for (const owner of owners) {
     const resources = getResources(owner);
-    for (const font of lookupValues(lookupDict(resources, 'Font'))) {
+    for (const font of listNewValues(lookupDict(resources, 'Font'))) {
       if (font instanceof PDFDict) {
         fonts.add(font);
       }
     }
     for (const resource of ['XObject', 'Pattern'].flatMap((key) =>
-      lookupValues(lookupDict(resources, key)),
+      listNewValues(lookupDict(resources, key)),
     )) {
       if (resource instanceof PDFStream) {
         owners.add(resource);

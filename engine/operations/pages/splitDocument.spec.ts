@@ -123,6 +123,27 @@ test('keeps only the colour spaces that apply to a page', async ({ engine }) => 
   expect(new Set(colorSpaces)).toEqual(new Set(['base', 'default', 'image']));
 });
 
+test('keeps only the headings of the layers on a page', async ({ engine }) => {
+  const file = createRawPdf({
+    1: `<</Type /Catalog /Pages 2 0 R /OCProperties <</OCGs [6 0 R 7 0 R]
+      /D <</Order [[(own heading) 6 0 R] [(other heading) 7 0 R]]>>>>>>`,
+    2: '<</Type /Pages /Kids [3 0 R 5 0 R] /Count 2>>',
+    3: '<</Type /Page /Contents 4 0 R /Resources <</Properties <</Layer 6 0 R>>>>>>',
+    4: toStreamSyntax('/OC /Layer BDC EMC'),
+    5: '<</Type /Page>>',
+    6: '<</Type /OCG /Name (Own)>>',
+    7: '<</Type /OCG /Name (Other)>>',
+  });
+
+  const { outputFiles } = await engine.run(splitDocument, [file], {});
+
+  expect(
+    Buffer.from(outputFiles[0].bytes)
+      .toString()
+      .match(/\w+ heading/g),
+  ).toEqual(['own heading']);
+});
+
 test('writes one file per page range', async ({ engine }) => {
   const file = await createTextPdf(['One', 'Two', 'Three', 'Four']);
 

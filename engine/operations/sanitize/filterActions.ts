@@ -13,7 +13,7 @@ export function filterActions(
   dict: PDFDict,
   isKept: (type: string, isTriggered: boolean) => boolean,
 ): PDFDict[] {
-  const removedActions = ACTION_KEYS.flatMap((key) =>
+  const removedActions = ACTION_KEYS.filter((key) => dict.has(key)).flatMap((key) =>
     filterSequence(dict, key, (type) => isKept(type, false)),
   );
   const triggers = dict.lookup(TRIGGERS_KEY);

@@ -45,7 +45,7 @@ export class ObjectCopier {
   readonly pageIndexes = new Set<number>();
   private readonly refsBySourceObject = new Map<PDFObject, PDFRef>();
   private readonly rewritersByKey = new Map<PDFName, EntryRewriter>();
-  private readonly excludedObjects = new Set<PDFObject>();
+  private excludedObjects: ReadonlySet<PDFObject> = new Set();
   private readonly pendingCopies: PendingCopy[] = [];
 
   constructor(source: SourceDocument, role: SourceRole, target: PDFContext) {
@@ -80,9 +80,14 @@ export class ObjectCopier {
     return ref;
   }
 
-  /** Drops later references to `object`, unless it has been copied already. */
-  excludeObject(object: PDFObject): void {
-    this.excludedObjects.add(object);
+  /** From now on, drops references to those of `objects` that have not been copied yet. */
+  setExcludedObjects(objects: ReadonlySet<PDFObject>): void {
+    this.excludedObjects = objects;
+  }
+
+  /** Returns those of `objects` that have been copied. */
+  findCopiedObjects(objects: ReadonlySet<PDFObject>): PDFObject[] {
+    return [...this.refsBySourceObject.keys()].filter((object) => objects.has(object));
   }
 
   /** Applies `rewriter` to the entry `key` of every dictionary that is copied from now on. */
@@ -130,6 +135,12 @@ export class ObjectCopier {
   copyItems(dict: PDFDict | undefined, key: string): PDFObject[] {
     const array = dict?.lookup(PDFName.of(key));
     return array instanceof PDFArray ? this.copyArray(array).asArray() : [];
+  }
+
+  /** Like `copyItems`, for only the items that are or hold one of `objects`. */
+  copyItemsWith(dict: PDFDict | undefined, key: string, objects: PDFObject[]): PDFObject[] {
+    const items = this.source.listIndex.selectItems(dict, key, objects);
+    return items.flatMap((item) => this.copyValue(item) ?? []);
   }
 
   flush(): void {

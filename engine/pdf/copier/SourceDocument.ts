@@ -11,6 +11,7 @@ import {
 import { lookupDict, lookupDicts, lookupItems, lookupValue } from '../lookups';
 import { ResourcePruner } from '../ResourcePruner';
 import { readNameTreeEntries, readNumberTree, toByteString } from './keyedTrees';
+import { ListIndex } from './ListIndex';
 import { appendToGroup, PageAnchoredTree } from './PageAnchoredTree';
 import { readPageLabels, type PageLabel } from './pageLabels';
 
@@ -38,6 +39,8 @@ export class SourceDocument {
   readonly structure: PageAnchoredTree<PDFObject>;
   readonly structureParents: Map<number, PDFObject>;
   readonly pageLabels: (PageLabel | undefined)[];
+  readonly layers: Set<PDFObject>;
+  readonly listIndex = new ListIndex();
   readonly resourcePruner: ResourcePruner;
   /** Objects that lead to other pages, and are therefore copied only on request. */
   readonly boundaryObjects: Set<PDFObject | undefined>;
@@ -64,6 +67,7 @@ export class SourceDocument {
     this.structure = this.indexStructure(structureRoot);
     this.structureParents = readNumberTree(lookupDict(structureRoot, 'ParentTree'));
     this.pageLabels = readPageLabels(catalog, this.pages.length);
+    this.layers = new Set(lookupDicts(lookupDict(catalog, 'OCProperties'), 'OCGs'));
     this.resourcePruner = new ResourcePruner(this.pages);
     this.boundaryObjects = new Set([
       catalog,

@@ -40,7 +40,8 @@ export function copyForms(catalog: PDFDict, copiers: ObjectCopier[]): void {
     for (const { value } of sourceForm ? rootNodes : []) {
       fields.push(copier.reserveRef(value));
     }
-    calculationOrder.push(copier.copyItems(sourceForm, 'CO'));
+    const copiedFields = nodes.map(({ value }) => value);
+    calculationOrder.push(copier.copyItemsWith(sourceForm, 'CO', copiedFields));
     if (defaults.DA && !lookupValue(form, 'DA')) {
       form.set(PDFName.of('DA'), defaults.DA);
     }

@@ -1,6 +1,6 @@
 import { PDFName, type PDFDict, type PDFObject } from '@cantoo/pdf-lib';
 
-import { lookupDict, lookupDicts, lookupName } from '../lookups';
+import { lookupDict, lookupName } from '../lookups';
 import type { ObjectCopier } from './ObjectCopier';
 
 const CONFIGURATION_LIST_KEYS = ['ON', 'Order', 'RBGroups', 'Locked', 'AS'];
@@ -10,12 +10,10 @@ const CONFIGURATION_VALUE_KEYS = ['Name', 'Creator', 'Intent', 'ListMode'];
 export function copyLayers(catalog: PDFDict, allCopiers: ObjectCopier[]): void {
   const copiers = allCopiers.filter(getProperties);
   for (const copier of copiers.filter(({ hasAllPages }) => !hasAllPages)) {
-    for (const layer of lookupDicts(getProperties(copier), 'OCGs')) {
-      copier.excludeObject(layer);
-    }
+    copier.setExcludedObjects(copier.source.layers);
   }
   const joinLists = (getDict: typeof getProperties, key: string): PDFObject[] | undefined => {
-    const items = copiers.flatMap((copier) => copier.copyItems(getDict(copier), key));
+    const items = copiers.flatMap((copier) => copyList(copier, getDict(copier), key));
     return items.length > 0 ? items : undefined;
   };
   const layers = joinLists(getProperties, 'OCGs');
@@ -37,6 +35,13 @@ export function copyLayers(catalog: PDFDict, allCopiers: ObjectCopier[]): void {
   catalog.set(PDFName.of('OCProperties'), catalog.context.obj(properties));
 }
 
+/** Leaves out the items, such as a heading, that have only layers of unselected pages. */
+function copyList(copier: ObjectCopier, dict: PDFDict | undefined, key: string): PDFObject[] {
+  return copier.hasAllPages || key === 'Configs'
+    ? copier.copyItems(dict, key)
+    : copier.copyItemsWith(dict, key, copier.findCopiedObjects(copier.source.layers));
+}
+
 function getProperties({ source }: ObjectCopier): PDFDict | undefined {
   return lookupDict(source.catalog, 'OCProperties');
 }
@@ -49,10 +54,10 @@ function getConfiguration(copier: ObjectCopier): PDFDict | undefined {
 function copyHiddenLayers(copier: ObjectCopier): PDFObject[] {
   const configuration = getConfiguration(copier);
   if (lookupName(configuration, 'BaseState') !== 'OFF') {
-    return copier.copyItems(configuration, 'OFF');
+    return copyList(copier, configuration, 'OFF');
   }
-  const visibleLayers = new Set(copier.copyItems(configuration, 'ON'));
-  return copier
-    .copyItems(getProperties(copier), 'OCGs')
-    .filter((layer) => !visibleLayers.has(layer));
+  const visibleLayers = new Set(copyList(copier, configuration, 'ON'));
+  return copyList(copier, getProperties(copier), 'OCGs').filter(
+    (layer) => !visibleLayers.has(layer),
+  );
 }

@@ -25,7 +25,7 @@ export function listReachableObjects(catalog: PDFDict): ReachableObjects {
   const appearances = new Set<PDFObject>();
   const reachable: ReachableObjects = { dicts: [], streams: [] };
 
-  function visitValue(value: PDFObject, parent: PDFObject, key?: PDFName): void {
+  function visitValue(value: PDFObject | undefined, parent: PDFObject, key?: PDFName): void {
     const object = value instanceof PDFRef ? catalog.context.lookup(value) : value;
     if (object instanceof PDFDict || object instanceof PDFArray || object instanceof PDFStream) {
       containers.add(object);
@@ -42,9 +42,13 @@ export function listReachableObjects(catalog: PDFDict): ReachableObjects {
       reachable.streams.push(container);
       containers.add(container.dict);
     } else if (container instanceof PDFArray) {
-      container.asArray().forEach((item) => visitValue(item, container));
+      for (let index = 0; index < container.size(); index += 1) {
+        visitValue(container.get(index), container);
+      }
     } else if (container instanceof PDFDict) {
-      container.entries().forEach(([key, value]) => visitValue(value, container, key));
+      for (const key of container.keys()) {
+        visitValue(container.get(key), container, key);
+      }
       if (!nameMaps.has(container)) {
         reachable.dicts.push(container);
       }
