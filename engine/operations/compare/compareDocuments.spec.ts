@@ -2,9 +2,11 @@ import { readFileSync } from 'node:fs';
 
 import fontkit from '@cantoo/fontkit';
 import { degrees } from '@cantoo/pdf-lib';
+import { range } from 'es-toolkit';
 
 import { compareDocuments } from '../../../src/core/operations/compareDocuments';
 import { expect, test } from '../../../test/engine/engineTest';
+import { createRawPdf } from '../../../test/fixtures/createRawPdf';
 import { createTextPdf } from '../../../test/fixtures/createTextPdf';
 
 async function comparePages(engine, original, revised) {
@@ -71,6 +73,31 @@ test('marks a removed page as fully deleted', async ({ engine }) => {
   );
 
   expect(pages[1]).toMatchObject({ insertions: 0, deletions: 2, unchanged: 0 });
+});
+
+test('finds the one changed page among many', async ({ engine }) => {
+  const pageTexts = range(70).map((index) => `Clause ${index}`);
+
+  const pages = await comparePages(
+    engine,
+    createTextPdf(pageTexts),
+    createTextPdf(pageTexts.with(40, 'Void')),
+  );
+
+  expect(pages.filter(({ changeCount }) => changeCount > 0)).toMatchObject([{ pageIndex: 40 }]);
+});
+
+test('names a page that cannot be read instead of counting it as empty', async ({ engine }) => {
+  const damaged = createRawPdf({
+    1: '<</Type /Catalog /Pages 2 0 R>>',
+    2: '<</Type /Pages /Count 2 /Kids [3 0 R 9 0 R]>>',
+    3: '<</Type /Page /Parent 2 0 R /MediaBox [0 0 200 200]>>',
+  });
+
+  await expect(comparePages(engine, createTextPdf(['', 'Rent']), damaged)).rejects.toMatchObject({
+    code: 'damagedPage',
+    details: { pageNumber: 2 },
+  });
 });
 
 test('finds no change in text that only flows differently', async ({ engine }) => {

@@ -4,28 +4,28 @@ import {
 } from '../../../src/core/operations/exportDocument';
 import { createFileError } from '../../runtime/createFileError';
 import { implementOperation } from '../../runtime/implementOperation';
+import type { OperationContext } from '../../runtime/OperationContext';
 import { formatFileNumber, getOutputStem } from '../../runtime/outputNames';
-import { analyzeDocument } from './layout/analyzeDocument';
-import { listCsvTables } from './listCsvTables';
-import { readPages, type IndexedPage } from './read/readPages';
+import { readCsvTables } from './readCsvTables';
+import { readDocumentText } from './readDocumentText';
 import { writeCsv } from './write/writeCsv';
-import { writeMarkdown } from './write/writeMarkdown';
-import { writeText } from './write/writeText';
+
+interface Export {
+  files: { suffix: string; text: string }[];
+  hasText: boolean;
+  pageIndexesWithoutText: number[];
+}
 
 export const exportDocumentHandler = implementOperation(
   exportDocument,
   async (options, context) => {
     const inputFile = context.getInputFile();
-    const { pageCount, pages, pageIndexesWithoutText } = await readPages(
-      options.pageIndexes,
-      context,
-    );
-    const files = createFiles(pages, options);
-    if (pageIndexesWithoutText.length === pageCount) {
-      throw createFileError('noTextToExport', inputFile, `pageCount ${pageCount} holds no text`);
+    const { files, hasText, pageIndexesWithoutText } = await createExport(options, context);
+    if (!hasText) {
+      throw createFileError('noTextToExport', inputFile, 'no page of pageIndexes holds text');
     }
     if (files.length === 0) {
-      throw createFileError('noTableFound', inputFile, `pageCount ${pageCount} holds no table`);
+      throw createFileError('noTableFound', inputFile, 'no page of pageIndexes holds a table');
     }
     for (const { suffix, text } of files) {
       await context.writeFile(
@@ -37,20 +37,21 @@ export const exportDocumentHandler = implementOperation(
   },
 );
 
-function createFiles(
-  pages: Iterable<IndexedPage>,
-  { format, usesLinesAsRows = false }: TextExportOptions,
-): { suffix: string; text: string }[] {
-  if (format !== 'csv') {
-    const writeDocument = format === 'md' ? writeMarkdown : writeText;
-    return [{ suffix: `.${format}`, text: writeDocument(analyzeDocument(pages)) }];
+async function createExport(
+  options: TextExportOptions,
+  context: OperationContext,
+): Promise<Export> {
+  if (options.format !== 'csv') {
+    const { text, ...summary } = await readDocumentText(options, context);
+    return { ...summary, files: [{ suffix: `.${options.format}`, text }] };
   }
-  const tables = listCsvTables(pages, usesLinesAsRows);
-  return tables.map(({ pageIndex, rows }, index) => ({
+  const { tables, ...summary } = await readCsvTables(options, context);
+  const files = tables.map(({ pageIndex, rows }, index) => ({
     suffix:
       tables.length === 1
         ? '.csv'
         : `-${formatFileNumber(index, tables.length)}-p${pageIndex + 1}.csv`,
     text: writeCsv(rows),
   }));
+  return { ...summary, files };
 }

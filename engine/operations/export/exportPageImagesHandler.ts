@@ -4,9 +4,9 @@ import { exportPageImages } from '../../../src/core/operations/exportPageImages'
 import { resolvePageIndexes } from '../../../src/core/pages/pageRanges';
 import { getPageGeometry } from '../../pdf/getPageGeometry';
 import { loadPdf } from '../../pdf/loadPdf';
-import { openWithPdfium } from '../../pdf/pdfium/openWithPdfium';
-import { renderPage } from '../../pdf/pdfium/renderPage';
+import { renderPageFiles } from '../../pdf/pdfium/renderPageFiles';
 import { implementOperation } from '../../runtime/implementOperation';
+import type { InputFile } from '../../runtime/OperationContext';
 import { formatFileNumber, getOutputStem } from '../../runtime/outputNames';
 import { recordResolution } from './recordResolution';
 
@@ -17,27 +17,35 @@ export const exportPageImagesHandler = implementOperation(
   exportPageImages,
   async ({ format, dpi, ...options }, context) => {
     const file = context.getInputFile();
-    // PDFium ignores /UserUnit, so the sizes come from the object model.
-    const pageWidths = (await loadPdf(file, 'copy')).document
-      .getPages()
-      .map((page) => getViewSize(getPageGeometry(page)).width);
-    const document = await openWithPdfium(file, context);
-    const pageIndexes = resolvePageIndexes(options.pageIndexes, pageWidths.length);
+    const widthsPx = await readPageWidthsPx(file, dpi);
+    const requests = resolvePageIndexes(options.pageIndexes, widthsPx.length).map((pageIndex) => ({
+      pageIndex,
+      widthPx: widthsPx[pageIndex],
+      encoding: { format, quality: JPEG_QUALITY },
+    }));
     const reducedPageIndexes: number[] = [];
-    for (const [index, pageIndex] of pageIndexes.entries()) {
-      const widthPx = Math.max(1, Math.round((pageWidths[pageIndex] / POINTS_PER_INCH) * dpi));
-      const image = await renderPage(document, pageIndex, { widthPx }, context);
-      if (image.width < widthPx) {
+    let writtenCount = 0;
+    for await (const { pageIndex, width, bytes } of renderPageFiles(requests, context)) {
+      if (width < widthsPx[pageIndex]) {
         reducedPageIndexes.push(pageIndex);
       }
-      const bytes = await context.imageCodec.encodePixels(image, { format, quality: JPEG_QUALITY });
-      const pageNumber = formatFileNumber(pageIndex, pageWidths.length);
+      const pageNumber = formatFileNumber(pageIndex, widthsPx.length);
       await context.writeFile(
         `${getOutputStem(file.name)}-p${pageNumber}.${EXTENSIONS_BY_FORMAT[format]}`,
-        recordResolution(bytes, format, Math.ceil((dpi * image.width) / widthPx)),
+        recordResolution(bytes, format, Math.ceil((dpi * width) / widthsPx[pageIndex])),
       );
-      context.reportProgress((index + 1) / pageIndexes.length);
+      writtenCount += 1;
+      context.reportProgress(writtenCount / requests.length);
     }
     return { reducedPageIndexes };
   },
 );
+
+/** PDFium ignores /UserUnit, so the sizes come from the object model. */
+async function readPageWidthsPx(file: InputFile, dpi: number): Promise<number[]> {
+  const { document } = await loadPdf(file, 'copy');
+  return document.getPages().map((page) => {
+    const { width } = getViewSize(getPageGeometry(page));
+    return Math.max(1, Math.round((width / POINTS_PER_INCH) * dpi));
+  });
+}

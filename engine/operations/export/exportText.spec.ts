@@ -1,5 +1,5 @@
 import { degrees } from '@cantoo/pdf-lib';
-import { chunk } from 'es-toolkit';
+import { chunk, range } from 'es-toolkit';
 
 import { exportDocument } from '../../../src/core/operations/exportDocument';
 import { expect } from '../../../test/engine/engineTest';
@@ -175,6 +175,17 @@ test('leaves out text on a hidden layer', async ({ exportText }) => {
 
   expect(await exportText(file, 'txt')).toBe('Visible');
 });
+
+test(
+  'keeps the order of pages that several threads read',
+  { tag: '@webkit' },
+  async ({ exportText }) => {
+    const pageTexts = range(70).map((index) => `Clause ${index}.`);
+    const file = await createLayoutPdf(pageTexts.map((text) => [{ text, y: 400 }]));
+
+    expect(await exportText(file, 'txt')).toBe(pageTexts.join('\n\n'));
+  },
+);
 
 test('lists the pages without text', async ({ engine }) => {
   const file = await createTextPdf(['First', '', 'Third']);

@@ -1,10 +1,7 @@
 import { previewExport } from '../../../src/core/operations/previewExport';
 import { implementOperation } from '../../runtime/implementOperation';
-import { analyzeDocument } from './layout/analyzeDocument';
-import { listCsvTables } from './listCsvTables';
-import { readPages } from './read/readPages';
-import { writeMarkdown } from './write/writeMarkdown';
-import { writeText } from './write/writeText';
+import { readCsvTables } from './readCsvTables';
+import { readDocumentText } from './readDocumentText';
 
 // Enough to tell running headers and heading levels.
 const MAX_PAGE_COUNT = 8;
@@ -14,18 +11,13 @@ const MAX_ROW_COUNT = 6;
 const MAX_COLUMN_COUNT = 20;
 
 export const previewExportHandler = implementOperation(previewExport, async (options, context) => {
-  const { pageCount, pages, pageIndexesWithoutText } = await readPages(
-    options.pageIndexes,
-    context,
-  );
   if (options.format !== 'csv') {
-    const writeDocument = options.format === 'md' ? writeMarkdown : writeText;
-    const text = writeDocument(analyzeDocument(takeItems(pages, MAX_PAGE_COUNT)));
-    return { hasText: text !== '', excerpt: createExcerpt(text), tables: [], tableCount: 0 };
+    const { text, hasText } = await readDocumentText(options, context, MAX_PAGE_COUNT);
+    return { hasText, excerpt: createExcerpt(text), tables: [], tableCount: 0 };
   }
-  const tables = listCsvTables(pages, options.usesLinesAsRows);
+  const { tables, hasText } = await readCsvTables(options, context);
   return {
-    hasText: pageIndexesWithoutText.length < pageCount,
+    hasText,
     excerpt: '',
     tableCount: tables.length,
     tables: tables.slice(0, MAX_TABLE_COUNT).map(({ pageIndex, rows }) => ({
@@ -36,17 +28,6 @@ export const previewExportHandler = implementOperation(previewExport, async (opt
     })),
   };
 });
-
-function takeItems<Item>(items: Iterable<Item>, maxCount: number): Item[] {
-  const takenItems: Item[] = [];
-  for (const item of items) {
-    takenItems.push(item);
-    if (takenItems.length === maxCount) {
-      break;
-    }
-  }
-  return takenItems;
-}
 
 /** Ends with a whole line, because a cut inside one would break its Markdown. */
 function createExcerpt(text: string): string {

@@ -10,7 +10,13 @@ export type Pdfium = WrappedPdfiumModule;
 // are called once per character or page object, so they are called as WebAssembly exports.
 const DIRECT_FUNCTION_NAMES = [
   'FPDFPage_GetObject',
+  'FPDFPageObj_GetMatrix',
   'FPDFPageObj_GetType',
+  'FPDFPath_CountSegments',
+  'FPDFPath_GetDrawMode',
+  'FPDFPath_GetPathSegment',
+  'FPDFPathSegment_GetPoint',
+  'FPDFPathSegment_GetType',
   'FPDFText_GetCharBox',
   'FPDFText_GetCharOrigin',
   'FPDFText_GetFontSize',
@@ -18,6 +24,7 @@ const DIRECT_FUNCTION_NAMES = [
   'FPDFText_GetMatrix',
   'FPDFText_GetTextObject',
   'FPDFText_GetUnicode',
+  'FPDFText_IsGenerated',
   'FPDFTextObj_GetFont',
 ] as const;
 

@@ -6,6 +6,7 @@ import type { TaskContext } from '../../runtime/OperationContext';
 import { isFallbackFontLoaded, loadFallbackFontIfRequested } from './fallbackFont';
 import type { PdfiumDocument, PdfiumPage } from './PdfiumDocument';
 import { withAnnotationsHidden } from './withAnnotationsHidden';
+import { withRequiredPage } from './withRequiredPage';
 
 // FPDF_ANNOT and FPDF_REVERSE_BYTE_ORDER (RGBA instead of BGRA) in fpdfview.h.
 const ANNOTATIONS_FLAG = 0x01;
@@ -35,16 +36,11 @@ export async function renderPage(
   context: TaskContext,
 ): Promise<RgbaImage> {
   const hadFallbackFont = document.hasFallbackFont;
-  const image = document.withPage(pageIndex, (page) =>
+  const image = withRequiredPage(document, pageIndex, (page) =>
     withAnnotationsHidden(page, options.hiddenAnnotationIds ?? [], () =>
       rasterizePage(page, options),
     ),
   );
-  if (!image) {
-    throw new AppError('damagedPage', `PDFium cannot load pageIndex ${pageIndex}`, {
-      pageNumber: pageIndex + 1,
-    });
-  }
   await loadFallbackFontIfRequested(context);
   if (isFallbackFontLoaded() && !hadFallbackFont) {
     document.reopen();

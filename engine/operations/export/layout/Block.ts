@@ -43,6 +43,7 @@ export interface PageLayout {
   box: Box;
   /** In reading order. A block that continues on later pages belongs to the page where it starts. */
   blocks: Block[];
+  characterCountsByFontSize: Map<number, number>;
 }
 
 export function getPlainText(spans: Span[]): string {

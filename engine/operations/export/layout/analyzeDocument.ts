@@ -1,26 +1,13 @@
-import { maxBy, round } from 'es-toolkit';
-
-import type { IndexedPage } from '../read/readPages';
-import { analyzePage } from './analyzePage';
 import { assignHeadingLevels, assignListLevels } from './assignLevels';
 import { listParagraphs, type PageLayout } from './Block';
+import { findBodyFontSize } from './fontSizes';
 import { joinDividedParagraphs, joinDividedTables } from './joinContinuations';
 import { markPagination } from './markPagination';
 import { resolveHyphens } from './resolveHyphens';
 
-/** The layout analysis that text, Markdown and CSV share. Holds the words of one page at a time. */
-export function analyzeDocument(contents: Iterable<IndexedPage>): PageLayout[] {
-  const pages: PageLayout[] = [];
-  const characterCountsBySize = new Map<number, number>();
-  for (const content of contents) {
-    pages.push({ pageIndex: content.pageIndex, box: content.box, blocks: analyzePage(content) });
-    for (const { fontSize, text } of content.words) {
-      const size = round(fontSize, 1);
-      characterCountsBySize.set(size, (characterCountsBySize.get(size) ?? 0) + text.length);
-    }
-  }
-  const [bodyFontSize] = maxBy([...characterCountsBySize], ([, count]) => count) ?? [0];
-
+/** Adds to `pages`, in place, what only the whole document reveals. Every text format uses it. */
+export function analyzeDocument(pages: PageLayout[]): void {
+  const bodyFontSize = findBodyFontSize(pages);
   markPagination(pages, bodyFontSize);
   const paragraphs = listParagraphs(pages).filter(({ isPagination }) => !isPagination);
   assignHeadingLevels(paragraphs, bodyFontSize);
@@ -32,5 +19,4 @@ export function analyzeDocument(contents: Iterable<IndexedPage>): PageLayout[] {
       .flatMap(({ blocks }) => blocks)
       .flatMap((block) => (block.kind === 'table' ? block.rows.flat(2) : block.spans)),
   );
-  return pages;
 }
