@@ -44,6 +44,7 @@ export class PageTextRepository {
    */
   async addPages(document: Document, pages: PageText[]): Promise<void> {
     const { id: documentId, revisionId } = document;
+    const { searchIndexMutex } = this.databases;
     const pageRows = pages.map((page) => ({ ...page, documentId, revisionId }));
     const chunkRows = pages.flatMap(({ pageIndex, text }) =>
       splitIntoChunks(text).map(({ start, end }) => ({
@@ -70,7 +71,7 @@ export class PageTextRepository {
       if (hasLastPage) {
         statements.push(database.insert(indexedRevisions).values({ documentId, revisionId }));
       }
-      return database.batch(statements);
+      return searchIndexMutex.runExclusive(() => database.batch(statements));
     }
     await this.documents.writeDerivedData(documentId, writeRows, revisionId);
   }

@@ -1,7 +1,9 @@
+import { Mutex } from 'async-mutex';
 import { inArray, sql } from 'drizzle-orm';
 
 import type { Document } from '../../core/entities/Document';
 import type { SqlExecutors } from '../../core/ports/SqlExecutor';
+import { compactSearchIndex } from './compactSearchIndex';
 import { openDatabase, type Database } from './openDatabase';
 import { documents } from './schema/documents';
 
@@ -9,6 +11,8 @@ import { documents } from './schema/documents';
 export class Databases {
   readonly persistent: Database;
   readonly inMemory: Database;
+  /** Keeps indexing from restarting a compaction. Acquire it after a document's lock. */
+  readonly searchIndexMutex = new Mutex();
 
   private constructor(persistent: Database, inMemory: Database) {
     this.persistent = persistent;
@@ -57,7 +61,7 @@ export class Databases {
 
   /** Deleted text stays in the FTS5 index and in the write-ahead log until this rewrites both. */
   async eraseDeletedContent(): Promise<void> {
-    await this.persistent.run(sql`INSERT INTO chunk_index(chunk_index) VALUES ('optimize')`);
+    await this.searchIndexMutex.runExclusive(() => compactSearchIndex(this.persistent));
     await this.truncateLog();
   }
 
