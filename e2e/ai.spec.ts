@@ -36,6 +36,43 @@ test('acceptance check 9: chat without a provider asks to connect one', async ({
   await expect(app.getByRole('heading', 'Add a provider')).toBeVisible();
 });
 
+test('saving the first provider returns to the chat', async ({ app, provider }) => {
+  await openAiFeature(app, 'Chat');
+  await app.tapButton('AI Providers');
+  await app.tapButton(/^Ollama/);
+  await app.fillField('Base URL', provider.baseUrl);
+  await app.fillField('Model', 'fake-chat');
+
+  await app.tapButton('Save');
+
+  await expect(app.getByRole('textbox', 'Ask about this document')).toBeVisible();
+});
+
+test("a provider's error is hidden once its model changes", async ({ app, provider }) => {
+  await addProvider(app, provider.baseUrl, 'unknown-model');
+  await openAiFeature(app, 'Chat');
+  await sendQuestion(app, 'How much is the deposit?');
+  await app.tapButton('Allow');
+
+  await app.tapButton('Edit provider');
+  await app.fillField('Model', 'fake-chat');
+  await app.tapButton('Save');
+
+  await expect(app.getByText('This question has no answer yet.')).toBeVisible();
+});
+
+test('a table in an answer fits the width of the chat', async ({ app, page, provider }) => {
+  await page.setViewportSize({ width: 1180, height: 820 });
+  setReply(provider, '| Item | Amount |\n| - | -: |\n| Deposit | **1,900** euros |');
+  await addProvider(app, provider.baseUrl);
+  await openAiFeature(app, 'Chat');
+
+  await sendQuestion(app, 'How much is the deposit?');
+  await app.tapButton('Allow');
+
+  await expect(app.getByRole('cell', '1,900 euros')).toBeInViewport({ ratio: 0.95 });
+});
+
 test('acceptance check 10: a local server that is down is not reachable', async ({ app }) => {
   const port = await findFreePort();
   await addProvider(app, `127.0.0.1:${port}`);

@@ -6,6 +6,7 @@ test('restores a backup after all data was deleted', async ({ app }) => {
   await app.importFiles([file]);
   await app.tapButton(/^No backup yet/);
   const backup = await app.receiveSharedFile('Back up now');
+  await app.tapButton('I saved it');
   await expect(app.getByText(/^Last backup: /)).toBeVisible();
   await app.tapButton('Back');
   await app.openTab('Settings');

@@ -24,7 +24,7 @@ test('puts a rotated image where the preview shows it', async ({ app }) => {
   await app.openTool('Watermark', ['Blank']);
   await app.getByRole('radio', 'Image').tap();
   await app.pickFiles('Choose from Photos', [createLogoImage()]);
-  await app.getByRole('slider', 'Rotation').tap({ position: { x: 220, y: 20 } });
+  await app.getByRole('slider', 'Rotation').tap({ position: { x: 135, y: 20 } });
   const preview = app.getByRole('img', 'Preview of the watermark');
   await expect(preview.locator('img').nth(1)).toHaveJSProperty('complete', true);
   await preview.evaluate((element) => element.scrollIntoView({ block: 'center' }));

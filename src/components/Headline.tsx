@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING, type ColorName } from '../theme/tokens';
+import { useWindowClass } from '../theme/useWindowClass';
 import { AppText } from './AppText';
 import { TintedIcon, type IconComponent } from './Icon';
 
@@ -21,9 +22,10 @@ export function Headline({
   titleVariant = 'heading',
   message,
 }: HeadlineProps): ReactElement {
+  const { hasLargeText } = useWindowClass();
   return (
     <View style={styles.container}>
-      <TintedIcon icon={icon} color={iconColor} size={56} />
+      {!hasLargeText && <TintedIcon icon={icon} color={iconColor} size={56} />}
       <AppText role="heading" variant={titleVariant} isCentered style={styles.title}>
         {title}
       </AppText>
@@ -39,7 +41,7 @@ export function Headline({
 const styles = StyleSheet.create({
   container: {
     width: '100%',
-    maxWidth: 420,
+    maxWidth: 520,
     alignSelf: 'center',
     alignItems: 'center',
     gap: SPACING.xs,

@@ -1,10 +1,11 @@
 import { Children, useMemo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, Text, View, type TextStyle } from 'react-native';
+import { Text, View, type TextStyle } from 'react-native';
 import { Renderer, useMarkdown } from 'react-native-marked';
 
 import { createStyles } from '../theme/createStyles';
 import { RADIUS, SPACING, TYPOGRAPHY } from '../theme/tokens';
 import { AppText } from './AppText';
+import { Table } from './Table';
 import { useOpenLink } from './useOpenLink';
 
 /**
@@ -25,6 +26,11 @@ class OfflineRenderer extends Renderer {
 
   override linkImage(_url: string, uri: string, description?: string): ReactNode {
     return this.image(uri, description);
+  }
+
+  // The default gives each column 43% of the window's width, whatever the width of the text.
+  override table(header: ReactNode[][], rows: ReactNode[][][]): ReactNode {
+    return <Table key={this.getKey()} rows={[header, ...rows]} />;
   }
 
   override link(children: string | ReactNode[], url: string, style?: TextStyle): ReactNode {
@@ -71,6 +77,5 @@ const useStyles = createStyles((colors) => {
     code: { borderRadius: RADIUS.small, backgroundColor: colors.accentTint },
     codeText: code,
     hr: { borderBottomColor: colors.border },
-    table: { borderWidth: StyleSheet.hairlineWidth, borderColor: colors.textSecondary },
   };
 });

@@ -9,7 +9,7 @@ import { EmptyState } from '../EmptyState';
 import { Header } from '../Header';
 import { QueryView } from '../QueryView';
 import { Screen } from '../Screen';
-import { ConnectProviderState } from './ConnectProviderState';
+import { ConnectProviderScreen } from './ConnectProviderState';
 import type { ProviderSelection } from './ProviderPicker';
 import { useAiMessages } from './useAiMessages';
 import { useOcrAction } from './useOcrAction';
@@ -37,12 +37,7 @@ export function AiDocumentGate({
   const ocrAction = useOcrAction(document);
 
   if (!provider) {
-    return (
-      <Screen>
-        <Header title={title} />
-        <ConnectProviderState />
-      </Screen>
-    );
+    return <ConnectProviderScreen title={title} />;
   }
   return (
     <QueryView query={pagesWithoutText} screenTitle={title}>

@@ -39,7 +39,9 @@ export function AiErrorNotice({ error, providerId, onRetry }: AiErrorNoticeProps
           <Button
             variant="plain"
             label={t('editProvider')}
-            onPress={() => router.push({ pathname: '/ai-providers/edit', params: { providerId } })}
+            onPress={() =>
+              router.navigate({ pathname: '/ai-providers/edit', params: { providerId } })
+            }
           />
         )}
       </ButtonRow>

@@ -12,7 +12,6 @@ import { AppText } from '../AppText';
 import { OptionList } from '../form/OptionList';
 import { GlassSurface } from '../GlassSurface';
 import { GroupedCard } from '../GroupedCard';
-import { MAX_BAR_FONT_SCALE } from '../Header';
 import { Icon } from '../Icon';
 import { Row } from '../Row';
 import { useDialogs } from '../sheets/useDialogs';
@@ -46,7 +45,7 @@ export function ProviderPicker({ provider, onSelectProvider }: ProviderSelection
               label={t('manageProviders')}
               onPress={() => {
                 close();
-                router.push('/ai-providers');
+                router.navigate('/ai-providers');
               }}
             />
           </GroupedCard>
@@ -65,12 +64,7 @@ export function ProviderPicker({ provider, onSelectProvider }: ProviderSelection
       style={styles.target}
     >
       <GlassSurface style={styles.pill}>
-        <AppText
-          variant="captionStrong"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          style={styles.label}
-        >
+        <AppText variant="captionStrong" numberOfLines={1} style={styles.label}>
           {provider.label}
         </AppText>
         <Icon icon={ChevronDown} color="textSecondary" size={16} />

@@ -10,7 +10,7 @@ export const useAiMessages = defineMessages('ai', {
     consentChat: 'Chat',
     consentChatDetail: 'Your questions, earlier answers and up to six passages of the document',
     consentDescription:
-      'When you use an AI feature, Ownleaf sends the following straight to {{host}}, whose own privacy terms apply. Your PDF files are never uploaded.',
+      'AI features send it straight there, under that provider’s privacy terms. Your PDF files are never uploaded.',
     consentMatch: 'AI autofill',
     consentMatchDetail: 'The names of form fields and of profile entries, never their values',
     consentSummary: 'Summary and Translate',
@@ -47,7 +47,7 @@ export const useAiMessages = defineMessages('ai', {
     consentChatDetail:
       'Tus preguntas, las respuestas anteriores y hasta seis pasajes del documento',
     consentDescription:
-      'Cuando usas una función de IA, Ownleaf envía lo siguiente directamente a {{host}}, que aplica sus propias condiciones de privacidad. Tus archivos PDF nunca se suben.',
+      'Las funciones de IA lo envían directamente a ese proveedor, según su política de privacidad. Tus PDF nunca se suben.',
     consentMatch: 'Rellenar con IA',
     consentMatchDetail: 'Los nombres de los campos y de los datos del perfil, nunca sus valores',
     consentSummary: 'Resumen y traducción',
@@ -69,8 +69,8 @@ export const useAiMessages = defineMessages('ai', {
     rateLimit: 'El proveedor ha pedido una pausa. Se continuará en {{seconds}} s.',
     recognizingText: 'OCR {{percent}} %',
     runOcr: 'Ejecutar OCR',
-    saveAsPdf: 'Guardar como PDF',
-    saveAsText: 'Guardar como texto',
+    saveAsPdf: 'Guardar PDF',
+    saveAsText: 'Guardar texto',
     savedToLibrary: 'Guardado en tu biblioteca',
     savedWithPassword: 'Guardado en tu biblioteca con la misma contraseña',
   },

@@ -6,13 +6,16 @@ export const useBackupMessages = defineMessages('backup', {
     added_other: '{{count, number}} documents restored.',
     backUp: 'Back up now',
     backingUp: 'Creating your backup…',
+    confirmSaved: 'I saved it',
     contents:
       'A backup is one ZIP file with your PDFs, folders, signatures, fonts, profile and chats. It opens on any computer and has no password, so keep it somewhere private.',
     lastBackup: 'Last backup: {{date}}',
     noBackup: 'No backup yet',
     noCloud:
       'Your documents are left out of iCloud and Google backups, so they exist only on this phone until you back them up.',
-    ready: 'Your backup ({{size}}) is ready. It protects you once it is saved outside this phone.',
+    readyMessage:
+      'It protects you once it is saved outside this phone, such as on a computer or a drive.',
+    readyTitle: 'Your backup is ready ({{size}})',
     restore: 'Restore from a backup',
     restoreDescription: 'Adds what is missing and replaces nothing',
     restoring: 'Restoring…',
@@ -24,20 +27,22 @@ export const useBackupMessages = defineMessages('backup', {
   es: {
     added_one: '{{count, number}} documento restaurado.',
     added_other: '{{count, number}} documentos restaurados.',
-    backUp: 'Crear copia ahora',
+    backUp: 'Crear una copia',
     backingUp: 'Creando la copia…',
+    confirmSaved: 'Ya la guardé',
     contents:
       'La copia es un archivo ZIP con tus PDF, carpetas, firmas, fuentes, perfil y chats. Se abre en cualquier ordenador y no tiene contraseña, así que guárdalo en un lugar privado.',
     lastBackup: 'Última copia: {{date}}',
     noBackup: 'Aún no hay copia',
     noCloud:
       'Tus documentos no entran en las copias de iCloud ni de Google: solo existen en este teléfono hasta que hagas una copia.',
-    ready:
-      'Tu copia ({{size}}) está lista. Te protege en cuanto la guardes fuera de este teléfono.',
+    readyMessage:
+      'Te protege en cuanto la guardes fuera de este teléfono, por ejemplo en un ordenador o un disco.',
+    readyTitle: 'Tu copia está lista ({{size}})',
     restore: 'Restaurar una copia',
     restoreDescription: 'Añade lo que falta y no reemplaza nada',
     restoring: 'Restaurando…',
-    saveAgain: 'Guardar la copia',
+    saveAgain: 'Guardarla',
     skipped_one: '{{count, number}} ya estaba en tu biblioteca.',
     skipped_other: '{{count, number}} ya estaban en tu biblioteca.',
     title: 'Copia de seguridad',

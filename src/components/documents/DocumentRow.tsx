@@ -41,9 +41,10 @@ export function getDocumentItemProps({
   } as const;
 }
 
-export function DocumentRow(props: DocumentItemProps): ReactElement {
+export function DocumentRow(props: DocumentItemProps & { hidesDate?: boolean }): ReactElement {
   const { document, onPress, isSelected, trailing, children } = props;
-  const summary = useDocumentSummary(document, [useFormatters().formatDate(document.updatedAt)]);
+  const date = useFormatters().formatDate(document.updatedAt);
+  const summary = useDocumentSummary(document, props.hidesDate ? [] : [date]);
   const content = (
     <>
       <DocumentCover document={document} bounds={COVER_BOUNDS} />

@@ -6,6 +6,9 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
 
+/** Above this, two short options no longer share a line on a small phone. */
+const MAX_FONT_SCALE = 1.5;
+
 interface SegmentedControlProps<Value> {
   /** The accessible name of the group. */
   label: string;
@@ -34,7 +37,12 @@ export function SegmentedControl<const Value>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selectedSegment]}
           >
-            <AppText variant="captionStrong" color={isSelected ? 'onButton' : 'text'} isCentered>
+            <AppText
+              variant="captionStrong"
+              color={isSelected ? 'onButton' : 'text'}
+              isCentered
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
               {option.label}
             </AppText>
           </Touchable>

@@ -20,7 +20,7 @@ export function ThemedTextInput({ style, ...inputProps }: ThemedTextInputProps):
       cursorColor={colors.accent}
       keyboardAppearance={themeName}
       {...inputProps}
-      style={[styles.input, style]}
+      style={[styles.input, inputProps.multiline && styles.multilineInput, style]}
     />
   );
 }
@@ -48,7 +48,7 @@ export function TextField({
   const hasError = error !== undefined;
   return (
     <View style={styles.field}>
-      <AppText variant="captionStrong" color="textSecondary">
+      <AppText variant="captionStrong" color="textSecondary" style={styles.note}>
         {label}
       </AppText>
       <View style={[styles.frame, isFocused && styles.focused, hasError && styles.invalid]}>
@@ -67,12 +67,12 @@ export function TextField({
         {trailing}
       </View>
       {hasError && (
-        <AppText role="alert" variant="caption" color="danger">
+        <AppText role="alert" variant="caption" color="danger" style={styles.note}>
           {error}
         </AppText>
       )}
       {!hasError && hint !== undefined && (
-        <AppText variant="caption" color="textSecondary">
+        <AppText variant="caption" color="textSecondary" style={styles.note}>
           {hint}
         </AppText>
       )}
@@ -82,6 +82,7 @@ export function TextField({
 
 const useStyles = createStyles((colors) => ({
   field: { gap: 6 },
+  note: { paddingHorizontal: SPACING.xs },
   frame: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -104,4 +105,6 @@ const useStyles = createStyles((colors) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  // Centres a single line. iOS aligns multiline text to the top.
+  multilineInput: { paddingTop: 13, paddingBottom: 13 },
 }));

@@ -11,13 +11,15 @@ import { Headline } from '../Headline';
 import { navigateBack } from '../navigation';
 import { Row } from '../Row';
 import { ScrollScreen } from '../Screen';
+import { showToast } from '../Toasts';
 import { TOOL_CATALOG } from '../tools/toolCatalog';
+import { useToolIntroductions } from '../tools/useToolIntroductions';
 import { useToolNames } from '../tools/useToolNames';
 import { PurchaseButtons } from './PurchaseButtons';
 import { useProMessages } from './useProMessages';
 
 interface PaywallProps {
-  /** The locked tool that led here. It is listed first. */
+  /** The locked tool that led here. It is listed first, and replaces the Paywall once unlocked. */
   requestedToolId?: ToolId;
 }
 
@@ -25,13 +27,18 @@ export function Paywall({ requestedToolId }: PaywallProps): ReactElement {
   const t = useProMessages();
   const common = useCommonMessages();
   const toolNames = useToolNames();
+  const introductions = useToolIntroductions();
   const isPro = useIsPro();
   const tools = sortBy(TOOL_CATALOG.pro, [({ id }) => id !== requestedToolId]);
   return (
     <ScrollScreen
       title={t('productName')}
       footer={
-        isPro ? <Button label={common('done')} onPress={navigateBack} /> : <PurchaseButtons />
+        isPro ? (
+          <Button label={common('done')} onPress={navigateBack} />
+        ) : (
+          <PurchaseButtons onUnlocked={requestedToolId && (() => showToast(t('owned')))} />
+        )
       }
     >
       <Headline
@@ -46,7 +53,7 @@ export function Paywall({ requestedToolId }: PaywallProps): ReactElement {
             key={id}
             icon={icon}
             label={toolNames(id)}
-            description={toolNames(`${id}Description`)}
+            description={id === requestedToolId ? introductions(id) : toolNames(`${id}Description`)}
           />
         ))}
       </GroupedCard>

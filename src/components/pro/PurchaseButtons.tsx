@@ -9,11 +9,10 @@ import { buyPro, restorePro } from '../../use-cases/entitlement';
 import { Button } from '../Button';
 import { playSuccessHaptic } from '../haptics';
 import { Notice } from '../Notice';
-import { showToast } from '../Toasts';
 import { useProMessages } from './useProMessages';
 
 /** Buy with the store's price, Restore, and the outcome of the last attempt. */
-export function PurchaseButtons(): ReactElement {
+export function PurchaseButtons({ onUnlocked }: { onUnlocked?: () => void }): ReactElement {
   const t = useProMessages();
   const common = useCommonMessages();
   const getErrorMessage = useErrorMessage();
@@ -29,7 +28,7 @@ export function PurchaseButtons(): ReactElement {
     onSuccess: (status) => {
       if (status === 'owned') {
         playSuccessHaptic();
-        showToast(t('owned'));
+        onUnlocked?.();
       }
     },
   });

@@ -23,8 +23,8 @@ export function ChooseSourceScreen({
   const chooseAction = useChooseSourceAction(source, getToolRules(toolId));
   return (
     <ToolStartScreen toolId={toolId} footer={<Button {...chooseAction} />}>
-      <RecentDocuments source={source} />
       {children}
+      <RecentDocuments source={source} />
     </ToolStartScreen>
   );
 }

@@ -8,14 +8,14 @@ import { usePageImage } from '../../hooks/usePageImage';
 import { useCommonMessages } from '../../i18n/useCommonMessages';
 import { createStyles } from '../../theme/createStyles';
 import { RADIUS, SPACING } from '../../theme/tokens';
+import { useWindowClass } from '../../theme/useWindowClass';
 import { AppText } from '../AppText';
 import { PageStepper } from '../PageStepper';
 import { QueryView } from '../QueryView';
-import { useIsWideWindow } from './useIsWideWindow';
 
 const IMAGE_WIDTH_PX = 900;
 const STAGE_PADDING = SPACING.lg;
-const WIDE_WINDOW_HEIGHT_RATIO = 0.6;
+const TABLET_HEIGHT = 480;
 
 export interface PreviewedPage {
   /** Fills its parent. */
@@ -29,7 +29,7 @@ interface PagePreviewProps {
   document: Document;
   pageIndex: number;
   onChangePage: (pageIndex: number) => void;
-  /** The share of the window's height that the page may take above or below the options. */
+  /** The share of the window's height that the page may take on a phone. */
   heightRatio: number;
   children: (page: PreviewedPage) => ReactNode;
 }
@@ -45,9 +45,7 @@ export function PagePreview({
   const common = useCommonMessages();
   const styles = useStyles();
   const windowHeight = useWindowDimensions().height;
-  const height = Math.round(
-    windowHeight * (useIsWideWindow() ? WIDE_WINDOW_HEIGHT_RATIO : heightRatio),
-  );
+  const height = useWindowClass().isTablet ? TABLET_HEIGHT : Math.round(windowHeight * heightRatio);
   const [width, setWidth] = useState(0);
   const pageImage = usePageImage(document, { pageIndex, widthPx: IMAGE_WIDTH_PX });
   const { pageCount } = document;

@@ -1,6 +1,7 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { LocalFile } from '../../core/ports/FileStore';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -26,14 +27,19 @@ export function PickedFileCard({ file, footnote, onPickFile }: PickedFileCardPro
         label={file.name}
         description={formatBytes(file.sizeBytes)}
         trailing={
-          <IconButton
-            variant="plain"
-            icon={ArrowLeftRight}
-            label={t('changeFile')}
-            onPress={onPickFile}
-          />
+          <View style={styles.button}>
+            <IconButton
+              variant="plain"
+              icon={ArrowLeftRight}
+              label={t('changeFile')}
+              onPress={onPickFile}
+            />
+          </View>
         }
       />
     </GroupedCard>
   );
 }
+
+// Lines the button up with the one of `ToolSourceCard`.
+const styles = StyleSheet.create({ button: { marginRight: -12 } });

@@ -9,13 +9,13 @@ import { useObservable } from '../../hooks/useObservable';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useErrorMessage } from '../../i18n/useErrorMessage';
 import { SPACING } from '../../theme/tokens';
+import { useWindowClass } from '../../theme/useWindowClass';
 import { assertInputSize } from '../../use-cases/tools/runToolJob';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { ScrollScreen } from '../Screen';
 import { RecentDocuments } from './RecentDocuments';
 import { ToolSourceCard } from './ToolSourceCard';
-import { useIsWideWindow } from './useIsWideWindow';
 import { useToolMessages } from './useToolMessages';
 import type { ToolSource } from './useToolSource';
 
@@ -23,7 +23,7 @@ import type { ToolSource } from './useToolSource';
 export interface ToolFormContent {
   /** The options. */
   children?: ReactNode;
-  /** Follows the options, or stands beside them in a wide window. */
+  /** Follows the options, or stands beside them on a tablet. */
   preview?: ReactNode;
   /** The options that follow the preview. */
   moreOptions?: ReactNode;
@@ -53,7 +53,7 @@ export function ToolFormScreen({
 }: ToolFormScreenProps): ReactElement {
   const t = useToolMessages();
   const getErrorMessage = useErrorMessage();
-  const isWideWindow = useIsWideWindow();
+  const { isTablet } = useWindowClass();
   const { passwords } = useRuntime();
   useObservable(passwords.passwordsByDocumentId);
 
@@ -83,18 +83,15 @@ export function ToolFormScreen({
     );
   }
 
-  const footer = (
-    <>
-      {error !== null && <Notice tone="error" message={getErrorMessage(error)} />}
-      <Button label={t('run')} isDisabled={!hasValidOptions} onPress={onRun} />
-    </>
-  );
-  if (isWideWindow && preview !== undefined) {
+  const errorNotice = error !== null && <Notice tone="error" message={getErrorMessage(error)} />;
+  const footer = <Button label={t('run')} isDisabled={!hasValidOptions} onPress={onRun} />;
+  if (isTablet && preview !== undefined) {
     return (
       <ScrollScreen title={title} footer={footer} isWide>
         <View style={styles.panes}>
           <View style={styles.pane}>{preview}</View>
           <View style={styles.pane}>
+            {errorNotice}
             {sourceCard}
             {children}
             {moreOptions}
@@ -105,6 +102,7 @@ export function ToolFormScreen({
   }
   return (
     <ScrollScreen title={title} footer={footer}>
+      {errorNotice}
       {sourceCard}
       {children}
       {preview}

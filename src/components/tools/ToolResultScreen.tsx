@@ -5,14 +5,16 @@ import Info from 'lucide-react-native/icons/info';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Share from 'lucide-react-native/icons/share';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 
 import type { Document } from '../../core/entities/Document';
 import type { LocalFile } from '../../core/ports/FileStore';
 import { useAction } from '../../hooks/useAction';
 import { useDocumentsById } from '../../hooks/useDocuments';
+import { useRuntime } from '../../hooks/useRuntime';
 import { useCommonMessages } from '../../i18n/useCommonMessages';
 import { useFormatters } from '../../i18n/useFormatters';
+import { deleteFiles } from '../../use-cases/deleteFiles';
 import { shareFiles } from '../../use-cases/sharing/shareFiles';
 import type { ToolResult } from '../../use-cases/tools/Tool';
 import { Button } from '../Button';
@@ -50,9 +52,10 @@ export function ToolResultScreen({
   const t = useToolMessages();
   const common = useCommonMessages();
   const { formatBytes } = useFormatters();
+  const runtime = useRuntime();
   const showToolMenu = useToolMenu();
   const shareDocuments = useShareDocuments();
-  const shareExports = useAction((runtime, files: LocalFile[]) =>
+  const shareExports = useAction((_runtime, files: LocalFile[]) =>
     shareFiles(runtime, files, inputs.at(0)?.title ?? title),
   );
 
@@ -65,6 +68,9 @@ export function ToolResultScreen({
   const hasProtectedCopy = documents.some(
     ({ id, encrypted }) => encrypted && !inputs.some((input) => input.id === id),
   );
+
+  // Exports are not encrypted, even those of a protected document.
+  useEffect(() => () => void deleteFiles(runtime, exportedFiles), [runtime, exportedFiles]);
 
   function openOutputs(): void {
     if (documents.length === 1) {
@@ -110,6 +116,7 @@ export function ToolResultScreen({
       {protectedInput && hasProtectedCopy && (
         <Notice message={t('protectionKept', { title: protectedInput.title })} />
       )}
+      {children}
       {outputCount > 0 && (
         <GroupedCard caption={t('result')}>
           {documents.slice(0, MAX_LISTED_OUTPUT_COUNT).map((document) => (
@@ -134,7 +141,6 @@ export function ToolResultScreen({
           )}
         </GroupedCard>
       )}
-      {children}
       <GroupedCard>
         {documents.length > 0 && (
           <Row

@@ -9,9 +9,8 @@ import { runToolJob } from '../../use-cases/tools/runToolJob';
 import type { Tool, ToolResult } from '../../use-cases/tools/Tool';
 import { playSuccessHaptic } from '../haptics';
 import { ProGate } from '../pro/ProGate';
-import { ScrollScreen } from '../Screen';
 import { ChooseSourceScreen } from './ChooseSourceScreen';
-import { TaskProgress } from './TaskProgress';
+import { ProgressScreen } from './ProgressScreen';
 import { getCatalogEntry } from './toolCatalog';
 import { ToolFormScreen, type ToolFormContent } from './ToolFormScreen';
 import { ToolResultScreen } from './ToolResultScreen';
@@ -55,7 +54,8 @@ function UnlockedToolScreen<Options, Details>({
   const t = useToolMessages();
   const toolNames = useToolNames();
   const runtime = useRuntime();
-  const title = toolNames(getCatalogEntry(tool.id).id);
+  const entry = getCatalogEntry(tool.id);
+  const title = toolNames(entry.id);
   const rules = getToolRules(tool.id);
   const { documents } = source;
   const inputIds = documents.map(({ id }) => id);
@@ -88,9 +88,13 @@ function UnlockedToolScreen<Options, Details>({
   }
   if (job.isPending) {
     return (
-      <ScrollScreen title={title}>
-        <TaskProgress label={t('working')} fraction={job.progress} onCancel={job.cancel} />
-      </ScrollScreen>
+      <ProgressScreen
+        title={title}
+        icon={entry.icon}
+        label={t('working')}
+        fraction={job.progress}
+        onCancel={job.cancel}
+      />
     );
   }
   if (documents.length === 0 && rules.minInputCount > 0) {

@@ -3,9 +3,11 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { Document } from '../../core/entities/Document';
 import type { ToolRules } from '../../core/tools/tools';
+import { useWindowClass } from '../../theme/useWindowClass';
 import { DocumentRow } from '../documents/DocumentRow';
 import { GroupedCard } from '../GroupedCard';
 import { IconButton } from '../IconButton';
@@ -29,6 +31,7 @@ export function ToolSourceCard({ source, rules }: ToolSourceCardProps): ReactEle
   const chooseAction = useChooseSourceAction(source, rules);
   const { documents, setDocumentIds } = source;
   const documentIds = documents.map(({ id }) => id);
+  const { hasLargeText } = useWindowClass();
   const allowsMultiple = rules.maxInputCount > 1;
   const [showsAll, setShowsAll] = useState(false);
   const isFolded = !showsAll && documents.length > MAX_UNFOLDED_COUNT;
@@ -51,7 +54,7 @@ export function ToolSourceCard({ source, rules }: ToolSourceCardProps): ReactEle
       );
     }
     return (
-      <>
+      <View style={!hasLargeText && styles.buttonRow}>
         {index > 0 && (
           <IconButton
             variant="plain"
@@ -66,7 +69,7 @@ export function ToolSourceCard({ source, rules }: ToolSourceCardProps): ReactEle
           label={t('remove', { title })}
           onPress={() => setDocumentIds(documentIds.filter((otherId) => otherId !== id))}
         />
-      </>
+      </View>
     );
   }
 
@@ -86,6 +89,7 @@ export function ToolSourceCard({ source, rules }: ToolSourceCardProps): ReactEle
         <DocumentRow
           key={document.id}
           document={document}
+          hidesDate
           trailing={renderButtons(document, index)}
         />
       ))}
@@ -101,3 +105,5 @@ export function ToolSourceCard({ source, rules }: ToolSourceCardProps): ReactEle
     </GroupedCard>
   );
 }
+
+const styles = StyleSheet.create({ buttonRow: { flexDirection: 'row' } });

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ToolId } from '../../core/tools/tools';
+import { SPACING } from '../../theme/tokens';
 import { Headline } from '../Headline';
 import { ScrollScreen } from '../Screen';
 import { getCatalogEntry } from './toolCatalog';
@@ -22,12 +23,14 @@ export function ToolStartScreen({ toolId, footer, children }: ToolStartScreenPro
   const { id, icon } = getCatalogEntry(toolId);
   return (
     <ScrollScreen title={toolNames(id)} footer={footer}>
-      <View style={styles.introduction}>
+      <View style={styles.content}>
         <Headline icon={icon} title={toolNames(`${id}Description`)} message={introductions(id)} />
+        {children}
       </View>
-      {children}
     </ScrollScreen>
   );
 }
 
-const styles = StyleSheet.create({ introduction: { flexGrow: 1, justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.lg },
+});

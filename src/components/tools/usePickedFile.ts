@@ -1,9 +1,9 @@
-import { noop } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 
 import type { LocalFile } from '../../core/ports/FileStore';
 import { useAction } from '../../hooks/useAction';
 import { useRuntime } from '../../hooks/useRuntime';
+import { deleteFiles } from '../../use-cases/deleteFiles';
 import { usePickers } from '../usePickers';
 
 interface PickedFile {
@@ -15,7 +15,7 @@ interface PickedFile {
 
 /** Holds the picker's copy of one file, and deletes it when it is replaced or the screen closes. */
 export function usePickedFile(mimeTypes: string[]): PickedFile {
-  const { fileStore } = useRuntime().services;
+  const runtime = useRuntime();
   const pickers = usePickers();
   const [file, setFile] = useState<LocalFile>();
   const picking = useAction(async () => {
@@ -25,9 +25,9 @@ export function usePickedFile(mimeTypes: string[]): PickedFile {
 
   useEffect(() => {
     if (file) {
-      return () => void fileStore.deleteEntry(file.uri).catch(noop);
+      return () => void deleteFiles(runtime, [file]);
     }
-  }, [file, fileStore]);
+  }, [file, runtime]);
 
   return { file, pickFile: picking.mutate, clearFile: () => setFile(undefined) };
 }

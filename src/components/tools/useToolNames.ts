@@ -42,7 +42,7 @@ export const useToolNames = defineMessages('toolNames', {
   },
   es: {
     aiMatch: 'Rellenar con IA',
-    aiMatchDescription: 'Un formulario con tu perfil',
+    aiMatchDescription: 'Formularios con tus datos',
     autoTag: 'Etiquetar con IA',
     autoTagDescription: 'Tu IA sugiere etiquetas',
     batch: 'Lotes',
@@ -64,7 +64,7 @@ export const useToolNames = defineMessages('toolNames', {
     imageToPdf: 'Imagen a PDF',
     imageToPdfDescription: 'Fotos en un solo PDF',
     merge: 'Unir',
-    mergeDescription: 'Junta varios PDF',
+    mergeDescription: 'Combina varios PDF',
     ocr: 'Reconocer texto',
     ocrDescription: 'Busca en tus escaneos',
     officeToPdf: 'Office a PDF',
@@ -76,6 +76,6 @@ export const useToolNames = defineMessages('toolNames', {
     split: 'Dividir',
     splitDescription: 'Un archivo por página',
     watermark: 'Marca de agua',
-    watermarkDescription: 'Estampa texto o una imagen',
+    watermarkDescription: 'Añade un texto o un logo',
   },
 });

@@ -38,7 +38,7 @@ const useMessages = defineMessages('privacyPolicy', {
       'Tus documentos, su texto, tus firmas, fuentes, perfil y chats se guardan solo en la app y quedan fuera de las copias en la nube de iCloud y Android. Las claves de IA están en el almacén seguro del sistema. Las contraseñas de los PDF nunca se guardan. El escaneo y el reconocimiento de texto se hacen en el teléfono.',
     ai: 'Proveedores de IA',
     aiText:
-      'Si conectas un proveedor y das tu permiso, tus preguntas y texto del documento van directamente a ese proveedor, según sus propias condiciones. Rellenar con IA envía las etiquetas de los campos y los nombres de los datos de tu perfil, nunca sus valores.',
+      'Si conectas un proveedor y das tu permiso, tus preguntas y el texto del documento van directamente a ese proveedor, según sus propias condiciones. Rellenar con IA envía las etiquetas de los campos y los nombres de los datos de tu perfil, nunca sus valores.',
     purchase: 'Ownleaf Pro',
     purchaseText:
       'La compra la gestiona App Store o Google Play. La app pregunta a la tienda el precio y si tienes Pro.',

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -24,6 +25,7 @@ import { saveProvider, testProvider } from '../../use-cases/ai/providers';
 import { ConnectionFields } from './components/ConnectionFields';
 import { ModelField } from './components/ModelField';
 import { SavedProviderActions } from './components/SavedProviderActions';
+import { SetupHelp } from './components/SetupHelp';
 import { useProviderForm } from './data/useProviderForm';
 import { useProviderMessages } from './useProviderMessages';
 
@@ -31,11 +33,14 @@ interface ProviderFormScreenProps {
   providerId: string | undefined;
   /** The kind of a new provider. */
   kindName: string | undefined;
+  /** Closes the list of providers too after a save, back to the AI feature that needed one. */
+  returnsToFeature: boolean;
 }
 
 export function ProviderFormScreen({
   providerId,
   kindName,
+  returnsToFeature,
 }: ProviderFormScreenProps): ReactElement {
   const t = useProviderMessages();
   const common = useCommonMessages();
@@ -56,14 +61,16 @@ export function ProviderFormScreen({
     }),
   );
   useEffect(() => {
-    if (isFinished) {
+    if (isFinished && returnsToFeature) {
+      router.dismiss(2);
+    } else if (isFinished) {
       navigateBack();
     }
-  }, [isFinished]);
+  }, [isFinished, returnsToFeature]);
 
   const save = useAction(async () => {
-    Keyboard.dismiss();
     if (form.validateFields()) {
+      Keyboard.dismiss();
       await saveProvider(runtime, draft);
       playSuccessHaptic();
       setIsFinished(true);
@@ -75,8 +82,8 @@ export function ProviderFormScreen({
     testProvider(runtime, candidate, signal).finally(() => setTestedDraft(candidate)),
   );
   function startTest(): void {
-    Keyboard.dismiss();
     if (form.validateFields()) {
+      Keyboard.dismiss();
       test.start(draft);
     }
   }
@@ -97,6 +104,7 @@ export function ProviderFormScreen({
   );
   return (
     <ScrollScreen title={t(draft.kind)} footer={footer}>
+      <SetupHelp kind={draft.kind} />
       <Section footnote={host && t('testFootnote', { host })}>
         <Card>
           <ConnectionFields form={form} />
@@ -110,7 +118,6 @@ export function ProviderFormScreen({
           />
         </Card>
       </Section>
-      <Notice message={t(`${draft.kind}Help`)} />
       {isOpenRouter({ kind: draft.kind, baseUrl: baseUrl ?? '' }) && (
         <GroupedCard footnote={t('allowDataCollectionDescription')}>
           <SwitchRow

@@ -27,16 +27,21 @@ const ICONS_BY_KIND: Record<ProviderKind, IconComponent> = {
   openaiCompatible: Plug,
 };
 
-function openForm(params: { providerId: string } | { kind: ProviderKind }): void {
-  router.push({ pathname: '/ai-providers/edit', params });
+interface ProvidersScreenProps {
+  /** Set when an AI feature opened this screen, to which the form then returns. */
+  from: 'feature' | undefined;
 }
 
-export function ProvidersScreen(): ReactElement {
+export function ProvidersScreen({ from }: ProvidersScreenProps): ReactElement {
   const t = useProviderMessages();
   const ai = useAiMessages();
   const providers = useAiProviders();
   const defaultProvider = useAiProvider();
   const setDefault = useAction(setDefaultProvider);
+
+  function openForm(params: { providerId: string } | { kind: ProviderKind }): void {
+    router.navigate({ pathname: '/ai-providers/edit', params: { ...params, from } });
+  }
 
   return (
     <ScrollScreen title={ai('providers')}>
@@ -48,7 +53,6 @@ export function ProvidersScreen(): ReactElement {
               icon={ICONS_BY_KIND[kind]}
               label={label}
               description={`${model} · ${getHost(baseUrl)}`}
-              value={id === defaultProvider?.id ? t('default') : undefined}
               onPress={() => openForm({ providerId: id })}
             />
           ))}

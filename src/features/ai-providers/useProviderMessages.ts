@@ -13,19 +13,19 @@ export const useProviderMessages = defineMessages('aiProviders', {
     connected: 'Connected. The model answered.',
     connectedProviders: 'Your providers',
     connectsTo: 'Connects to {{baseUrl}}',
-    default: 'Default',
     defaultProvider: 'Default provider',
     deleteDescription: 'Its key is removed from this phone. Your chats stay.',
     deleteProvider: 'Delete provider',
     deleteTitle: 'Delete “{{label}}”?',
     discardTitle: 'Discard your changes?',
     gateway: 'OpenRouter',
-    gatewayDescription: 'A gateway to hundreds of models with one key',
-    gatewayHelp: 'Create a key at openrouter.ai/keys and paste it above.',
+    gatewayDescription: 'Hundreds of models with one key',
+    gatewayHelp: 'Create a key at openrouter.ai/keys and paste it below.',
     gemini: 'Gemini',
     geminiDescription: 'Google’s models with your own key',
     geminiHelp:
       'Create a key at aistudio.google.com/apikey. On the unpaid tier, Google may train on your text and show it to human reviewers.',
+    getKey: 'Get a key',
     insecureAddress: 'Use https://. Plain http:// works only on your own network or VPN.',
     invalidAddress: 'Enter the server’s address, such as 192.168.1.20 or api.example.com.',
     invalidKey: 'This does not look like a key. Copy it again from your provider.',
@@ -38,7 +38,7 @@ export const useProviderMessages = defineMessages('aiProviders', {
     lmstudio: 'LM Studio',
     lmstudioDescription: 'A model on your computer',
     lmstudioHelp:
-      '1. In LM Studio, start the server and turn on “Serve on Local Network”.\n2. Join the same Wi-Fi, and allow port 1234 in the computer’s firewall.\n3. Enter the computer’s address above.',
+      '1. In LM Studio, start the server and turn on “Serve on Local Network”.\n2. Join the same Wi-Fi, and allow port 1234 in the computer’s firewall.\n3. Enter the computer’s address below.',
     loopbackHint:
       '{{hostname}} is this phone. For a computer, enter its address, such as 192.168.1.20.',
     missingKey: 'Enter the key for this address.',
@@ -49,9 +49,9 @@ export const useProviderMessages = defineMessages('aiProviders', {
     ollama: 'Ollama',
     ollamaDescription: 'A model on your computer',
     ollamaHelp:
-      '1. In Ollama’s settings, expose it to the network, or start it with OLLAMA_HOST=0.0.0.0:11434.\n2. Join the same Wi-Fi, and allow port 11434 in the computer’s firewall.\n3. Enter the computer’s address above.\nModels tagged “cloud” send your text on from your computer.',
+      '1. In Ollama’s settings, expose it to the network, or start it with OLLAMA_HOST=0.0.0.0:11434.\n2. Join the same Wi-Fi, and allow port 11434 in the computer’s firewall.\n3. Enter the computer’s address below.\n\nModels tagged “cloud” send your text on from your computer.',
     openaiCompatible: 'OpenAI-compatible',
-    openaiCompatibleDescription: 'OpenAI, llama.cpp, vLLM or any other endpoint',
+    openaiCompatibleDescription: 'OpenAI, llama.cpp, vLLM and others',
     openaiCompatibleHelp:
       'Any service that speaks the chat-completions format works. A server on your computer has to listen on the network (llama.cpp: --host 0.0.0.0).',
     test: 'Test',
@@ -70,7 +70,6 @@ export const useProviderMessages = defineMessages('aiProviders', {
     connected: 'Conectado. El modelo ha respondido.',
     connectedProviders: 'Tus proveedores',
     connectsTo: 'Se conecta a {{baseUrl}}',
-    default: 'Principal',
     defaultProvider: 'Proveedor principal',
     deleteDescription: 'Su clave se borra de este teléfono. Tus chats se conservan.',
     deleteProvider: 'Eliminar proveedor',
@@ -78,11 +77,12 @@ export const useProviderMessages = defineMessages('aiProviders', {
     discardTitle: '¿Descartar los cambios?',
     gateway: 'OpenRouter',
     gatewayDescription: 'Cientos de modelos con una sola clave',
-    gatewayHelp: 'Crea una clave en openrouter.ai/keys y pégala arriba.',
+    gatewayHelp: 'Crea una clave en openrouter.ai/keys y pégala abajo.',
     gemini: 'Gemini',
     geminiDescription: 'Los modelos de Google con tu propia clave',
     geminiHelp:
       'Crea una clave en aistudio.google.com/apikey. En el nivel gratuito, Google puede entrenar con tu texto y mostrarlo a revisores humanos.',
+    getKey: 'Obtener una clave',
     insecureAddress: 'Usa https://. Con http:// solo funciona en tu propia red o VPN.',
     invalidAddress: 'Escribe la dirección del servidor, como 192.168.1.20 o api.example.com.',
     invalidKey: 'Esto no parece una clave. Cópiala de nuevo de tu proveedor.',
@@ -95,7 +95,7 @@ export const useProviderMessages = defineMessages('aiProviders', {
     lmstudio: 'LM Studio',
     lmstudioDescription: 'Un modelo en tu ordenador',
     lmstudioHelp:
-      '1. En LM Studio, inicia el servidor y activa «Serve on Local Network».\n2. Conéctate a la misma wifi y permite el puerto 1234 en el cortafuegos del ordenador.\n3. Escribe arriba la dirección del ordenador.',
+      '1. En LM Studio, inicia el servidor y activa «Serve on Local Network».\n2. Conéctate a la misma wifi y permite el puerto 1234 en el cortafuegos del ordenador.\n3. Escribe abajo la dirección del ordenador.',
     loopbackHint:
       '{{hostname}} es este teléfono. Para un ordenador, escribe su dirección, como 192.168.1.20.',
     missingKey: 'Escribe la clave para esta dirección.',
@@ -106,14 +106,14 @@ export const useProviderMessages = defineMessages('aiProviders', {
     ollama: 'Ollama',
     ollamaDescription: 'Un modelo en tu ordenador',
     ollamaHelp:
-      '1. En los ajustes de Ollama, exponlo a la red, o inícialo con OLLAMA_HOST=0.0.0.0:11434.\n2. Conéctate a la misma wifi y permite el puerto 11434 en el cortafuegos del ordenador.\n3. Escribe arriba la dirección del ordenador.\nLos modelos con la etiqueta «cloud» envían tu texto fuera de tu ordenador.',
+      '1. En los ajustes de Ollama, exponlo a la red, o inícialo con OLLAMA_HOST=0.0.0.0:11434.\n2. Conéctate a la misma wifi y permite el puerto 11434 en el cortafuegos del ordenador.\n3. Escribe abajo la dirección del ordenador.\n\nLos modelos con la etiqueta «cloud» envían tu texto fuera de tu ordenador.',
     openaiCompatible: 'Compatible con OpenAI',
-    openaiCompatibleDescription: 'OpenAI, llama.cpp, vLLM o cualquier otro servicio',
+    openaiCompatibleDescription: 'OpenAI, llama.cpp, vLLM y otros',
     openaiCompatibleHelp:
       'Sirve cualquier servicio con el formato chat-completions. Un servidor en tu ordenador tiene que escuchar en la red (llama.cpp: --host 0.0.0.0).',
     test: 'Probar',
     testFootnote:
-      'La prueba y la lista de modelos contactan con {{host}} con tu clave. No envían ningún documento.',
+      'La prueba y la lista de modelos se conectan a {{host}} con tu clave. No envían ningún documento.',
     withdrawConsent: 'Volver a preguntar antes de enviar texto',
   },
 });

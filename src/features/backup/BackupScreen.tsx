@@ -6,11 +6,13 @@ import type { ReactElement } from 'react';
 import { useBackupMessages } from '../../components/backup/useBackupMessages';
 import { useBackupStatus } from '../../components/backup/useBackupStatus';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { GroupedCard } from '../../components/GroupedCard';
+import { Headline } from '../../components/Headline';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { ScrollScreen } from '../../components/Screen';
-import { TaskProgress } from '../../components/tools/TaskProgress';
+import { ProgressScreen } from '../../components/tools/ProgressScreen';
 import { useErrorMessage } from '../../i18n/useErrorMessage';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { RestoreResult } from '../../use-cases/backup/restoreBackup';
@@ -21,34 +23,50 @@ export function BackupScreen(): ReactElement {
   const getErrorMessage = useErrorMessage();
   const { formatBytes } = useFormatters();
   const status = useBackupStatus();
-  const { backup, restore, startBackup, startRestore, shareFile } = useBackupTasks();
+  const { backup, restore, startBackup, startRestore, shareFile, confirmSaved } = useBackupTasks();
 
   const runningTask = [backup, restore].find((task) => task.isPending);
   if (runningTask) {
     const label = t(backup.isPending ? 'backingUp' : 'restoring');
     return (
-      <ScrollScreen title={t('title')}>
-        <TaskProgress label={label} fraction={runningTask.progress} onCancel={runningTask.cancel} />
+      <ProgressScreen
+        title={t('title')}
+        icon={Archive}
+        label={label}
+        fraction={runningTask.progress}
+        onCancel={runningTask.cancel}
+      />
+    );
+  }
+
+  const file = backup.data;
+  if (file) {
+    const footer = (
+      <ButtonRow>
+        <Button variant="outlined" label={t('saveAgain')} onPress={() => shareFile(file)} />
+        <Button label={t('confirmSaved')} onPress={() => confirmSaved(file)} />
+      </ButtonRow>
+    );
+    return (
+      <ScrollScreen title={t('title')} footer={footer}>
+        <Headline
+          icon={Archive}
+          title={t('readyTitle', { size: formatBytes(file.sizeBytes) })}
+          message={t('readyMessage')}
+        />
+        <Notice message={t('contents')} />
       </ScrollScreen>
     );
   }
 
   const error = backup.error ?? restore.error;
-  const file = backup.data;
   const backupButton = <Button icon={Archive} label={t('backUp')} onPress={startBackup} />;
   return (
     <ScrollScreen title={t('title')} footer={backupButton}>
+      <Headline icon={CloudOff} title={status} message={t('noCloud')} />
       {error && <Notice tone="error" message={getErrorMessage(error)} />}
-      {file && (
-        <Notice tone="success" message={t('ready', { size: formatBytes(file.sizeBytes) })}>
-          <Button variant="outlined" label={t('saveAgain')} onPress={() => shareFile(file)} />
-        </Notice>
-      )}
       {restore.data && <RestoreNotice {...restore.data} />}
       <GroupedCard footnote={t('contents')}>
-        <Row icon={CloudOff} label={status} description={t('noCloud')} />
-      </GroupedCard>
-      <GroupedCard>
         <Row
           icon={ArchiveRestore}
           label={t('restore')}

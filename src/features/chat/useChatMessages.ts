@@ -9,6 +9,7 @@ export const useChatMessages = defineMessages('chat', {
     cutOff: 'The model’s answer was cut off.',
     introduction: 'Answers come from the document’s text and cite its pages. AI can be wrong.',
     languageSample: 'Language sample from page {{pageNumber}}',
+    placeholder: 'Ask a question',
     send: 'Send',
     sentDescription: 'Your question and these passages went to {{host}}.',
     sentDescriptionWithHistory:
@@ -31,6 +32,7 @@ export const useChatMessages = defineMessages('chat', {
     introduction:
       'Las respuestas salen del texto del documento y citan sus páginas. La IA puede equivocarse.',
     languageSample: 'Muestra del idioma, de la página {{pageNumber}}',
+    placeholder: 'Haz una pregunta',
     send: 'Enviar',
     sentDescription: 'Tu pregunta y estos pasajes se enviaron a {{host}}.',
     sentDescriptionWithHistory:

@@ -15,7 +15,9 @@ export function CompareScreen(): ReactElement {
       tool={compareTool}
       source={source}
       options={{}}
-      renderResultScreen={({ details }) => <ComparisonScreen comparison={details} />}
+      renderResultScreen={({ details }, onReset) => (
+        <ComparisonScreen comparison={details} onChangeDocuments={onReset} />
+      )}
     >
       <Notice message={t('orderHint')} />
     </ToolScreen>

@@ -1,10 +1,12 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SegmentedControl } from '../../components/form/SegmentedControl';
 import { Header } from '../../components/Header';
+import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { Toolbar, ToolbarButton } from '../../components/Toolbar';
 import { useToolNames } from '../../components/tools/useToolNames';
@@ -13,14 +15,21 @@ import {
   findPreviousChange,
   type ChangePosition,
 } from '../../core/tools/changeNavigation';
-import { SPACING } from '../../theme/tokens';
+import { CENTERED_COLUMN, SPACING } from '../../theme/tokens';
 import type { Comparison } from '../../use-cases/tools/compareTool';
-import { ComparisonTotals } from './components/ComparisonTotals';
-import { PagePair } from './components/PagePair';
 import { PageTable } from './components/PageTable';
+import { SideBySideView } from './components/SideBySideView';
 import { useCompareMessages } from './useCompareMessages';
 
-export function ComparisonScreen({ comparison }: { comparison: Comparison }): ReactElement {
+interface ComparisonScreenProps {
+  comparison: Comparison;
+  onChangeDocuments: () => void;
+}
+
+export function ComparisonScreen({
+  comparison,
+  onChangeDocuments,
+}: ComparisonScreenProps): ReactElement {
   const t = useCompareMessages();
   const toolNames = useToolNames();
   const { pages } = comparison;
@@ -39,7 +48,16 @@ export function ComparisonScreen({ comparison }: { comparison: Comparison }): Re
 
   return (
     <Screen>
-      <Header title={toolNames('compare')} />
+      <Header
+        title={toolNames('compare')}
+        actions={
+          <IconButton
+            icon={ArrowLeftRight}
+            label={t('changeDocuments')}
+            onPress={onChangeDocuments}
+          />
+        }
+      />
       <View style={styles.viewPicker}>
         <SegmentedControl
           label={t('view')}
@@ -57,10 +75,7 @@ export function ComparisonScreen({ comparison }: { comparison: Comparison }): Re
           onSelect={(pageIndex) => showChange({ pageIndex, changeIndex: 0 })}
         />
       ) : (
-        <ScrollView contentContainerStyle={styles.content}>
-          <PagePair comparison={comparison} position={position} />
-          <ComparisonTotals pages={pages} />
-        </ScrollView>
+        <SideBySideView comparison={comparison} position={position} />
       )}
       <Toolbar>
         <ToolbarButton
@@ -81,6 +96,5 @@ export function ComparisonScreen({ comparison }: { comparison: Comparison }): Re
 }
 
 const styles = StyleSheet.create({
-  viewPicker: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
-  content: { gap: SPACING.md, padding: SPACING.md },
+  viewPicker: { ...CENTERED_COLUMN, paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
 });

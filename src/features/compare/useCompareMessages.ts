@@ -2,6 +2,7 @@ import { defineMessages } from '../../i18n/defineMessages';
 
 export const useCompareMessages = defineMessages('compare', {
   en: {
+    changeDocuments: 'Change the documents',
     changePosition: 'Page {{pageNumber}}: change {{changeNumber}} of {{changeCount}}',
     deletions: 'Deleted',
     insertions: 'Inserted',
@@ -27,10 +28,11 @@ export const useCompareMessages = defineMessages('compare', {
     view: 'View',
   },
   es: {
+    changeDocuments: 'Cambiar los documentos',
     changePosition: 'Página {{pageNumber}}: cambio {{changeNumber}} de {{changeCount}}',
     deletions: 'Borradas',
     insertions: 'Añadidas',
-    missingPage: 'No tiene esta página',
+    missingPage: 'Esta página no existe',
     nextChange: 'Cambio siguiente',
     noChanges: 'Los dos documentos tienen las mismas palabras.',
     noChangesOnPage: 'La página {{pageNumber}} no tiene cambios.',

@@ -88,8 +88,8 @@ export const useDiagnosticsMessages = defineMessages('diagnostics', {
   },
   es: {
     checking: 'Comprobando…',
-    chooseFromFiles: 'Elegir en Archivos',
-    chooseFromFilesDescription: 'Para un PDF demasiado dañado para importarlo',
+    chooseFromFiles: 'Elegir de Archivos',
+    chooseFromFilesDescription: 'Si el PDF está tan dañado que no se puede importar',
     moreRows: 'y {{count, number}} más en el informe compartido',
     password: 'Contraseña',
     reportTitle: '{{title}} (diagnóstico)',

@@ -57,7 +57,8 @@ export const useExportMessages = defineMessages('export', {
     mdDescription: 'Texto con sus títulos, listas, enlaces y tablas.',
     moreTables_one: 'Se exportará {{count, number}} tabla más.',
     moreTables_other: 'Se exportarán {{count, number}} tablas más.',
-    noTable: 'No se encontró ninguna tabla. Puedes exportar cada línea de texto como una fila.',
+    noTable:
+      'No se ha encontrado ninguna tabla. Puedes exportar cada línea de texto como una fila.',
     noText: 'No hay texto que exportar. Si es un escaneo, reconoce primero su texto.',
     pagesWithoutText_one: 'La página {{pages}} no tiene texto y se omite. Puede ser un escaneo.',
     pagesWithoutText_other:

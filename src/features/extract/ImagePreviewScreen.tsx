@@ -10,7 +10,7 @@ import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { useCommonMessages } from '../../i18n/useCommonMessages';
-import { SPACING } from '../../theme/tokens';
+import { CENTERED_COLUMN, SPACING } from '../../theme/tokens';
 import { NO_RESOURCES } from '../../use-cases/tools/extractTool';
 import { DecodedImage, type ImageProps } from './components/DecodedImage';
 import { ResourceLoader } from './components/ResourceLoader';
@@ -103,6 +103,7 @@ function ImagePreview({
 
 const styles = StyleSheet.create({
   pager: {
+    ...CENTERED_COLUMN,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,

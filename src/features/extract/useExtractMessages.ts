@@ -37,7 +37,7 @@ export const useExtractMessages = defineMessages('extract', {
     addToLibrary: 'Añadir a la biblioteca',
     addedToLibrary: '«{{title}}» ya está en tu biblioteca.',
     attachments: 'Adjuntos ({{count, number}})',
-    clearSelection: 'Borrar la selección',
+    clearSelection: 'Anular la selección',
     extracting: 'Extrayendo…',
     hideDecorations: 'Ocultar imágenes diminutas',
     hideDecorationsDescription_one: '{{count, number}} icono, viñeta o línea',

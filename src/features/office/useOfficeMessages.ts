@@ -20,9 +20,10 @@ export const useOfficeMessages = defineMessages('office', {
     chooseFile: 'Elegir un archivo',
     explanation:
       'Se convierte en este teléfono, con texto que puedes buscar y copiar. Las fuentes que el teléfono no tiene se sustituyen por otras parecidas, así que los saltos de línea pueden variar.',
-    omissionCount_one: 'No se pudo convertir {{count}} elemento. Un recuadro marca su posición.',
+    omissionCount_one:
+      'No se ha podido convertir {{count}} elemento. Un recuadro marca su posición.',
     omissionCount_other:
-      'No se pudieron convertir {{count}} elementos. Unos recuadros marcan su posición.',
+      'No se han podido convertir {{count}} elementos. Unos recuadros marcan su posición.',
     picture: 'Imagen no convertida',
     chart: 'Gráfico no convertido',
     diagram: 'Diagrama no convertido',

@@ -4,6 +4,7 @@ export const useSummaryMessages = defineMessages('summary', {
   en: {
     documentChanged: 'The document has changed since this summary was written.',
     documentLanguage: 'Original',
+    introduction: 'Get the main points of the whole document. AI can be wrong.',
     language: 'Language',
     length: 'Length',
     long: 'Detailed',
@@ -21,10 +22,11 @@ export const useSummaryMessages = defineMessages('summary', {
   es: {
     documentChanged: 'El documento ha cambiado desde que se escribió este resumen.',
     documentLanguage: 'Original',
+    introduction: 'Las ideas principales de todo el documento. La IA puede equivocarse.',
     language: 'Idioma',
     length: 'Extensión',
-    long: 'Detallado',
-    medium: 'Medio',
+    long: 'Detallada',
+    medium: 'Media',
     omittedPages_one: 'La página {{pages}} no tenía texto legible y no está incluida.',
     omittedPages_other: 'Las páginas {{pages}} no tenían texto legible y no están incluidas.',
     resultTitle: '{{title}} – Resumen',

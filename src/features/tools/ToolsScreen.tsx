@@ -10,6 +10,7 @@ import { ToolTile } from './components/ToolTile';
 import { useToolsTabMessages } from './useToolsTabMessages';
 
 const MIN_TILE_WIDTH = 160;
+const MIN_HORIZONTAL_TILE_WIDTH = 300;
 const MAX_COLUMN_COUNT = 3;
 
 export function ToolsScreen(): ReactElement {
@@ -17,13 +18,20 @@ export function ToolsScreen(): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const columnCount = clamp(Math.floor(width / (MIN_TILE_WIDTH * fontScale)), 1, MAX_COLUMN_COUNT);
   return (
-    <TabScreen title={t('title')}>
+    <TabScreen title={t('title')} isWide>
       {TOOL_SECTIONS.map((section) => (
         <Section key={section} caption={t(section)}>
           {chunk(TOOL_CATALOG[section], columnCount).map((entries) => (
             <View key={entries[0].id} style={styles.row}>
               {entries.map((entry) => (
-                <ToolTile key={entry.id} entry={entry} isWide={entries.length === 1} />
+                <ToolTile
+                  key={entry.id}
+                  entry={entry}
+                  isHorizontal={
+                    entries.length === 1 ||
+                    width / entries.length >= MIN_HORIZONTAL_TILE_WIDTH * fontScale
+                  }
+                />
               ))}
             </View>
           ))}

@@ -19,7 +19,7 @@ export const useTranslateMessages = defineMessages('translate', {
     targetLanguage: 'Translate into',
     title: 'Translate',
     translating: 'Translating…',
-    waiting: 'Waiting',
+    waiting: 'To translate',
   },
   es: {
     deleteDescription: 'Se eliminan las páginas traducidas para que puedas traducirlas de nuevo.',

@@ -30,7 +30,7 @@ export function WatermarkImagePicker({
     }
   });
   return (
-    <GroupedCard footnote={imageFile?.name ?? t('imageHint')}>
+    <GroupedCard footnote={imageFile ? t('chosenImage', { name: imageFile.name }) : t('imageHint')}>
       <Row icon={Images} label={t('choosePhoto')} onPress={() => pickImage.mutate('pickPhotos')} />
       <Row
         icon={FolderOpen}

@@ -1,4 +1,4 @@
-import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -30,13 +30,16 @@ export function WatermarkPreview({ document, form }: WatermarkPreviewProps): Rea
   const getErrorMessage = useErrorMessage();
   const { engine } = useRuntime();
   const [pageIndex, setPageIndex] = useState(0);
-  const { color, imageFile } = form.source ?? {};
-  const text = useDebouncedValue(form.source?.text, TYPING_DELAY_MS);
+  const { kind, color } = form.fields;
+  const typedText = useDebouncedValue(form.fields.text, TYPING_DELAY_MS);
+  const text = kind === 'text' && typedText.trim() !== '' ? typedText : undefined;
+  const imageFile = kind === 'image' ? form.fields.imageFile : undefined;
   const request = { inputFiles: imageFile ? [imageFile] : [], options: { text, color } };
   const { data: mark, error } = useQuery({
-    queryKey: [renderWatermark.name, request],
+    queryKey: [renderWatermark.name, kind, request],
     queryFn: text || imageFile ? () => engine.run(renderWatermark, request) : skipToken,
-    placeholderData: keepPreviousData,
+    placeholderData: (previousMark, previousQuery) =>
+      previousQuery?.queryKey[1] === kind ? previousMark : undefined,
     gcTime: 0,
   });
   const isPageMarked = form.options && (form.options.pageIndexes?.includes(pageIndex) ?? true);

@@ -46,6 +46,7 @@ export function WatermarkStyleFields({ form }: { form: WatermarkForm }): ReactEl
           onChange={(scale) => updateStyle({ scale })}
         />
         <SliderRow
+          isCompact
           label={t('rotation')}
           valueLabel={`${style.rotationDeg}°`}
           value={style.rotationDeg}
@@ -80,6 +81,7 @@ function PercentSlider({ label, fraction, onChange }: PercentSliderProps): React
   const { formatPercent } = useFormatters();
   return (
     <SliderRow
+      isCompact
       label={label}
       valueLabel={formatPercent(fraction)}
       value={Math.round(fraction * 100)}

@@ -27,8 +27,6 @@ interface WatermarkFields {
 export interface WatermarkForm {
   fields: WatermarkFields;
   style: WatermarkStyle;
-  /** Undefined until there is a text or an image. */
-  source: WatermarkSource | undefined;
   pageRangeError: Error | null;
   /** Undefined while the form is incomplete or invalid. */
   options: Omit<WatermarkOptions, 'replacesOriginal'> | undefined;
@@ -55,7 +53,6 @@ export function useWatermarkForm(pageCount: number): WatermarkForm {
   return {
     fields,
     style,
-    source,
     pageRangeError,
     options:
       source && pageIndexes !== null

@@ -10,7 +10,7 @@ import { useProviderMessages } from '../useProviderMessages';
 /** The address and the key. A stored key is never loaded into the form. */
 export function ConnectionFields({ form }: { form: ProviderForm }): ReactElement {
   const t = useProviderMessages();
-  const { draft, baseUrl, savedProvider, updateDraft, getFieldError } = form;
+  const { draft, baseUrl, savedProvider, inputRefs, updateDraft, getFieldError } = form;
 
   function getAddressHint(): string | undefined {
     if (baseUrl === undefined) {
@@ -33,6 +33,8 @@ export function ConnectionFields({ form }: { form: ProviderForm }): ReactElement
   return (
     <>
       <TextField
+        ref={inputRefs.address}
+        selectTextOnFocus={!savedProvider}
         label={t('baseUrl')}
         value={draft.address}
         hint={getAddressHint()}
@@ -43,6 +45,7 @@ export function ConnectionFields({ form }: { form: ProviderForm }): ReactElement
         onChangeText={(address) => updateDraft({ address })}
       />
       <PasswordField
+        ref={inputRefs.key}
         label={t('key')}
         value={draft.typedKey}
         hint={getKeyHint()}

@@ -35,6 +35,7 @@ export function ModelField({ form }: { form: ProviderForm }): ReactElement {
 
   return (
     <TextField
+      ref={form.inputRefs.model}
       label={t('model')}
       value={form.draft.model}
       placeholder={t('modelPlaceholder')}

@@ -1,5 +1,6 @@
 import { isEqual } from 'es-toolkit';
-import { useState } from 'react';
+import { useRef, useState, type RefObject } from 'react';
+import type { TextInput } from 'react-native';
 
 import {
   createProviderDraft,
@@ -19,8 +20,12 @@ export interface ProviderForm extends Pick<ParsedProviderDraft, 'baseUrl' | 'isS
   draft: ProviderDraft;
   savedProvider: AIProvider | undefined;
   hasChanges: boolean;
+  inputRefs: Record<FieldName, RefObject<TextInput | null>>;
   updateDraft: (changes: Partial<ProviderDraft>) => void;
-  /** Shows the errors of `fieldNames`, by default of all fields, and returns whether none has one. */
+  /**
+   * Shows the errors of `fieldNames`, by default of all fields, and returns whether none has one.
+   * The first invalid field gets the focus, which scrolls it into view.
+   */
   validateFields: (fieldNames?: FieldName[]) => boolean;
   getFieldError: (fieldName: FieldName) => string | undefined;
 }
@@ -41,6 +46,11 @@ export function useProviderForm(providerId?: string, kindName?: string): Provide
   const [draft, setDraft] = useState(initialDraft);
   const [validatedFieldNames, setValidatedFieldNames] = useState<FieldName[]>([]);
 
+  const inputRefs = {
+    address: useRef<TextInput>(null),
+    key: useRef<TextInput>(null),
+    model: useRef<TextInput>(null),
+  };
   const savedProvider = providers.find(({ id }) => id === draft.id);
   const { baseUrl, isSameOrigin, problems } = parseProviderDraft(draft, savedProvider);
   return {
@@ -48,11 +58,16 @@ export function useProviderForm(providerId?: string, kindName?: string): Provide
     savedProvider,
     baseUrl,
     isSameOrigin,
+    inputRefs,
     hasChanges: !isEqual(draft, initialDraft),
     updateDraft: (changes) => setDraft((current) => ({ ...current, ...changes })),
     validateFields(fieldNames = ['address', 'key', 'model']) {
       setValidatedFieldNames(fieldNames);
-      return fieldNames.every((fieldName) => problems[fieldName] === undefined);
+      const invalidName = fieldNames.find((fieldName) => problems[fieldName] !== undefined);
+      if (invalidName) {
+        inputRefs[invalidName].current?.focus();
+      }
+      return invalidName === undefined;
     },
     getFieldError(fieldName) {
       const problem = problems[fieldName];

@@ -1,92 +1,58 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { AiErrorNotice } from '../../../components/ai/AiErrorNotice';
 import { MissingTextNotice } from '../../../components/ai/MissingTextNotice';
 import { ProviderPicker, type ProviderSelection } from '../../../components/ai/ProviderPicker';
 import { useAiTask } from '../../../components/ai/useAiTask';
 import { Button } from '../../../components/Button';
-import { TagEditor } from '../../../components/documents/TagEditor';
-import { Card, Section } from '../../../components/GroupedCard';
-import { playSuccessHaptic } from '../../../components/haptics';
-import { navigateBack } from '../../../components/navigation';
+import { Section } from '../../../components/GroupedCard';
 import { ScrollScreen } from '../../../components/Screen';
-import { showToast } from '../../../components/Toasts';
-import { ToolSourceCard } from '../../../components/tools/ToolSourceCard';
-import { useToolSource } from '../../../components/tools/useToolSource';
+import { useToolNames } from '../../../components/tools/useToolNames';
 import { getHost } from '../../../core/ai/hostnames';
 import type { Document } from '../../../core/entities/Document';
-import { normalizeTags } from '../../../core/library/libraryFilter';
-import { getToolRules } from '../../../core/tools/tools';
-import { useAction } from '../../../hooks/useAction';
+import { useIsLocked } from '../../../hooks/useDocuments';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useCommonMessages } from '../../../i18n/useCommonMessages';
 import { suggestTags } from '../../../use-cases/ai/suggestTags';
 import { useAutoTagMessages } from '../useAutoTagMessages';
+import { SuggestedTags } from './SuggestedTags';
 
-export function AutoTagForm({
-  title,
-  ...selection
-}: ProviderSelection & { title: string }): ReactElement {
+interface AutoTagFormProps extends ProviderSelection {
+  document: Document;
+  /** The source card. */
+  children: ReactNode;
+}
+
+export function AutoTagForm({ document, children, ...selection }: AutoTagFormProps): ReactElement {
   const t = useAutoTagMessages();
   const common = useCommonMessages();
+  const toolNames = useToolNames();
   const runtime = useRuntime();
-  const source = useToolSource();
-  const document = source.documents.at(0);
+  const isLocked = useIsLocked(document);
   const { provider } = selection;
-
-  const task = useAiTask(provider, async (options, documentId: string) => ({
-    documentId,
-    tags: await suggestTags(runtime, documentId, options),
-  }));
-  const requestTags = (): void => document && task.start(document.id);
-  const suggestedTags = task.data?.documentId === document?.id ? task.data?.tags : undefined;
+  const task = useAiTask(provider, (options) => suggestTags(runtime, document.id, options));
 
   const footer = task.error ? (
-    <AiErrorNotice error={task.error} providerId={provider.id} onRetry={requestTags} />
+    <AiErrorNotice error={task.error} providerId={provider.id} onRetry={task.start} />
   ) : (
-    <Button
-      label={t('suggest')}
-      isDisabled={!document}
-      isBusy={task.isPending}
-      onPress={requestTags}
-    />
+    <Button label={t('suggest')} isBusy={task.isPending} onPress={task.start} />
   );
   return (
     <ScrollScreen
-      title={title}
+      title={toolNames('autoTag')}
       actions={<ProviderPicker {...selection} />}
-      footer={!suggestedTags && footer}
+      footer={!task.data && footer}
     >
-      <Section footnote={t('sendsPassages', { host: getHost(provider.baseUrl) })}>
-        <ToolSourceCard source={source} rules={getToolRules('autoTag')} />
+      <Section
+        footnote={task.data ? undefined : t('sendsPassages', { host: getHost(provider.baseUrl) })}
+      >
+        {children}
       </Section>
-      {document && !suggestedTags && !runtime.passwords.isLocked(document) && (
-        <MissingTextNotice key={document.id} document={document} />
-      )}
+      {!task.data && !isLocked && <MissingTextNotice document={document} />}
       {task.isPending && (
         <Button variant="outlined" label={common('cancel')} onPress={task.cancel} />
       )}
-      {document && suggestedTags && <SuggestedTags document={document} tags={suggestedTags} />}
+      {task.data && <SuggestedTags document={document} tags={task.data} />}
     </ScrollScreen>
-  );
-}
-
-function SuggestedTags({ document, tags }: { document: Document; tags: string[] }): ReactElement {
-  const t = useAutoTagMessages();
-  const save = useAction(async ({ storage }, chosenTags: string[]) => {
-    await storage.documents.updateDocument(document.id, { tags: chosenTags });
-    playSuccessHaptic();
-    showToast(t('saved'));
-    navigateBack();
-  });
-  return (
-    <Section
-      caption={t('suggestedTags')}
-      footnote={t(document.encrypted ? 'protectedHint' : 'editHint')}
-    >
-      <Card>
-        <TagEditor initialTags={normalizeTags([...document.tags, ...tags])} onSave={save.mutate} />
-      </Card>
-    </Section>
   );
 }

@@ -25,7 +25,7 @@ export function Composer({ chat }: { chat: Chat }): ReactElement {
     <View style={styles.pill}>
       <ThemedTextInput
         aria-label={t('askAbout')}
-        placeholder={t('askAbout')}
+        placeholder={t('placeholder')}
         value={chat.draft}
         multiline
         onChangeText={chat.setDraft}
@@ -58,6 +58,6 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  input: { maxHeight: MAX_INPUT_HEIGHT, paddingTop: 13, paddingBottom: 13 },
+  input: { maxHeight: MAX_INPUT_HEIGHT },
   button: { alignSelf: 'flex-end', padding: 2 },
 }));

@@ -3,9 +3,12 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MissingTextNotice } from '../../../components/ai/MissingTextNotice';
+import { AppText } from '../../../components/AppText';
+import { ContentColumn } from '../../../components/ContentColumn';
+import { Section } from '../../../components/GroupedCard';
 import type { ChatMessage } from '../../../core/entities/ChatThread';
 import type { Document } from '../../../core/entities/Document';
-import { MAX_CONTENT_WIDTH, SPACING } from '../../../theme/tokens';
+import { SPACING } from '../../../theme/tokens';
 import { Answer } from './Answer';
 import { QuestionBubble } from './QuestionBubble';
 
@@ -36,7 +39,7 @@ export function MessageList({ document, messages, footer }: MessageListProps): R
   }
 
   return (
-    <View style={styles.column}>
+    <ContentColumn>
       <FlashList
         ref={listRef}
         data={messages}
@@ -46,7 +49,14 @@ export function MessageList({ document, messages, footer }: MessageListProps): R
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
-        ListHeaderComponent={<MissingTextNotice document={document} />}
+        ListHeaderComponent={
+          <Section>
+            <AppText variant="captionStrong" color="textSecondary" numberOfLines={2} isCentered>
+              {document.title}
+            </AppText>
+            <MissingTextNotice document={document} />
+          </Section>
+        }
         ListFooterComponent={<View onLayout={revealStatus}>{footer}</View>}
         renderItem={({ item: message }) => (
           <View style={styles.message}>
@@ -58,12 +68,11 @@ export function MessageList({ document, messages, footer }: MessageListProps): R
           </View>
         )}
       />
-    </View>
+    </ContentColumn>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   content: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
   message: { paddingVertical: SPACING.sm },
 });

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
+import { ContentColumn } from '../../../components/ContentColumn';
 import { MAX_BAR_FONT_SCALE } from '../../../components/Header';
 import { Touchable } from '../../../components/Touchable';
 import type { PageComparison } from '../../../core/operations/compareDocuments';
@@ -52,7 +53,7 @@ export function PageTable({ pages, onSelect }: PageTableProps): ReactElement {
   }
 
   return (
-    <>
+    <ContentColumn>
       <View aria-hidden style={styles.row}>
         <AppText {...HEADER_TEXT_PROPS} style={styles.pageCell}>
           {t('page')}
@@ -64,7 +65,7 @@ export function PageTable({ pages, onSelect }: PageTableProps): ReactElement {
         ))}
       </View>
       <FlashList data={pages} renderItem={({ item }) => renderPage(item)} />
-    </>
+    </ContentColumn>
   );
 }
 

@@ -35,6 +35,7 @@ export function LengthFields({ form }: { form: CropForm }): ReactElement[] {
         <TextField
           label={t(name)}
           keyboardType="decimal-pad"
+          enterKeyHint="done"
           selectTextOnFocus
           maxLength={MAX_TEXT_LENGTH}
           value={typedLength?.text ?? formatLength(lengths[name] ?? 0, unit, language)}

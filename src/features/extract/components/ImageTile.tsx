@@ -25,7 +25,7 @@ export function ImageTile({
   const name = t('imageNumber', { number: index + 1 });
 
   function openPreview(): void {
-    router.push({
+    router.navigate({
       pathname: '/documents/[documentId]/images/[imageIndex]',
       params: { documentId: document.id, imageIndex: index },
     });

@@ -1,37 +1,36 @@
 import { FlashList } from '@shopify/flash-list';
-import { range, xor } from 'es-toolkit';
+import { chunk } from 'es-toolkit';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { Button } from '../../../components/Button';
+import { ContentColumn } from '../../../components/ContentColumn';
 import { EmptyState } from '../../../components/EmptyState';
-import { SegmentedControl } from '../../../components/form/SegmentedControl';
-import { SwitchRow } from '../../../components/form/SwitchRow';
-import { GroupedCard } from '../../../components/GroupedCard';
 import { Header } from '../../../components/Header';
 import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
+import { openTool } from '../../../components/tools/useToolMenu';
 import { useToolNames } from '../../../components/tools/useToolNames';
 import type { Document } from '../../../core/entities/Document';
-import { isDecoration } from '../../../core/images/isDecoration';
 import type { EmbeddedResources } from '../../../core/operations/listEmbeddedResources';
 import { useCommonMessages } from '../../../i18n/useCommonMessages';
-import { SPACING } from '../../../theme/tokens';
-import { NO_RESOURCES, type ResourceSelection } from '../../../use-cases/tools/extractTool';
+import { MAX_CONTENT_WIDTH, SPACING } from '../../../theme/tokens';
+import { NO_RESOURCES } from '../../../use-cases/tools/extractTool';
 import { useExtraction } from '../data/useExtraction';
+import { useResourceSelection } from '../data/useResourceSelection';
 import { useExtractMessages } from '../useExtractMessages';
 import { AttachmentRow } from './AttachmentRow';
 import { ImageTile } from './ImageTile';
+import { ResourceFilters } from './ResourceFilters';
 import { ShareFooter } from './ShareFooter';
 
-const MIN_COLUMN_COUNT = 2;
-const PREFERRED_TILE_WIDTH = 180;
+const MIN_TILE_WIDTH = 136;
 const ITEM_PADDING = 6;
-
-type ListKey = keyof ResourceSelection;
+const LIST_PADDING = SPACING.md - ITEM_PADDING;
 
 interface ResourceBrowserProps {
   document: Document;
@@ -39,59 +38,40 @@ interface ResourceBrowserProps {
   sourceCard: ReactElement;
 }
 
-/** Lists a document's images or attachments. The selection spans both lists. */
+/** Lists a document's images or attachments, and shares the selected or all of them. */
 export function ResourceBrowser({
   document,
-  resources: { images, attachments },
+  resources,
   sourceCard,
 }: ResourceBrowserProps): ReactElement {
   const t = useExtractMessages();
   const common = useCommonMessages();
   const toolNames = useToolNames();
-  const windowWidth = useWindowDimensions().width;
+  const { width, fontScale } = useWindowDimensions();
   const extraction = useExtraction(document);
-  const hasOnlyAttachments = images.length === 0 && attachments.length > 0;
-  const [listKey, setListKey] = useState<ListKey>(
-    hasOnlyAttachments ? 'attachmentIndexes' : 'imageIndexes',
-  );
-  const [hidesDecorations, setHidesDecorations] = useState(false);
-  const [checkedItems, setCheckedItems] = useState(NO_RESOURCES);
-
-  const isImageVisible = (index: number): boolean =>
-    index < images.length && !(hidesDecorations && isDecoration(images[index]));
-  const selection = {
-    ...checkedItems,
-    imageIndexes: checkedItems.imageIndexes.filter(isImageVisible),
-  };
-  const selectedCount = selection.imageIndexes.length + selection.attachmentIndexes.length;
+  const state = useResourceSelection(resources);
+  const { listKey, visibleIndexes, selection, selectedCount } = state;
   const showsImages = listKey === 'imageIndexes';
-  const visibleIndexes = showsImages
-    ? range(images.length).filter(isImageVisible)
-    : range(attachments.length);
-  const decorationCount = images.filter(isDecoration).length;
+  const listWidth = Math.min(width, MAX_CONTENT_WIDTH) - 2 * LIST_PADDING;
   const columnCount = showsImages
-    ? Math.max(MIN_COLUMN_COUNT, Math.floor(windowWidth / PREFERRED_TILE_WIDTH))
+    ? Math.max(1, Math.floor(listWidth / (MIN_TILE_WIDTH * fontScale)))
     : 1;
 
-  function selectIndexes(indexes: number[]): void {
-    setCheckedItems({ ...selection, [listKey]: indexes });
-  }
-
-  function renderItem(index: number): ReactElement {
-    const selectionProps = {
+  function renderItem(index: number, columnIndex: number): ReactElement {
+    const itemProps = {
+      index,
       isSelected: selection[listKey].includes(index),
-      onToggle: () => selectIndexes(xor(selection[listKey], [index])),
+      onToggle: () => state.toggleItem(index),
     };
     return (
-      <View style={styles.item}>
+      <View key={columnIndex} style={[styles.item, { width: `${100 / columnCount}%` }]}>
         {showsImages ? (
-          <ImageTile document={document} image={images[index]} index={index} {...selectionProps} />
+          <ImageTile document={document} image={resources.images[index]} {...itemProps} />
         ) : (
           <AttachmentRow
-            attachment={attachments[index]}
-            index={index}
+            attachment={resources.attachments[index]}
             extraction={extraction}
-            {...selectionProps}
+            {...itemProps}
           />
         )}
       </View>
@@ -101,46 +81,25 @@ export function ResourceBrowser({
   const headerActions = (
     <>
       {selectedCount > 0 && (
+        <IconButton icon={X} label={t('clearSelection')} onPress={state.clearSelection} />
+      )}
+      {visibleIndexes.length > 0 && (
         <IconButton
-          icon={X}
-          label={t('clearSelection')}
-          onPress={() => setCheckedItems(NO_RESOURCES)}
+          icon={CheckCheck}
+          label={common('selectAll')}
+          onPress={state.selectVisibleItems}
         />
       )}
-      <IconButton
-        icon={CheckCheck}
-        label={common('selectAll')}
-        isDisabled={visibleIndexes.length === 0}
-        onPress={() => selectIndexes(visibleIndexes)}
-      />
     </>
   );
-  const listHeader = (
-    <View style={styles.listHeader}>
-      {sourceCard}
-      <SegmentedControl<ListKey>
-        label={t('kind')}
-        options={[
-          { value: 'imageIndexes', label: t('images', { count: images.length }) },
-          { value: 'attachmentIndexes', label: t('attachments', { count: attachments.length }) },
-        ]}
-        value={listKey}
-        onChange={setListKey}
-      />
-      {showsImages && decorationCount > 0 && (
-        <GroupedCard>
-          <SwitchRow
-            label={t('hideDecorations')}
-            description={t('hideDecorationsDescription', { count: decorationCount })}
-            value={hidesDecorations}
-            onChange={setHidesDecorations}
-          />
-        </GroupedCard>
-      )}
-    </View>
-  );
   const emptyState = showsImages ? (
-    <EmptyState icon={ImageOff} title={t('noImages')} message={t('noImagesMessage')} />
+    <EmptyState icon={ImageOff} title={t('noImages')} message={t('noImagesMessage')}>
+      <Button
+        variant="outlined"
+        label={toolNames('export')}
+        onPress={() => openTool('/tools/export', [document.id])}
+      />
+    </EmptyState>
   ) : (
     <EmptyState icon={Paperclip} title={t('noAttachments')} message={t('noAttachmentsMessage')} />
   );
@@ -157,17 +116,23 @@ export function ResourceBrowser({
   return (
     <Screen>
       <Header title={toolNames('extract')} actions={headerActions} />
-      <FlashList
-        key={columnCount}
-        data={visibleIndexes}
-        numColumns={columnCount}
-        keyExtractor={String}
-        renderItem={({ item }) => renderItem(item)}
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={listHeader}
-        ListEmptyComponent={emptyState}
-        contentContainerStyle={styles.list}
-      />
+      <ContentColumn>
+        <FlashList
+          key={`${listKey}${columnCount}`}
+          // Each item is a whole row: with `numColumns`, tiles of unequal height overlap the next row.
+          data={chunk(visibleIndexes, columnCount)}
+          renderItem={({ item }) => <View style={styles.row}>{item.map(renderItem)}</View>}
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListHeaderComponent={
+            <View style={styles.listHeader}>
+              {sourceCard}
+              <ResourceFilters resources={resources} state={state} />
+            </View>
+          }
+          ListEmptyComponent={emptyState}
+          contentContainerStyle={styles.list}
+        />
+      </ContentColumn>
       {selectedCount + visibleIndexes.length > 0 && (
         <ShareFooter extraction={extraction} {...shareTarget} />
       )}
@@ -176,7 +141,8 @@ export function ResourceBrowser({
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: SPACING.md - ITEM_PADDING, paddingBottom: SPACING.md },
+  list: { paddingHorizontal: LIST_PADDING, paddingBottom: SPACING.md },
   listHeader: { gap: SPACING.md, paddingHorizontal: ITEM_PADDING, paddingVertical: SPACING.sm },
+  row: { flexDirection: 'row' },
   item: { padding: ITEM_PADDING },
 });

@@ -6,9 +6,11 @@ import { showToast } from '../../../components/Toasts';
 import { AppError, throwIfCancelled } from '../../../core/AppError';
 import type { Document } from '../../../core/entities/Document';
 import type { ExtractionFailure } from '../../../core/operations/extractEmbeddedResources';
+import type { LocalFile } from '../../../core/ports/FileStore';
 import { useCancellableTask, type CancellableTask } from '../../../hooks/useCancellableTask';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useErrorMessage } from '../../../i18n/useErrorMessage';
+import { deleteFiles } from '../../../use-cases/deleteFiles';
 import { shareFiles } from '../../../use-cases/sharing/shareFiles';
 import { extractTool, type ResourceSelection } from '../../../use-cases/tools/extractTool';
 import { runToolJob } from '../../../use-cases/tools/runToolJob';
@@ -47,17 +49,23 @@ export function useExtraction(document: Document): Extraction {
     });
   }
 
+  async function addToLibrary(files: LocalFile[]): Promise<void> {
+    const folderId = document.folderId ?? undefined;
+    for (const { title } of await importFiles.mutateAsync({ files, folderId })) {
+      showToast(t('addedToLibrary', { title }));
+    }
+  }
+
   return useCancellableTask(async ({ selection, destination }: ExtractionRequest, controls) => {
     const request = { inputIds: [document.id], options: selection, ...controls };
     const { exportedFiles, details: failures } = await runToolJob(runtime, extractTool, request);
-    throwIfCancelled(controls.signal);
-    if (destination === 'shareSheet') {
-      await shareFiles(runtime, exportedFiles, document.title);
-    } else {
-      const folderId = document.folderId ?? undefined;
-      for (const { title } of await importFiles.mutateAsync({ files: exportedFiles, folderId })) {
-        showToast(t('addedToLibrary', { title }));
-      }
+    try {
+      throwIfCancelled(controls.signal);
+      await (destination === 'shareSheet'
+        ? shareFiles(runtime, exportedFiles, document.title)
+        : addToLibrary(exportedFiles));
+    } finally {
+      await deleteFiles(runtime, exportedFiles);
     }
     if (failures.length > 0) {
       showFailures(failures);

@@ -33,6 +33,7 @@ export function NewPasswordFields({
   const repetitionRef = useRef<TextInput>(null);
   const [focusedField, setFocusedField] = useState<keyof PasswordEntry>();
   const { password, repetition } = value;
+  const showsRepetition = !isOptional || password !== '' || repetition !== '';
   const problem = password === '' ? undefined : findPasswordProblem(password);
   // Text that further typing can still make right is no error yet.
   const showsProblem = problem && !(problem === 'tooShort' && focusedField === 'password');
@@ -49,14 +50,15 @@ export function NewPasswordFields({
         label={label}
         hint={hint}
         error={showsProblem ? t(problem, problemValues) : undefined}
-        enterKeyHint="next"
+        enterKeyHint={showsRepetition ? 'next' : 'done'}
+        submitBehavior={showsRepetition ? 'submit' : 'blurAndSubmit'}
         value={password}
         onChangeText={(text) => onChange({ password: text, repetition })}
         onFocus={() => setFocusedField('password')}
         onBlur={() => setFocusedField(undefined)}
         onSubmitEditing={() => repetitionRef.current?.focus()}
       />
-      {(!isOptional || password !== '' || repetition !== '') && (
+      {showsRepetition && (
         <PasswordField
           ref={repetitionRef}
           label={repetitionLabel}

@@ -16,12 +16,12 @@ export function AboutSection(): ReactElement {
       <Row
         icon={ShieldCheck}
         label={t('privacyPolicy')}
-        onPress={() => router.push('/settings/privacy')}
+        onPress={() => router.navigate('/settings/privacy')}
       />
       <Row
         icon={ScrollText}
         label={t('notices')}
-        onPress={() => router.push('/settings/notices')}
+        onPress={() => router.navigate('/settings/notices')}
       />
       <Row icon={Leaf} label={t('version')} value={Constants.expoConfig?.version} />
     </GroupedCard>

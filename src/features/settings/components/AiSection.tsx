@@ -18,7 +18,7 @@ export function AiSection(): ReactElement {
         icon={Sparkles}
         label={ai('providers')}
         value={defaultProvider?.label ?? t('noProvider')}
-        onPress={() => router.push('/ai-providers')}
+        onPress={() => router.navigate('/ai-providers')}
       />
     </GroupedCard>
   );

@@ -24,7 +24,7 @@ export function ProSection(): ReactElement {
         icon={Crown}
         label={t('productName')}
         value={t(isPro ? 'unlocked' : 'locked')}
-        onPress={() => router.push('/settings/pro')}
+        onPress={() => router.navigate('/settings/pro')}
       />
       <Row
         icon={RefreshCw}

@@ -15,10 +15,14 @@ export function SigningSection(): ReactElement {
       <Row
         icon={Signature}
         label={t('signatures')}
-        onPress={() => router.push('/settings/signatures')}
+        onPress={() => router.navigate('/settings/signatures')}
       />
-      <Row icon={UserRound} label={t('profile')} onPress={() => router.push('/settings/profile')} />
-      <Row icon={Type} label={t('fonts')} onPress={() => router.push('/tools/fonts')} />
+      <Row
+        icon={UserRound}
+        label={t('profile')}
+        onPress={() => router.navigate('/settings/profile')}
+      />
+      <Row icon={Type} label={t('fonts')} onPress={() => router.navigate('/tools/fonts')} />
     </GroupedCard>
   );
 }

@@ -19,12 +19,12 @@ export function StorageSection(): ReactElement {
         icon={Archive}
         label={backupMessages('title')}
         description={backupStatus}
-        onPress={() => router.push('/settings/backup')}
+        onPress={() => router.navigate('/settings/backup')}
       />
       <Row
         icon={HardDrive}
         label={t('manageStorage')}
-        onPress={() => router.push('/settings/storage')}
+        onPress={() => router.navigate('/settings/storage')}
       />
     </GroupedCard>
   );

@@ -39,8 +39,10 @@ export function UsageCard({ usage }: { usage: StorageUsage }): ReactElement {
       {CATEGORIES.map(({ key, color }) => (
         <View key={key} accessible style={styles.legendRow}>
           <View style={[styles.swatch, { backgroundColor: colors[color] }]} />
-          <AppText style={styles.legendLabel}>{t(key)}</AppText>
-          <AppText color="textSecondary">{formatBytes(usage[key])}</AppText>
+          <View style={styles.legendTexts}>
+            <AppText>{t(key)}</AppText>
+            <AppText color="textSecondary">{formatBytes(usage[key])}</AppText>
+          </View>
         </View>
       ))}
     </Card>
@@ -52,5 +54,11 @@ const styles = StyleSheet.create({
   segment: { minWidth: 4 },
   legendRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   swatch: { width: 10, height: 10, borderRadius: RADIUS.full },
-  legendLabel: { flex: 1 },
+  legendTexts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
 });

@@ -1,3 +1,4 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useRef, useState, type ReactElement } from 'react';
 
 import { AiErrorNotice } from '../../../components/ai/AiErrorNotice';
@@ -11,8 +12,9 @@ import { Button } from '../../../components/Button';
 import { SegmentedControl } from '../../../components/form/SegmentedControl';
 import { GroupedCard, Section } from '../../../components/GroupedCard';
 import { playSuccessHaptic } from '../../../components/haptics';
+import { Headline } from '../../../components/Headline';
 import { ScrollScreen } from '../../../components/Screen';
-import { TaskProgress } from '../../../components/tools/TaskProgress';
+import { ProgressScreen } from '../../../components/tools/ProgressScreen';
 import { getHost } from '../../../core/ai/hostnames';
 import type { Document } from '../../../core/entities/Document';
 import { SUMMARY_LENGTHS, type Summary } from '../../../core/entities/Summary';
@@ -76,9 +78,13 @@ export function SummaryForm({
 
   if (task.isPending) {
     return (
-      <ScrollScreen title={t('title')}>
-        <TaskProgress label={t('summarizing')} fraction={task.progress} onCancel={task.cancel} />
-      </ScrollScreen>
+      <ProgressScreen
+        title={t('title')}
+        icon={Sparkles}
+        label={t('summarizing')}
+        fraction={task.progress}
+        onCancel={task.cancel}
+      />
     );
   }
   return (
@@ -87,16 +93,21 @@ export function SummaryForm({
       actions={<ProviderPicker {...selection} />}
       footer={renderFooter()}
     >
-      {summary && (
+      {summary ? (
         <SummaryCard
           title={document.title}
           text={getFullText(summary)}
           isOutdated={summary.revisionId !== document.revisionId}
           onRegenerate={task.start}
         />
+      ) : (
+        <Headline icon={Sparkles} title={document.title} message={t('introduction')} />
       )}
       <MissingTextNotice document={document} />
-      <Section footnote={t('sendsEveryPage', { host: getHost(provider.baseUrl) })}>
+      <Section
+        caption={t('length')}
+        footnote={t('sendsEveryPage', { host: getHost(provider.baseUrl) })}
+      >
         <SegmentedControl
           label={t('length')}
           options={SUMMARY_LENGTHS.map((value) => ({ value, label: t(value) }))}

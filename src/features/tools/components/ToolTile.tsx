@@ -12,15 +12,18 @@ import { Touchable } from '../../../components/Touchable';
 
 interface ToolTileProps {
   entry: CatalogEntry;
-  /** A tile that has a row to itself puts its text beside its icon. */
-  isWide: boolean;
+  /** Puts the text beside the icon. */
+  isHorizontal: boolean;
 }
 
-export function ToolTile({ entry: { id, icon, pathname }, isWide }: ToolTileProps): ReactElement {
+export function ToolTile({
+  entry: { id, icon, pathname },
+  isHorizontal,
+}: ToolTileProps): ReactElement {
   const t = useToolNames();
   return (
-    <Touchable onPress={() => router.push(pathname)} style={styles.tile}>
-      <Card style={[styles.card, isWide && styles.wideCard]}>
+    <Touchable onPress={() => router.navigate(pathname)} style={styles.tile}>
+      <Card style={[styles.card, isHorizontal && styles.horizontalCard]}>
         <TintedIcon icon={icon} />
         <View style={styles.labels}>
           <AppText variant="bodyStrong">{t(id)}</AppText>
@@ -28,7 +31,7 @@ export function ToolTile({ entry: { id, icon, pathname }, isWide }: ToolTileProp
             {t(`${id}Description`)}
           </AppText>
         </View>
-        <View style={styles.badge}>
+        <View style={!isHorizontal && styles.cornerBadge}>
           <ToolLockBadge toolId={id} />
         </View>
       </Card>
@@ -39,7 +42,7 @@ export function ToolTile({ entry: { id, icon, pathname }, isWide }: ToolTileProp
 const styles = StyleSheet.create({
   tile: { flex: 1 },
   card: { flexGrow: 1, gap: 10, padding: 12 },
-  wideCard: { flexDirection: 'row', alignItems: 'center' },
-  labels: { flexShrink: 1 },
-  badge: { position: 'absolute', top: 12, right: 12 },
+  horizontalCard: { flexDirection: 'row', alignItems: 'center' },
+  labels: { flexGrow: 1, flexShrink: 1 },
+  cornerBadge: { position: 'absolute', top: 12, right: 12 },
 });

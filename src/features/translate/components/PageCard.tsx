@@ -16,6 +16,8 @@ import { useTheme } from '../../../theme/useTheme';
 import type { PageTranslation } from '../../../use-cases/ai/translateDocument';
 import { useTranslateMessages } from '../useTranslateMessages';
 
+const SOURCE_EXCERPT_LENGTH = 300;
+
 const ICON_PROPS_BY_STATUS = {
   noText: { icon: TriangleAlert, color: 'warning' },
   waiting: { icon: CircleDashed, color: 'textSecondary' },
@@ -51,6 +53,11 @@ export function PageCard({ page, isRetryDisabled, onRetry }: PageCardProps): Rea
           <Icon {...ICON_PROPS_BY_STATUS[state.status]} />
         )}
       </View>
+      {(state.status === 'waiting' || state.status === 'translating') && (
+        <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+          {page.sourceText.slice(0, SOURCE_EXCERPT_LENGTH)}
+        </AppText>
+      )}
       {state.status === 'done' && <AppText selectable>{state.text}</AppText>}
       {state.status === 'failed' && (
         <>

@@ -10,16 +10,17 @@ import { ProviderPicker, type ProviderSelection } from '../../../components/ai/P
 import { SaveResultButtons } from '../../../components/ai/SaveResultButtons';
 import { useLanguageName } from '../../../components/ai/useLanguageName';
 import { Button } from '../../../components/Button';
+import { ContentColumn } from '../../../components/ContentColumn';
 import { GroupedCard } from '../../../components/GroupedCard';
 import { Header } from '../../../components/Header';
-import { Row } from '../../../components/Row';
+import { IconButton } from '../../../components/IconButton';
 import { Screen, ScreenFooter } from '../../../components/Screen';
 import { useDialogs } from '../../../components/sheets/useDialogs';
 import { TaskProgress } from '../../../components/tools/TaskProgress';
 import { getHost } from '../../../core/ai/hostnames';
 import type { Document } from '../../../core/entities/Document';
 import { useCommonMessages } from '../../../i18n/useCommonMessages';
-import { MAX_CONTENT_WIDTH, SPACING } from '../../../theme/tokens';
+import { SPACING } from '../../../theme/tokens';
 import { useTranslationTask, type StoredTranslation } from '../data/useTranslationTask';
 import { useTranslateMessages } from '../useTranslateMessages';
 import { PageCard } from './PageCard';
@@ -95,28 +96,31 @@ export function TranslationView({
     return <Button label={label} onPress={translateRemainingPages} />;
   }
 
+  const actions = (
+    <>
+      <ProviderPicker {...selection} />
+      {doneCount > 0 && (
+        <IconButton
+          icon={Trash}
+          label={t('deleteTranslation')}
+          onPress={() => void confirmDeletion()}
+        />
+      )}
+    </>
+  );
   const options = (
     <View style={styles.options}>
       <MissingTextNotice document={document} />
       <GroupedCard footnote={t('sendsEachPage', { host: getHost(provider.baseUrl) })}>
         <LanguageRow label={t('targetLanguage')} value={languageCode} onChange={onSelectLanguage} />
-        {doneCount > 0 && (
-          <Row
-            icon={Trash}
-            label={t('deleteTranslation')}
-            trailing={null}
-            isDestructive
-            onPress={() => void confirmDeletion()}
-          />
-        )}
       </GroupedCard>
       {doneCount > 0 && remainingCount > 0 && renderSaveButtons()}
     </View>
   );
   return (
     <Screen>
-      <Header title={t('title')} actions={!task.isPending && <ProviderPicker {...selection} />} />
-      <View style={styles.column}>
+      <Header title={t('title')} actions={!task.isPending && actions} />
+      <ContentColumn>
         {task.isPending && (
           <View style={[styles.content, styles.options]}>
             <TaskProgress
@@ -140,14 +144,13 @@ export function TranslationView({
             />
           )}
         />
-      </View>
+      </ContentColumn>
       <ScreenFooter>{!task.isPending && renderFooter()}</ScreenFooter>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   content: { paddingHorizontal: SPACING.md },
   options: { gap: SPACING.md, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
 });
