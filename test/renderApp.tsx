@@ -1,10 +1,13 @@
-import { configure, renderRouter, screen } from 'expo-router/testing-library';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure, renderRouter, screen } from 'expo-router/testing-library';
 import { useEffect } from 'react';
 
 import { ServicesContext } from '../src/providers/ServicesContext';
 import { connectEngineInNode } from './engine/connectEngineInNode';
 
 configure({ asyncUtilTimeout: 30_000 });
+// Queries settle whenever the engine's thread replies, which is outside any `act` of a test.
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 function NodeEngineHost({ onConnect, onMessage }) {
   useEffect(() => connectEngineInNode({ onConnect, onMessage }), [onConnect, onMessage]);
