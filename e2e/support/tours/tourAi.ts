@@ -1,35 +1,88 @@
 import { createLease } from '../../../dev/sample-documents/sampleDocuments';
+import { createTextPdf } from '../../../test/fixtures/createTextPdf';
 import { addProvider } from '../aiTest';
+import type { AppDriver } from '../AppDriver';
 import { buyPro } from '../buyPro';
 import type { Tour } from './Tour';
 
-export async function tourAi({ app, provider, inspectScreen }: Tour): Promise<void> {
+const CHAT_PATH = '/v1/chat/completions';
+const PENDING_RESPONSE = { body: {}, delayMs: 60_000 };
+
+export async function tourAi(tour: Tour): Promise<void> {
+  const { app, provider, inspectScreen } = tour;
+  await app.openFile(await createTextPdf([''], { name: 'Scan.pdf' }));
+  await openAiFeature(app, 'Chat');
+  await inspectScreen('no provider', app.getByRole('heading', 'Connect an AI provider'));
+  await app.relaunch();
+
   await buyPro(app);
   await addProvider(app, provider.baseUrl);
-  await app.openFile(await createLease());
+  await app.tapButton('Scan');
+  await openAiFeature(app, 'Chat');
+  await inspectScreen('no readable text', app.getByRole('button', 'Run OCR'));
+  await app.relaunch();
 
+  await app.openFile(await createLease());
+  await tourChat(tour);
+  await tourSummary(tour);
+  await app.relaunch();
+  await tourTranslate(tour);
+  await app.relaunch();
+  await tourAutoTag(tour);
+}
+
+async function openAiFeature(app: AppDriver, name: string): Promise<void> {
   await app.tapButton('AI');
-  await app.tapButton(/^Chat/);
+  await app.tapButton(new RegExp(`^${name}`));
+}
+
+async function tourChat({ app, inspectScreen }: Tour): Promise<void> {
+  await openAiFeature(app, 'Chat');
   await inspectScreen('empty Chat', app.getByRole('textbox', 'Ask about this document'));
   await app.fillField('Ask about this document', 'When can I end the agreement with notice?');
   await app.tapButton('Send');
   await inspectScreen('AI consent', app.getByRole('button', 'Allow'));
   await app.tapButton('Allow');
   await inspectScreen('Chat', app.getByRole('button', /^Page \d$/));
+  await app.tapButton('What was sent');
+  await inspectScreen('sent passages', app.getByRole('dialog', 'What was sent'));
+  await app.tapButton('Close');
+  await app.tapButton(/^AI provider:/);
+  await inspectScreen('provider picker', app.getByRole('button', 'Manage providers'));
+  await app.tapButton('Close');
   await app.tapButton('Back');
+}
 
-  await app.tapButton('AI');
-  await app.tapButton(/^Summary/);
+async function tourSummary({ app, provider, inspectScreen }: Tour): Promise<void> {
+  await openAiFeature(app, 'Summary');
+  await inspectScreen('Summary options', app.getByRole('button', 'Summarize'));
+  provider.responsesByPath.set(CHAT_PATH, PENDING_RESPONSE);
+  await app.tapButton('Summarize');
+  await inspectScreen('progress', app.getByRole('progressbar', 'Summarizing…'));
+  await app.tapButton('Cancel');
+  provider.responsesByPath.clear();
   await app.tapButton('Summarize');
   await inspectScreen('Summary', app.getByRole('button', 'Save as PDF'));
-  await app.tapButton('Back');
+}
 
-  await app.tapButton('AI');
-  await app.tapButton(/^Translate/);
-  await app.tapButton('Translate 4 pages');
+async function tourTranslate({ app, provider, inspectScreen }: Tour): Promise<void> {
+  await app.openFile(await createTextPdf(['El alquiler vence el día 1.', '', 'Sin mascotas.']));
+  await openAiFeature(app, 'Translate');
+  await app.tapButton(/^Translate into/);
+  await inspectScreen('language picker', app.getByRole('searchbox', 'Search'));
+  await app.getByRole('searchbox', 'Search').fill('English');
+  await app.getByRole('radio', /^English/).tap();
+  const body = { error: { message: 'You exceeded your current quota.' } };
+  provider.responsesByPath.set(CHAT_PATH, { status: 402, body });
+  await app.tapButton('Translate 2 pages');
+  await inspectScreen('refused translation', app.getByRole('button', 'Edit provider'));
+  provider.responsesByPath.clear();
+  await app.tapButton('Retry');
   await inspectScreen('Translate', app.getByRole('button', 'Save as PDF'));
-  await app.relaunch();
+}
 
+async function tourAutoTag({ app, inspectScreen }: Tour): Promise<void> {
   await app.openTool('Auto-tag', ['Rental agreement']);
-  await inspectScreen('Auto-tag', app.getByRole('button', 'Suggest tags'));
+  await app.tapButton('Suggest tags');
+  await inspectScreen('Auto-tag', app.getByRole('heading', 'Suggested tags'));
 }
