@@ -23,7 +23,7 @@ export function SaveResultButtons({
   isSecondary,
 }: SaveResultButtonsProps): ReactElement {
   const t = useAiMessages();
-  const saveText = useAction((runtime) => shareResultAsText(runtime, result));
+  const saveText = useAction((runtime) => shareResultAsText(runtime, sourceDocumentId, result));
   const savePdf = useAction(async (runtime) => {
     const document = await saveResultAsPdf(runtime, sourceDocumentId, result);
     playSuccessHaptic();

@@ -13,8 +13,13 @@ import { shareText } from '../sharing/shareText';
 const MARGIN_PT = 54;
 
 /** Opens the share sheet, from which the user saves the file. */
-export function shareResultAsText(runtime: Runtime, result: AiResult): Promise<void> {
-  return shareText(runtime, `${result.title}.txt`, createResultText(result));
+export async function shareResultAsText(
+  runtime: Runtime,
+  sourceDocumentId: string,
+  result: AiResult,
+): Promise<void> {
+  const isConfidential = runtime.storage.documents.getDocument(sourceDocumentId).encrypted;
+  await shareText(runtime, `${result.title}.txt`, createResultText(result), { isConfidential });
 }
 
 /** Adds a PDF to the Library, in the folder and with the protection of its source. */

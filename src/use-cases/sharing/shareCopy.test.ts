@@ -1,28 +1,76 @@
-import { startRuntimeWithoutEngine } from '../../../test/testRuntime';
+import { createProtectedPdf, createTextPdf } from '../../../test/fixtures/createTextPdf';
+import { importTestFile, startTestRuntime } from '../../../test/testRuntime';
+import { shareResultAsText } from '../ai/saveResult';
+import { deleteFiles } from '../deleteFiles';
+import { exportTool } from '../tools/exportTool';
+import { runToolJob } from '../tools/runToolJob';
+import { shareFiles } from './shareFiles';
 import { shareText } from './shareText';
 
-it('deletes the copy when the system releases it', async () => {
-  const runtime = await startRuntimeWithoutEngine();
-  runtime.services.fileSharer.shareFile = async (_uri, _mimeType, onRelease) => onRelease();
+async function importUnlocked(createPdf) {
+  const runtime = await startTestRuntime();
+  const { id, encrypted } = await importTestFile(runtime, await createPdf(['Diagnosis']));
+  if (encrypted) {
+    runtime.passwords.setPassword(id, 'user');
+  }
+  return { runtime, id };
+}
 
-  await shareText(runtime, 'Summary.txt', 'Confidential');
+function releaseSharedFiles({ services }) {
+  services.fileSharer.shareFile = async (_uri, _mimeType, onRelease) => onRelease?.();
+}
 
-  expect(runtime.services.fileStore.listUris()).toEqual([]);
-});
+function listExportUris({ services }) {
+  return services.fileStore.listUris().filter((uri) => uri.includes('/exports/'));
+}
 
-it('keeps the copy while the recipient may read it', async () => {
-  const runtime = await startRuntimeWithoutEngine();
+function shareSummary(runtime, documentId) {
+  return shareResultAsText(runtime, documentId, { title: 'Summary', sections: [] });
+}
 
-  await shareText(runtime, 'Summary.txt', 'Confidential');
+async function shareExport(runtime, documentId) {
+  const request = { inputIds: [documentId], options: { format: 'txt' } };
+  const { exportedFiles } = await runToolJob(runtime, exportTool, request);
+  await shareFiles(runtime, exportedFiles, 'Export');
+  await deleteFiles(runtime, exportedFiles);
+}
 
-  expect(runtime.services.fileStore.listUris()).toEqual([expect.stringMatching(/Summary\.txt$/)]);
+describe.each([
+  ['summary', shareSummary],
+  ['export', shareExport],
+])('the shared %s', (_name, shareContent) => {
+  it('of a protected document stays while the recipient may read it', async () => {
+    const { runtime, id } = await importUnlocked(createProtectedPdf);
+
+    await shareContent(runtime, id);
+
+    expect(listExportUris(runtime)).toHaveLength(1);
+  });
+
+  it('of a protected document is deleted when the system releases it', async () => {
+    const { runtime, id } = await importUnlocked(createProtectedPdf);
+    releaseSharedFiles(runtime);
+
+    await shareContent(runtime, id);
+
+    expect(listExportUris(runtime)).toEqual([]);
+  });
+
+  it('of an unprotected document stays after that', async () => {
+    const { runtime, id } = await importUnlocked(createTextPdf);
+    releaseSharedFiles(runtime);
+
+    await shareContent(runtime, id);
+
+    expect(listExportUris(runtime)).toHaveLength(1);
+  });
 });
 
 it('deletes the copy when the share sheet fails to open', async () => {
-  const runtime = await startRuntimeWithoutEngine();
+  const runtime = await startTestRuntime();
   runtime.services.fileSharer.shareFile = () => Promise.reject(new Error('no activity'));
 
-  await expect(shareText(runtime, 'Summary.txt', 'Confidential')).rejects.toThrow('no activity');
+  await expect(shareText(runtime, 'Report.txt', 'Text')).rejects.toThrow('no activity');
 
-  expect(runtime.services.fileStore.listUris()).toEqual([]);
+  expect(listExportUris(runtime)).toEqual([]);
 });

@@ -4,11 +4,11 @@ import type { AppError } from '../../core/AppError';
 import type { Operation } from '../../core/engine/defineOperation';
 import type { Document } from '../../core/entities/Document';
 import type { HistoryMode } from '../../core/library/revisionHistory';
-import type { LocalFile } from '../../core/ports/FileStore';
 import type { ToolId } from '../../core/tools/tools';
 import type { EngineResponse, OutputFile } from '../../engine-client/EngineClient';
 import type { DocumentRequest } from '../documents/runOnDocuments';
 import type { Runtime } from '../Runtime';
+import type { ShareableFile } from '../sharing/shareFiles';
 
 export interface NewDocumentOutput {
   kind: 'newDocument';
@@ -79,7 +79,7 @@ export interface ToolResult<Details = undefined> {
   /** The documents that the job created or changed, in the order of its outputs. */
   documents: Document[];
   /** The `export` outputs. The caller deletes them: they are not encrypted. */
-  exportedFiles: LocalFile[];
+  exportedFiles: ShareableFile[];
   /** Whether a digital signature turned a revision into a copy. */
   isSignedCopy: boolean;
   details: Details;

@@ -1,11 +1,11 @@
 import { throwIfCancelled, toAppError } from '../../core/AppError';
 import { toTitle, toUniqueTitle, type Document } from '../../core/entities/Document';
-import type { LocalFile } from '../../core/ports/FileStore';
 import type { PendingDocument } from '../../storage/DocumentRepository';
 import { deleteFiles } from '../deleteFiles';
 import { toPendingPdf } from '../documents/summarizePdf';
 import { createFolder } from '../folders';
 import type { Runtime } from '../Runtime';
+import type { ShareableFile } from '../sharing/shareFiles';
 import type {
   NewDocumentOutput,
   RevisionOutput,
@@ -126,15 +126,16 @@ function convertSignedRevisionToCopy(output: ToolOutput): ToolOutput {
 async function moveToExports(
   { runtime, documents: inputs, signal }: ToolJobContext<unknown>,
   outputs: ToolOutput[],
-): Promise<LocalFile[]> {
+): Promise<ShareableFile[]> {
   const { services, storage } = runtime;
-  const exportedFiles: LocalFile[] = [];
+  const isConfidential = inputs.some(({ encrypted }) => encrypted);
+  const exportedFiles: ShareableFile[] = [];
   try {
     for (const { file } of outputs.filter(({ kind }) => kind === 'export')) {
       throwIfCancelled(signal);
       const uri = storage.files.createExportUri(file.name);
       await services.fileStore.moveFile(file.uri, uri);
-      exportedFiles.push({ uri, name: file.name, sizeBytes: file.sizeBytes });
+      exportedFiles.push({ uri, name: file.name, sizeBytes: file.sizeBytes, isConfidential });
       // An erasure that began before the move may have cleared the exports already.
       for (const { id, revisionId } of inputs) {
         storage.documents.assertNotErased(id, revisionId);
