@@ -168,7 +168,7 @@ describe('the indexer', () => {
   it('misses no page when a save is reverted and reapplied between two batches', async () => {
     const runtime = await launchApp();
     const [page] = listPages({ id: DOCUMENT_ID, pageCount: 1 });
-    await runTool(runtime, organizeTool, Array(21).fill(page));
+    await runTool(runtime, organizeTool, Array(101).fill(page));
     async function revertTwice() {
       await revertLastSave(runtime);
       void readIndexedTexts(runtime);
@@ -179,7 +179,7 @@ describe('the indexer', () => {
       runAfterOperation(runtime, 'extractText', revertTwice),
     );
 
-    expect(await readIndexedTexts(runtime)).toHaveLength(21);
+    expect(await readIndexedTexts(runtime)).toHaveLength(101);
   });
 
   it('stores nothing after a deletion at any stage', async () => {

@@ -1,6 +1,7 @@
 import { chunk, noop, range } from 'es-toolkit';
 
 import { Observable } from '../../core/async/Observable';
+import type { EngineInputFile } from '../../core/engine/protocol';
 import { UNINSPECTED_PDF, type Document } from '../../core/entities/Document';
 import { extractText, type PageText } from '../../core/operations/extractText';
 import { loadCoverUri } from '../documents/loadCoverUri';
@@ -8,8 +9,10 @@ import { ensureUnlocked, toEngineInput } from '../documents/runOnDocuments';
 import { summarizePdf } from '../documents/summarizePdf';
 import type { DocumentRuntime } from '../Runtime';
 
-// Small enough that a user's job, and the app's JS thread, never wait long for a batch.
-const PAGES_PER_BATCH = 20;
+// Enough for the engine to use several threads, and few enough that a user's job never waits long.
+const PAGES_PER_REQUEST = 100;
+// Normalizing more text at once would block the app's JS thread.
+const PAGES_PER_WRITE = 20;
 // A second attempt covers the death of the WebView; more would loop on a file that kills it.
 const MAX_ATTEMPT_COUNT = 2;
 
@@ -104,7 +107,7 @@ export class DocumentIndexer {
   }
 
   private async indexRevision(document: Document): Promise<void> {
-    const { engine, storage } = this.runtime;
+    const { storage } = this.runtime;
     const inputFile = toEngineInput(this.runtime, document);
     if (document.pageCount === UNINSPECTED_PDF.pageCount) {
       // The changed record queues the document again.
@@ -116,11 +119,7 @@ export class DocumentIndexer {
     for (const revision of [document.originalRevision, document.previousRevision]) {
       this.indexedRevisionIds.delete(revision?.revisionId ?? '');
     }
-    for (const pageIndexes of chunk(range(document.pageCount), PAGES_PER_BATCH)) {
-      const request = { inputFiles: [inputFile], options: { pageIndexes }, isBackground: true };
-      const { result } = await engine.run(extractText, request);
-      await storage.pageTexts.addPages(document, result.pages);
-    }
+    await this.storePageTexts(document, inputFile);
     this.indexedRevisionIds.add(document.revisionId);
     this.indexVersion.setValue(this.indexVersion.getValue() + 1);
 
@@ -128,5 +127,26 @@ export class DocumentIndexer {
       // This Worker has the file open. If rendering fails, the Library tries again when it needs it.
       await loadCoverUri(this.runtime, document, { thread: 'job', isBackground: true }).catch(noop);
     }
+  }
+
+  /** The engine reads the next pages while the database stores the previous ones. */
+  private async storePageTexts(document: Document, inputFile: EngineInputFile): Promise<void> {
+    const { engine, storage } = this.runtime;
+    async function writePages(pages: PageText[]): Promise<void> {
+      for (const batch of chunk(pages, PAGES_PER_WRITE)) {
+        await storage.pageTexts.addPages(document, batch);
+      }
+    }
+
+    let pages: PageText[] = [];
+    for (const pageIndexes of chunk(range(document.pageCount), PAGES_PER_REQUEST)) {
+      const request = { inputFiles: [inputFile], options: { pageIndexes }, isBackground: true };
+      const extraction = engine.run(extractText, request);
+      // A failure is thrown below, once no write is left that could overlap the next attempt.
+      extraction.catch(noop);
+      await writePages(pages);
+      pages = (await extraction).result.pages;
+    }
+    await writePages(pages);
   }
 }
