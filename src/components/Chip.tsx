@@ -43,6 +43,7 @@ const useStyles = createStyles((colors) => ({
   target: {
     minHeight: MIN_TOUCH_SIZE,
     maxWidth: 280,
+    flexShrink: 1,
     justifyContent: 'center',
     paddingVertical: SPACING.xs,
   },

@@ -1,5 +1,8 @@
 import { useEffect, useState } from 'react';
 
+/** The pause in typing after which a search starts. */
+export const TYPING_DELAY_MS = 120;
+
 /** Returns `value` once it has not changed for `delayMs`. */
 export function useDebouncedValue<Value>(value: Value, delayMs: number): Value {
   const [debouncedValue, setDebouncedValue] = useState(value);

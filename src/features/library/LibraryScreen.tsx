@@ -1,48 +1,46 @@
 import { xor } from 'es-toolkit';
-import { router, useFocusEffect } from 'expo-router';
+import { useFocusEffect, useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import Files from 'lucide-react-native/icons/files';
-import FolderPlus from 'lucide-react-native/icons/folder-plus';
-import Images from 'lucide-react-native/icons/images';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Import from 'lucide-react-native/icons/import';
 import Plus from 'lucide-react-native/icons/plus';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { useDocumentMessages } from '../../components/documents/useDocumentMessages';
-import { useImportFiles } from '../../components/documents/useImportFiles';
 import { EmptyState } from '../../components/EmptyState';
 import { SearchField } from '../../components/form/SearchField';
 import { TabHeader } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
-import { useDialogs } from '../../components/sheets/useDialogs';
 import { filterDocuments, sortDocuments } from '../../core/library/libraryFilter';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useDocumentsById } from '../../hooks/useDocuments';
 import { useFolders } from '../../hooks/useFolders';
 import { useSettings } from '../../hooks/useSettings';
 import { SPACING } from '../../theme/tokens';
+import { useWindowClass } from '../../theme/useWindowClass';
 import { ActivityPill } from './components/ActivityPill';
 import { BackupReminder } from './components/BackupReminder';
 import { DocumentList } from './components/DocumentList';
-import { LibraryFilters } from './components/LibraryFilters';
+import { FilterRows, FilterSidebar, SIDEBAR_WIDTH } from './components/LibraryFilters';
+import { ListHeading } from './components/ListHeading';
 import { OcrFailureNotice } from './components/OcrStatus';
 import { SearchResults } from './components/SearchResults';
 import { SelectionHeader, SelectionToolbar } from './components/SelectionBars';
-import { useFolderActions } from './data/useFolderActions';
+import { useAddActions } from './data/useAddActions';
 import { useLibraryDocuments } from './data/useLibraryDocuments';
 import { useLibraryFilter } from './data/useLibraryFilter';
 import { useLibraryMessages } from './useLibraryMessages';
 
 export function LibraryScreen(): ReactElement {
   const t = useLibraryMessages();
-  const documentMessages = useDocumentMessages();
-  const dialogs = useDialogs();
-  const importFiles = useImportFiles();
-  const { addFolder } = useFolderActions();
+  const { isTablet, hasLargeText } = useWindowClass();
+  const windowWidth = useWindowDimensions().width;
   const [filter, setFilter] = useLibraryFilter();
+  const { isImporting, openScanner, showImportMenu, showAddMenu } = useAddActions(filter.folderId);
   const [query, setQuery] = useState('');
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
 
@@ -59,51 +57,65 @@ export function LibraryScreen(): ReactElement {
   // A tool that opens takes the selection with it.
   useFocusEffect(useCallback(() => () => setSelectedIds([]), []));
 
-  const importItems = [
-    {
-      icon: Import,
-      label: documentMessages('importFromFiles'),
-      onPress: () => importFiles.mutate({ folderId: filter.folderId }),
-    },
-    {
-      icon: Images,
-      label: t('importFromPhotos'),
-      onPress: () =>
-        router.push({
-          pathname: '/tools/image-to-pdf',
-          params: { start: 'picker', folderId: filter.folderId },
-        }),
-    },
-  ];
-  const scanItem = { icon: ScanLine, label: t('scan'), onPress: () => router.navigate('/scan') };
-  const folderItem = { icon: FolderPlus, label: documentMessages('newFolder'), onPress: addFolder };
-  const showImportMenu = (): void =>
-    dialogs.showMenu({ title: t('import'), groups: [importItems] });
-  const showAddMenu = (): void =>
-    dialogs.showMenu({ title: t('add'), groups: [[scanItem, ...importItems], [folderItem]] });
+  const isSearching = query.trim() !== '';
+  const isFiltered = filter.folderId !== undefined || filter.tag !== undefined;
+  function leaveCurrentMode(): void {
+    if (isSelecting) {
+      setSelectedIds([]);
+    } else if (isSearching) {
+      setQuery('');
+    } else {
+      setFilter({});
+    }
+  }
+  useAndroidBack(leaveCurrentMode, useIsFocused() && (isSelecting || isSearching || isFiltered));
+
+  const hasSidebar = isTablet && !hasLargeText && !isLibraryEmpty;
+  const addButtons = (
+    <>
+      <Button icon={ScanLine} label={t('scan')} onPress={openScanner} />
+      <Button variant="outlined" icon={Import} label={t('import')} onPress={showImportMenu} />
+    </>
+  );
 
   function renderContent(): ReactElement {
     if (isLibraryEmpty) {
       return (
         <EmptyState icon={Files} title={t('emptyTitle')} message={t('emptyMessage')}>
-          <Button {...scanItem} />
-          <Button variant="outlined" icon={Import} label={t('import')} onPress={showImportMenu} />
+          {addButtons}
         </EmptyState>
       );
     }
-    if (query.trim() !== '') {
-      return <SearchResults query={query} filter={filter} onClearFilter={() => setFilter({})} />;
+    if (isSearching) {
+      return (
+        <SearchResults
+          query={query}
+          filter={filter}
+          onClearFilter={isFiltered ? () => setFilter({}) : undefined}
+        />
+      );
     }
     return (
       <DocumentList
         documents={documents}
+        width={windowWidth - (hasSidebar ? SIDEBAR_WIDTH : 0)}
         selectedIds={isSelecting ? selectedIds : undefined}
         header={
           <>
             <BackupReminder />
             <OcrFailureNotice documents={documents} />
-            <LibraryFilters filter={filter} onChange={setFilter} />
+            {!hasSidebar && <FilterRows filter={filter} onChange={setFilter} />}
+            <ListHeading folderId={filter.folderId} />
           </>
+        }
+        emptyState={
+          <EmptyState
+            icon={FolderOpen}
+            title={t('emptyFilterTitle')}
+            message={t('emptyFilterMessage')}
+          >
+            {addButtons}
+          </EmptyState>
         }
         onToggle={(documentId) => setSelectedIds((current) => xor(current, [documentId]))}
       />
@@ -127,14 +139,17 @@ export function LibraryScreen(): ReactElement {
           }
         />
       )}
-      {!isLibraryEmpty && (
-        <View style={styles.search}>
-          <SearchField label={t('search')} value={query} onChangeText={setQuery} />
+      <View style={styles.panes}>
+        {hasSidebar && <FilterSidebar filter={filter} onChange={setFilter} />}
+        <View style={styles.content}>
+          {!isLibraryEmpty && (
+            <View style={styles.search}>
+              <SearchField label={t('search')} value={query} onChangeText={setQuery} />
+            </View>
+          )}
+          {renderContent()}
+          <ActivityPill isImporting={isImporting} />
         </View>
-      )}
-      <View style={styles.content}>
-        {renderContent()}
-        <ActivityPill isImporting={importFiles.isPending} />
       </View>
       {isSelecting && (
         <SelectionToolbar documents={selectedDocuments} onDone={() => setSelectedIds([])} />
@@ -145,5 +160,6 @@ export function LibraryScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
+  panes: { flex: 1, flexDirection: 'row' },
   content: { flex: 1 },
 });

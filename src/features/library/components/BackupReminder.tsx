@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { useBackupStatus } from '../../../components/backup/useBackupStatus';
@@ -33,12 +33,14 @@ export function BackupReminder(): ReactElement | null {
     <Card style={styles.card}>
       <Touchable onPress={() => router.push('/settings/backup')} style={styles.link}>
         <Icon icon={CloudOff} color="warning" size={18} />
-        <AppText variant="caption" style={styles.status}>
-          {status}
-        </AppText>
-        <AppText variant="captionStrong" color="accent">
-          {t('backUp')}
-        </AppText>
+        <View style={styles.texts}>
+          <AppText variant="caption" style={styles.status}>
+            {status}
+          </AppText>
+          <AppText variant="captionStrong" color="accent">
+            {t('backUp')}
+          </AppText>
+        </View>
       </Touchable>
       <IconButton
         variant="plain"
@@ -53,6 +55,7 @@ export function BackupReminder(): ReactElement | null {
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
+    alignItems: 'center',
     gap: 0,
     padding: 0,
     marginHorizontal: SPACING.md,
@@ -60,10 +63,18 @@ const styles = StyleSheet.create({
   },
   link: {
     flex: 1,
+    alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
     paddingLeft: SPACING.md,
   },
-  status: { flex: 1 },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.sm,
+    paddingVertical: SPACING.xs,
+  },
+  status: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -2,50 +2,52 @@ import { FlashList } from '@shopify/flash-list';
 import { chunk } from 'es-toolkit';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { DocumentRow } from '../../../components/documents/DocumentRow';
 import { useDocumentMenu } from '../../../components/documents/useDocumentMenu';
 import { useShareDocuments } from '../../../components/documents/useShareDocuments';
-import { EmptyState } from '../../../components/EmptyState';
 import { playImpactHaptic } from '../../../components/haptics';
 import { IconButton } from '../../../components/IconButton';
 import { openDocument } from '../../../components/navigation';
 import type { Document } from '../../../core/entities/Document';
-import { useSettings } from '../../../hooks/useSettings';
 import { useCommonMessages } from '../../../i18n/useCommonMessages';
 import { SPACING } from '../../../theme/tokens';
+import { useIsGridLayout } from '../data/useIsGridLayout';
 import { useLibraryMessages } from '../useLibraryMessages';
 import { DocumentStatus } from './DocumentStatus';
 import { DocumentTile } from './DocumentTile';
 
 const MIN_GRID_COLUMN_COUNT = 2;
-const PREFERRED_TILE_WIDTH = 180;
+const PREFERRED_TILE_WIDTH = 160;
 const LIST_PADDING = 10;
 
 interface DocumentListProps {
   documents: Document[];
+  width: number;
   /** Undefined outside selection mode. */
   selectedIds: string[] | undefined;
   header: ReactElement;
+  emptyState: ReactElement;
   onToggle: (documentId: string) => void;
 }
 
 export function DocumentList({
   documents,
+  width,
   selectedIds,
   header,
+  emptyState,
   onToggle,
 }: DocumentListProps): ReactElement {
   const t = useLibraryMessages();
   const common = useCommonMessages();
   const showDocumentMenu = useDocumentMenu();
   const shareDocuments = useShareDocuments();
-  const isGrid = useSettings().libraryLayout === 'grid';
-  const listWidth = useWindowDimensions().width - 2 * LIST_PADDING;
+  const isGrid = useIsGridLayout();
+  const listWidth = width - 2 * LIST_PADDING;
   const gridColumnCount = Math.max(
     MIN_GRID_COLUMN_COUNT,
     Math.floor(listWidth / PREFERRED_TILE_WIDTH),
@@ -54,8 +56,8 @@ export function DocumentList({
 
   function showMenu(document: Document): void {
     showDocumentMenu(document, [
-      { icon: Share, label: common('share'), onPress: () => shareDocuments.mutate([document]) },
       { icon: CircleCheck, label: t('select'), onPress: () => onToggle(document.id) },
+      { icon: Share, label: common('share'), onPress: () => shareDocuments.mutate([document]) },
     ]);
   }
 
@@ -91,20 +93,14 @@ export function DocumentList({
       // Each item is a whole row: with `numColumns`, tiles of unequal height overlap the next row.
       data={chunk(documents, columnCount)}
       renderItem={({ item }) => (
-        <View style={isGrid && styles.gridRow}>{item.map(renderDocument)}</View>
+        <View style={isGrid ? styles.gridRow : styles.listRow}>{item.map(renderDocument)}</View>
       )}
       // Otherwise a new first document would appear above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       ListHeaderComponent={header}
       ListHeaderComponentStyle={isGrid && styles.gridHeader}
-      ListEmptyComponent={
-        <EmptyState
-          icon={FolderOpen}
-          title={t('emptyFilterTitle')}
-          message={t('emptyFilterMessage')}
-        />
-      }
+      ListEmptyComponent={emptyState}
       contentContainerStyle={isGrid ? styles.grid : undefined}
     />
   );
@@ -113,5 +109,6 @@ export function DocumentList({
 const styles = StyleSheet.create({
   grid: { paddingHorizontal: LIST_PADDING, paddingBottom: SPACING.md },
   gridRow: { flexDirection: 'row' },
+  listRow: { paddingLeft: SPACING.xs },
   gridHeader: { marginHorizontal: -LIST_PADDING },
 });

@@ -8,6 +8,8 @@ import { createStyles } from '../../../theme/createStyles';
 import { RADIUS, SPACING } from '../../../theme/tokens';
 import { useLibraryMessages } from '../useLibraryMessages';
 
+export const MAX_FOLDER_CARD_WIDTH = 240;
+
 interface FolderCardProps {
   icon: IconComponent;
   name: string;
@@ -48,7 +50,7 @@ export function FolderCard({
 
 const useStyles = createStyles((colors) => ({
   card: {
-    maxWidth: 240,
+    maxWidth: MAX_FOLDER_CARD_WIDTH,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,

@@ -27,7 +27,8 @@ type ResultItem =
 interface SearchResultsProps {
   query: string;
   filter: LibraryFilter;
-  onClearFilter: () => void;
+  /** Undefined while `filter` is empty. */
+  onClearFilter: (() => void) | undefined;
 }
 
 /** Title matches first, then pages. */
@@ -35,7 +36,6 @@ export function SearchResults({ query, filter, onClearFilter }: SearchResultsPro
   const t = useLibraryMessages();
   const [limit, setLimit] = useState(PAGE_MATCH_LIMIT);
   const search = useLibrarySearch(query, filter, limit);
-  const isFiltered = filter.folderId !== undefined || filter.tag !== undefined;
 
   function listItems({ titleMatches, pages }: LibrarySearchResult): ResultItem[] {
     const { matches, terms, isCorrected } = pages;
@@ -66,7 +66,7 @@ export function SearchResults({ query, filter, onClearFilter }: SearchResultsPro
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
           ListHeaderComponent={
-            isFiltered ? (
+            onClearFilter ? (
               <Button variant="plain" label={t('searchEverywhere')} onPress={onClearFilter} />
             ) : null
           }
@@ -111,7 +111,7 @@ function ResultRow({ item }: { item: ResultItem }): ReactElement {
       match={match}
       terms={terms}
       showsTitle
-      onPress={() => openDocument(match.document.id, match.pageIndex)}
+      onPress={() => openDocument(match.document.id, match.pageIndex, terms.join(' '))}
     />
   );
 }

@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
@@ -19,7 +18,6 @@ import { Toolbar, ToolbarButton } from '../../../components/Toolbar';
 import { openTool, useToolMenu } from '../../../components/tools/useToolMenu';
 import { useToolNames } from '../../../components/tools/useToolNames';
 import type { Document } from '../../../core/entities/Document';
-import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { useCommonMessages } from '../../../i18n/useCommonMessages';
 import { useLibraryMessages } from '../useLibraryMessages';
 
@@ -35,7 +33,6 @@ export function SelectionHeader({
   onClear,
 }: SelectionHeaderProps): ReactElement {
   const common = useCommonMessages();
-  useAndroidBack(onClear, useIsFocused());
   return (
     <HeaderBar>
       <IconButton icon={X} label={common('cancel')} onPress={onClear} />

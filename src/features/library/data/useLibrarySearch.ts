@@ -2,12 +2,10 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 import { useEffect } from 'react';
 
 import type { LibraryFilter } from '../../../core/library/libraryFilter';
-import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import { TYPING_DELAY_MS, useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useObservable } from '../../../hooks/useObservable';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { searchLibrary, type LibrarySearchResult } from '../../../use-cases/search/searchLibrary';
-
-const TYPING_DELAY_MS = 120;
 
 /** Searches again whenever a document changes or more text is indexed. */
 export function useLibrarySearch(
