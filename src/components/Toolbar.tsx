@@ -17,7 +17,7 @@ import { Icon, type IconComponent } from './Icon';
 import { Touchable } from './Touchable';
 
 /** The width that the fullest toolbar needs at the default text size. */
-const MIN_LABELS_WIDTH = 360;
+export const FULL_TOOLBAR_WIDTH = 360;
 const MAX_BUTTON_WIDTH = 160;
 
 interface ToolbarProps {
@@ -33,7 +33,7 @@ export function Toolbar({ children, accessory, role = 'toolbar' }: ToolbarProps)
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const maxLabelScale = clamp(
-    useWindowDimensions().width / MIN_LABELS_WIDTH,
+    useWindowDimensions().width / FULL_TOOLBAR_WIDTH,
     1,
     MAX_BAR_FONT_SCALE,
   );

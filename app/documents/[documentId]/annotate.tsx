@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { AnnotationGate } from '../../../src/components/canvas/AnnotationGate';
+import { parsePageNumber } from '../../../src/core/pages/parsePageNumber';
 import { AnnotateScreen } from '../../../src/features/annotate/AnnotateScreen';
 
 export default function AnnotateRoute(): ReactElement {
@@ -15,7 +16,7 @@ export default function AnnotateRoute(): ReactElement {
       {(props) => (
         <AnnotateScreen
           {...props}
-          pageNumber={Number(page) || 1}
+          initialPageIndex={parsePageNumber(page, props.listing.pageSizes.length) ?? 0}
           startsWithText={tool === 'text'}
         />
       )}

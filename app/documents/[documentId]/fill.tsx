@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { DocumentGate } from '../../../src/components/documents/DocumentGate';
+import { parsePageNumber } from '../../../src/core/pages/parsePageNumber';
 import { FillScreen } from '../../../src/features/form-fill/FillScreen';
 
 export default function FillRoute(): ReactElement {
@@ -15,7 +16,7 @@ export default function FillRoute(): ReactElement {
       {(document) => (
         <FillScreen
           document={document}
-          initialPageIndex={(Number(page) || 1) - 1}
+          initialPageIndex={parsePageNumber(page, document.pageCount) ?? 0}
           startsWithAiMatch={mode === 'aiMatch'}
         />
       )}

@@ -1,4 +1,3 @@
-import { clamp } from 'es-toolkit';
 import { useRef, useState, type RefObject } from 'react';
 import * as z from 'zod';
 
@@ -20,7 +19,7 @@ import { useEditor, type Editor } from '../editor/useEditor';
 export interface CanvasEditorProps {
   document: Document;
   listing: AnnotationListing;
-  pageNumber: number;
+  initialPageIndex: number;
 }
 
 interface CanvasHandle {
@@ -56,9 +55,7 @@ export function useCanvasEditor(
   const { createId } = useRuntime().services;
   const [{ annotations: savedAnnotations, pageSizes }] = useState(props.listing);
   const [saveTool] = useState(() => createAnnotationTool(editorName, savedAnnotations));
-  const [pageIndex, setPageIndex] = useState(
-    clamp(Math.floor(props.pageNumber), 1, pageSizes.length) - 1,
-  );
+  const [pageIndex, setPageIndex] = useState(props.initialPageIndex);
   useSaveReadingPosition(props.document.id, pageIndex);
   const [selectedId, setSelectedId] = useState<string>();
   const canvasRef = useRef<CanvasHandle>(null);

@@ -1,13 +1,14 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { createSnippet } from '../../core/search/createSnippet';
 import { useCommonMessages } from '../../i18n/useCommonMessages';
 import { SPACING } from '../../theme/tokens';
+import { useWindowClass } from '../../theme/useWindowClass';
 import type { PageMatch } from '../../use-cases/search/searchPages';
 import { AppText } from '../AppText';
 import { Card } from '../GroupedCard';
 import { Touchable } from '../Touchable';
+import { MatchSnippet } from './MatchSnippet';
 
 interface PageMatchRowProps {
   match: PageMatch;
@@ -24,13 +25,13 @@ export function PageMatchRow({
   onPress,
 }: PageMatchRowProps): ReactElement {
   const t = useCommonMessages();
-  const segments = useMemo(() => createSnippet(match.text, terms), [match.text, terms]);
+  const { hasLargeText } = useWindowClass();
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <Card style={styles.card}>
-        <View style={styles.heading}>
+        <View style={!hasLargeText && styles.heading}>
           {showsTitle && (
-            <AppText variant="bodyStrong" numberOfLines={1} style={styles.title}>
+            <AppText variant="bodyStrong" numberOfLines={2} style={styles.title}>
               {match.document.title}
             </AppText>
           )}
@@ -38,17 +39,7 @@ export function PageMatchRow({
             {t('pageNumber', { pageNumber: match.pageIndex + 1 })}
           </AppText>
         </View>
-        <AppText variant="caption" color="textSecondary" numberOfLines={3}>
-          {segments.map(({ text, isMatch }, index) =>
-            isMatch ? (
-              <AppText key={index} variant="captionStrong" color="accent">
-                {text}
-              </AppText>
-            ) : (
-              text
-            ),
-          )}
-        </AppText>
+        <MatchSnippet pageText={match.text} terms={terms} numberOfLines={hasLargeText ? 5 : 3} />
       </Card>
     </Touchable>
   );
@@ -57,6 +48,6 @@ export function PageMatchRow({
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.xs },
   card: { gap: SPACING.xs, paddingVertical: 12 },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  title: { flex: 1 },
+  heading: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

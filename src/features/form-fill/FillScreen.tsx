@@ -24,6 +24,7 @@ export function FillScreen(props: Omit<FillEditorProps, 'fields'>): ReactElement
           return (
             <NoFieldsScreen
               document={document}
+              pageIndex={props.initialPageIndex}
               isDynamicXfa={result.hasXfa && result.fields.length === 0}
             />
           );

@@ -12,11 +12,10 @@ import { usePageSelection } from './data/usePageSelection';
 
 interface OrganizeScreenProps {
   document: Document;
-  /** The page that is in view at first. */
-  pageNumber: number;
+  initialPageIndex: number;
 }
 
-export function OrganizeScreen({ document, pageNumber }: OrganizeScreenProps): ReactElement {
+export function OrganizeScreen({ document, initialPageIndex }: OrganizeScreenProps): ReactElement {
   const common = useCommonMessages();
   const [initialState] = useState(() => listPages(document));
   const editor = useEditor({
@@ -26,7 +25,7 @@ export function OrganizeScreen({ document, pageNumber }: OrganizeScreenProps): R
     initialState,
   });
   const selection = usePageSelection(editor.state);
-  const [scrollRequest, setScrollRequest] = useState({ index: pageNumber - 1 });
+  const [scrollRequest, setScrollRequest] = useState({ index: initialPageIndex });
 
   return (
     <EditorScreen editor={editor} tool={organizeTool} saveLabel={common('apply')}>

@@ -2,29 +2,46 @@ import { clamp } from 'es-toolkit';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PagePositionButton } from '../../components/documents/PagePositionButton';
+import { GlassSurface } from '../../components/GlassSurface';
 import { Screen } from '../../components/Screen';
+import { useOpenSheet } from '../../components/sheets/SheetProvider';
 import type { Document } from '../../core/entities/Document';
 import type { PdfViewHandle } from '../../core/ports/PdfView';
 import { useSaveReadingPosition } from '../../hooks/useSaveReadingPosition';
+import { SPACING } from '../../theme/tokens';
+import { useWindowClass } from '../../theme/useWindowClass';
 import { DocumentView } from './components/DocumentView';
-import { PagePill } from './components/PagePill';
+import { FindBar } from './components/FindBar';
+import { FindPanel } from './components/FindPanel';
 import { ThumbnailRail } from './components/ThumbnailRail';
 import { ViewerHeader } from './components/ViewerHeader';
 import { ViewerToolbar } from './components/ViewerToolbar';
+import type { FindPosition } from './data/useFindInDocument';
 import { useFollowReadingPosition } from './data/useFollowReadingPosition';
+import { useViewerMessages } from './useViewerMessages';
 
 interface ViewerScreenProps {
   document: Document;
-  /** Defaults to the page that was read last. */
-  pageNumber: number | undefined;
+  initialPageIndex: number;
+  /** The search that led to the initial page. */
+  initialQuery: string | undefined;
 }
 
-export function ViewerScreen({ document, pageNumber }: ViewerScreenProps): ReactElement {
+export function ViewerScreen({
+  document,
+  initialPageIndex,
+  initialQuery,
+}: ViewerScreenProps): ReactElement {
+  const t = useViewerMessages();
+  const openSheet = useOpenSheet();
+  const { isLandscapeTablet } = useWindowClass();
   const viewRef = useRef<PdfViewHandle>(null);
   const [areControlsVisible, setAreControlsVisible] = useState(true);
-  const [requestedPageIndex, setPageIndex] = useState(
-    pageNumber ? pageNumber - 1 : document.lastPageIndex,
+  const [findPosition, setFindPosition] = useState<FindPosition | undefined>(
+    initialQuery ? { query: initialQuery, pageIndex: initialPageIndex } : undefined,
   );
+  const [requestedPageIndex, setPageIndex] = useState(initialPageIndex);
   // An edit can remove the page that was open.
   const pageIndex = clamp(requestedPageIndex, 0, Math.max(0, document.pageCount - 1));
   useSaveReadingPosition(document.id, pageIndex);
@@ -35,30 +52,66 @@ export function ViewerScreen({ document, pageNumber }: ViewerScreenProps): React
   }
   useFollowReadingPosition(document, goToPage);
 
+  function goToMatch(position: FindPosition): void {
+    setFindPosition(position);
+    goToPage(position.pageIndex);
+  }
+
+  async function showFindPanel(): Promise<void> {
+    const position = await openSheet<FindPosition>({
+      title: t('find'),
+      isTall: true,
+      render: (close) => (
+        <FindPanel document={document} initialQuery={findPosition?.query ?? ''} onSelect={close} />
+      ),
+    });
+    if (position) {
+      goToMatch(position);
+    }
+  }
+
   const navigationProps = { document, pageIndex, onGoToPage: goToPage };
   const hasSeveralPages = document.pageCount > 1;
+  const rail = hasSeveralPages && (
+    <ThumbnailRail {...navigationProps} isVertical={isLandscapeTablet} />
+  );
+  const findBar = findPosition && (
+    <FindBar
+      document={document}
+      position={findPosition}
+      onChange={goToMatch}
+      onClose={() => setFindPosition(undefined)}
+    />
+  );
   return (
     <Screen>
-      <DocumentView
-        key={document.revisionId}
-        viewRef={viewRef}
-        document={document}
-        pageIndex={pageIndex}
-        isBelowHeader={areControlsVisible}
-        onPageChange={setPageIndex}
-        onTap={() => setAreControlsVisible((areVisible) => !areVisible)}
-      />
+      <View style={[styles.pages, isLandscapeTablet && styles.landscapePages]}>
+        <DocumentView
+          key={document.revisionId}
+          viewRef={viewRef}
+          document={document}
+          pageIndex={pageIndex}
+          isBelowHeader={areControlsVisible}
+          onPageChange={setPageIndex}
+          onTap={() => setAreControlsVisible((areVisible) => !areVisible)}
+        />
+      </View>
       {areControlsVisible && (
         <View style={styles.controls}>
-          <ViewerHeader document={document} onGoToPage={goToPage} />
-          <View style={styles.bottomControls}>
-            {hasSeveralPages && <PagePill {...navigationProps} />}
-            <ViewerToolbar
-              document={document}
-              pageIndex={pageIndex}
-              accessory={hasSeveralPages && <ThumbnailRail {...navigationProps} />}
-            />
+          <ViewerHeader {...navigationProps} onFind={() => void showFindPanel()} />
+          <View style={styles.pageControls}>
+            {isLandscapeTablet && rail}
+            {hasSeveralPages && (
+              <GlassSurface style={styles.pagePill}>
+                <PagePositionButton {...navigationProps} />
+              </GlassSurface>
+            )}
           </View>
+          <ViewerToolbar
+            document={document}
+            pageIndex={pageIndex}
+            accessory={findBar ?? (!isLandscapeTablet && rail)}
+          />
         </View>
       )}
     </Screen>
@@ -66,6 +119,10 @@ export function ViewerScreen({ document, pageNumber }: ViewerScreenProps): React
 }
 
 const styles = StyleSheet.create({
+  pages: { flex: 1 },
+  // A page fits the view's width. At the window's full width, only its top would show.
+  landscapePages: { marginHorizontal: '16%' },
   controls: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
-  bottomControls: { marginTop: 'auto', pointerEvents: 'box-none' },
+  pageControls: { flex: 1, pointerEvents: 'box-none' },
+  pagePill: { position: 'absolute', right: SPACING.sm, bottom: SPACING.sm },
 });

@@ -12,10 +12,16 @@ import { useFillMessages } from '../useFillMessages';
 
 interface NoFieldsScreenProps {
   document: Document;
+  /** The page on which the Text tool opens. */
+  pageIndex: number;
   isDynamicXfa: boolean;
 }
 
-export function NoFieldsScreen({ document, isDynamicXfa }: NoFieldsScreenProps): ReactElement {
+export function NoFieldsScreen({
+  document,
+  pageIndex,
+  isDynamicXfa,
+}: NoFieldsScreenProps): ReactElement {
   const t = useFillMessages();
   return (
     <Screen>
@@ -30,7 +36,9 @@ export function NoFieldsScreen({ document, isDynamicXfa }: NoFieldsScreenProps):
         >
           <Button
             label={t('openTextTool')}
-            onPress={() => router.replace(`/documents/${document.id}/annotate?tool=text`)}
+            onPress={() =>
+              router.replace(`/documents/${document.id}/annotate?tool=text&page=${pageIndex + 1}`)
+            }
           />
         </EmptyState>
       )}

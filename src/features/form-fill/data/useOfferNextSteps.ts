@@ -1,10 +1,10 @@
 import { noop } from 'es-toolkit';
-import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Share from 'lucide-react-native/icons/share';
 import Signature from 'lucide-react-native/icons/signature';
 
 import { useShareDocuments } from '../../../components/documents/useShareDocuments';
+import { openEditor } from '../../../components/navigation';
 import { useDialogs } from '../../../components/sheets/useDialogs';
 import type { Document } from '../../../core/entities/Document';
 import type { FormField } from '../../../core/entities/FormField';
@@ -19,7 +19,7 @@ export function useOfferNextSteps(fields: FormField[]): (document: Document) => 
   const share = useShareDocuments();
   // A form without a signature field is usually signed below its last field.
   const signingField = fields.find(({ type }) => type === 'signature') ?? fields.at(-1);
-  const signingPageNumber = (signingField?.location?.pageIndex ?? 0) + 1;
+  const signingPageIndex = signingField?.location?.pageIndex ?? 0;
   return (document) =>
     dialogs.showMenu({
       title: t('savedTitle'),
@@ -29,7 +29,7 @@ export function useOfferNextSteps(fields: FormField[]): (document: Document) => 
           {
             icon: Signature,
             label: t('sign'),
-            onPress: () => router.push(`/documents/${document.id}/sign?page=${signingPageNumber}`),
+            onPress: () => openEditor('sign', document.id, signingPageIndex),
           },
           { icon: Share, label: common('share'), onPress: () => share.mutate([document]) },
         ],

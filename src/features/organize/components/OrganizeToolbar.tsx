@@ -5,6 +5,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
+import { useDocumentMessages } from '../../../components/documents/useDocumentMessages';
 import type { Editor } from '../../../components/editor/useEditor';
 import { useDialogs } from '../../../components/sheets/useDialogs';
 import { showToast } from '../../../components/Toasts';
@@ -18,6 +19,7 @@ import {
   rotatePages,
   type ArrangedPage,
 } from '../../../core/pages/pageArrangement';
+import { parsePageNumber } from '../../../core/pages/parsePageNumber';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useCommonMessages } from '../../../i18n/useCommonMessages';
 import type { PageSelection } from '../data/usePageSelection';
@@ -38,6 +40,7 @@ export function OrganizeToolbar({
 }: OrganizeToolbarProps): ReactElement {
   const t = useOrganizeMessages();
   const common = useCommonMessages();
+  const documentMessages = useDocumentMessages();
   const dialogs = useDialogs();
   const { services } = useRuntime();
   const pickPages = usePickPages(editor.document);
@@ -53,14 +56,13 @@ export function OrganizeToolbar({
       label: t('position', { lastPosition }),
       submitLabel: t('move'),
       inputMode: 'numeric',
-      findError: (text) => {
-        const position = Number(text);
-        const isValid = Number.isInteger(position) && position >= 1 && position <= lastPosition;
-        return isValid ? undefined : t('positionError', { lastPosition });
-      },
+      findError: (text) =>
+        parsePageNumber(text, lastPosition) === undefined
+          ? documentMessages('invalidPage', { pageCount: lastPosition })
+          : undefined,
     });
-    if (positionText !== undefined) {
-      const targetIndex = Number(positionText) - 1;
+    const targetIndex = parsePageNumber(positionText, lastPosition);
+    if (targetIndex !== undefined) {
       updateState((current) => movePages(current, selectedIds, targetIndex));
       onScrollToIndex(targetIndex);
     }

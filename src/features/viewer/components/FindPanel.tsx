@@ -7,36 +7,25 @@ import { EmptyState } from '../../../components/EmptyState';
 import { SearchField } from '../../../components/form/SearchField';
 import { QueryView } from '../../../components/QueryView';
 import type { Document } from '../../../core/entities/Document';
-import { PAGE_MATCH_LIMIT } from '../../../use-cases/search/searchPages';
-import { useFindInDocument } from '../data/useFindInDocument';
+import { TYPING_DELAY_MS, useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import { usePagesWithoutText } from '../../../hooks/usePagesWithoutText';
+import { useFindInDocument, type FindPosition } from '../data/useFindInDocument';
 import { useViewerMessages } from '../useViewerMessages';
 
 interface FindPanelProps {
   document: Document;
   initialQuery: string;
-  onQueryChange: (query: string) => void;
-  onSelect: (pageIndex: number) => void;
+  onSelect: (position: FindPosition) => void;
 }
 
-export function FindPanel({
-  document,
-  initialQuery,
-  onQueryChange,
-  onSelect,
-}: FindPanelProps): ReactElement {
+export function FindPanel({ document, initialQuery, onSelect }: FindPanelProps): ReactElement {
   const t = useViewerMessages();
-  const [query, setQuery] = useState(initialQuery);
-  const [limit, setLimit] = useState(PAGE_MATCH_LIMIT);
-  const search = useFindInDocument(document, query, limit);
-
-  function changeQuery(text: string): void {
-    setQuery(text);
-    onQueryChange(text);
-  }
-
+  const [text, setText] = useState(initialQuery);
+  const query = useDebouncedValue(text, TYPING_DELAY_MS);
+  const { search, loadMoreMatches } = useFindInDocument(document, query);
   return (
     <>
-      <SearchField autoFocus label={t('find')} value={query} onChangeText={changeQuery} />
+      <SearchField autoFocus label={t('find')} value={text} onChangeText={setText} />
       <QueryView query={search}>
         {({ matches, terms }) => (
           <FlashList
@@ -46,19 +35,24 @@ export function FindPanel({
                 match={item}
                 terms={terms}
                 showsTitle={false}
-                onPress={() => onSelect(item.pageIndex)}
+                onPress={() => onSelect({ query, pageIndex: item.pageIndex })}
               />
             )}
-            onEndReached={() => matches.length >= limit && setLimit(limit * 2)}
+            onEndReached={loadMoreMatches}
             maintainVisibleContentPosition={{ disabled: true }}
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
-            ListEmptyComponent={
-              terms.length > 0 ? <EmptyState icon={SearchX} title={t('noMatches')} /> : null
-            }
+            ListEmptyComponent={terms.length > 0 ? <NoMatchesState document={document} /> : null}
           />
         )}
       </QueryView>
     </>
   );
+}
+
+function NoMatchesState({ document }: { document: Document }): ReactElement {
+  const t = useViewerMessages();
+  const count = usePagesWithoutText(document).data?.length;
+  const message = count ? t('pagesWithoutText', { count }) : t('noMatchesMessage');
+  return <EmptyState icon={SearchX} title={t('noMatches')} message={message} />;
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import type { ReactElement } from 'react';
@@ -8,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../../components/AppText';
 import { HEADER_HEIGHT, MAX_BAR_FONT_SCALE } from '../../../components/Header';
 import { Icon } from '../../../components/Icon';
+import { openEditor } from '../../../components/navigation';
 import { Touchable } from '../../../components/Touchable';
 import { createStyles } from '../../../theme/createStyles';
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../theme/tokens';
@@ -27,10 +27,7 @@ export function FormBanner({ documentId, pageIndex }: FormBannerProps): ReactEle
   const top = useSafeAreaInsets().top + HEADER_HEIGHT;
   return (
     <View style={[styles.area, { top }]}>
-      <Touchable
-        onPress={() => router.push(`/documents/${documentId}/fill?page=${pageIndex + 1}`)}
-        style={styles.banner}
-      >
+      <Touchable onPress={() => openEditor('fill', documentId, pageIndex)} style={styles.banner}>
         <Icon icon={TextCursorInput} color="onButton" />
         <AppText
           variant="bodyStrong"

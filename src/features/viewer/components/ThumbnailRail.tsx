@@ -1,42 +1,60 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { range } from 'es-toolkit';
-import { useEffect, useMemo, useRef, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
+import { AppText } from '../../../components/AppText';
+import type { PageNavigationProps } from '../../../components/documents/PageChooser';
 import { PageThumbnail } from '../../../components/documents/PageThumbnail';
+import { MAX_BAR_FONT_SCALE } from '../../../components/Header';
 import { Touchable } from '../../../components/Touchable';
 import { useCommonMessages } from '../../../i18n/useCommonMessages';
 import { createStyles } from '../../../theme/createStyles';
 import { RADIUS, SPACING } from '../../../theme/tokens';
-import type { PageNavigationProps } from './PageNavigationProps';
 
-const THUMBNAIL_BOUNDS = { width: 40, height: 52 };
-const ITEM_SIZE = { width: 50, height: 62 };
+const HORIZONTAL_LAYOUT = {
+  itemSize: { width: 50, height: 62 },
+  bounds: { width: 40, height: 52 },
+};
+const VERTICAL_LAYOUT = {
+  itemSize: { width: 112, height: 164 },
+  bounds: { width: 96, height: 128 },
+};
 
+/** A row of thumbnails in the toolbar, or a column beside the page, centred on the current page. */
 export function ThumbnailRail({
   document,
   pageIndex,
   onGoToPage,
-}: PageNavigationProps): ReactElement {
+  isVertical,
+}: PageNavigationProps & { isVertical?: boolean }): ReactElement {
   const t = useCommonMessages();
   const styles = useStyles();
-  const { width } = useWindowDimensions();
   const listRef = useRef<FlashListRef<number>>(null);
+  const [viewportLength, setViewportLength] = useState(0);
   const pageIndexes = useMemo(() => range(document.pageCount), [document.pageCount]);
+  const { itemSize, bounds } = isVertical ? VERTICAL_LAYOUT : HORIZONTAL_LAYOUT;
+  const axis = isVertical ? 'height' : 'width';
 
-  const centeredOffset = Math.max(0, (pageIndex + 0.5) * ITEM_SIZE.width - width / 2);
+  const centeredOffset = Math.max(0, (pageIndex + 0.5) * itemSize[axis] - viewportLength / 2);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: centeredOffset, animated: false });
   }, [centeredOffset]);
 
   return (
-    <View style={[styles.rail, { width: pageIndexes.length * ITEM_SIZE.width }]}>
+    <View
+      onLayout={({ nativeEvent }) => setViewportLength(nativeEvent.layout[axis])}
+      style={
+        isVertical ? styles.column : [styles.row, { width: pageIndexes.length * itemSize.width }]
+      }
+    >
       <FlashList
         ref={listRef}
-        horizontal
+        horizontal={!isVertical}
         data={pageIndexes}
         onLoad={() => listRef.current?.scrollToOffset({ offset: centeredOffset, animated: false })}
         showsHorizontalScrollIndicator={false}
+        showsVerticalScrollIndicator={false}
         maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => (
           <Touchable
@@ -44,9 +62,18 @@ export function ThumbnailRail({
             aria-checked={item === pageIndex}
             aria-label={t('pageNumber', { pageNumber: item + 1 })}
             onPress={() => onGoToPage(item)}
-            style={[styles.item, item === pageIndex && styles.currentItem]}
+            style={[styles.item, itemSize, item === pageIndex && styles.currentItem]}
           >
-            <PageThumbnail document={document} pageIndex={item} bounds={THUMBNAIL_BOUNDS} />
+            <PageThumbnail document={document} pageIndex={item} bounds={bounds} />
+            {isVertical && (
+              <AppText
+                variant="label"
+                color="textSecondary"
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              >
+                {item + 1}
+              </AppText>
+            )}
           </Touchable>
         )}
       />
@@ -55,11 +82,17 @@ export function ThumbnailRail({
 }
 
 const useStyles = createStyles((colors) => ({
-  rail: { height: ITEM_SIZE.height, maxWidth: '100%', alignSelf: 'center', marginTop: SPACING.sm },
+  row: {
+    height: HORIZONTAL_LAYOUT.itemSize.height,
+    maxWidth: '100%',
+    alignSelf: 'center',
+    marginTop: SPACING.sm,
+  },
+  column: { flex: 1, width: VERTICAL_LAYOUT.itemSize.width, marginLeft: SPACING.md },
   item: {
-    ...ITEM_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
+    gap: 2,
     borderRadius: RADIUS.small,
     borderWidth: 2,
     borderColor: 'transparent',

@@ -1,66 +1,53 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ListTree from 'lucide-react-native/icons/list-tree';
 import Search from 'lucide-react-native/icons/search';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement } from 'react';
 
+import type { PageNavigationProps } from '../../../components/documents/PageChooser';
 import { useDocumentMenu } from '../../../components/documents/useDocumentMenu';
 import { Header } from '../../../components/Header';
 import { IconButton } from '../../../components/IconButton';
 import { navigateBack } from '../../../components/navigation';
 import { useOpenSheet } from '../../../components/sheets/SheetProvider';
-import type { Document } from '../../../core/entities/Document';
 import { useCommonMessages } from '../../../i18n/useCommonMessages';
+import { useWindowClass } from '../../../theme/useWindowClass';
+import { usePrintAction } from '../data/usePrintAction';
 import { useViewerMessages } from '../useViewerMessages';
-import { FindPanel } from './FindPanel';
 import { OutlineList } from './OutlineList';
 
-interface ViewerHeaderProps {
-  document: Document;
-  onGoToPage: (pageIndex: number) => void;
-}
-
-export function ViewerHeader({ document, onGoToPage }: ViewerHeaderProps): ReactElement {
+export function ViewerHeader({
+  onFind,
+  ...navigationProps
+}: PageNavigationProps & { onFind: () => void }): ReactElement {
+  const { document, onGoToPage } = navigationProps;
   const t = useViewerMessages();
   const common = useCommonMessages();
   const openSheet = useOpenSheet();
+  const { isTablet } = useWindowClass();
   const showDocumentMenu = useDocumentMenu(navigateBack);
-  const [lastQuery, setLastQuery] = useState('');
+  const { isInToolbar, ...printAction } = usePrintAction(document);
 
-  async function choosePage(
-    title: string,
-    render: (onSelect: (pageIndex: number) => void) => ReactNode,
-  ): Promise<void> {
-    const pageIndex = await openSheet<number>({ title, isTall: true, render });
+  async function showOutline(): Promise<void> {
+    const pageIndex = await openSheet<number>({
+      title: t('contents'),
+      isTall: true,
+      render: (close) => <OutlineList {...navigationProps} onGoToPage={close} />,
+    });
     if (pageIndex !== undefined) {
       onGoToPage(pageIndex);
     }
   }
 
-  function showFind(): void {
-    void choosePage(t('find'), (onSelect) => (
-      <FindPanel
-        document={document}
-        initialQuery={lastQuery}
-        onQueryChange={setLastQuery}
-        onSelect={onSelect}
-      />
-    ));
-  }
-
-  function showOutline(): void {
-    void choosePage(t('contents'), (onSelect) => (
-      <OutlineList document={document} onSelect={onSelect} />
-    ));
-  }
-
-  const outlineItem = { icon: ListTree, label: t('contents'), onPress: showOutline };
+  const outlineAction = { icon: ListTree, label: t('contents'), onPress: () => void showOutline() };
+  const menuItems = [outlineAction, { ...printAction, isHidden: isInToolbar }];
   const actions = (
     <>
-      <IconButton icon={Search} label={t('find')} onPress={showFind} />
+      {isTablet && <IconButton {...outlineAction} />}
+      <IconButton icon={Search} label={t('find')} onPress={onFind} />
       <IconButton
         icon={Ellipsis}
         label={common('more')}
-        onPress={() => showDocumentMenu(document, [outlineItem])}
+        onPress={() => showDocumentMenu(document, menuItems)}
       />
     </>
   );

@@ -1,20 +1,25 @@
-import { router } from 'expo-router';
 import Grid2x2 from 'lucide-react-native/icons/grid-2x2';
 import PenLine from 'lucide-react-native/icons/pen-line';
-import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
 import Signature from 'lucide-react-native/icons/signature';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import type { ReactElement, ReactNode } from 'react';
 
 import { useShareDocuments } from '../../../components/documents/useShareDocuments';
+import { openEditor } from '../../../components/navigation';
 import { Toolbar, ToolbarButton } from '../../../components/Toolbar';
 import type { Document } from '../../../core/entities/Document';
-import { useAction } from '../../../hooks/useAction';
 import { useCommonMessages } from '../../../i18n/useCommonMessages';
-import { printDocument } from '../../../use-cases/sharing/printDocument';
+import { usePrintAction } from '../data/usePrintAction';
 import { useViewerMessages } from '../useViewerMessages';
 import { AiToolbarButton } from './AiToolbarButton';
+
+const EDITORS = [
+  { name: 'annotate', icon: PenLine },
+  { name: 'sign', icon: Signature },
+  { name: 'fill', icon: TextCursorInput },
+  { name: 'organize', icon: Grid2x2 },
+] as const;
 
 interface ViewerToolbarProps {
   document: Document;
@@ -31,29 +36,17 @@ export function ViewerToolbar({
   const t = useViewerMessages();
   const common = useCommonMessages();
   const share = useShareDocuments();
-  const print = useAction(printDocument);
+  const { isInToolbar, ...printAction } = usePrintAction(document);
   return (
     <Toolbar accessory={accessory}>
-      <ToolbarButton
-        icon={PenLine}
-        label={t('annotate')}
-        onPress={() => router.push(`/documents/${document.id}/annotate?page=${pageIndex + 1}`)}
-      />
-      <ToolbarButton
-        icon={Signature}
-        label={t('sign')}
-        onPress={() => router.push(`/documents/${document.id}/sign?page=${pageIndex + 1}`)}
-      />
-      <ToolbarButton
-        icon={TextCursorInput}
-        label={t('fill')}
-        onPress={() => router.push(`/documents/${document.id}/fill?page=${pageIndex + 1}`)}
-      />
-      <ToolbarButton
-        icon={Grid2x2}
-        label={t('organize')}
-        onPress={() => router.push(`/documents/${document.id}/organize?page=${pageIndex + 1}`)}
-      />
+      {EDITORS.map(({ name, icon }) => (
+        <ToolbarButton
+          key={name}
+          icon={icon}
+          label={t(name)}
+          onPress={() => openEditor(name, document.id, pageIndex)}
+        />
+      ))}
       <AiToolbarButton document={document} />
       <ToolbarButton
         icon={Share}
@@ -61,12 +54,7 @@ export function ViewerToolbar({
         isDisabled={share.isPending}
         onPress={() => share.mutate([document])}
       />
-      <ToolbarButton
-        icon={Printer}
-        label={t('print')}
-        isDisabled={print.isPending}
-        onPress={() => print.mutate(document)}
-      />
+      {isInToolbar && <ToolbarButton {...printAction} />}
     </Toolbar>
   );
 }
