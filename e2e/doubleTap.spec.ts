@@ -37,3 +37,21 @@ test("a double tap on an editor's save button applies the edit once", async ({ a
   const [page] = await readPages(await app.receiveSharedFile());
   expect(page.rotate).toBe(90);
 });
+
+test('a double tap on a document opens one Viewer', async ({ app }) => {
+  await app.importFiles([await createTextPdf(['One'])]);
+
+  await doubleTapButton(app, 'document');
+
+  await app.tapButton('Back');
+  await expect(app.getByRole('heading', 'Library')).toBeVisible();
+});
+
+test('a double tap in the toolbar opens one editor', async ({ app }) => {
+  await app.openFile(await createTextPdf(['One']));
+
+  await doubleTapButton(app, 'Organize');
+
+  await app.tapButton('Cancel');
+  await expect(app.getByRole('button', 'Annotate')).toBeVisible();
+});

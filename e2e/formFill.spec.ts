@@ -32,12 +32,14 @@ test('acceptance check 6: Autofill fills the name, and a checkbox is toggled and
   });
 });
 
-test('a PDF without fields points to the Text tool', async ({ app }) => {
-  await app.openFile(await createTextPdf(['No fields']));
+test('a PDF without fields leads to the Text tool on the same page', async ({ app }) => {
+  await app.openFile(await createTextPdf(['One', 'Two', 'Three']));
+  await app.getByRole('radio', 'Page 2').tap();
 
   await app.tapButton('Fill');
+  await app.tapButton('Use the Text tool');
 
-  await expect(app.getByRole('button', 'Use the Text tool')).toBeVisible();
+  await expect(app.getByRole('img', 'Page 2')).toBeVisible();
 });
 
 test('leaving the Paywall of AI match keeps the typed values', async ({ app }) => {

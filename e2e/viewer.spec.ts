@@ -81,3 +81,46 @@ test('makes the user wait after five wrong passwords', async ({ app }) => {
 
   await expect(app.getByText(/Too many tries\. Wait \d+ s\./)).toBeVisible();
 });
+
+test('steps to the next page that matches', async ({ app }) => {
+  await app.openFile(await createTextPdf(['Deposit paid', 'Rent', 'Deposit returned']));
+  await app.tapButton('Find in document');
+  await app.getByRole('searchbox', 'Find in document').fill('deposit');
+  await app.tapButton('Page 1 Deposit paid');
+
+  await app.tapButton('Next result');
+
+  await expect(app.getByRole('button', 'Page 3 of 3')).toBeVisible();
+});
+
+test("continues the Library's search at a page beyond the first batch of matches", async ({
+  app,
+}) => {
+  const pageTexts = range(60).map((pageIndex) =>
+    pageIndex === 54 ? 'Valve valve' : 'Valve and pump',
+  );
+  await app.importFiles([await createTextPdf(pageTexts)]);
+  await app.search('valve');
+
+  await app.tapButton(/Page 55/);
+
+  await expect(app.getByText('Result 55 of 60')).toBeVisible();
+});
+
+test('points to text recognition when a scan has no match', async ({ app }) => {
+  await app.openFile(await createTextPdf(['']));
+
+  await app.tapButton('Find in document');
+  await app.getByRole('searchbox', 'Find in document').fill('deposit');
+
+  await expect(app.getByText('1 page has no text to search.')).toBeVisible();
+});
+
+test('goes to a page by its thumbnail', async ({ app }) => {
+  await app.openFile(await createManual());
+
+  await app.tapButton('Page 1 of 12');
+  await app.tapButton('Page 6');
+
+  await expect(app.getByRole('button', 'Page 6 of 12')).toBeVisible();
+});

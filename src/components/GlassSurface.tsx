@@ -27,6 +27,6 @@ const useStyles = createStyles((colors) => ({
   opaque: {
     backgroundColor: colors.card,
     borderWidth: StyleSheet.hairlineWidth,
-    borderColor: colors.border,
+    borderColor: colors.outline,
   },
 }));

@@ -11,6 +11,8 @@ export interface RowProps extends Pick<TouchableProps, 'role' | 'aria-checked'> 
   label: string;
   description?: string;
   icon?: IconComponent;
+  /** Stands in the position of `icon`. */
+  leading?: ReactNode;
   value?: string;
   /** Replaces the chevron of a pressable row. Null shows nothing. */
   trailing?: ReactNode;
@@ -24,6 +26,7 @@ export function Row({
   label,
   description,
   icon,
+  leading,
   value,
   trailing,
   onPress,
@@ -34,6 +37,7 @@ export function Row({
   const content = (
     <>
       {icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'accent'} />}
+      {leading}
       <View style={styles.texts}>
         <View style={styles.labels}>
           <AppText color={isDestructive ? 'danger' : 'text'}>{label}</AppText>

@@ -5,7 +5,7 @@ import type { Tour } from './Tour';
 export async function tourScanner({ app, inspectScreen }: Tour): Promise<void> {
   const photo = createPagePhoto({});
   await app.openTool('Image to PDF');
-  await inspectScreen('no photos', app.getByText('No photos yet'));
+  await inspectScreen('no photos', app.getByRole('button', 'Choose photos'));
   await app.pickFiles('Choose photos', [photo, photo]);
   await inspectScreen('Image to PDF', app.getByRole('button', 'Move page later'));
   await app.relaunch();

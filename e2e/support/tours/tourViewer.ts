@@ -25,6 +25,8 @@ export async function tourViewer({ app, inspectScreen }: Tour): Promise<void> {
   const firstPage = app.page.frameLocator('iframe[title="PDF"]').locator('canvas').first();
   await inspectScreen('Viewer', firstPage);
   await app.tapButton('Find in document');
+  await app.getByRole('searchbox', 'Find in document').fill('zeppelin');
+  await inspectScreen('no matches', app.getByText('No matches'));
   await app.getByRole('searchbox', 'Find in document').fill('tenant');
   await inspectScreen('Find', app.getByRole('button', /^Page 3 Pets/));
   await app.tapButton(/^Page 3 Pets/);

@@ -10,8 +10,8 @@ import type { Document } from '../../core/entities/Document';
 import { getRectCenter } from '../../core/geometry/rectOverlap';
 import { fitSize } from '../../core/geometry/shapes';
 import { useRuntime } from '../../hooks/useRuntime';
-import { useCommonMessages } from '../../i18n/useCommonMessages';
 import { renderTextImage } from '../../use-cases/documents/renderTextImage';
+import { useMoveActions } from '../useMoveActions';
 import { CanvasImage } from './CanvasImage';
 import { SharpView } from './SharpView';
 import { SignatureImage } from './SignatureImage';
@@ -42,7 +42,6 @@ export function BoxView({
   zoom,
 }: BoxViewProps): ReactElement {
   const t = useCanvasMessages();
-  const common = useCommonMessages();
   const liveBox = useLiveBox(annotation, draggedBox);
   const size = fitSize(annotation, { width: LAYOUT_LENGTH, height: LAYOUT_LENGTH });
   const placementStyle = useAnimatedStyle(() => {
@@ -58,13 +57,7 @@ export function BoxView({
     };
   });
 
-  const step = editor.pageSize.width * MOVE_STEP_FRACTION;
-  const moves = [
-    { name: 'moveUp', label: common('moveUp'), offset: { x: 0, y: -step } },
-    { name: 'moveDown', label: common('moveDown'), offset: { x: 0, y: step } },
-    { name: 'moveLeft', label: t('moveLeft'), offset: { x: -step, y: 0 } },
-    { name: 'moveRight', label: t('moveRight'), offset: { x: step, y: 0 } },
-  ];
+  const moves = useMoveActions(editor.pageSize.width * MOVE_STEP_FRACTION);
 
   function runAction(actionName: string): void {
     const move = moves.find(({ name }) => name === actionName);

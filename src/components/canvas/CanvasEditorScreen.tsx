@@ -5,7 +5,6 @@ import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import type { Size } from '../../core/geometry/shapes';
 import { createStyles } from '../../theme/createStyles';
 import { ROW_HEIGHT } from '../../theme/tokens';
-import { AppText } from '../AppText';
 import { EditorScreen } from '../editor/EditorScreen';
 import { LoadingState } from '../QueryView';
 import { Toolbar } from '../Toolbar';
@@ -83,16 +82,6 @@ export function CanvasEditorScreen(props: CanvasEditorScreenProps): ReactElement
   );
 }
 
-/** Says what a touch on the page does, in the place of a tool's options. */
-export function ToolHint({ children }: { children: string }): ReactElement {
-  const styles = useStyles();
-  return (
-    <AppText variant="caption" color="textSecondary" isCentered style={styles.hint}>
-      {children}
-    </AppText>
-  );
-}
-
 const useStyles = createStyles((colors) => ({
   stage: { flex: 1, overflow: 'hidden' },
   accessory: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.border },
@@ -105,5 +94,4 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'space-evenly',
   },
-  hint: { flexShrink: 1, paddingHorizontal: 12 },
 }));

@@ -2,7 +2,6 @@ import type { UseMutationResult } from '@tanstack/react-query';
 
 import type { Document } from '../../core/entities/Document';
 import { useAction } from '../../hooks/useAction';
-import { useCommonMessages } from '../../i18n/useCommonMessages';
 import { deleteDocuments } from '../../use-cases/documents/deleteDocuments';
 import { useDialogs } from '../sheets/useDialogs';
 import { useDocumentMessages } from './useDocumentMessages';
@@ -12,14 +11,11 @@ export function useDeleteDocuments(
   onConfirm?: () => void,
 ): UseMutationResult<void, Error, Document[]> {
   const t = useDocumentMessages();
-  const common = useCommonMessages();
   const dialogs = useDialogs();
   return useAction(async (runtime, documents: Document[]) => {
-    const isConfirmed = await dialogs.confirm({
+    const isConfirmed = await dialogs.confirmDeletion({
       title: t('deleteTitle', { count: documents.length, title: documents[0].title }),
       description: t('deleteDescription'),
-      confirmLabel: common('delete'),
-      isDestructive: true,
     });
     if (isConfirmed) {
       onConfirm?.();

@@ -7,6 +7,8 @@ import type { FontChoice } from './useFontChoices';
 import { useFontMessages } from './useFontMessages';
 import { useFontStyle } from './useFontStyle';
 
+const MAX_SAMPLE_FONT_SCALE = 1.4;
+
 interface FontSampleProps {
   font: FontChoice;
   trailing?: ReactNode;
@@ -22,7 +24,12 @@ export function FontSample({ font, trailing }: FontSampleProps): ReactElement {
         <AppText variant="captionStrong" color="textSecondary">
           {font.family}
         </AppText>
-        <AppText aria-hidden numberOfLines={1} style={[styles.sample, fontStyle ?? styles.pending]}>
+        <AppText
+          aria-hidden
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_SAMPLE_FONT_SCALE}
+          style={[styles.sample, fontStyle ?? styles.pending]}
+        >
           {t('sample')}
         </AppText>
       </View>

@@ -5,7 +5,10 @@ import { GroupedCard } from '../GroupedCard';
 import { Icon } from '../Icon';
 import { Row, type RowProps } from '../Row';
 
-export interface Option<Value> extends Pick<RowProps, 'label' | 'description' | 'icon'> {
+export interface Option<Value> extends Pick<
+  RowProps,
+  'label' | 'description' | 'icon' | 'leading'
+> {
   value: Value;
 }
 

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useCommonMessages } from '../../i18n/useCommonMessages';
-import { SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { MAX_BAR_FONT_SCALE } from '../Header';
 import { IconButton } from '../IconButton';
@@ -48,5 +47,5 @@ export function PageOrderBar({ pageIndex, pageCount, onMove }: PageOrderBarProps
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
+  bar: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
 });

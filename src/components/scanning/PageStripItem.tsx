@@ -8,6 +8,7 @@ import { useCommonMessages } from '../../i18n/useCommonMessages';
 import { createStyles } from '../../theme/createStyles';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
+import { getShiftedIndex } from '../getShiftedIndex';
 import { playImpactHaptic } from '../haptics';
 import { MAX_BAR_FONT_SCALE } from '../Header';
 import { Touchable } from '../Touchable';
@@ -31,14 +32,6 @@ interface PageStripItemProps {
   onPress: () => void;
   onMove: (fromIndex: number, toIndex: number) => void;
   children: ReactNode;
-}
-
-/** Returns by how many positions a page makes way for the dragged one. */
-function getIndexShift(pageIndex: number, { fromIndex, toIndex }: PageDrag): number {
-  'worklet';
-  const isPassed =
-    pageIndex >= Math.min(fromIndex, toIndex) && pageIndex <= Math.max(fromIndex, toIndex);
-  return isPassed ? Math.sign(fromIndex - toIndex) : 0;
 }
 
 export function PageStripItem({
@@ -69,8 +62,10 @@ export function PageStripItem({
       const toIndex = Math.min(Math.max(hoveredIndex, 0), pageCount - 1);
       drag.set({ fromIndex: pageIndex, toIndex, translationX });
     })
-    .onEnd(() => {
-      scheduleOnRN(dropPage, drag.get()?.toIndex ?? pageIndex);
+    .onEnd((_event, isCompleted) => {
+      if (isCompleted) {
+        scheduleOnRN(dropPage, drag.get()?.toIndex ?? pageIndex);
+      }
       drag.set(null);
     });
 
@@ -82,7 +77,8 @@ export function PageStripItem({
     if (currentDrag.fromIndex === pageIndex) {
       return { transform: [{ translateX: currentDrag.translationX }, { scale: 1.12 }] };
     }
-    const shift = getIndexShift(pageIndex, currentDrag) * ITEM_WIDTH;
+    const shownIndex = getShiftedIndex(pageIndex, currentDrag.fromIndex, currentDrag.toIndex);
+    const shift = (shownIndex - pageIndex) * ITEM_WIDTH;
     return { transform: [{ translateX: withTiming(shift, SHIFT_ANIMATION) }, { scale: 1 }] };
   });
 

@@ -132,7 +132,7 @@ const useStyles = createStyles((colors) => ({
     overflow: 'hidden',
   },
   fill: { flex: 1 },
-  title: { flex: 1, paddingVertical: SPACING.sm },
+  title: { flex: 1, marginVertical: SPACING.sm },
   handle: {
     width: 40,
     height: 4,

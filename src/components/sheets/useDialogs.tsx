@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
 
+import type { Translate } from '../../i18n/defineMessages';
 import { useCommonMessages } from '../../i18n/useCommonMessages';
 import { SPACING } from '../../theme/tokens';
 import { Button } from '../Button';
@@ -30,6 +31,7 @@ interface Confirmation extends Heading {
 interface Dialogs {
   openSheet: OpenSheet;
   confirm: (confirmation: Confirmation) => Promise<boolean>;
+  confirmDeletion: (heading: Heading) => Promise<boolean>;
   /** Resolves with trimmed text that is not empty. */
   promptText: (prompt: Heading & TextPromptOptions) => Promise<string | undefined>;
   selectOption: <const Value>(
@@ -42,14 +44,14 @@ interface Dialogs {
 export function useDialogs(): Dialogs {
   const openSheet = useOpenSheet();
   const t = useCommonMessages();
-  return useMemo(() => createDialogs(openSheet, t('cancel')), [openSheet, t]);
+  return useMemo(() => createDialogs(openSheet, t), [openSheet, t]);
 }
 
-function createDialogs(openSheet: OpenSheet, defaultCancelLabel: string): Dialogs {
-  return {
+function createDialogs(openSheet: OpenSheet, t: Translate<'cancel' | 'delete'>): Dialogs {
+  const dialogs: Dialogs = {
     openSheet,
 
-    async confirm({ confirmLabel, cancelLabel = defaultCancelLabel, isDestructive, ...heading }) {
+    async confirm({ confirmLabel, cancelLabel = t('cancel'), isDestructive, ...heading }) {
       const variant = isDestructive ? 'destructive' : 'filled';
       const isConfirmed = await openSheet<boolean>({
         ...heading,
@@ -62,6 +64,9 @@ function createDialogs(openSheet: OpenSheet, defaultCancelLabel: string): Dialog
       });
       return isConfirmed ?? false;
     },
+
+    confirmDeletion: (heading) =>
+      dialogs.confirm({ ...heading, confirmLabel: t('delete'), isDestructive: true }),
 
     promptText: ({ title, description, ...prompt }) =>
       openSheet({
@@ -94,4 +99,5 @@ function createDialogs(openSheet: OpenSheet, defaultCancelLabel: string): Dialog
       void selection.then((item) => item?.onPress());
     },
   };
+  return dialogs;
 }

@@ -5,7 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Type from 'lucide-react-native/icons/type';
 import { useState, type ReactElement } from 'react';
 
-import { CanvasEditorScreen, ToolHint } from '../../components/canvas/CanvasEditorScreen';
+import { CanvasEditorScreen } from '../../components/canvas/CanvasEditorScreen';
 import { useCanvasEditor, type CanvasEditorProps } from '../../components/canvas/useCanvasEditor';
 import type { CanvasTool } from '../../components/canvas/useCanvasEdits';
 import { useCanvasMessages } from '../../components/canvas/useCanvasMessages';
@@ -13,6 +13,7 @@ import { useTextEditing } from '../../components/canvas/useTextEditing';
 import { useTextLines } from '../../components/canvas/useTextLines';
 import { IconButton } from '../../components/IconButton';
 import { ToolbarButton } from '../../components/Toolbar';
+import { ToolbarHint } from '../../components/ToolbarHint';
 import { getPageScale } from '../../core/annotations/boxEdits';
 import { snapHighlight } from '../../core/annotations/snapHighlight';
 import { HIGHLIGHT_OPACITY } from '../../core/annotations/strokePath';
@@ -78,7 +79,7 @@ export function AnnotateScreen({ startsWithText, ...props }: AnnotateScreenProps
       tool: { kind: 'select', onTapPage: promptText, onEditText: editText },
       toolOptions: (
         <>
-          <ToolHint>{t('textHint')}</ToolHint>
+          <ToolbarHint>{t('textHint')}</ToolbarHint>
           <IconButton
             variant="plain"
             color="accent"
@@ -89,7 +90,7 @@ export function AnnotateScreen({ startsWithText, ...props }: AnnotateScreenProps
         </>
       ),
     },
-    eraser: { tool: { kind: 'erase' }, toolOptions: <ToolHint>{t('eraserHint')}</ToolHint> },
+    eraser: { tool: { kind: 'erase' }, toolOptions: <ToolbarHint>{t('eraserHint')}</ToolbarHint> },
   };
 
   return (

@@ -16,23 +16,19 @@ import { useDialogs } from '../../components/sheets/useDialogs';
 import { useToolNames } from '../../components/tools/useToolNames';
 import type { FontAsset } from '../../core/entities/FontAsset';
 import { useAction } from '../../hooks/useAction';
-import { useCommonMessages } from '../../i18n/useCommonMessages';
 import { deleteFont } from '../../use-cases/fonts';
 
 export function FontsScreen(): ReactElement {
   const t = useFontMessages();
-  const common = useCommonMessages();
   const toolNames = useToolNames();
   const dialogs = useDialogs();
   const { bundledFonts, importedFonts } = useFontChoices();
   const importFonts = useImportFonts();
 
   const confirmDeletion = useAction(async (runtime, font: FontAsset) => {
-    const isConfirmed = await dialogs.confirm({
+    const isConfirmed = await dialogs.confirmDeletion({
       title: t('deleteTitle', { family: font.family }),
       description: t('deleteDescription'),
-      confirmLabel: common('delete'),
-      isDestructive: true,
     });
     if (isConfirmed) {
       await deleteFont(runtime, font);

@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { ProGate } from '../../components/pro/ProGate';
 import { ScrollScreen } from '../../components/Screen';
+import { ChooseSourceScreen } from '../../components/tools/ChooseSourceScreen';
 import { ToolSourceCard } from '../../components/tools/ToolSourceCard';
 import { useToolNames } from '../../components/tools/useToolNames';
 import { useToolSource } from '../../components/tools/useToolSource';
@@ -17,19 +18,24 @@ export function AiMatchToolScreen(): ReactElement {
   const toolNames = useToolNames();
   const source = useToolSource();
   const document = source.documents.at(0);
-  const openButton = (
-    <Button
-      label={t('openForm')}
-      isDisabled={!document}
-      onPress={() => router.push(`/documents/${document?.id}/fill?mode=aiMatch`)}
-    />
-  );
   return (
     <ProGate toolId="aiMatch">
-      <ScrollScreen title={toolNames('aiMatch')} footer={openButton}>
-        <ToolSourceCard source={source} rules={getToolRules('aiMatch')} />
-        <Notice message={t('aiMatchIntroduction')} />
-      </ScrollScreen>
+      {document ? (
+        <ScrollScreen
+          title={toolNames('aiMatch')}
+          footer={
+            <Button
+              label={t('openForm')}
+              onPress={() => router.navigate(`/documents/${document.id}/fill?mode=aiMatch`)}
+            />
+          }
+        >
+          <ToolSourceCard source={source} rules={getToolRules('aiMatch')} />
+          <Notice message={t('aiMatchIntroduction')} />
+        </ScrollScreen>
+      ) : (
+        <ChooseSourceScreen toolId="aiMatch" source={source} />
+      )}
     </ProGate>
   );
 }

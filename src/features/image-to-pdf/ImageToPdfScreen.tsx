@@ -2,12 +2,12 @@ import Images from 'lucide-react-native/icons/images';
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
 import { GroupedCard } from '../../components/GroupedCard';
 import { PageSizeRow } from '../../components/scanning/PageSizeRow';
 import { TitleField } from '../../components/scanning/TitleField';
 import { useDatedTitle } from '../../components/scanning/useDatedTitle';
 import { ToolScreen } from '../../components/tools/ToolScreen';
+import { ToolStartScreen } from '../../components/tools/ToolStartScreen';
 import { useToolSource } from '../../components/tools/useToolSource';
 import type { LocalFile } from '../../core/ports/FileStore';
 import { useDefaultPageSize } from '../../hooks/useDefaultPageSize';
@@ -45,6 +45,16 @@ export function ImageToPdfScreen({
     }
   }, [startsWithPicker, addPhotos]);
 
+  if (photos.length === 0) {
+    return (
+      <ToolStartScreen
+        toolId="imageToPdf"
+        footer={
+          <Button icon={Images} label={t('choosePhotos')} isBusy={isPicking} onPress={addPhotos} />
+        }
+      />
+    );
+  }
   const options = {
     photos,
     pageSize,
@@ -52,29 +62,12 @@ export function ImageToPdfScreen({
     folderId: folder?.id ?? null,
   };
   return (
-    <ToolScreen
-      tool={imageToPdfTool}
-      source={source}
-      options={photos.length > 0 ? options : undefined}
-    >
-      {photos.length === 0 ? (
-        <EmptyState icon={Images} title={t('emptyTitle')} message={t('emptyMessage')}>
-          <Button
-            variant="outlined"
-            label={t('choosePhotos')}
-            isBusy={isPicking}
-            onPress={addPhotos}
-          />
-        </EmptyState>
-      ) : (
-        <>
-          <PhotoArranger {...pickedPhotos} pageSize={pageSize} />
-          <GroupedCard footnote={t('privacyNote')}>
-            <PageSizeRow value={pageSize} onChange={setPageSize} />
-          </GroupedCard>
-          <TitleField value={title} defaultTitle={defaultTitle} onChange={setTitle} />
-        </>
-      )}
+    <ToolScreen tool={imageToPdfTool} source={source} options={options}>
+      <PhotoArranger {...pickedPhotos} pageSize={pageSize} />
+      <GroupedCard footnote={t('privacyNote')}>
+        <PageSizeRow value={pageSize} onChange={setPageSize} />
+      </GroupedCard>
+      <TitleField value={title} defaultTitle={defaultTitle} onChange={setTitle} />
     </ToolScreen>
   );
 }

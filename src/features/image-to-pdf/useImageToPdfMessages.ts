@@ -4,8 +4,6 @@ export const useImageToPdfMessages = defineMessages('imageToPdf', {
   en: {
     addPhotos: 'Add photos',
     choosePhotos: 'Choose photos',
-    emptyMessage: 'Each becomes a page, in the order in which you pick them.',
-    emptyTitle: 'No photos yet',
     privacyNote: 'Location and camera details are left out of the PDF.',
     removePhoto: 'Remove this photo',
     titlePrefix: 'Photos',
@@ -13,8 +11,6 @@ export const useImageToPdfMessages = defineMessages('imageToPdf', {
   es: {
     addPhotos: 'Añadir fotos',
     choosePhotos: 'Elegir fotos',
-    emptyMessage: 'Cada una será una página, en el orden en que las elijas.',
-    emptyTitle: 'Aún no hay fotos',
     privacyNote: 'La ubicación y los datos de la cámara no se incluyen en el PDF.',
     removePhoto: 'Quitar esta foto',
     titlePrefix: 'Fotos',

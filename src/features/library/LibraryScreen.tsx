@@ -20,6 +20,7 @@ import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useDocumentsById } from '../../hooks/useDocuments';
 import { useFolders } from '../../hooks/useFolders';
 import { useSettings } from '../../hooks/useSettings';
+import { MaxFontScaleContext } from '../../theme/MaxFontScaleContext';
 import { SPACING } from '../../theme/tokens';
 import { useWindowClass } from '../../theme/useWindowClass';
 import { ActivityPill } from './components/ActivityPill';
@@ -34,6 +35,9 @@ import { useAddActions } from './data/useAddActions';
 import { useLibraryDocuments } from './data/useLibraryDocuments';
 import { useLibraryFilter } from './data/useLibraryFilter';
 import { useLibraryMessages } from './useLibraryMessages';
+
+/** Above this, the filters push every document off a small phone's screen. */
+const MAX_LIST_HEADER_FONT_SCALE = 1.4;
 
 export function LibraryScreen(): ReactElement {
   const t = useLibraryMessages();
@@ -101,12 +105,12 @@ export function LibraryScreen(): ReactElement {
         width={windowWidth - (hasSidebar ? SIDEBAR_WIDTH : 0)}
         selectedIds={isSelecting ? selectedIds : undefined}
         header={
-          <>
+          <MaxFontScaleContext value={MAX_LIST_HEADER_FONT_SCALE}>
             <BackupReminder />
             <OcrFailureNotice documents={documents} />
             {!hasSidebar && <FilterRows filter={filter} onChange={setFilter} />}
             <ListHeading folderId={filter.folderId} />
-          </>
+          </MaxFontScaleContext>
         }
         emptyState={
           <EmptyState

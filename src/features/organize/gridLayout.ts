@@ -60,16 +60,6 @@ export function getIndexAtPoint({ columnCount, cellSize }: GridLayout, point: Po
   return row * columnCount + Math.min(Math.max(0, column), columnCount - 1);
 }
 
-/** Returns where the cell at `index` shows while the one at `fromIndex` hovers over `toIndex`. */
-export function getShiftedIndex(index: number, fromIndex: number, toIndex: number): number {
-  'worklet';
-  if (index === fromIndex) {
-    return toIndex;
-  }
-  const indexAfterRemoval = index > fromIndex ? index - 1 : index;
-  return indexAfterRemoval >= toIndex ? indexAfterRemoval + 1 : indexAfterRemoval;
-}
-
 /** Returns points per millisecond. The speed grows as the finger nears the top or bottom edge. */
 export function getAutoScrollSpeed({ viewportHeight }: GridLayout, fingerY: number): number {
   'worklet';

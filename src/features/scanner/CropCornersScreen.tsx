@@ -1,15 +1,17 @@
 import { isEqual } from 'es-toolkit';
 import { Redirect, Stack } from 'expo-router';
+import Expand from 'lucide-react-native/icons/expand';
+import Scan from 'lucide-react-native/icons/scan';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
 import { Header } from '../../components/Header';
 import { MeasuredView } from '../../components/MeasuredView';
 import { navigateBack } from '../../components/navigation';
-import { Screen, ScreenFooter } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
+import { Toolbar, ToolbarButton } from '../../components/Toolbar';
+import { ToolbarHint } from '../../components/ToolbarHint';
 import { FULL_FRAME_CORNERS, type Corners } from '../../core/scan/corners';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useCommonMessages } from '../../i18n/useCommonMessages';
@@ -33,7 +35,10 @@ export function CropCornersScreen({ pageId }: { pageId: string }): ReactElement 
     <Screen>
       {/* The swipe back on iOS would compete with the handles at the left. */}
       <Stack.Screen options={{ gestureEnabled: false }} />
-      <Header title={t('crop')} />
+      <Header
+        title={t('crop')}
+        actions={<Button isCompact label={common('done')} onPress={navigateBack} />}
+      />
       <View style={styles.editor}>
         <MeasuredView>
           {(bounds) => (
@@ -47,26 +52,26 @@ export function CropCornersScreen({ pageId }: { pageId: string }): ReactElement 
           )}
         </MeasuredView>
       </View>
-      <ScreenFooter>
-        <AppText variant="caption" color="textSecondary" isCentered>
-          {t('cropHint')}
-        </AppText>
-        <ButtonRow>
-          <Button
-            variant="outlined"
-            label={t('detectedEdges')}
-            isDisabled={!page.detectedCorners || isEqual(page.corners, page.detectedCorners)}
-            onPress={() => setCorners(page.detectedCorners)}
-          />
-          <Button
-            variant="outlined"
-            label={t('wholePhoto')}
-            isDisabled={!page.corners}
-            onPress={() => setCorners(null)}
-          />
-        </ButtonRow>
-        <Button label={common('done')} onPress={navigateBack} />
-      </ScreenFooter>
+      <Toolbar
+        accessory={
+          <View style={styles.hint}>
+            <ToolbarHint>{t('cropHint')}</ToolbarHint>
+          </View>
+        }
+      >
+        <ToolbarButton
+          icon={Scan}
+          label={t('detectedEdges')}
+          isDisabled={!page.detectedCorners || isEqual(page.corners, page.detectedCorners)}
+          onPress={() => setCorners(page.detectedCorners)}
+        />
+        <ToolbarButton
+          icon={Expand}
+          label={t('wholePhoto')}
+          isDisabled={!page.corners}
+          onPress={() => setCorners(null)}
+        />
+      </Toolbar>
     </Screen>
   );
 }
@@ -74,4 +79,5 @@ export function CropCornersScreen({ pageId }: { pageId: string }): ReactElement 
 const styles = StyleSheet.create({
   // The margin keeps the handles out of the area of Android's back gesture.
   editor: { flex: 1, paddingHorizontal: SPACING.sm },
+  hint: { paddingTop: SPACING.sm },
 });

@@ -61,10 +61,8 @@ export function ReviewScreen({
   }
 
   async function deletePage(pageId: string): Promise<void> {
-    const isConfirmed = await dialogs.confirm({
+    const isConfirmed = await dialogs.confirmDeletion({
       title: t('deletePageTitle', { pageNumber: pageIndex + 1 }),
-      confirmLabel: common('delete'),
-      isDestructive: true,
     });
     if (isConfirmed) {
       setSelectedPageId((pages.at(pageIndex + 1) ?? pages.at(pageIndex - 1))?.id);

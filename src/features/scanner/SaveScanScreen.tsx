@@ -8,15 +8,15 @@ import { SelectRow } from '../../components/form/SelectRow';
 import { GroupedCard } from '../../components/GroupedCard';
 import { playSuccessHaptic } from '../../components/haptics';
 import { Notice } from '../../components/Notice';
-import { ProgressCard } from '../../components/ProgressCard';
+import { OcrLanguageRow } from '../../components/scanning/OcrLanguageRow';
 import { PageSizeRow } from '../../components/scanning/PageSizeRow';
 import { TitleField } from '../../components/scanning/TitleField';
 import { useDatedTitle } from '../../components/scanning/useDatedTitle';
 import { ScrollScreen } from '../../components/Screen';
+import { TaskProgress } from '../../components/tools/TaskProgress';
 import { useCancellableTask } from '../../hooks/useCancellableTask';
 import { useFolders } from '../../hooks/useFolders';
 import { useRuntime } from '../../hooks/useRuntime';
-import { useCommonMessages } from '../../i18n/useCommonMessages';
 import { useErrorMessage } from '../../i18n/useErrorMessage';
 import { saveScan, type ScanDetails } from '../../use-cases/scanning/saveScan';
 import { RecognitionProgress } from './components/RecognitionProgress';
@@ -27,7 +27,6 @@ import { useScannerMessages } from './useScannerMessages';
 
 export function SaveScanScreen(): ReactElement {
   const t = useScannerMessages();
-  const common = useCommonMessages();
   const documentMessages = useDocumentMessages();
   const getErrorMessage = useErrorMessage();
   const runtime = useRuntime();
@@ -53,8 +52,7 @@ export function SaveScanScreen(): ReactElement {
   if (job.isPending) {
     return (
       <ScrollScreen title={t('saveScan')}>
-        <ProgressCard label={t('creatingPdf')} fraction={job.progress} />
-        <Button variant="outlined" label={common('cancel')} onPress={job.cancel} />
+        <TaskProgress label={t('creatingPdf')} fraction={job.progress} onCancel={job.cancel} />
       </ScrollScreen>
     );
   }
@@ -91,6 +89,7 @@ export function SaveScanScreen(): ReactElement {
           onChange={(value) => updateDetails({ folderId: value })}
         />
         <PageSizeRow value={pageSize} onChange={(value) => updateDetails({ pageSize: value })} />
+        <OcrLanguageRow />
       </GroupedCard>
     </ScrollScreen>
   );

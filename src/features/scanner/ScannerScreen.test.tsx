@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen, userEvent, waitFor } from 'expo-router/testing-library';
 import { AppState, View } from 'react-native';
 
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
@@ -85,14 +85,14 @@ it('opens Photos again on return from Settings after a denial', async () => {
   expect(await screen.findByText('Page 1 of 1')).toBeOnTheScreen();
 });
 
-it('retries failed OCR from the Library', async () => {
-  const { runtime, id, recognizeText } = await startOcrRuntime(await createTextPdf(['1']));
-  await runtime.storage.documents.updateDocument(id, { ocrStatus: 'failed' });
-  await renderApp(runtime.services);
+it('turns the torch off when the user leaves', async () => {
+  await renderApp(createFakeServices(), '/scan');
+  await userEvent.press(await screen.findByRole('switch', { name: 'Torch' }));
 
-  await pressButton('Retry');
+  await userEvent.press(screen.getByRole('tab', { name: 'Library' }));
+  await userEvent.press(screen.getByRole('tab', { name: 'Scan' }));
 
-  await waitFor(() => expect(recognizeText).toHaveBeenCalledTimes(1));
+  expect(await screen.findByRole('switch', { name: 'Torch' })).not.toBeChecked();
 });
 
 it('says how many words the OCR tool added', async () => {

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { QueryView } from '../../components/QueryView';
 import type { CameraPermission, CameraSession } from '../../core/ports/Camera';
 import type { IdFormat } from '../../core/scan/pageLayout';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { ThemeNameContext } from '../../theme/useTheme';
 import { CameraDeniedState, CameraFailedState } from './components/CameraStates';
 import { ScannerHeader } from './components/ScannerHeader';
@@ -30,6 +31,8 @@ export function ScannerScreen(): ReactElement {
 
   // Another app may have released the camera by the time the user returns to this tab.
   useFocusEffect(useCallback(() => setHasCameraFailed(false), []));
+  // The torch must not light up by itself on the next visit.
+  useFocusEffect(useCallback(() => () => setIsTorchOn(false), []));
 
   const retakenPage = pages.find(({ id }) => id === retakenPageId);
   const idFormat = retakenPage ? retakenPage.idFormat : chosenIdFormat;
@@ -39,6 +42,9 @@ export function ScannerScreen(): ReactElement {
   });
   const hasCamera = permission.data === 'granted' && !hasCameraFailed;
   const changeIdFormat = retakenPage ? undefined : setIdFormat;
+  const cancelRetake = (): void => router.setParams({ retakenPageId: undefined });
+  // Leaving the tab instead would let the next visit's first picture replace the page.
+  useAndroidBack(cancelRetake, isActive && retakenPage !== undefined);
 
   function renderCamera(status: CameraPermission): ReactNode {
     const importProps = { isImporting: isBusy, onImport: importPhotos };
@@ -85,7 +91,7 @@ export function ScannerScreen(): ReactElement {
               canSave={pages.length > 0}
               onImport={importPhotos}
               onShutter={camera ? () => takePicture(camera) : undefined}
-              onCancelRetake={retakenPage && (() => router.setParams({ retakenPageId: undefined }))}
+              onCancelRetake={retakenPage && cancelRetake}
             />
           </>
         )}

@@ -5,13 +5,14 @@ import Type from 'lucide-react-native/icons/type';
 import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
-import { CanvasEditorScreen, ToolHint } from '../../components/canvas/CanvasEditorScreen';
+import { CanvasEditorScreen } from '../../components/canvas/CanvasEditorScreen';
 import { useCanvasEditor, type CanvasEditorProps } from '../../components/canvas/useCanvasEditor';
 import { useTextEditing } from '../../components/canvas/useTextEditing';
 import { useTextLines } from '../../components/canvas/useTextLines';
 import { playImpactHaptic } from '../../components/haptics';
 import { useOpenSheet } from '../../components/sheets/SheetProvider';
 import { ToolbarButton } from '../../components/Toolbar';
+import { ToolbarHint } from '../../components/ToolbarHint';
 import { getDatePosition, placeSignature } from '../../core/annotations/placeSignature';
 import type { Signature } from '../../core/entities/Signature';
 import type { Point } from '../../core/geometry/shapes';
@@ -95,7 +96,7 @@ export function SignScreen(props: CanvasEditorProps): ReactElement {
         onTapPage: signAtPoint,
         onEditText: editText,
       }}
-      toolOptions={<ToolHint>{t('hint')}</ToolHint>}
+      toolOptions={<ToolbarHint>{t('hint')}</ToolbarHint>}
     >
       <ToolbarButton
         icon={SignatureIcon}

@@ -102,9 +102,10 @@ export function ViewerScreen({
           <View style={styles.pageControls}>
             {isLandscapeTablet && rail}
             {hasSeveralPages && (
-              <GlassSurface style={styles.pagePill}>
+              <View style={styles.pagePosition}>
+                <GlassSurface style={styles.pill} />
                 <PagePositionButton {...navigationProps} />
-              </GlassSurface>
+              </View>
             )}
           </View>
           <ViewerToolbar
@@ -124,5 +125,6 @@ const styles = StyleSheet.create({
   landscapePages: { marginHorizontal: '16%' },
   controls: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   pageControls: { flex: 1, pointerEvents: 'box-none' },
-  pagePill: { position: 'absolute', right: SPACING.sm, bottom: SPACING.sm },
+  pagePosition: { position: 'absolute', right: SPACING.sm, bottom: 2 },
+  pill: { position: 'absolute', top: 6, bottom: 6, left: 0, right: 0, minHeight: 0 },
 });

@@ -49,7 +49,7 @@ function AiMatchContent(props: AiMatchProps): ReactElement {
         title={t('emptyProfileTitle')}
         message={t('emptyProfileMessage')}
       >
-        <Button label={t('editProfile')} onPress={() => router.push('/settings/profile')} />
+        <Button label={t('editProfile')} onPress={() => router.navigate('/settings/profile')} />
       </EmptyState>
     );
   }

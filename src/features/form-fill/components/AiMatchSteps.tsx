@@ -12,7 +12,7 @@ import { useProfileKeyLabel } from '../../../i18n/useProfileKeyLabel';
 import { CENTERED_COLUMN, SPACING } from '../../../theme/tokens';
 import type { OpenForm } from '../OpenForm';
 import { useFillMessages } from '../useFillMessages';
-import { FieldCrop } from './FieldCrop';
+import { FieldPreviewLayout } from './FieldPreviewLayout';
 
 export interface AiMatchProps {
   form: OpenForm;
@@ -46,8 +46,7 @@ export function AiMatchSteps({
   }
 
   return (
-    <>
-      <FieldCrop form={form} field={match.field} />
+    <FieldPreviewLayout form={form} field={match.field}>
       <ScrollView contentContainerStyle={styles.content}>
         <Section
           caption={t('aiMatchStep', { stepNumber: stepIndex + 1, stepCount: matches.length })}
@@ -77,7 +76,7 @@ export function AiMatchSteps({
           <Button label={t('accept')} onPress={acceptMatch} />
         </ButtonRow>
       </ScreenFooter>
-    </>
+    </FieldPreviewLayout>
   );
 }
 

@@ -50,7 +50,5 @@ export function AutofillSummary({
     }
   }
 
-  return (
-    <Row icon={CircleCheck} label={title} value={t('review')} onPress={() => void reviewFields()} />
-  );
+  return <Row icon={CircleCheck} label={title} onPress={() => void reviewFields()} />;
 }

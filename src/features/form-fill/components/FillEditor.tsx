@@ -21,8 +21,8 @@ import { useRequireProfile } from '../data/useRequireProfile';
 import { useFillMessages } from '../useFillMessages';
 import { AiMatchScreen } from './AiMatchScreen';
 import { AutofillSummary } from './AutofillSummary';
-import { FieldCrop } from './FieldCrop';
 import { FieldList, type FieldListHandle } from './FieldList';
+import { FieldPreviewLayout } from './FieldPreviewLayout';
 import { FillToolbar } from './FillToolbar';
 
 export interface FillEditorProps {
@@ -93,15 +93,16 @@ export function FillEditor({
   }
   return (
     <EditorScreen editor={editor} tool={fillTool} onSaved={offerNextSteps}>
-      <FieldCrop form={form} field={activeField} isCompact={isKeyboardVisible} />
-      <FieldList
-        ref={listRef}
-        fields={fields}
-        state={editor.state}
-        activeField={activeField}
-        onActivate={setActiveField}
-        onChange={changeValue}
-      />
+      <FieldPreviewLayout form={form} field={activeField}>
+        <FieldList
+          ref={listRef}
+          fields={fields}
+          state={editor.state}
+          activeField={activeField}
+          onActivate={setActiveField}
+          onChange={changeValue}
+        />
+      </FieldPreviewLayout>
       {!isKeyboardVisible && (
         <FillToolbar
           accessory={

@@ -25,7 +25,7 @@ export function FillToolbar({ accessory, onAutofill, onAiMatch }: FillToolbarPro
       <ToolbarButton
         icon={UserRound}
         label={t('profile')}
-        onPress={() => router.push('/settings/profile')}
+        onPress={() => router.navigate('/settings/profile')}
       />
     </Toolbar>
   );

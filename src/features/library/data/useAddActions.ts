@@ -25,12 +25,15 @@ export function useAddActions(folderId: string | undefined): AddActions {
   const dialogs = useDialogs();
   const importFiles = useImportFiles();
   const { addFolder } = useFolderActions();
-  const setScanFolder = useAction(({ storage }) => storage.scanDraft.updateDetails({ folderId }));
+  const setScanFolder = useAction(async ({ storage: { scanDraft } }) => {
+    // A scan in progress keeps its folder.
+    if (scanDraft.draft.getValue().pages.length === 0) {
+      await scanDraft.updateDetails({ folderId: folderId ?? null });
+    }
+  });
 
   function openScanner(): void {
-    if (folderId !== undefined) {
-      setScanFolder.mutate();
-    }
+    setScanFolder.mutate();
     router.navigate('/scan');
   }
 

@@ -1,11 +1,8 @@
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
-
 import { usePromptFolderName } from '../../../components/documents/usePromptFolderName';
 import { useDialogs } from '../../../components/sheets/useDialogs';
+import { useItemMenu } from '../../../components/sheets/useItemMenu';
 import type { Folder } from '../../../core/entities/Folder';
 import { useAction } from '../../../hooks/useAction';
-import { useCommonMessages } from '../../../i18n/useCommonMessages';
 import { createFolder, deleteFolder, saveFolder } from '../../../use-cases/folders';
 import { useLibraryMessages } from '../useLibraryMessages';
 
@@ -16,7 +13,6 @@ interface FolderActions {
 
 export function useFolderActions(): FolderActions {
   const t = useLibraryMessages();
-  const common = useCommonMessages();
   const dialogs = useDialogs();
   const promptFolderName = usePromptFolderName();
 
@@ -35,33 +31,15 @@ export function useFolderActions(): FolderActions {
   });
 
   const deletion = useAction(async ({ storage }, { id, name }: Folder) => {
-    const isConfirmed = await dialogs.confirm({
+    const isConfirmed = await dialogs.confirmDeletion({
       title: t('deleteFolderTitle', { name }),
       description: t('deleteFolderDescription'),
-      confirmLabel: common('delete'),
-      isDestructive: true,
     });
     if (isConfirmed) {
       await deleteFolder(storage, id);
     }
   });
 
-  return {
-    addFolder: () => creation.mutate(),
-    showFolderMenu: (folder) =>
-      dialogs.showMenu({
-        title: folder.name,
-        groups: [
-          [
-            { icon: Pencil, label: common('rename'), onPress: () => renaming.mutate(folder) },
-            {
-              icon: Trash,
-              label: common('delete'),
-              isDestructive: true,
-              onPress: () => deletion.mutate(folder),
-            },
-          ],
-        ],
-      }),
-  };
+  const showFolderMenu = useItemMenu({ onRename: renaming.mutate, onDelete: deletion.mutate });
+  return { addFolder: () => creation.mutate(), showFolderMenu };
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming, type SharedValue } from 'react-native-reanimated';
 
 import { AppText } from '../../../components/AppText';
+import { getShiftedIndex } from '../../../components/getShiftedIndex';
 import { MAX_BAR_FONT_SCALE } from '../../../components/Header';
 import { SelectionMark } from '../../../components/SelectionMark';
 import { Touchable } from '../../../components/Touchable';
@@ -12,7 +13,7 @@ import { useCommonMessages } from '../../../i18n/useCommonMessages';
 import { createStyles } from '../../../theme/createStyles';
 import { RADIUS, SPACING } from '../../../theme/tokens';
 import { DRAG_DELAY_MS } from '../data/usePageDrag';
-import { getCellOrigin, getShiftedIndex, type GridLayout } from '../gridLayout';
+import { getCellOrigin, type GridLayout } from '../gridLayout';
 import { useOrganizeMessages } from '../useOrganizeMessages';
 import { PagePreview } from './PagePreview';
 

@@ -4,16 +4,15 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useMoveActions } from '../../../components/useMoveActions';
 import type { Size } from '../../../core/geometry/shapes';
 import { clampCorner, type Corner, type Corners } from '../../../core/scan/corners';
-import { useCommonMessages } from '../../../i18n/useCommonMessages';
 import { createStyles } from '../../../theme/createStyles';
 import { RADIUS } from '../../../theme/tokens';
-import { useScannerMessages } from '../useScannerMessages';
 
 export const HANDLE_SIZE = 48;
 /** How far an accessibility action moves a corner, as a fraction of the photo. */
-const NUDGE = 0.02;
+const MOVE_STEP_FRACTION = 0.02;
 
 interface CornerHandleProps {
   label: string;
@@ -43,8 +42,7 @@ export function CornerHandle({
   onDrop,
 }: CornerHandleProps): ReactElement {
   const styles = useStyles();
-  const t = useScannerMessages();
-  const common = useCommonMessages();
+  const actions = useMoveActions(MOVE_STEP_FRACTION);
   const { width, height } = photoSize;
 
   const dragGesture = Gesture.Pan()
@@ -64,17 +62,10 @@ export function CornerHandle({
     };
   });
 
-  const actions = [
-    { name: 'moveLeft', label: t('moveLeft'), dx: -NUDGE, dy: 0 },
-    { name: 'moveRight', label: t('moveRight'), dx: NUDGE, dy: 0 },
-    { name: 'moveUp', label: common('moveUp'), dx: 0, dy: -NUDGE },
-    { name: 'moveDown', label: common('moveDown'), dx: 0, dy: NUDGE },
-  ];
-
-  function nudgeCorner(actionName: string): void {
+  function runAction(actionName: string): void {
     const action = actions.find(({ name }) => name === actionName);
     if (action) {
-      onDrop(moveCorner(corners.get(), cornerIndex, action.dx, action.dy));
+      onDrop(moveCorner(corners.get(), cornerIndex, action.offset.x, action.offset.y));
     }
   }
 
@@ -85,7 +76,7 @@ export function CornerHandle({
         role="button"
         aria-label={label}
         accessibilityActions={actions}
-        onAccessibilityAction={({ nativeEvent }) => nudgeCorner(nativeEvent.actionName)}
+        onAccessibilityAction={({ nativeEvent }) => runAction(nativeEvent.actionName)}
         style={[styles.target, positionStyle]}
       >
         <View style={styles.knob} />

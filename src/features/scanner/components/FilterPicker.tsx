@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { OptionList } from '../../../components/form/OptionList';
 import { SwitchRow } from '../../../components/form/SwitchRow';
@@ -7,6 +8,7 @@ import type { ScanPage } from '../../../core/entities/ScanDraft';
 import { scanFilterSchema, type ScanFilter } from '../../../core/operations/rectifyImage';
 import { useScanDraft } from '../data/useScanDraft';
 import { useScannerMessages } from '../useScannerMessages';
+import { ScanThumbnail } from './ScanThumbnail';
 
 export function FilterPicker({
   page,
@@ -18,10 +20,15 @@ export function FilterPicker({
   const t = useScannerMessages();
   const { pages, updatePages } = useScanDraft();
   const [appliesToAll, setAppliesToAll] = useState(false);
-  const options = scanFilterSchema.options.map((value) => ({
-    value,
-    label: t(value),
-    description: t(`${value}Description`),
+  const options = scanFilterSchema.options.map((filter) => ({
+    value: filter,
+    label: t(filter),
+    description: t(`${filter}Description`),
+    leading: (
+      <View style={styles.thumbnail}>
+        <ScanThumbnail page={{ ...page, filter }} />
+      </View>
+    ),
   }));
 
   function applyFilter(filter: ScanFilter): void {
@@ -40,3 +47,5 @@ export function FilterPicker({
     </>
   );
 }
+
+const styles = StyleSheet.create({ thumbnail: { paddingVertical: 4 } });

@@ -44,7 +44,7 @@ export function ReviewToolbar({
       <ToolbarButton icon={RotateCw} label={t('rotate')} onPress={rotatePage} />
       <ToolbarButton icon={WandSparkles} label={t('filter')} onPress={selectFilter} />
       <ToolbarButton icon={Camera} label={t('retake')} onPress={retakePage} />
-      <ToolbarButton icon={FileX} label={common('delete')} onPress={onDelete} />
+      <ToolbarButton icon={FileX} label={common('delete')} color="danger" onPress={onDelete} />
     </Toolbar>
   );
 }

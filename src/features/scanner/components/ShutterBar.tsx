@@ -6,7 +6,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { Touchable } from '../../../components/Touchable';
 import { createStyles } from '../../../theme/createStyles';
-import { RADIUS, SPACING } from '../../../theme/tokens';
+import { CENTERED_COLUMN, RADIUS, SPACING } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import { useScannerMessages } from '../useScannerMessages';
 import { SaveButton } from './SaveButton';
@@ -65,7 +65,13 @@ export function ShutterBar({
 }
 
 const useStyles = createStyles((colors) => ({
-  bar: { flexDirection: 'row', alignItems: 'center', paddingTop: SPACING.xs, paddingBottom: 12 },
+  bar: {
+    ...CENTERED_COLUMN,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: SPACING.xs,
+    paddingBottom: 12,
+  },
   side: { flex: 1, alignItems: 'center' },
   shutterRing: {
     width: SHUTTER_SIZE,

@@ -13,6 +13,7 @@ import { orientLike, type IdFormat } from '../../../core/scan/pageLayout';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useSettings } from '../../../hooks/useSettings';
 import { createStyles } from '../../../theme/createStyles';
+import { MaxFontScaleContext } from '../../../theme/MaxFontScaleContext';
 import { RADIUS, SPACING } from '../../../theme/tokens';
 import { useLiveDetection } from '../data/useLiveDetection';
 import { useScanDraft } from '../data/useScanDraft';
@@ -67,42 +68,42 @@ export function Viewfinder({
   }
 
   return (
-    <MeasuredView>
-      {(bounds) => (
-        <View style={[styles.preview, fitSize(previewShape, bounds)]}>
-          <Preview isTorchOn={isTorchOn} onReady={onCameraChange} onError={onError} />
-          <ViewfinderOverlay
-            size={fitSize(previewShape, bounds)}
-            detection={detection}
-            idFormat={idFormat}
-          />
-          <View style={[StyleSheet.absoluteFill, styles.controls]}>
-            <View aria-live="polite" style={styles.hint}>
-              <AppText
-                variant="captionStrong"
-                isCentered
-                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-              >
-                {getHint()}
-              </AppText>
-            </View>
-            {idFormat && onIdFormatChange && (
-              <View style={styles.idFormats}>
-                <SegmentedControl
-                  label={t('idFormat')}
-                  options={[
-                    { value: 'card', label: t('card') },
-                    { value: 'passport', label: t('passport') },
-                  ]}
-                  value={idFormat}
-                  onChange={onIdFormatChange}
-                />
-              </View>
-            )}
+    <>
+      <MeasuredView>
+        {(bounds) => (
+          <View style={[styles.preview, fitSize(previewShape, bounds)]}>
+            <Preview isTorchOn={isTorchOn} onReady={onCameraChange} onError={onError} />
+            <ViewfinderOverlay
+              size={fitSize(previewShape, bounds)}
+              detection={detection}
+              idFormat={idFormat}
+            />
           </View>
-        </View>
-      )}
-    </MeasuredView>
+        )}
+      </MeasuredView>
+      <View style={[StyleSheet.absoluteFill, styles.controls]}>
+        <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+          <View aria-live="polite" style={styles.hint}>
+            <AppText variant="captionStrong" isCentered>
+              {getHint()}
+            </AppText>
+          </View>
+          {idFormat && onIdFormatChange && (
+            <View style={styles.idFormats}>
+              <SegmentedControl
+                label={t('idFormat')}
+                options={[
+                  { value: 'card', label: t('card') },
+                  { value: 'passport', label: t('passport') },
+                ]}
+                value={idFormat}
+                onChange={onIdFormatChange}
+              />
+            </View>
+          )}
+        </MaxFontScaleContext>
+      </View>
+    </>
   );
 }
 

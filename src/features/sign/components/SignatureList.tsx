@@ -46,15 +46,23 @@ export function SignatureList({ onSelect }: SignatureListProps): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xs },
-  target: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, padding: SPACING.sm },
+  target: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 12,
+    rowGap: SPACING.xs,
+    padding: SPACING.sm,
+  },
   paper: {
-    width: 120,
-    height: 60,
+    width: 104,
+    height: 56,
     padding: SPACING.sm,
     borderRadius: RADIUS.small,
     borderWidth: StyleSheet.hairlineWidth,
-    borderColor: LIGHT_COLORS.border,
+    borderColor: LIGHT_COLORS.outline,
     backgroundColor: PAPER_COLOR,
   },
-  name: { flex: 1 },
+  name: { maxWidth: '100%' },
 });

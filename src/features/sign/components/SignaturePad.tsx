@@ -8,6 +8,7 @@ import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import { AppText } from '../../../components/AppText';
 import { EMPTY_STROKE, extendStroke, LiveStroke } from '../../../components/canvas/LiveStroke';
 import { SignatureStrokes } from '../../../components/canvas/SignatureStrokes';
+import { MAX_BAR_FONT_SCALE } from '../../../components/Header';
 import { SIGNATURE_STROKE_WIDTH } from '../../../core/annotations/signaturePath';
 import { createStrokePath, type StrokePoint } from '../../../core/annotations/strokePath';
 import { LIGHT_COLORS, PAPER_COLOR, RADIUS, SPACING } from '../../../theme/tokens';
@@ -60,7 +61,13 @@ export function SignaturePad({ strokes, color, onStroke }: SignaturePadProps): R
     <GestureDetector gesture={gesture}>
       <View accessible role="img" aria-label={t('pad')} collapsable={false} style={styles.pad}>
         <View style={styles.baseline}>
-          <AppText variant="caption" isCentered selectable={false} style={styles.hint}>
+          <AppText
+            variant="caption"
+            isCentered
+            selectable={false}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.hint}
+          >
             {t('padHint')}
           </AppText>
         </View>
@@ -80,13 +87,14 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: RADIUS.card,
     backgroundColor: PAPER_COLOR,
-    boxShadow: `0 0 0 1px ${LIGHT_COLORS.border}`,
+    borderWidth: 1,
+    borderColor: LIGHT_COLORS.outline,
   },
   baseline: {
     marginHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
     borderTopWidth: 1,
-    borderTopColor: '#d1d5db',
+    borderTopColor: LIGHT_COLORS.outline,
   },
   hint: { color: LIGHT_COLORS.textSecondary },
   strokes: { position: 'absolute', pointerEvents: 'none' },

@@ -1,7 +1,5 @@
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
-
 import { useDialogs } from '../../../components/sheets/useDialogs';
+import { useItemMenu } from '../../../components/sheets/useItemMenu';
 import { MAX_SIGNATURE_NAME_LENGTH, type Signature } from '../../../core/entities/Signature';
 import { useAction } from '../../../hooks/useAction';
 import { useCommonMessages } from '../../../i18n/useCommonMessages';
@@ -28,27 +26,14 @@ export function useSignatureMenu(): (signature: Signature) => void {
   });
 
   const deleteSignature = useAction(async ({ storage }, { id, name }: Signature) => {
-    const isConfirmed = await dialogs.confirm({
+    const isConfirmed = await dialogs.confirmDeletion({
       title: t('deleteTitle', { name }),
       description: t('deleteDescription'),
-      confirmLabel: common('delete'),
-      isDestructive: true,
     });
     if (isConfirmed) {
       await storage.signatures.deleteRecord(id);
     }
   });
 
-  return (signature) => {
-    const items = [
-      { icon: Pencil, label: common('rename'), onPress: () => renameSignature.mutate(signature) },
-      {
-        icon: Trash,
-        label: common('delete'),
-        isDestructive: true,
-        onPress: () => deleteSignature.mutate(signature),
-      },
-    ];
-    dialogs.showMenu({ title: signature.name, groups: [items] });
-  };
+  return useItemMenu({ onRename: renameSignature.mutate, onDelete: deleteSignature.mutate });
 }
