@@ -1,9 +1,10 @@
 import { getLocales } from 'expo-localization';
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 
 import type { SystemSettings } from '../core/ports/SystemSettings';
 
 export const nativeSystemSettings: SystemSettings = {
   getLocale: () => getLocales()[0],
+  setAppTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
   openAppSettings: () => Linking.openSettings(),
 };

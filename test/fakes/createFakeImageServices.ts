@@ -32,6 +32,7 @@ export function createFakeImageServices(fileStore: MemoryFileStore) {
   };
   const systemSettings: SystemSettings = {
     getLocale: () => ({ languageTag: 'en-GB', regionCode: 'GB' }),
+    setAppTheme: () => {},
     openAppSettings: async () => {},
   };
   const textRecognizer: TextRecognizer = {
