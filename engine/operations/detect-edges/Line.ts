@@ -7,6 +7,9 @@ export interface Line {
   direction: Point;
 }
 
+/** The sides of an outline, clockwise. Side `n` starts at corner `n`. */
+export type Sides<Side extends Line = Line> = [Side, Side, Side, Side];
+
 export function createLine(start: Point, end: Point): Line {
   const angle = Math.atan2(end.y - start.y, end.x - start.x);
   return { origin: start, direction: { x: Math.cos(angle), y: Math.sin(angle) } };
@@ -53,8 +56,8 @@ export function getIntersectionPosition(line: Line, other: Line): number {
   return (x * other.direction.y - y * other.direction.x) / getTurnSine(line, other);
 }
 
-/** Returns the corners at which each of four clockwise sides starts. */
-export function intersectSides(sides: [Line, Line, Line, Line]): Quadrilateral {
+/** Returns the corners at which each side starts. */
+export function intersectSides(sides: Sides): Quadrilateral {
   return mapCorners(sides, (side, index) =>
     getLinePoint(side, getIntersectionPosition(side, sides[(index + 3) % 4])),
   );

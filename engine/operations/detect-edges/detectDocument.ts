@@ -7,7 +7,7 @@ import { takeCanvasPixels } from '../../runtime/canvas';
 import { encloseCurledSides } from './encloseCurledSides';
 import { findEdges } from './findEdges';
 import { findLines } from './findLines';
-import { findQuadrilaterals } from './findQuadrilaterals';
+import { intersectSides } from './Line';
 import { createFrameBorders, measureSupport } from './measureSupport';
 import { refineCorners } from './refineCorners';
 import { selectOutline } from './selectOutline';
@@ -26,24 +26,26 @@ export function detectDocument(photo: ImageBitmap): Corners | null {
   );
   const workingImage = downsampleWithoutPrint(samples, WORKING_PIXEL_COUNT, PRINT_RADIUS_PX);
   const edges = findEdges(workingImage);
-  const lines = findLines(edges).flatMap((line) => measureSupport(line, edges));
-  const candidates = findQuadrilaterals([...lines, ...createFrameBorders(edges)], edges);
-  const outline = selectOutline(candidates, workingImage);
-  if (!outline) {
+  const lines = [
+    ...findLines(edges).flatMap((line) => measureSupport(line, edges)),
+    ...createFrameBorders(edges),
+  ];
+  const sides = selectOutline(lines, workingImage);
+  if (!sides) {
     return null;
   }
   const scaleX = photo.width / workingImage.width;
   const scaleY = photo.height / workingImage.height;
-  const corners = mapCorners(encloseCurledSides(outline.corners, edges), ({ x, y }) => ({
+  const corners = mapCorners(encloseCurledSides(intersectSides(sides), edges), ({ x, y }) => ({
     x: (x + 0.5) * scaleX,
     y: (y + 0.5) * scaleY,
   }));
-  const [hiddenSideIndex] = outline.borderSideIndexes;
+  const hiddenSideIndexes = [0, 1, 2, 3].filter((index) => sides[index].isFrameBorder);
   const refinedCorners = refineCorners(
     photo,
     corners,
     REFINEMENT_RADIUS_PX * scaleX,
-    hiddenSideIndex,
+    hiddenSideIndexes,
   );
   return toCorners(startAtTopLeft(refinedCorners), photo);
 }

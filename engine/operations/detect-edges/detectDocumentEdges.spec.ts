@@ -31,6 +31,12 @@ const SCENES: Record<string, PageScene> = {
     overlays: [{ x: 15, y: 20, width: 180, height: 200, color: '#1d3557' }],
   },
   'that is darker than the table': { groundColor: '#e8e4dc', paperColor: '#7a1f2b' },
+  'with a fold, and both ends out of view': {
+    pageSize: { width: 140, height: 700 },
+    turnDegrees: 0,
+    lines: [],
+    overlays: [{ x: 0, y: 400, width: 140, height: 300, color: '#0001' }],
+  },
   'whose lower edge is out of view': { offsetYMm: 90 },
   'as narrow as a receipt': { pageSize: { width: 80, height: 300 }, fontSizeMm: 1.2 },
 };
@@ -114,6 +120,17 @@ test('finds nothing on an empty table', async ({ engine }) => {
 
 test('finds nothing on a tiled floor', async ({ engine }) => {
   const photo = createPagePhoto({ ...NO_PAGE, underlays: TILES });
+
+  const { result } = await engine.run(detectDocumentEdges, [photo], {});
+
+  expect(result.corners).toBeNull();
+});
+
+test('finds nothing between two banners of a page that fills the frame', async ({ engine }) => {
+  const banners = [60, 190].map((y) => ({ x: 0, y, width: 210, height: 45, color: '#1d3557' }));
+  const tableColumn = { x: 0, y: 105, width: 35, height: 85, color: '#0002' };
+  const overlays = [...banners, tableColumn];
+  const photo = createPagePhoto({ overlays, distanceMm: 200, tiltDegrees: 0, turnDegrees: 0 });
 
   const { result } = await engine.run(detectDocumentEdges, [photo], {});
 

@@ -7,7 +7,7 @@ import {
 } from '../../../src/core/geometry/quadrilateral';
 import type { Point, Size } from '../../../src/core/geometry/shapes';
 import { estimatePageShape } from '../../image/estimatePageShape';
-import { getIntersectionPosition, getLinePoint, getTurnSine } from './Line';
+import { getIntersectionPosition, getLinePoint, getTurnSine, type Sides } from './Line';
 import { getSupport, type SupportedLine } from './measureSupport';
 
 const MIN_CORNER_SINE = Math.sin(Math.PI / 4);
@@ -26,11 +26,10 @@ const OVERSHOOT_LENGTH_PX = 16;
 
 export interface Candidate {
   corners: Quadrilateral;
+  sides: Sides<SupportedLine>;
   edgeScore: number;
   /** The mean support along the outline, from 0 to 1. */
   meanSupport: number;
-  /** The sides that are borders of the frame. Side `n` starts at corner `n`. */
-  borderSideIndexes: number[];
 }
 
 /** A clockwise turn from one line onto another. */
@@ -78,11 +77,13 @@ export function findQuadrilaterals(lines: SupportedLine[], size: Size): Candidat
   return candidates.filter((candidate) => isPlausible(candidate, size));
 }
 
-function isPlausible({ corners, meanSupport, borderSideIndexes }: Candidate, size: Size): boolean {
+function isPlausible({ corners, sides, meanSupport }: Candidate, size: Size): boolean {
+  const borderCount = sides.filter((side) => side.isFrameBorder).length;
   // The frame cuts a page at any angle, so the three visible sides have to be all the clearer.
-  const isCut = borderSideIndexes.length > 0;
+  const isCut = borderCount > 0;
   return (
-    borderSideIndexes.length <= 1 &&
+    // Two edges alone can be the header and the footer of a page that fills the frame.
+    borderCount <= 1 &&
     meanSupport >= (isCut ? MIN_MEAN_SUPPORT_WHEN_CUT : MIN_MEAN_SUPPORT) &&
     getPolygonArea(corners) >= MIN_AREA_FRACTION * size.width * size.height &&
     (isCut || estimatePageShape(corners, size).skew <= MAX_SKEW)
@@ -131,10 +132,8 @@ function scoreOutline(
   }
   return {
     corners: mapCorners(corners, (corner) => corner.point),
+    sides: mapCorners(corners, (corner) => lines[corner.exitLineIndex]),
     edgeScore: support - BREAK_EVEN_SUPPORT * perimeter - overshoot,
     meanSupport: support / perimeter,
-    borderSideIndexes: [0, 1, 2, 3].filter(
-      (index) => lines[corners[index].exitLineIndex].isFrameBorder,
-    ),
   };
 }

@@ -1,6 +1,10 @@
 import { maxBy, range } from 'es-toolkit';
 
-import { mapCorners, type Quadrilateral } from '../../../src/core/geometry/quadrilateral';
+import {
+  getCenter,
+  mapCorners,
+  type Quadrilateral,
+} from '../../../src/core/geometry/quadrilateral';
 import type { Point } from '../../../src/core/geometry/shapes';
 import { findEdgePoints, PROBE_COUNT } from './findEdgePoints';
 import { createLine, fitLine, getDistanceToLine, intersectSides, type Line } from './Line';
@@ -10,13 +14,13 @@ const INLIER_TOLERANCE = 0.3;
 
 /**
  * Moves each side onto the strongest straight colour step within `searchRadiusPx` of it. A side
- * that is out of view becomes parallel to the opposite one, just beyond all that is visible.
+ * that is out of view moves to just beyond all that is visible.
  */
 export function refineCorners(
   photo: ImageBitmap,
   corners: Quadrilateral,
   searchRadiusPx: number,
-  hiddenSideIndex: number | undefined,
+  hiddenSideIndexes: number[],
 ): Quadrilateral {
   const pointsBySide = findEdgePoints(photo, corners, Math.ceil(searchRadiusPx));
   const sides = mapCorners(corners, (start, index) => {
@@ -27,12 +31,32 @@ export function refineCorners(
       line && [start, end].every((corner) => getDistanceToLine(line, corner) <= searchRadiusPx);
     return reachesCorners ? line : createLine(start, end);
   });
-  if (hiddenSideIndex !== undefined) {
-    const opposite = sides[(hiddenSideIndex + 2) % 4];
-    const origin = maxBy(corners, (corner) => getDistanceToLine(opposite, corner));
-    sides[hiddenSideIndex] = { origin, direction: opposite.direction };
+  const visibleCorners = intersectSides(sides);
+  for (const index of hiddenSideIndexes) {
+    const direction = estimateDirection(visibleCorners, index, hiddenSideIndexes.length > 1);
+    const ends: [Point, Point] = [corners[index], corners[(index + 1) % 4]];
+    // The page lies to the right of each side.
+    const origin = maxBy(ends, ({ x, y }) => x * direction.y - y * direction.x);
+    sides[index] = { origin, direction };
   }
   return intersectSides(sides);
+}
+
+/** A hidden side is parallel to the opposite one or, without that, square to the other two. */
+function estimateDirection(
+  corners: Quadrilateral,
+  sideIndex: number,
+  isOppositeHidden: boolean,
+): Point {
+  const [start, end, oppositeStart, oppositeEnd] = mapCorners(
+    corners,
+    (_corner, offset) => corners[(sideIndex + offset) % 4],
+  );
+  if (!isOppositeHidden) {
+    return createLine(oppositeEnd, oppositeStart).direction;
+  }
+  const axis = createLine(getCenter([oppositeStart, oppositeEnd]), getCenter([start, end]));
+  return { x: -axis.direction.y, y: axis.direction.x };
 }
 
 /** Ignores the outliers that fingers and print produce. Returns undefined without a majority. */
