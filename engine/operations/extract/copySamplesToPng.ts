@@ -1,7 +1,8 @@
-import { createPngFile, encodePng, type PngColors } from '../../image/createPngFile';
+import { createPngFile, type PngColors } from '../../image/createPngFile';
+import { encodePng } from '../../image/encodePng';
 import { describeImage } from '../../pdf/images/describeImage';
 import { canReadRaster, readRaster } from '../../pdf/images/readRaster';
-import type { EnginePlatform } from '../../runtime/OperationContext';
+import type { OperationContext } from '../../runtime/OperationContext';
 import type { PaintedImage } from './findImages';
 import { isPngImageData } from './isPngImageData';
 import { readIccProfile } from './readIccProfile';
@@ -16,31 +17,32 @@ const PNG_BIT_DEPTHS = { gray: [1, 2, 4, 8, 16], rgb: [8, 16], palette: [1, 2, 4
  */
 export async function copySamplesToPng(
   image: PaintedImage,
-  platform: EnginePlatform,
+  context: OperationContext,
 ): Promise<Uint8Array | undefined> {
   const { stream } = image;
   const description = describeImage(stream);
   if (description.mask) {
-    const raster = await readMaskedRaster(stream, platform);
+    const raster = await readMaskedRaster(stream, context);
     return (
-      raster && encodePng(raster, { iccProfile: readIccProfile(description.displayColorSpace) })
+      raster &&
+      encodePng(raster, context, { iccProfile: readIccProfile(description.displayColorSpace) })
     );
   }
-  const colors = canReadRaster(stream) && (await readPngColors(image, platform));
+  const colors = canReadRaster(stream) && (await readPngColors(image, context));
   if (!colors) {
     return undefined;
   }
   if (await isPngImageData(stream, description)) {
-    return createPngFile(description, stream.getContents(), colors);
+    return createPngFile(description, [stream.getContents()], colors);
   }
-  const raster = await readRaster(stream, platform);
-  return raster && encodePng(raster, colors);
+  const raster = await readRaster(stream, context);
+  return raster && encodePng(raster, context, colors);
 }
 
 /** Returns `undefined` when PNG cannot express what the samples mean. */
 async function readPngColors(
   image: PaintedImage,
-  platform: EnginePlatform,
+  context: OperationContext,
 ): Promise<PngColors | undefined> {
   const { channelCount, bitsPerComponent, displayColorSpace, hasTransparency } = describeImage(
     image.stream,
@@ -51,5 +53,5 @@ async function readPngColors(
     return hasPngDepth ? { iccProfile: readIccProfile(displayColorSpace) } : undefined;
   }
   const fitsPalette = channelCount === 1 && PNG_BIT_DEPTHS.palette.includes(bitsPerComponent);
-  return fitsPalette ? readPalette(image, platform) : undefined;
+  return fitsPalette ? readPalette(image, context) : undefined;
 }

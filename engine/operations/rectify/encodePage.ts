@@ -1,7 +1,8 @@
 import type { ScanFilter } from '../../../src/core/operations/rectifyImage';
-import { encodePng } from '../../image/createPngFile';
+import { encodePng } from '../../image/encodePng';
 import { packColors } from '../../image/packPixels';
-import type { ImageCodec, RgbaImage } from '../../runtime/ImageCodec';
+import type { RgbaImage } from '../../runtime/ImageCodec';
+import type { OperationContext } from '../../runtime/OperationContext';
 
 const ORIGINAL_QUALITY = 0.85;
 const BEST_QUALITY = 0.75;
@@ -13,13 +14,13 @@ const MAX_PAGE_BYTES = 370_000;
 export async function encodePage(
   page: RgbaImage,
   filter: ScanFilter,
-  codec: ImageCodec,
+  context: OperationContext,
 ): Promise<{ name: string; bytes: Uint8Array }> {
   if (filter === 'blackAndWhite') {
-    return { name: 'page.png', bytes: encodePng(packColors(page)) };
+    return { name: 'page.png', bytes: await encodePng(packColors(page), context) };
   }
   const encodeJpeg = (quality: number): Promise<Uint8Array> =>
-    codec.encodePixels(page, { format: 'jpeg', quality });
+    context.imageCodec.encodePixels(page, { format: 'jpeg', quality });
   if (filter === 'original') {
     return { name: 'page.jpg', bytes: await encodeJpeg(ORIGINAL_QUALITY) };
   }
