@@ -45,6 +45,7 @@ function createPlatformProject(platform) {
 
 module.exports = {
   projects: [logicProject, createPlatformProject('ios'), createPlatformProject('android')],
+  globalSetup: '<rootDir>/test/bundleEngineThread.ts',
   // The first screen test of each platform also transforms the whole app.
   testTimeout: 300_000,
   // react-query's garbage collection timers would keep Jest alive for a minute after the last test.

@@ -1,5 +1,6 @@
 import { MessageChannel, Worker } from 'node:worker_threads';
 
+import { ENGINE_THREAD_BUNDLE_PATH } from '../../scripts/paths';
 import type { EngineHostProps } from '../../src/core/ports/EngineHost';
 
 let engineThread: Worker | undefined;
@@ -11,10 +12,7 @@ export function connectEngineInNode({
   onConnect,
   onMessage,
 }: Omit<EngineHostProps, 'onTerminate'>): void {
-  engineThread ??= new Worker(`require(${JSON.stringify(require.resolve('./nodeEngineThread'))})`, {
-    eval: true,
-    execArgv: ['--require', 'tsx/cjs'],
-  });
+  engineThread ??= new Worker(ENGINE_THREAD_BUNDLE_PATH);
   const { port1: appPort, port2: enginePort } = new MessageChannel();
   engineThread.postMessage(enginePort, [enginePort]);
   appPort.on('message', onMessage);
