@@ -7,6 +7,7 @@ import { groupBy, sortBy, uniq } from 'es-toolkit';
 import * as z from 'zod';
 
 import { PROJECT_DIRECTORY } from './paths';
+import { readJsonFile } from './readJsonFile';
 
 const OUTPUT_PATH = path.join(PROJECT_DIRECTORY, 'assets/generated/notices.json');
 /** One text file per component that no npm package accounts for. */
@@ -29,9 +30,7 @@ interface Notice {
 }
 
 function readManifest(directory: string): z.infer<typeof manifestSchema> {
-  return manifestSchema.parse(
-    JSON.parse(readFileSync(path.join(directory, 'package.json'), 'utf8')),
-  );
+  return readJsonFile(path.join(directory, 'package.json'), manifestSchema);
 }
 
 function findPackageDirectory(name: string, parentDirectory: string): string {

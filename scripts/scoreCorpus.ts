@@ -5,8 +5,12 @@
  */
 import { parseArgs } from 'node:util';
 
-import type { CorpusScorer } from './corpus/CorpusScorer';
+import type { CorpusScorer, FileScore } from './corpus/CorpusScorer';
 import { listModules } from './listModules';
+
+function printFileScore({ problems, ...fileScore }: FileScore): void {
+  console.log(JSON.stringify(problems?.length ? { ...fileScore, problems } : fileScore));
+}
 
 async function scoreCorpus(): Promise<void> {
   const { values, positionals } = parseArgs({
@@ -24,7 +28,7 @@ async function scoreCorpus(): Promise<void> {
     directory,
     checkName: values.check,
     fileNameFilter: values.file,
-    reportFile: (fileScore) => console.log(JSON.stringify(fileScore)),
+    reportFile: printFileScore,
   });
   for (const { name, value, target } of metrics) {
     const isMet = value >= target;

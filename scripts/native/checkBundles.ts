@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
-import { readdir, readFile } from 'node:fs/promises';
+import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 
 import * as z from 'zod';
 
 import { PROJECT_DIRECTORY } from '../paths';
+import { readJsonFile } from '../readJsonFile';
 import { runExpo } from './runExpo';
 
 const PLATFORMS = ['ios', 'android'];
@@ -31,8 +32,7 @@ export async function checkBundles(outputDirectory: string): Promise<void> {
   for (const platform of PLATFORMS) {
     const bundleDirectory = path.join(outputDirectory, '_expo/static/js', platform);
     const [mapName] = (await readdir(bundleDirectory)).filter((name) => name.endsWith('.map'));
-    const mapText = await readFile(path.join(bundleDirectory, mapName), 'utf8');
-    const { sources } = sourceMapSchema.parse(JSON.parse(mapText));
+    const { sources } = readJsonFile(path.join(bundleDirectory, mapName), sourceMapSchema);
 
     assert.ok(
       sources.includes('/src/adapters/createNativeServices.ts'),

@@ -1,9 +1,9 @@
-import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 
 import * as z from 'zod';
 
+import { readJsonFile } from '../../readJsonFile';
 const entrySchema = z.object({
   file: z.string(),
   /** Measured on LibreOffice's PDF. Null for an encrypted file. */
@@ -12,10 +12,8 @@ const entrySchema = z.object({
 
 export type OfficeEntry = z.infer<typeof entrySchema>;
 
-export async function readOfficeManifest(directory: string): Promise<OfficeEntry[]> {
-  return z
-    .array(entrySchema)
-    .parse(JSON.parse(await readFile(path.join(directory, 'manifest.json'), 'utf8')));
+export function readOfficeManifest(directory: string): OfficeEntry[] {
+  return readJsonFile(path.join(directory, 'manifest.json'), z.array(entrySchema));
 }
 
 export function isConvertible({ file, reference }: OfficeEntry): boolean {

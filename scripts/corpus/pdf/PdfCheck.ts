@@ -1,15 +1,14 @@
-import type { Browser } from '@playwright/test';
-
-import type { EngineHarness, TestFile } from '../../../test/engine/EngineHarness';
+import type { TestFile } from '../../../test/engine/EngineHarness';
+import type { EngineSession } from '../../withEngine';
 import type { PdfManifestEntry } from './pdfManifest';
+import type { PdfOnDisk } from './PdfOnDisk';
 
-export interface PdfCheckInput {
+export interface PdfCheckInput extends EngineSession {
   entry: PdfManifestEntry;
-  filePath: string;
   /** Carries the owner password where the manifest has one, otherwise the user password. */
   file: TestFile;
-  engine: EngineHarness;
-  browser: Browser;
+  /** `file` for command-line readers. Every check of a file gets the same object. */
+  source: PdfOnDisk;
   /** Empty, and deleted after the check. */
   tempDirectory: string;
 }

@@ -16,3 +16,13 @@ export function writeToDisk(file: TestFile, directory: string, password?: string
   writeFileSync(filePath, file.bytes);
   return { filePath, password };
 }
+
+/** Makes `readPdf` run once per `PdfOnDisk`, because several checks read the same source. */
+export function memoizeByPdf<Result>(readPdf: (pdf: PdfOnDisk) => Result): typeof readPdf {
+  const resultsByPdf = new WeakMap<PdfOnDisk, Result>();
+  return (pdf) => {
+    const result = resultsByPdf.get(pdf) ?? readPdf(pdf);
+    resultsByPdf.set(pdf, result);
+    return result;
+  };
+}

@@ -4,6 +4,7 @@ import { hasErrorCode } from '../../../src/core/AppError';
 import type { Operation } from '../../../src/core/engine/defineOperation';
 import type { TestFile } from '../../../test/engine/EngineHarness';
 import type { PdfCheckInput } from './PdfCheck';
+import type { PdfManifestEntry } from './pdfManifest';
 import { writeToDisk, type PdfOnDisk } from './PdfOnDisk';
 import { findProtectionProblems, findQpdfProblems } from './qpdf';
 
@@ -14,15 +15,20 @@ interface EditedFile<Result> {
   result: Result;
 }
 
+/** A refusal is the right result where the owner password is not known. */
+export function isExpectedRefusal(error: unknown, entry: PdfManifestEntry): boolean {
+  return hasErrorCode(error, 'ownerPasswordRequired') && entry.passwords?.owner === null;
+}
+
 /**
  * Runs an editing operation on a corpus file, and checks the output's syntax and protection besides
- * `findProblems`. A refusal is the right result where the owner password is not known.
+ * `findProblems`.
  */
 export async function checkEditedFile<
   OptionsSchema extends z.ZodType,
   ResultSchema extends z.ZodType,
 >(
-  { engine, entry, file, filePath, tempDirectory }: PdfCheckInput,
+  { engine, entry, file, source, tempDirectory }: PdfCheckInput,
   operation: Operation<OptionsSchema, ResultSchema>,
   options: z.input<OptionsSchema>,
   findProblems: (editedFile: EditedFile<z.output<ResultSchema>>) => Promise<string[]>,
@@ -30,7 +36,6 @@ export async function checkEditedFile<
   const { password } = file;
   try {
     const { outputFiles, result } = await engine.run(operation, [file], options);
-    const source = { filePath, password };
     const outputFile = { ...outputFiles[0], password };
     const output = writeToDisk(outputFile, tempDirectory, password);
     return [
@@ -39,7 +44,7 @@ export async function checkEditedFile<
       ...(await findProblems({ source, output, outputFile, result })),
     ];
   } catch (error) {
-    if (hasErrorCode(error, 'ownerPasswordRequired') && entry.passwords?.owner === null) {
+    if (isExpectedRefusal(error, entry)) {
       return [];
     }
     throw error;

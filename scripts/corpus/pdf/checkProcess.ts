@@ -1,12 +1,10 @@
 /** A child process that runs the checks on each file that its parent sends, in its own browser. */
+import { once } from 'node:events';
 import path from 'node:path';
 
-import { chromium } from '@playwright/test';
-
-import { createEngineHarness, readTestFile } from '../../../test/engine/EngineHarness';
-import { hostEngineInChromium } from '../../../test/engine/hostEngineInChromium';
-import { getChromiumLaunchOptions } from '../../chromium';
+import { readTestFile } from '../../../test/engine/EngineHarness';
 import { listModules } from '../../listModules';
+import { withEngine, type EngineSession } from '../../withEngine';
 import { withTempDirectory } from '../../withTempDirectory';
 import type { PdfCheck, PdfCheckInput } from './PdfCheck';
 import type { PdfManifestEntry } from './pdfManifest';
@@ -52,28 +50,25 @@ async function runCheck(
   }
 }
 
-async function serveRequests(): Promise<void> {
-  const modules = listModules<{ check: PdfCheck }>('scripts/corpus/pdf/checks');
-  const browser = await chromium.launch(getChromiumLaunchOptions());
-  const engine = createEngineHarness((connection) => hostEngineInChromium(browser, connection));
-
-  async function checkFile({ entry, directory, checkName }: CheckRequest): Promise<void> {
-    const filePath = path.resolve(directory, entry.file);
-    const file = await readTestFile(filePath, entry.passwords?.owner ?? entry.passwords?.user);
-    const outcomes: CheckOutcome[] = [];
-    for (const [name, loadModule] of modules) {
-      const { check } = loadModule();
-      const isSelected = checkName === undefined || checkName === name;
-      if (isSelected && check.countAssertions(entry) > 0) {
-        outcomes.push(await runCheck(name, check, { entry, filePath, file, engine, browser }));
-      }
+async function checkFile(
+  session: EngineSession,
+  { entry, directory, checkName }: CheckRequest,
+): Promise<void> {
+  const password = entry.passwords?.owner ?? entry.passwords?.user;
+  const source = { filePath: path.resolve(directory, entry.file), password };
+  const input = { ...session, entry, source, file: await readTestFile(source.filePath, password) };
+  const outcomes: CheckOutcome[] = [];
+  for (const [name, loadModule] of listModules<{ check: PdfCheck }>('scripts/corpus/pdf/checks')) {
+    const isSelected = checkName === undefined || checkName === name;
+    if (isSelected && loadModule().check.countAssertions(entry) > 0) {
+      outcomes.push(await runCheck(name, loadModule().check, input));
     }
-    process.send?.(outcomes);
   }
-
-  process.on('message', (request: CheckRequest) => void checkFile(request));
-  process.on('disconnect', () => void engine.close().then(() => browser.close()));
-  process.send?.('ready');
+  process.send?.(outcomes);
 }
 
-void serveRequests();
+void withEngine(async (session) => {
+  process.on('message', (request: CheckRequest) => void checkFile(session, request));
+  process.send?.('ready');
+  await once(process, 'disconnect');
+});

@@ -1,8 +1,8 @@
-import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import * as z from 'zod';
 
+import { readJsonFile } from '../../readJsonFile';
 const entrySchema = z.object({
   file: z.string(),
   categories: z.array(z.string()),
@@ -30,7 +30,6 @@ const entrySchema = z.object({
 
 export type PdfManifestEntry = z.infer<typeof entrySchema>;
 
-export async function readPdfManifest(directory: string): Promise<PdfManifestEntry[]> {
-  const text = await readFile(path.join(directory, 'manifest.json'), 'utf8');
-  return z.array(entrySchema).parse(JSON.parse(text));
+export function readPdfManifest(directory: string): PdfManifestEntry[] {
+  return readJsonFile(path.join(directory, 'manifest.json'), z.array(entrySchema));
 }

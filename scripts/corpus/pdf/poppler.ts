@@ -1,15 +1,27 @@
 import { runProgram, type Program } from '../../runProgram';
-import type { PdfOnDisk } from './PdfOnDisk';
+import { memoizeByPdf, type PdfOnDisk } from './PdfOnDisk';
 
 const PPM_HEADER_PATTERN = /^P6\s(\d+)\s(\d+)\s255\s/;
 const MAX_PPM_HEADER_BYTES = 32;
+const WORD_PATTERN = /<word xMin="(.+?)" yMin="(.+?)" xMax="(.+?)" yMax="(.+?)">(.*?)</g;
 const MAX_EQUAL_CHANNEL_DIFFERENCE = 16;
+
+export const FIRST_PAGE_COUNT = 12;
 
 export interface PageImage {
   width: number;
   height: number;
   /** Red, green and blue, row by row. */
   pixels: Buffer;
+}
+
+/** In points from the top left corner of the page. */
+export interface WordBox {
+  text: string;
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
 }
 
 interface RenderOptions {
@@ -19,7 +31,7 @@ interface RenderOptions {
   longEdgePixels?: number;
 }
 
-function runPoppler(
+export function runPoppler(
   program: Program,
   pdf: PdfOnDisk,
   options: string[],
@@ -32,6 +44,14 @@ function runPoppler(
 /** Returns the text of each page. `options` are those of pdftotext. */
 export function readTextWithPoppler(pdf: PdfOnDisk, options: string[] = []): string[] {
   return runPoppler('pdftotext', pdf, options, ['-']).toString().split('\f').slice(0, -1);
+}
+
+export function readWordBoxes(pdf: PdfOnDisk): WordBox[] {
+  const html = runPoppler('pdftotext', pdf, ['-bbox'], ['-']).toString();
+  return Array.from(html.matchAll(WORD_PATTERN), (match) => {
+    const [left, top, right, bottom] = match.slice(1, 5).map(Number);
+    return { text: match[5], left, top, right, bottom };
+  });
 }
 
 /** Renders pages as a reader shows them: cropped, rotated and with annotations. */
@@ -58,6 +78,10 @@ export function renderWithPoppler(
   }
   return images;
 }
+
+export const renderFirstPages = memoizeByPdf((pdf) =>
+  renderWithPoppler(pdf, { pageCount: FIRST_PAGE_COUNT }),
+);
 
 /** Returns the share of colour samples that visibly differ, and 1 for images of different sizes. */
 function getDifferenceRatio(expected: PageImage, actual: PageImage): number {

@@ -1,7 +1,7 @@
 import type { SpawnSyncReturns } from 'node:child_process';
 
 import { runProgram } from '../../runProgram';
-import type { PdfOnDisk } from './PdfOnDisk';
+import { memoizeByPdf, type PdfOnDisk } from './PdfOnDisk';
 
 // The exit statuses of `qpdf --check`: clean, warnings, errors.
 const STATUSES_BY_SEVERITY = [0, 3, 2];
@@ -22,12 +22,15 @@ export function findQpdfProblems(output: PdfOnDisk, sourceExitStatus: number): s
     : [];
 }
 
+/** Describes the cipher and the permissions, and tells which password `pdf` has. */
+export const readEncryptionReport = memoizeByPdf((pdf) =>
+  runQpdf(pdf, ['--show-encryption']).stdout.toString(),
+);
+
 /** Reports an output whose cipher, permissions or passwords differ from those of its source. */
 export function findProtectionProblems(source: PdfOnDisk, output: PdfOnDisk): string[] {
-  const [expected, actual] = [source, output].map((pdf) =>
-    runQpdf(pdf, ['--show-encryption']).stdout.toString(),
-  );
-  return actual === expected ? [] : [`encryption changed to: ${actual}`];
+  const report = readEncryptionReport(output);
+  return report === readEncryptionReport(source) ? [] : [`encryption changed to: ${report}`];
 }
 
 /** Returns every object of the file, unreachable ones too, decrypted and decompressed. */

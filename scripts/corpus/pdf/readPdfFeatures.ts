@@ -1,7 +1,7 @@
 import { sumBy, uniq } from 'es-toolkit';
 import * as z from 'zod';
 
-import type { PdfOnDisk } from './PdfOnDisk';
+import { memoizeByPdf } from './PdfOnDisk';
 import { runQpdf } from './qpdf';
 
 const QPDF_ERROR_STATUS = 2;
@@ -39,7 +39,7 @@ export interface PdfFeatures {
   attachmentCount: number;
 }
 
-export function readPdfFeatures(pdf: PdfOnDisk): PdfFeatures {
+export const readPdfFeatures = memoizeByPdf((pdf): PdfFeatures => {
   const options = [
     '--json=2',
     ...['attachments', 'outlines', 'pages', 'qpdf'].map((key) => `--json-key=${key}`),
@@ -67,7 +67,7 @@ export function readPdfFeatures(pdf: PdfOnDisk): PdfFeatures {
     linkCount: objectsJson.split('"/Subtype": "/Link"').length - 1,
     attachmentCount: Object.keys(attachments).length,
   };
-}
+});
 
 /** Reports each total of `outputs` that differs from the total of `sources`. */
 export function findCountProblems(sources: PdfFeatures[], outputs: PdfFeatures[]): string[] {

@@ -1,24 +1,22 @@
 import type { Worker } from 'tesseract.js';
 
-import { runProgram } from '../../runProgram';
 import type { PdfOnDisk } from '../pdf/PdfOnDisk';
+import { readWordBoxes, runPoppler, type WordBox } from '../pdf/poppler';
 
-const WORD_PATTERN = /<word xMin="(.+?)" yMin="(.+?)" xMax="(.+?)" yMax="(.+?)">(.*?)<\/word>/g;
 const PIXELS_PER_POINT = 3;
 const MARGIN_POINTS = 1.5;
 
 /** Returns the words that cannot be read in the part of the page where pdftotext locates them. */
 export async function findMisplacedWords(
-  { filePath }: PdfOnDisk,
+  pdf: PdfOnDisk,
   words: string[],
   tesseract: Worker,
 ): Promise<string[]> {
-  const markup = runProgram('pdftotext', ['-bbox', filePath, '-']).stdout.toString();
-  const matches = [...markup.matchAll(WORD_PATTERN)];
+  const boxes = readWordBoxes(pdf);
   const misplacedWords: string[] = [];
   for (const word of words) {
-    const match = matches.find((candidate) => containsWord(candidate[5], word));
-    const image = match && renderBox(filePath, match.slice(1, 5).map(Number));
+    const box = boxes.find(({ text }) => containsWord(text, word));
+    const image = box && renderBox(pdf, box);
     if (!image || !containsWord((await tesseract.recognize(image)).data.text, word)) {
       misplacedWords.push(word);
     }
@@ -30,7 +28,7 @@ export function containsWord(text: string, word: string): boolean {
   return text.toLowerCase().includes(word.toLowerCase());
 }
 
-function renderBox(filePath: string, [left, top, right, bottom]: number[]): Buffer {
+function renderBox(pdf: PdfOnDisk, { left, top, right, bottom }: WordBox): Buffer {
   const pointsByOption = {
     '-r': 72,
     '-x': left - MARGIN_POINTS,
@@ -42,5 +40,5 @@ function renderBox(filePath: string, [left, top, right, bottom]: number[]): Buff
     option,
     String(Math.round(points * PIXELS_PER_POINT)),
   ]);
-  return runProgram('pdftoppm', ['-png', ...options, filePath]).stdout;
+  return runPoppler('pdftoppm', pdf, ['-png', ...options]);
 }

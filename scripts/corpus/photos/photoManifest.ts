@@ -1,9 +1,9 @@
-import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import * as z from 'zod';
 
 import { cornersSchema } from '../../../src/core/scan/corners';
+import { readJsonFile } from '../../readJsonFile';
 
 const entrySchema = z.object({
   file: z.string(),
@@ -14,7 +14,6 @@ const entrySchema = z.object({
 
 type PhotoManifestEntry = z.infer<typeof entrySchema>;
 
-export async function readPhotoManifest(directory: string): Promise<PhotoManifestEntry[]> {
-  const text = await readFile(path.join(directory, 'manifest.json'), 'utf8');
-  return z.array(entrySchema).parse(JSON.parse(text));
+export function readPhotoManifest(directory: string): PhotoManifestEntry[] {
+  return readJsonFile(path.join(directory, 'manifest.json'), z.array(entrySchema));
 }

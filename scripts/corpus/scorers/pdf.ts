@@ -12,7 +12,7 @@ import { readPdfManifest, type PdfManifestEntry } from '../pdf/pdfManifest';
 const MAX_PROCESS_COUNT = 4;
 
 export const scoreCorpus: CorpusScorer = async (run) => {
-  const entries = await readPdfManifest(run.directory);
+  const entries = readPdfManifest(run.directory);
   const queue = entries.filter(({ file }) => file.includes(run.fileNameFilter));
   const processCount = Math.min(availableParallelism(), MAX_PROCESS_COUNT, queue.length);
   const outcomesByProcess = await Promise.all(
@@ -44,11 +44,10 @@ async function drainQueue(queue: PdfManifestEntry[], run: CorpusRun): Promise<Ch
     child.send(request);
     const [outcomes]: CheckOutcome[][] = await once(child, 'message');
     if (outcomes.length > 0) {
-      const problems = outcomes.flatMap((outcome) => outcome.problems);
       run.reportFile({
         fileName: entry.file,
         score: meanBy(outcomes, (outcome) => outcome.passedCount / outcome.assertionCount),
-        problems: problems.length > 0 ? problems : undefined,
+        problems: outcomes.flatMap((outcome) => outcome.problems),
       });
     }
     allOutcomes.push(...outcomes);

@@ -8,14 +8,14 @@ import { extractText } from '../../../src/core/operations/extractText';
 import type { Corners } from '../../../src/core/scan/corners';
 import {
   readTestFile,
-  startEngineHarness,
   type EngineHarness,
   type TestFile,
 } from '../../../test/engine/EngineHarness';
 import { measureOverlap } from '../../../test/measureOverlap';
 import { PROJECT_DIRECTORY } from '../../paths';
+import { withEngine } from '../../withEngine';
 import { withTempDirectory } from '../../withTempDirectory';
-import type { CorpusScorer } from '../CorpusScorer';
+import type { CorpusMetric, CorpusRun, CorpusScorer } from '../CorpusScorer';
 import { writeToDisk } from '../pdf/PdfOnDisk';
 import { findQpdfProblems } from '../pdf/qpdf';
 import { containsWord, findMisplacedWords } from '../photos/findMisplacedWords';
@@ -40,9 +40,11 @@ interface Sample {
   value: number;
 }
 
-export const scoreCorpus: CorpusScorer = async (run) => {
-  const entries = await readPhotoManifest(run.directory);
-  const engine = await startEngineHarness();
+export const scoreCorpus: CorpusScorer = (run) =>
+  withEngine(({ engine }) => scorePhotos(run, engine));
+
+async function scorePhotos(run: CorpusRun, engine: EngineHarness): Promise<CorpusMetric[]> {
+  const entries = readPhotoManifest(run.directory);
   const workerOptions = { langPath: LANGUAGE_DIRECTORY, cacheMethod: 'none' };
   const tesseract = await createWorker('eng', OEM.LSTM_ONLY, workerOptions);
 
@@ -59,18 +61,17 @@ export const scoreCorpus: CorpusScorer = async (run) => {
     run.reportFile({
       fileName: entry.file,
       score: samples[0].value,
-      problems: problems.length > 0 ? problems : undefined,
+      problems,
     });
     allSamples.push(...samples);
   }
   await tesseract.terminate();
-  await engine.close();
 
   return Object.entries(TARGET_BY_METRIC).flatMap(([name, target]) => {
     const samples = allSamples.filter(({ metric }) => metric === name);
     return samples.length > 0 ? { name, target, value: meanBy(samples, ({ value }) => value) } : [];
   });
-};
+}
 
 /** The first sample is the file's score. */
 function scoreDetection(actual: Corners | null, expected: Corners | null): Sample[] {

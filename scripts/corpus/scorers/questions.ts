@@ -1,4 +1,4 @@
-import { readdir, readFile } from 'node:fs/promises';
+import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 
 import { meanBy } from 'es-toolkit';
@@ -14,6 +14,7 @@ import { retrieveExcerpts } from '../../../src/use-cases/ai/retrieveExcerpts';
 import { startRuntime } from '../../../src/use-cases/startRuntime';
 import { addIndexedDocument } from '../../../test/addIndexedDocument';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
+import { readJsonFile } from '../../readJsonFile';
 import type { CorpusScorer } from '../CorpusScorer';
 
 const LOCAL_PROMPT_TOKENS = getMaxPromptTokens(
@@ -46,9 +47,9 @@ export const scoreCorpus: CorpusScorer = async (run) => {
 
   const fileOutcomes: Outcome[] = [];
   for (const fileName of fileNames) {
-    const json: unknown = JSON.parse(await readFile(path.join(run.directory, fileName), 'utf8'));
+    const { documents } = readJsonFile(path.join(run.directory, fileName), questionSetSchema);
     const outcomes: Outcome[] = [];
-    for (const { pages, questions } of questionSetSchema.parse(json).documents) {
+    for (const { pages, questions } of documents) {
       const { id } = await addIndexedDocument(runtime, pages);
       const chunks = await loadDocumentChunks(runtime.storage.databases.persistent, id);
       for (const question of questions) {

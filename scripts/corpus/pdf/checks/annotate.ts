@@ -11,10 +11,9 @@ import type { TestFile } from '../../../../test/engine/EngineHarness';
 import { createPlacement, createStroke, createText } from '../../../../test/fixtures/annotations';
 import { countMisplacedPixels, type Raster } from '../../../../test/readers/annotationPreview';
 import { decodeImage } from '../../../../test/readers/images';
-import { runProgram } from '../../../runProgram';
 import type { PdfCheck, PdfCheckInput } from '../PdfCheck';
 import { writeToDisk, type PdfOnDisk } from '../PdfOnDisk';
-import { findRenderProblems, renderWithPoppler, type PageImage } from '../poppler';
+import { findRenderProblems, renderWithPoppler, runPoppler, type PageImage } from '../poppler';
 import { findQpdfProblems } from '../qpdf';
 
 const CHECKED_FILE_PATTERN = /^(geometry|annotations)-|^form-(irs-w-4|all-field-types|libreoffice)/;
@@ -68,11 +67,7 @@ async function findPositionProblems(
   pageSizes: Size[],
 ): Promise<string[]> {
   for (const pageIndex of new Set(allAnnotations.map((annotation) => annotation.pageIndex))) {
-    const background = await renderCorner(
-      savePdf(input, input.file),
-      pageIndex,
-      pageSizes[pageIndex],
-    );
+    const background = await renderCorner(input.source, pageIndex, pageSizes[pageIndex]);
     const rendering = await renderCorner(savePdf(input, output), pageIndex, pageSizes[pageIndex]);
     const pixelCount = await countMisplacedPixels(rendering, {
       engine: input.engine,
@@ -137,9 +132,9 @@ function renderPage(
 }
 
 /** Renders only the annotated corner, because a poster has billions of pixels at this scale. */
-function renderCorner({ filePath }: PdfOnDisk, pageIndex: number, pageSize: Size): Promise<Raster> {
+function renderCorner(pdf: PdfOnDisk, pageIndex: number, pageSize: Size): Promise<Raster> {
   const longEdgePixels = Math.round(Math.max(pageSize.width, pageSize.height) * PIXELS_PER_POINT);
   const pageOptions = ['-f', pageIndex + 1, '-singlefile', '-cropbox', '-scale-to', longEdgePixels];
-  const options = [...pageOptions, '-W', CORNER_SIZE_PX, '-H', CORNER_SIZE_PX, '-png', filePath];
-  return decodeImage(runProgram('pdftoppm', options.map(String)).stdout);
+  const options = [...pageOptions, '-W', CORNER_SIZE_PX, '-H', CORNER_SIZE_PX, '-png'];
+  return decodeImage(runPoppler('pdftoppm', pdf, options.map(String)));
 }

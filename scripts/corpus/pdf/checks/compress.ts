@@ -1,14 +1,18 @@
 import { isEqual } from 'es-toolkit';
 
-import { hasErrorCode } from '../../../../src/core/AppError';
 import { compressDocument } from '../../../../src/core/operations/compressDocument';
+import { isExpectedRefusal } from '../checkEditedFile';
 import type { PdfCheck, PdfCheckInput } from '../PdfCheck';
 import { writeToDisk } from '../PdfOnDisk';
-import { findRenderProblems, readTextWithPoppler, renderWithPoppler } from '../poppler';
+import {
+  findRenderProblems,
+  FIRST_PAGE_COUNT,
+  readTextWithPoppler,
+  renderFirstPages,
+} from '../poppler';
 import { findProtectionProblems, findQpdfProblems } from '../qpdf';
 import { readPdfFeatures } from '../readPdfFeatures';
 
-const MAX_PAGE_COUNT = 12;
 // JPEG halves the resolution of colour, which shows in the corpus's synthetic test patterns.
 const MAX_DIFFERENCE_RATIO = 0.05;
 
@@ -19,7 +23,7 @@ export const check: PdfCheck = {
     try {
       return await checkCompression(input);
     } catch (error) {
-      if (hasErrorCode(error, 'ownerPasswordRequired') && !input.entry.passwords?.owner) {
+      if (isExpectedRefusal(error, input.entry)) {
         return [];
       }
       throw error;
@@ -31,18 +35,17 @@ async function checkCompression({
   engine,
   entry,
   file,
-  filePath,
+  source,
   tempDirectory,
 }: PdfCheckInput): Promise<string[]> {
   const outputFile = (await engine.run(compressDocument, [file], {})).outputFiles.at(0);
   if (!outputFile) {
     return [];
   }
-  const source = { filePath, password: file.password };
   const output = writeToDisk(outputFile, tempDirectory, file.password);
   const [expected, actual] = [source, output].map((pdf) => ({
-    texts: readTextWithPoppler(pdf, ['-l', String(MAX_PAGE_COUNT)]),
-    pages: renderWithPoppler(pdf, { pageCount: MAX_PAGE_COUNT }),
+    texts: readTextWithPoppler(pdf, ['-l', String(FIRST_PAGE_COUNT)]),
+    pages: renderFirstPages(pdf),
     features: readPdfFeatures(pdf),
   }));
   return [

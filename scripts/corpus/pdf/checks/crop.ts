@@ -9,12 +9,11 @@ import { extractEmbeddedResources } from '../../../../src/core/operations/extrac
 import { readPageSizes } from '../../../../src/core/operations/readPageSizes';
 import type { EngineHarness, TestFile } from '../../../../test/engine/EngineHarness';
 import { decodeImage } from '../../../../test/readers/images';
-import { runProgram } from '../../../runProgram';
 import { checkEditedFile } from '../checkEditedFile';
 import type { PdfCheck, PdfCheckInput } from '../PdfCheck';
 import type { PdfManifestEntry } from '../pdfManifest';
 import { writeToDisk, type PdfOnDisk } from '../PdfOnDisk';
-import { findRenderProblems, renderWithPoppler, type PageImage } from '../poppler';
+import { findRenderProblems, readWordBoxes, renderWithPoppler, type PageImage } from '../poppler';
 import { runQpdf } from '../qpdf';
 import { shrinkImage } from '../shrinkImage';
 
@@ -25,7 +24,6 @@ const KEPT_AREA: Rect = { x: 0.23, y: 0.17, width: 0.55, height: 0.5 };
 const MAX_DIFFERENCE_RATIO = 0.05;
 const MAX_GEOMETRY_DIFFERENCE_RATIO = 0.01;
 const PADDING_POINTS = 5000;
-const WORD_PATTERN = /<word xMin="(.+?)" yMin="(.+?)" xMax="(.+?)" yMax="(.+?)">(.*?)</g;
 const BLANK_ROW_RATIO = 0.1;
 
 export const check: PdfCheck = {
@@ -107,16 +105,15 @@ async function findOutsideWords(page: PDFPage, directory: string): Promise<strin
     width: width + 2 * PADDING_POINTS,
     height: height + 2 * PADDING_POINTS,
   };
-  const { filePath } = await saveWithBox(page, enlargedBox, directory);
-  const html = runProgram('pdftotext', ['-bbox', filePath, '-']).stdout.toString();
-  const outsideWords = [...html.matchAll(WORD_PATTERN)].filter((match) => {
-    const [left, top, right, bottom] = match.slice(1).map((text) => Number(text) - PADDING_POINTS);
+  const words = readWordBoxes(await saveWithBox(page, enlargedBox, directory));
+  const outsideWords = words.filter(({ text, ...edges }) => {
+    const { left, top, right, bottom } = mapValues(edges, (edge) => edge - PADDING_POINTS);
     // A glyph stays when its centre is inside, so a word may overhang by less than its height.
     const lineHeight = Math.min(right - left, bottom - top);
-    const glyphLength = match[5].length > 3 ? lineHeight : Math.max(right - left, bottom - top);
+    const glyphLength = text.length > 3 ? lineHeight : Math.max(right - left, bottom - top);
     return Math.max(-left, -top, right - width, bottom - height) > glyphLength;
   });
-  return outsideWords.slice(0, 1).map((match) => `"${match[5]}" remains outside the box`);
+  return outsideWords.slice(0, 1).map(({ text }) => `"${text}" remains outside the box`);
 }
 
 /** However a scan is rotated, its first rows lie in one of the four margins. */

@@ -1,8 +1,9 @@
 import { countBy, union } from 'es-toolkit';
 
 import { diagnoseDocument, type FontUsage } from '../../../../src/core/operations/diagnoseDocument';
-import { runProgram } from '../../../runProgram';
 import type { PdfCheck } from '../PdfCheck';
+import type { PdfOnDisk } from '../PdfOnDisk';
+import { runPoppler } from '../poppler';
 
 // The columns are name, type, encoding, emb, sub, uni and object ID.
 const PDFFONTS_ROW_PATTERN =
@@ -11,12 +12,12 @@ const PDFFONTS_ROW_PATTERN =
 export const check: PdfCheck = {
   target: 1,
   countAssertions: () => 3,
-  async findProblems({ engine, entry, file, filePath }) {
+  async findProblems({ engine, entry, file, source }) {
     const { result } = await engine.run(diagnoseDocument, [file], {});
     const { pageCount, fieldCount, qpdfCheckExitStatus } = entry.expected;
     const problems: string[] = [];
 
-    const expectedFonts = readFontsWithPoppler(filePath, file.password ?? '');
+    const expectedFonts = readFontsWithPoppler(source);
     const actualFonts = result.fonts.map(formatFont);
     const [expectedCounts, actualCounts] = [expectedFonts, actualFonts].map((fonts) =>
       countBy(fonts, String),
@@ -50,14 +51,8 @@ function formatFont({ name, type, isEmbedded, isSubset }: FontUsage): string {
   return [toAscii(name || '[none]'), type, isEmbedded, isSubset].join();
 }
 
-function readFontsWithPoppler(filePath: string, password: string): string[] {
-  const table = runProgram('pdffonts', [
-    '-upw',
-    password,
-    '-opw',
-    password,
-    filePath,
-  ]).stdout.toString('latin1');
+function readFontsWithPoppler(pdf: PdfOnDisk): string[] {
+  const table = runPoppler('pdffonts', pdf, []).toString('latin1');
   return Array.from(table.matchAll(PDFFONTS_ROW_PATTERN), ([, name, type, embedded, subset]) =>
     [toAscii(name), type, embedded === 'yes', subset === 'yes'].join(),
   );

@@ -16,10 +16,10 @@ const MIN_RATIO = 0.95;
 export const check: PdfCheck = {
   target: 1,
   countAssertions: ({ categories }) => (categories.includes('multi-column') ? 2 : 0),
-  async findProblems({ file, filePath, engine }) {
-    const [pdf, options] = [{ filePath, password: file.password }, ['-l', String(MAX_PAGE_COUNT)]];
-    const referenceText = keepLetters(readTextWithPoppler(pdf, options).join(''));
-    const linesByPage = readTextWithPoppler(pdf, ['-raw', ...options]).map((pageText) =>
+  async findProblems({ file, source, engine }) {
+    const options = ['-l', String(MAX_PAGE_COUNT)];
+    const referenceText = keepLetters(readTextWithPoppler(source, options).join(''));
+    const linesByPage = readTextWithPoppler(source, ['-raw', ...options]).map((pageText) =>
       pageText
         .split('\n')
         .map(keepLetters)

@@ -13,7 +13,7 @@ const MIN_CELL_RATIO = 0.9;
 export const check: PdfCheck = {
   target: 1,
   countAssertions: ({ expectedCsv }) => (expectedCsv ? 1 : 0),
-  async findProblems({ entry: { expectedCsv }, file, filePath, engine }) {
+  async findProblems({ entry: { expectedCsv }, file, source, engine }) {
     if (!expectedCsv) {
       return [];
     }
@@ -22,7 +22,7 @@ export const check: PdfCheck = {
       pageIndexes: [expectedCsv.pageIndex],
     });
     const expectedRows = parseRows(
-      await readFile(path.join(path.dirname(filePath), expectedCsv.file)),
+      await readFile(path.join(path.dirname(source.filePath), expectedCsv.file)),
     );
     const expectedCount = sumBy(expectedRows, (row) => row.length);
     const actualRows = outputFiles.flatMap(({ bytes }) => parseRows(bytes));

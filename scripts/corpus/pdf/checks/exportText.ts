@@ -14,12 +14,8 @@ export const check: PdfCheck = {
   target: 0.95,
   countAssertions: ({ expected, passwords }) =>
     expected.wordCount >= MIN_WORD_COUNT && passwords?.owner !== null ? 1 : 0,
-  async findProblems({ file, filePath, engine }) {
-    const pageTexts = readTextWithPoppler({ filePath, password: file.password }, [
-      '-cropbox',
-      '-l',
-      String(MAX_PAGE_COUNT),
-    ]);
+  async findProblems({ file, source, engine }) {
+    const pageTexts = readTextWithPoppler(source, ['-cropbox', '-l', String(MAX_PAGE_COUNT)]);
     const { outputFiles } = await engine.run(exportDocument, [file], {
       format: 'txt',
       pageIndexes: [...pageTexts.keys()],

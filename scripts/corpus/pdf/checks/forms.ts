@@ -18,7 +18,7 @@ const TECHNICAL_LABEL_PATTERN = /^$|\[\d+\]|\w_\d/;
 export const check: PdfCheck = {
   target: 1,
   countAssertions: ({ expected }) => (expected.fieldCount > 0 ? 1 : 0),
-  async findProblems({ engine, entry, file, filePath, tempDirectory }) {
+  async findProblems({ engine, entry, file, source, tempDirectory }) {
     const { fields } = (await engine.run(listFormFields, [file], {})).result;
     const visibleFields = fields.filter(({ location }) => location !== null);
     const edits = visibleFields.flatMap((field) => {
@@ -28,7 +28,6 @@ export const check: PdfCheck = {
     const values = Object.fromEntries(edits.map(({ field, value }) => [field.name, value]));
     const [outputFile] = (await engine.run(fillForm, [file], { values })).outputFiles;
 
-    const source = { filePath, password: file.password };
     const output = writeToDisk(outputFile, tempDirectory, file.password);
     const problems = [
       ...findQpdfProblems(output, entry.expected.qpdfCheckExitStatus),

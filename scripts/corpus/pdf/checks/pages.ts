@@ -8,15 +8,18 @@ import { splitDocument } from '../../../../src/core/operations/splitDocument';
 import type { TestFile } from '../../../../test/engine/EngineHarness';
 import type { PdfCheck, PdfCheckInput } from '../PdfCheck';
 import { writeToDisk, type PdfOnDisk } from '../PdfOnDisk';
-import { findRenderProblems, renderWithPoppler, type PageImage } from '../poppler';
-import { findProtectionProblems, findQpdfProblems, runQpdf } from '../qpdf';
+import {
+  findRenderProblems,
+  renderFirstPages,
+  renderWithPoppler,
+  type PageImage,
+} from '../poppler';
+import { findProtectionProblems, findQpdfProblems, readEncryptionReport } from '../qpdf';
 import { findCountProblems, readPdfFeatures, type PdfFeatures } from '../readPdfFeatures';
 
 const MAX_RENDERED_PAGE_COUNT = 2;
-const LONG_EDGE_PIXELS = 200;
 
-interface Source extends PdfCheckInput {
-  pdf: PdfOnDisk;
+interface PagesInput extends PdfCheckInput {
   features: PdfFeatures;
   firstPages: PageImage[];
 }
@@ -24,14 +27,16 @@ interface Source extends PdfCheckInput {
 export const check: PdfCheck = {
   target: 1,
   countAssertions: () => 3,
-  async findProblems(input) {
-    const pdf = { filePath: input.filePath, password: input.file.password };
-    const firstPages = renderPages(pdf, 0, MAX_RENDERED_PAGE_COUNT);
-    const source = { ...input, pdf, firstPages, features: readPdfFeatures(pdf) };
+  async findProblems(checkInput) {
+    const { source } = checkInput;
+    const firstPages = renderFirstPages(source).slice(0, MAX_RENDERED_PAGE_COUNT);
+    const input = { ...checkInput, firstPages, features: readPdfFeatures(source) };
     const problems: string[] = [];
     for (const checkOperation of [checkMerge, checkSplit, checkOrganize]) {
-      const descriptions = await checkOperation(source).catch((error: unknown) =>
-        hasErrorCode(error, 'ownerPasswordRequired') && forbidsAssembly(pdf) ? [] : [String(error)],
+      const descriptions = await checkOperation(input).catch((error: unknown) =>
+        hasErrorCode(error, 'ownerPasswordRequired') && forbidsAssembly(source)
+          ? []
+          : [String(error)],
       );
       if (descriptions.length > 0) {
         problems.push(`${checkOperation.name}: ${descriptions.join('; ')}`);
@@ -42,14 +47,14 @@ export const check: PdfCheck = {
 };
 
 /** Merging a file with itself makes every field, destination and attachment name clash. */
-async function checkMerge(source: Source): Promise<string[]> {
-  const { engine, file, features, firstPages } = source;
-  const { pageCount } = source.entry.expected;
-  const [output] = writeOutputs(source, await engine.run(mergeDocuments, [file, file], {}));
+async function checkMerge(input: PagesInput): Promise<string[]> {
+  const { engine, file, features, firstPages } = input;
+  const { pageCount } = input.entry.expected;
+  const [output] = writeOutputs(input, await engine.run(mergeDocuments, [file, file], {}));
   const outputFeatures = readPdfFeatures(output);
   const movedBookmarks = moveBookmarks(features, (pageNumber) => pageNumber + pageCount);
   return [
-    ...findFileProblems(source, output),
+    ...findFileProblems(input, output),
     ...findRenderProblems(firstPages, renderPages(output, pageCount, firstPages.length)),
     ...findCountProblems([features, features], [outputFeatures]),
     ...(isEqual(outputFeatures.bookmarks, [...features.bookmarks, ...movedBookmarks])
@@ -58,10 +63,10 @@ async function checkMerge(source: Source): Promise<string[]> {
   ];
 }
 
-async function checkSplit(source: Source): Promise<string[]> {
-  const { engine, file, features, firstPages } = source;
-  const pageRanges = source.entry.expected.pageCount > 2 ? '1, 2-' : undefined;
-  const outputs = writeOutputs(source, await engine.run(splitDocument, [file], { pageRanges }));
+async function checkSplit(input: PagesInput): Promise<string[]> {
+  const { engine, file, features, firstPages } = input;
+  const pageRanges = input.entry.expected.pageCount > 2 ? '1, 2-' : undefined;
+  const outputs = writeOutputs(input, await engine.run(splitDocument, [file], { pageRanges }));
   const partFeatures = outputs.map(readPdfFeatures);
   // A heading without a page, or a field with widgets on several pages, is in several parts.
   const hasPage = ({ pageNumber }: PdfFeatures['bookmarks'][number]): boolean =>
@@ -74,7 +79,7 @@ async function checkSplit(source: Source): Promise<string[]> {
   });
   const fields = new Set(partFeatures.flatMap((part) => part.fields));
   return [
-    ...outputs.flatMap((output) => findFileProblems(source, output)),
+    ...outputs.flatMap((output) => findFileProblems(input, output)),
     ...findRenderProblems(
       firstPages,
       outputs.flatMap((output) => renderPages(output, 0, 1)),
@@ -84,17 +89,17 @@ async function checkSplit(source: Source): Promise<string[]> {
   ];
 }
 
-async function checkOrganize(source: Source): Promise<string[]> {
-  const { engine, file, features, firstPages } = source;
-  const { pageCount } = source.entry.expected;
+async function checkOrganize(input: PagesInput): Promise<string[]> {
+  const { engine, file, features, firstPages } = input;
+  const { pageCount } = input.entry.expected;
   const pages = range(pageCount)
     .reverse()
     .map((pageIndex) => ({ pageIndex }));
-  const [output] = writeOutputs(source, await engine.run(organizePages, [file], { pages }));
+  const [output] = writeOutputs(input, await engine.run(organizePages, [file], { pages }));
   const lastPages = renderPages(output, pageCount - firstPages.length, firstPages.length);
   const bookmarks = moveBookmarks(features, (pageNumber) => pageCount + 1 - pageNumber);
   return [
-    ...findFileProblems(source, output),
+    ...findFileProblems(input, output),
     ...findRenderProblems(firstPages, lastPages.reverse()),
     ...(isEqual(readPdfFeatures(output), { ...features, bookmarks })
       ? []
@@ -103,20 +108,20 @@ async function checkOrganize(source: Source): Promise<string[]> {
 }
 
 function writeOutputs(
-  { tempDirectory, file }: Source,
+  { tempDirectory, file }: PagesInput,
   response: { outputFiles: TestFile[] },
 ): PdfOnDisk[] {
   return response.outputFiles.map((output) => writeToDisk(output, tempDirectory, file.password));
 }
 
 function renderPages(pdf: PdfOnDisk, firstPageIndex: number, pageCount: number): PageImage[] {
-  return renderWithPoppler(pdf, { firstPageIndex, pageCount, longEdgePixels: LONG_EDGE_PIXELS });
+  return renderWithPoppler(pdf, { firstPageIndex, pageCount });
 }
 
-function findFileProblems({ entry, pdf }: Source, output: PdfOnDisk): string[] {
+function findFileProblems({ entry, source }: PagesInput, output: PdfOnDisk): string[] {
   return [
     ...findQpdfProblems(output, entry.expected.qpdfCheckExitStatus),
-    ...(entry.passwords?.user ? findProtectionProblems(pdf, output) : []),
+    ...(entry.passwords?.user ? findProtectionProblems(source, output) : []),
   ];
 }
 
@@ -131,6 +136,6 @@ function moveBookmarks(
 }
 
 function forbidsAssembly(pdf: PdfOnDisk): boolean {
-  const report = runQpdf(pdf, ['--show-encryption']).stdout.toString();
+  const report = readEncryptionReport(pdf);
   return report.includes('document assembly: not allowed') && !report.includes('is owner password');
 }

@@ -2,10 +2,9 @@ import { isEqual } from 'es-toolkit';
 
 import { decryptDocument } from '../../../../src/core/operations/decryptDocument';
 import { encryptDocument } from '../../../../src/core/operations/encryptDocument';
-import { runProgram } from '../../../runProgram';
 import type { PdfCheck, PdfCheckInput } from '../PdfCheck';
 import { writeToDisk, type PdfOnDisk } from '../PdfOnDisk';
-import { readTextWithPoppler } from '../poppler';
+import { readTextWithPoppler, runPoppler } from '../poppler';
 import { findQpdfProblems, runQpdf } from '../qpdf';
 import { readPdfFeatures, type PdfFeatures } from '../readPdfFeatures';
 
@@ -31,12 +30,12 @@ async function checkEncryption({
   engine,
   entry,
   file,
-  filePath,
+  source,
   tempDirectory,
 }: PdfCheckInput): Promise<string[]> {
   const [outputFile] = (await engine.run(encryptDocument, [file], PASSWORDS)).outputFiles;
   const output = writeToDisk(outputFile, tempDirectory, PASSWORDS.userPassword);
-  const content = readContent({ filePath });
+  const content = readContent(source);
   const acceptedPasswords = ['', 'wrong', ...Object.values(PASSWORDS)].filter(
     (password) =>
       runQpdf({ ...output, password }, ['--show-npages', '--warning-exit-0']).status === 0,
@@ -61,7 +60,7 @@ async function checkDecryption({
   engine,
   entry,
   file,
-  filePath,
+  source,
   tempDirectory,
 }: PdfCheckInput): Promise<string[]> {
   const [outputFile] = (await engine.run(decryptDocument, [file], {})).outputFiles;
@@ -71,23 +70,15 @@ async function checkDecryption({
     ...(runQpdf(output, ['--is-encrypted']).status === QPDF_NOT_ENCRYPTED_STATUS
       ? []
       : ['still encrypted']),
-    ...(isEqual(readContent(output), readContent({ filePath, password: file.password }))
-      ? []
-      : ['content changed']),
+    ...(isEqual(readContent(output), readContent(source)) ? [] : ['content changed']),
   ];
 }
 
 function readContent(pdf: PdfOnDisk): Content {
-  const info = runProgram('pdfinfo', [
-    '-upw',
-    pdf.password ?? '',
-    '-opw',
-    pdf.password ?? '',
-    pdf.filePath,
-  ]);
+  const info = runPoppler('pdfinfo', pdf, []).toString();
   return {
     ...readPdfFeatures(pdf),
-    title: /^Title: +(.*)$/m.exec(info.stdout.toString())?.[1] ?? '',
+    title: /^Title: +(.*)$/m.exec(info)?.[1] ?? '',
     pageTexts: readTextWithPoppler(pdf, ['-l', String(MAX_TEXT_PAGE_COUNT)]),
   };
 }

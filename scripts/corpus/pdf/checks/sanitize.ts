@@ -7,11 +7,11 @@ import type { Finding } from '../../../../src/core/tools/hiddenData';
 import { checkEditedFile } from '../checkEditedFile';
 import type { PdfCheck, PdfCheckInput } from '../PdfCheck';
 import { writeToDisk, type PdfOnDisk } from '../PdfOnDisk';
-import { findRenderProblems, renderWithPoppler } from '../poppler';
+import { findRenderProblems, renderFirstPages, renderWithPoppler } from '../poppler';
 import { dumpWithQpdf } from '../qpdf';
 import { readPdfFeatures } from '../readPdfFeatures';
 
-const RENDER_OPTIONS = { pageCount: 2 };
+const RENDERED_PAGE_COUNT = 2;
 /** A link's border, once it is an appearance, can differ by a pixel. */
 const MAX_DIFFERENCE_RATIO = 0.001;
 const DICTIONARY_PATTERNS = {
@@ -53,10 +53,13 @@ function comparePages(
   directory: string,
 ): string[] {
   const hasIcons = findings.some(({ type }) => type === 'attachment');
-  const expected = hasIcons ? hideAttachmentIcons(source, directory) : source;
+  const options = { pageCount: RENDERED_PAGE_COUNT };
+  const expectedPages = hasIcons
+    ? renderWithPoppler(hideAttachmentIcons(source, directory), options)
+    : renderFirstPages(source).slice(0, RENDERED_PAGE_COUNT);
   return findRenderProblems(
-    renderWithPoppler(expected, RENDER_OPTIONS),
-    renderWithPoppler(output, RENDER_OPTIONS),
+    expectedPages,
+    renderWithPoppler(output, options),
     MAX_DIFFERENCE_RATIO,
   );
 }

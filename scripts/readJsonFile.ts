@@ -1,0 +1,10 @@
+import { readFileSync } from 'node:fs';
+
+import type { z } from 'zod';
+
+export function readJsonFile<Schema extends z.ZodType>(
+  filePath: string,
+  schema: Schema,
+): z.output<Schema> {
+  return schema.parse(JSON.parse(readFileSync(filePath, 'utf8')));
+}
