@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import type { z } from 'zod';
+import type * as z from 'zod';
 
 export function readJsonFile<Schema extends z.ZodType>(
   filePath: string,

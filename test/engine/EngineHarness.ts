@@ -2,17 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { chromium } from '@playwright/test';
 import type { z } from 'zod';
 
-import { getChromiumLaunchOptions } from '../../scripts/chromium';
 import type { Operation } from '../../src/core/engine/defineOperation';
 import type { PdfSummary } from '../../src/core/entities/Document';
 import { EngineClient } from '../../src/engine-client/EngineClient';
 import type { EngineConnection } from '../../src/engine-client/EngineConnection';
 import { createFakeAssetStore } from '../fakes/createFakeAssetStore';
 import { MemoryFileStore } from '../fakes/MemoryFileStore';
-import { hostEngineInChromium } from './hostEngineInChromium';
 
 export interface TestFile {
   name: string;
@@ -42,15 +39,6 @@ export interface EngineHarness {
 
 export async function readTestFile(filePath: string, password?: string): Promise<TestFile> {
   return { name: path.basename(filePath), bytes: await readFile(filePath), password };
-}
-
-/** Starts the built engine in Chromium behind the app's own client. */
-export async function startEngineHarness(): Promise<EngineHarness> {
-  const browser = await chromium.launch(getChromiumLaunchOptions());
-  return createEngineHarness((connection) => {
-    const stopHost = hostEngineInChromium(browser, connection);
-    return () => stopHost().then(() => browser.close());
-  });
 }
 
 /** `startHost` serves the connection and returns the function that stops doing so. */
