@@ -13,6 +13,7 @@ export default function bundleEngineThread(): void {
     outfile: ENGINE_THREAD_BUNDLE_PATH,
     bundle: true,
     platform: 'node',
-    external: ['*.wasm'],
+    // Its loader needs its own file's URL.
+    external: ['@embedpdf/pdfium'],
   });
 }
