@@ -14,7 +14,10 @@ export function createCanvasContext(
   return context;
 }
 
-/** Returns the pixels of a canvas, and releases it. */
+/**
+ * Returns the pixels of a canvas, and releases it. Do not pass them to `releaseBytes`: Chromium
+ * keeps the memory of an ImageData until it is collected, and a detached one is collected later.
+ */
 export function takeCanvasPixels(context: OffscreenCanvasRenderingContext2D): RgbaImage {
   const { width, height } = context.canvas;
   const { data } = context.getImageData(0, 0, width, height);

@@ -71,7 +71,6 @@ async function embedPixels(
   const stream = isBilevel(pixels)
     ? encodeImageStream(pixels, context)
     : createJpegStream(await codec.encodePixels(pixels, JPEG_ENCODING), size, context);
-  releaseBytes(pixels.data);
   return { ...size, ref: context.register(stream), uprightMatrix: UPRIGHT_MATRICES[0] };
 }
 

@@ -30,7 +30,6 @@ export const rectifyImageHandler = implementOperation(rectifyImage, async (optio
     width: Math.max(1, Math.round(Math.sqrt(pixelCount * aspectRatio))),
     height: Math.max(1, Math.round(Math.sqrt(pixelCount / aspectRatio))),
   });
-  releaseBytes(photo.data);
 
   if (filter !== 'original') {
     applyFilter(page, filter);
