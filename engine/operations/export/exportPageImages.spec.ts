@@ -1,4 +1,6 @@
+import { grayscale } from '@cantoo/pdf-lib';
 import { loadImage } from '@napi-rs/canvas';
+import { range } from 'es-toolkit';
 import { decode as decodePng } from 'fast-png';
 
 import { exportPageImages } from '../../../src/core/operations/exportPageImages';
@@ -44,6 +46,28 @@ test('reports a page that is too large for the resolution', async ({ engine }) =
   const { result } = await engine.run(exportPageImages, [file], { format: 'jpeg', dpi: 72 });
 
   expect(result.reducedPageIndexes).toEqual([0]);
+});
+
+test('gives each image the pixels of its own page', { tag: '@webkit' }, async ({ engine }) => {
+  const grayLevels = range(0, 240, 20);
+  const file = await createTextPdf(
+    grayLevels.map(() => ''),
+    {
+      customize(document) {
+        for (const [index, page] of document.getPages().entries()) {
+          page.drawRectangle({ ...page.getSize(), color: grayscale(grayLevels[index] / 255) });
+        }
+      },
+    },
+  );
+
+  const { outputFiles } = await engine.run(exportPageImages, [file], { format: 'png', dpi: 120 });
+
+  const lastPixelReds = outputFiles.map(({ bytes }) => {
+    const { data, channels } = decodePng(bytes);
+    return data.at(-channels);
+  });
+  expect(lastPixelReds).toEqual(grayLevels);
 });
 
 test('names each image after its page', async ({ engine }) => {

@@ -1,8 +1,8 @@
-import { sum } from 'es-toolkit';
+import { limitAsync, sum } from 'es-toolkit';
 
 import type { Size } from '../../../src/core/geometry/shapes';
 import type { ImageEncoding } from '../../runtime/ImageCodec';
-import type { OperationContext } from '../../runtime/OperationContext';
+import type { OperationContext, TaskContext } from '../../runtime/OperationContext';
 import { releaseBytes } from '../../runtime/releaseBytes';
 import { runTasks } from '../../runtime/tasks/runTasks';
 import type { Task } from '../../runtime/tasks/Task';
@@ -26,14 +26,15 @@ export interface PageFile extends Size {
 
 export const renderPageFileTask: Task<PageFileRequest, PageFile> = {
   name: 'renderPageFile',
-  async run(request, context) {
+  // Each page in progress holds its pixels, so a thread finishes one before it starts the next.
+  run: limitAsync(async (request: PageFileRequest, context: TaskContext) => {
     const { pageIndex, encoding } = request;
     const document = await openWithPdfium(context.getInputFile(), context);
     const image = await renderPage(document, pageIndex, request, context);
     const bytes = await context.imageCodec.encodePixels(image, encoding);
     releaseBytes(image.data);
     return { pageIndex, width: image.width, height: image.height, bytes };
-  },
+  }, 1),
 };
 
 /** Renders pages of the first input file, and yields one image file per request, in order. */
