@@ -46,6 +46,8 @@ function createPlatformProject(platform) {
 module.exports = {
   projects: [logicProject, createPlatformProject('ios'), createPlatformProject('android')],
   globalSetup: '<rootDir>/test/bundleEngineThread.ts',
+  // The default leaves one core idle, which is half of a small CI machine.
+  ...(process.env.CI && { maxWorkers: '100%' }),
   // The first screen test of each platform also transforms the whole app.
   testTimeout: 300_000,
   // react-query's garbage collection timers would keep Jest alive for a minute after the last test.

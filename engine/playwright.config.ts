@@ -7,8 +7,8 @@ export default defineConfig({
   outputDir: '../test-results/engine',
   reporter: 'dot',
   timeout: 120_000,
-  workers: 1,
+  workers: process.env.CI ? 2 : 1,
   forbidOnly: Boolean(process.env.CI),
   use: { launchOptions: getChromiumLaunchOptions() },
-  projects: [{ name: 'chromium' }, { name: 'webkit', grep: /@webkit/ }],
+  projects: [{ name: 'chromium' }, { name: 'webkit', grep: /@webkit/, workers: 1 }],
 });
