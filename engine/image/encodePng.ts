@@ -1,3 +1,4 @@
+import ADLER32 from 'adler-32';
 import { range } from 'es-toolkit';
 
 import type { OperationContext } from '../runtime/OperationContext';
@@ -13,9 +14,6 @@ const BAND_BYTES = 500_000;
 const BYTES_PER_THREAD = 2_000_000;
 // RFC 1950, 2.2: DEFLATE with a 32 kB window, at the fastest level.
 const ZLIB_HEADER = Uint8Array.of(0x78, 0x01);
-const ADLER_MODULUS = 65_521;
-// Up to this many bytes, the sums stay below 2^31.
-const ADLER_BLOCK_BYTES = 2048;
 
 /** Encodes a large image on several threads. Releases the samples of `raster`. */
 export async function encodePng(
@@ -31,28 +29,13 @@ export async function encodePng(
     isLast: startRow + bandHeight >= height,
   }));
   releaseBytes(samples);
-  const checksum = computeAdler32(bands.map(({ rows }) => rows));
+  let checksum = ADLER32.buf([]);
+  for (const { rows } of bands) {
+    checksum = ADLER32.buf(rows, checksum);
+  }
   const chunks: Uint8Array[] = [];
   for await (const bandChunks of runTasks(deflateBandTask, bands, context, threadCount)) {
     chunks.push(...bandChunks);
   }
   return createPngFile(raster, [ZLIB_HEADER, ...chunks, encodeUint32(checksum)], colors);
-}
-
-/** RFC 1950, 8.2. fflate computes it only for a stream that it deflates on one thread. */
-function computeAdler32(chunks: Uint8Array[]): number {
-  let byteSum = 1;
-  let weightedSum = 0;
-  for (const chunk of chunks) {
-    for (let start = 0; start < chunk.length; start += ADLER_BLOCK_BYTES) {
-      const end = Math.min(chunk.length, start + ADLER_BLOCK_BYTES);
-      for (let offset = start; offset < end; offset += 1) {
-        byteSum += chunk[offset];
-        weightedSum += byteSum;
-      }
-      byteSum %= ADLER_MODULUS;
-      weightedSum %= ADLER_MODULUS;
-    }
-  }
-  return (weightedSum << 16) | byteSum;
 }
