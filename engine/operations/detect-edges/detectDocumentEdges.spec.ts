@@ -31,6 +31,11 @@ const SCENES: Record<string, PageScene> = {
     overlays: [{ x: 15, y: 20, width: 180, height: 200, color: '#1d3557' }],
   },
   'that is darker than the table': { groundColor: '#e8e4dc', paperColor: '#7a1f2b' },
+  'whose top and bottom are out of view': {
+    pageSize: { width: 140, height: 700 },
+    turnDegrees: 0,
+    lines: [],
+  },
   'with a fold, and both ends out of view': {
     pageSize: { width: 140, height: 700 },
     turnDegrees: 0,

@@ -78,12 +78,16 @@ export function findQuadrilaterals(lines: SupportedLine[], size: Size): Candidat
 }
 
 function isPlausible({ corners, sides, meanSupport }: Candidate, size: Size): boolean {
-  const borderCount = sides.filter((side) => side.isFrameBorder).length;
-  // The frame cuts a page at any angle, so the three visible sides have to be all the clearer.
-  const isCut = borderCount > 0;
+  const borders = sides.filter((side) => side.isFrameBorder);
+  // A long receipt can leave the frame at the top and the bottom. Two horizontal edges alone are
+  // more often the header and the footer of a page that fills the frame.
+  const isVerticalStrip = borders.every(
+    ({ direction }) => Math.abs(direction.x) > Math.abs(direction.y),
+  );
+  // The frame cuts a page at any angle, so the visible sides have to be all the clearer.
+  const isCut = borders.length > 0;
   return (
-    // Two edges alone can be the header and the footer of a page that fills the frame.
-    borderCount <= 1 &&
+    (borders.length <= 1 || isVerticalStrip) &&
     meanSupport >= (isCut ? MIN_MEAN_SUPPORT_WHEN_CUT : MIN_MEAN_SUPPORT) &&
     getPolygonArea(corners) >= MIN_AREA_FRACTION * size.width * size.height &&
     (isCut || estimatePageShape(corners, size).skew <= MAX_SKEW)
