@@ -35,3 +35,18 @@ test('asks for the password of a picked file', async ({ app }) => {
 
   await expect(app.getByText('AES-256')).toBeVisible();
 });
+
+test('refuses a sixth password for a picked file', async ({ app }) => {
+  await app.openTool('Diagnostics');
+  await app.pickFiles(/^Choose from Files/, [await createProtectedPdf(['One'])]);
+  for (const password of ['one', 'two', 'three', 'four', 'five']) {
+    await app.fillField('Password', password);
+    await app.tapButton('Unlock');
+    await expect(app.getByRole('textbox', 'Password')).toBeEmpty();
+  }
+
+  await app.fillField('Password', 'user');
+  await app.tapButton('Unlock');
+
+  await expect(app.page.getByRole('alert')).toContainText('Too many tries');
+});

@@ -11,7 +11,7 @@ import { useAction } from '../../hooks/useAction';
 import { useCommonMessages } from '../../i18n/useCommonMessages';
 import { useFormatters } from '../../i18n/useFormatters';
 import { shareText } from '../../use-cases/sharing/shareText';
-import { FilePasswordForm } from './components/FilePasswordForm';
+import { FilePasswordForm, type PasswordSubmission } from './components/FilePasswordForm';
 import { ReportView } from './components/ReportView';
 import { useDiagnosis, type DiagnosisInput } from './data/useDiagnosis';
 import { createReport } from './report/createReport';
@@ -36,8 +36,8 @@ export function ReportScreen({
   const common = useCommonMessages();
   const toolNames = useToolNames();
   const formatters = useFormatters();
-  const [filePassword, setFilePassword] = useState<string>();
-  const { query, progress } = useDiagnosis(input, filePassword);
+  const [submission, setSubmission] = useState<PasswordSubmission>();
+  const { query, progress } = useDiagnosis(input, submission?.password);
   const report = query.data && createReport(query.data, t, formatters);
   const reportTitle = t('reportTitle', { title });
   const shareReport = useAction((runtime, text: string) =>
@@ -49,7 +49,13 @@ export function ReportScreen({
       return <ReportView report={report} />;
     }
     if (input.file && hasErrorCode(query.error, 'passwordRequired', 'wrongPassword')) {
-      return <FilePasswordForm error={query.error} onSubmit={setFilePassword} />;
+      return (
+        <FilePasswordForm
+          error={query.error}
+          lastSubmission={submission}
+          onSubmit={setSubmission}
+        />
+      );
     }
     if (query.isError) {
       return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
