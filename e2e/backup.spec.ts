@@ -6,8 +6,6 @@ test('restores a backup after all data was deleted', async ({ app }) => {
   await app.importFiles([file]);
   await app.tapButton(/^No backup yet/);
   const backup = await app.receiveSharedFile('Back up now');
-  await app.tapButton('I saved it');
-  await expect(app.getByText(/^Last backup: /)).toBeVisible();
   await app.tapButton('Back');
   await app.openTab('Settings');
   await app.tapButton('Manage storage');
@@ -25,6 +23,16 @@ test('restores a backup after all data was deleted', async ({ app }) => {
   await app.relaunch();
   await app.tapButton('Lease');
   expect(Buffer.compare((await app.receiveSharedFile()).bytes, file.bytes)).toBe(0);
+});
+
+test('records a backup once the user confirms that it is saved', async ({ app }) => {
+  await app.importFiles([await createTextPdf(['One'])]);
+  await app.tapButton(/^No backup yet/);
+  await app.receiveSharedFile('Back up now');
+
+  await app.tapButton('I saved it');
+
+  await expect(app.getByText(/^Last backup: /)).toBeVisible();
 });
 
 test('keeps the backup reminder dismissed after a relaunch', async ({ app }) => {

@@ -23,6 +23,7 @@ async function openChatWithAnswer(answer) {
   context.chatProvider.createReply = () => answer;
   await askQuestion(context, 'Rent?');
   await renderApp(context.runtime.services, `/documents/${context.documentId}/chat`);
+  await screen.findByRole('button', { name: 'Copy' });
 }
 
 it('shows the errors of an incomplete provider form', async () => {

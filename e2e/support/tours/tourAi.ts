@@ -29,6 +29,14 @@ export async function tourAi(tour: Tour): Promise<void> {
   await tourTranslate(tour);
   await app.relaunch();
   await tourAutoTag(tour);
+  await app.relaunch();
+
+  await app.tapButton('Rental agreement');
+  await openAiFeature(app, 'Chat');
+  await app.page.route(`**${CHAT_PATH}`, (route) => route.abort('connectionrefused'));
+  await app.fillField('Ask about this document', 'Are pets allowed?');
+  await app.tapButton('Send');
+  await inspectScreen('unreachable provider', app.getByText(/not reachable$/));
 }
 
 async function openAiFeature(app: AppDriver, name: string): Promise<void> {

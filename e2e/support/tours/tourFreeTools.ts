@@ -53,13 +53,14 @@ async function tourExport({ app, inspectScreen }: Tour): Promise<void> {
   await app.tapButton('Back');
 }
 
+/** Starts from the most recent document, the result of `tourOfficeToPdf`. */
 async function tourMerge({ app, inspectScreen }: Tour): Promise<void> {
   await app.openTool('Merge');
   await inspectScreen('tool without a source', app.getByRole('heading', 'Recent'));
-  await app.tapButton(LONG_TITLE);
+  await app.tapButton('Letter');
   await inspectScreen('incomplete source', app.getByText('Choose at least 2 documents.'));
   await app.tapButton('Add documents');
-  await app.getByRole('checkbox', LEASE_TITLE).tap();
+  await app.getByRole('checkbox', LONG_TITLE).tap();
   await inspectScreen('document picker', app.getByRole('button', 'Add 1 document'));
   await app.tapButton('Add 1 document');
   await inspectScreen('Merge', app.getByRole('textbox', 'Name of the new PDF'));

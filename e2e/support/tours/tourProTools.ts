@@ -30,7 +30,7 @@ async function tourWatermark({ app, inspectScreen }: Tour): Promise<void> {
   await inspectScreen('Watermark', app.getByRole('img', 'Preview of the watermark'));
   await app.getByRole('radio', 'Image').tap();
   await app.pickFiles('Choose from Photos', [createLogoImage()]);
-  await inspectScreen('image watermark', app.getByText(/\.png$/));
+  await inspectScreen('image watermark', app.getByText('logo.png'));
   await app.tapButton('Back');
 }
 
@@ -38,6 +38,9 @@ async function tourCrop({ app, inspectScreen }: Tour): Promise<void> {
   await app.openTool('Crop', [LEASE_TITLE]);
   await app.fillField('Bottom', '3');
   await inspectScreen('Crop', app.getByRole('slider', 'Top edge'));
+  await app.getByRole('radio', 'Page size').tap();
+  await app.fillField('Width', '0');
+  await inspectScreen('invalid crop size', app.page.getByRole('alert'));
   await app.tapButton('Back');
 }
 

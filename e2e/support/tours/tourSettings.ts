@@ -15,8 +15,12 @@ export async function tourSettings(tour: Tour): Promise<void> {
 }
 
 async function tourPaywall({ app, inspectScreen }: Tour): Promise<void> {
-  await app.tapButton(/^Ownleaf Pro/);
+  await app.openTool('Watermark');
   await inspectScreen('Paywall', app.getByRole('button', /^Buy for/));
+  await app.tapButton('Back');
+
+  await app.openTab('Settings');
+  await app.tapButton(/^Ownleaf Pro/);
   await app.tapButton('Restore purchase');
   await inspectScreen('failed restore', app.getByText(/has not bought Pro/));
   await app.tapButton(/^Buy for/);
@@ -47,7 +51,7 @@ async function tourStorage({ app, inspectScreen }: Tour): Promise<void> {
   await app.tapButton('Back');
 }
 
-async function tourProviders({ app, inspectScreen }: Tour): Promise<void> {
+async function tourProviders({ app, provider, inspectScreen }: Tour): Promise<void> {
   await app.tapButton(/^AI Providers/);
   await app.tapButton(/^OpenRouter/);
   await app.tapButton('Save');
@@ -56,8 +60,11 @@ async function tourProviders({ app, inspectScreen }: Tour): Promise<void> {
 
   await app.tapButton(/^LM Studio/);
   await inspectScreen('provider form', app.getByRole('textbox', 'Base URL'));
+  await app.fillField('Base URL', provider.baseUrl);
+  await app.tapButton('Choose a model');
+  await inspectScreen('model list', app.getByRole('radio', 'fake-chat'));
+  await app.getByRole('radio', 'fake-chat').tap();
   await app.fillField('Base URL', `127.0.0.1:${await findFreePort()}`);
-  await app.fillField('Model', 'qwen2.5-14b-instruct');
   await app.tapButton('Test');
   await inspectScreen('unreachable server', app.getByText(/not reachable$/));
   await app.tapButton('Save');

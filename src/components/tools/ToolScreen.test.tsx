@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { act, screen, userEvent } from 'expo-router/testing-library';
+import { act, screen, userEvent, waitFor } from 'expo-router/testing-library';
 
 import { createTextPdf } from '../../../test/fixtures/createTextPdf';
 import { renderApp } from '../../../test/renderApp';
@@ -39,4 +39,26 @@ it('asks before Back cancels a running job', async () => {
   act(() => router.back());
 
   expect(await screen.findByText('Stop the work and leave?')).toBeOnTheScreen();
+});
+
+it('deletes the exported files when the result closes', async () => {
+  const { fileStore } = await renderTool('/tools/export');
+  const listExports = () => fileStore.listUris().filter((uri) => uri.endsWith('.txt'));
+  await userEvent.press(screen.getByRole('button', { name: 'Run' }));
+  await screen.findByText('Lease.txt');
+  expect(listExports()).toHaveLength(1);
+
+  await userEvent.press(screen.getByRole('button', { name: 'Back to options' }));
+
+  await waitFor(() => expect(listExports()).toEqual([]));
+});
+
+it('refuses a document past the size limit before Run', async () => {
+  const runtime = await startTestRuntime();
+  const { id } = await importTestFile(runtime, await createTextPdf(['One']));
+  await runtime.storage.documents.updateDocument(id, { sizeBytes: 150_000_001 });
+
+  await renderApp(runtime.services, `/tools/compress?documentIds=${id}`);
+
+  expect(await screen.findByText('This tool works on up to 150 MB at a time.')).toBeOnTheScreen();
 });
