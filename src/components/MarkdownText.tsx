@@ -1,5 +1,5 @@
 import { Children, useMemo, type ReactElement, type ReactNode } from 'react';
-import { Text, View, type TextStyle } from 'react-native';
+import { StyleSheet, Text, View, type TextStyle, type ViewStyle } from 'react-native';
 import { Renderer, useMarkdown } from 'react-native-marked';
 
 import { createStyles } from '../theme/createStyles';
@@ -28,6 +28,28 @@ class OfflineRenderer extends Renderer {
     return this.image(uri, description);
   }
 
+  // The default's markers have a fixed width, which large text overflows.
+  override list(
+    isOrdered: boolean,
+    items: ReactNode[],
+    _listStyle?: ViewStyle,
+    _textStyle?: TextStyle,
+    firstNumber = 1,
+  ): ReactNode {
+    return (
+      <View key={this.getKey()} style={listStyles.list}>
+        {items.map((item, index) => (
+          <View key={index} style={listStyles.item}>
+            <AppText color="textSecondary" style={listStyles.marker}>
+              {isOrdered ? `${firstNumber + index}.` : '•'}
+            </AppText>
+            <View style={listStyles.content}>{item}</View>
+          </View>
+        ))}
+      </View>
+    );
+  }
+
   // The default gives each column 43% of the window's width, whatever the width of the text.
   override table(header: ReactNode[][], rows: ReactNode[][][]): ReactNode {
     return <Table key={this.getKey()} rows={[header, ...rows]} />;
@@ -50,6 +72,13 @@ export function MarkdownText({ text }: { text: string }): ReactElement {
   const blocks = useMarkdown(text, { renderer, styles });
   return <View style={{ gap: SPACING.xs }}>{Children.toArray(blocks)}</View>;
 }
+
+const listStyles = StyleSheet.create({
+  list: { gap: SPACING.xs, paddingVertical: SPACING.xs },
+  item: { flexDirection: 'row', gap: SPACING.sm },
+  marker: { fontVariant: ['tabular-nums'] },
+  content: { flex: 1 },
+});
 
 const useStyles = createStyles((colors) => {
   // Each weight of Inter is a font family of its own.

@@ -6,6 +6,8 @@ import { RADIUS, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
 
 const MIN_COLUMN_WIDTH = 120;
+/** Leaves a part of the next column in view on a small phone. */
+const MAX_SCALED_COLUMN_WIDTH = 200;
 
 interface TableProps {
   /** The cells of each row. The first row is the header. */
@@ -19,7 +21,8 @@ export function Table({ rows, maxLineCount }: TableProps): ReactElement {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const [availableWidth, setAvailableWidth] = useState(0);
-  const width = Math.max(availableWidth / rows[0].length, MIN_COLUMN_WIDTH * fontScale);
+  const minWidth = Math.min(MIN_COLUMN_WIDTH * fontScale, MAX_SCALED_COLUMN_WIDTH);
+  const width = Math.max(availableWidth / rows[0].length, minWidth);
   return (
     <View style={styles.frame}>
       <ScrollView

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Settings from 'lucide-react-native/icons/settings';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -8,11 +9,13 @@ import { getHost } from '../../core/ai/hostnames';
 import type { AIProvider } from '../../core/entities/AIProvider';
 import { useAiProviders } from '../../hooks/useAiProviders';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
+import { useWindowClass } from '../../theme/useWindowClass';
 import { AppText } from '../AppText';
 import { OptionList } from '../form/OptionList';
 import { GlassSurface } from '../GlassSurface';
 import { GroupedCard } from '../GroupedCard';
 import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
 import { Row } from '../Row';
 import { useDialogs } from '../sheets/useDialogs';
 import { Touchable } from '../Touchable';
@@ -26,6 +29,7 @@ export interface ProviderSelection {
 /** The header pill that names the provider in use and offers the others. */
 export function ProviderPicker({ provider, onSelectProvider }: ProviderSelection): ReactElement {
   const t = useAiMessages();
+  const { hasLargeText, isTablet } = useWindowClass();
   const dialogs = useDialogs();
   const options = useAiProviders().map(({ id, label, model, baseUrl }) => ({
     value: id,
@@ -57,9 +61,15 @@ export function ProviderPicker({ provider, onSelectProvider }: ProviderSelection
     }
   }
 
+  const accessibleName = t('chooseProvider', { label: provider.label });
+  if (hasLargeText && !isTablet) {
+    return (
+      <IconButton icon={Sparkles} label={accessibleName} onPress={() => void chooseProvider()} />
+    );
+  }
   return (
     <Touchable
-      aria-label={t('chooseProvider', { label: provider.label })}
+      aria-label={accessibleName}
       onPress={() => void chooseProvider()}
       style={styles.target}
     >

@@ -25,7 +25,7 @@ export function useAiConsent(): (provider: AIProvider) => Promise<boolean> {
     const host = getHost(provider.baseUrl);
     const isAllowed = await dialogs.openSheet<boolean>({
       title: t('consentTitle', { host }),
-      description: t('consentDescription', { host }),
+      description: t('consentDescription'),
       render: (close) => (
         <>
           <GroupedCard>

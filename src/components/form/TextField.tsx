@@ -1,7 +1,8 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { use, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { createStyles } from '../../theme/createStyles';
+import { MaxFontScaleContext } from '../../theme/MaxFontScaleContext';
 import { RADIUS, SPACING, TYPOGRAPHY } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../AppText';
@@ -14,11 +15,13 @@ interface ThemedTextInputProps extends TextInputProps {
 export function ThemedTextInput({ style, ...inputProps }: ThemedTextInputProps): ReactElement {
   const styles = useStyles();
   const { colors, themeName } = useTheme();
+  const maxFontScale = use(MaxFontScaleContext);
   return (
     <TextInput
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.accent}
       keyboardAppearance={themeName}
+      maxFontSizeMultiplier={maxFontScale}
       {...inputProps}
       style={[styles.input, inputProps.multiline && styles.multilineInput, style]}
     />

@@ -63,9 +63,9 @@ export function BackupScreen(): ReactElement {
   const backupButton = <Button icon={Archive} label={t('backUp')} onPress={startBackup} />;
   return (
     <ScrollScreen title={t('title')} footer={backupButton}>
-      <Headline icon={CloudOff} title={status} message={t('noCloud')} />
       {error && <Notice tone="error" message={getErrorMessage(error)} />}
       {restore.data && <RestoreNotice {...restore.data} />}
+      <Headline icon={CloudOff} title={status} message={t('noCloud')} />
       <GroupedCard footnote={t('contents')}>
         <Row
           icon={ArchiveRestore}

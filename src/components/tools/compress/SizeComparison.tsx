@@ -19,7 +19,9 @@ export function SizeComparison({
   if (compressedSizeBytes >= originalSizeBytes) {
     return (
       <Card role="status" aria-live="polite" style={styles.card}>
-        <AppText variant="heading">{t('alreadyOptimized')}</AppText>
+        <AppText variant="heading" isCentered>
+          {t('alreadyOptimized')}
+        </AppText>
         <AppText variant="caption" color="textSecondary" isCentered>
           {t('alreadyOptimizedMessage')}
         </AppText>
@@ -44,7 +46,11 @@ export function SizeComparison({
         <Icon icon={ArrowRight} color="textSecondary" />
         <AppText variant="title">{after}</AppText>
       </View>
-      <AppText variant="captionStrong" color={percentage === 0 ? 'textSecondary' : 'success'}>
+      <AppText
+        variant="captionStrong"
+        color={percentage === 0 ? 'textSecondary' : 'success'}
+        isCentered
+      >
         {saving}
       </AppText>
     </Card>

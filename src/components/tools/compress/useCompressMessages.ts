@@ -33,8 +33,8 @@ export const useCompressMessages = defineMessages('compress', {
     level60Description: 'Ideal para el correo. Fotos de hasta {{maxSizePx}} px.',
     level80: 'Ligera',
     level80Description: 'La mejor calidad. Fotos de hasta {{maxSizePx}} px.',
-    saving: 'Ocupa un {{percentage}} % menos',
-    smallSaving: 'Se reduce menos de un 1 %',
+    saving: 'Ocupa un {{percentage}}\u00a0% menos',
+    smallSaving: 'Se reduce menos de un 1\u00a0%',
     zoom: 'Ampliar',
   },
 });

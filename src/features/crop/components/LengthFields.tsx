@@ -7,6 +7,7 @@ import { TextField } from '../../../components/form/TextField';
 import { MAX_CROP_LENGTH_POINTS, MIN_CROP_LENGTH_POINTS } from '../../../core/geometry/cropArea';
 import { formatLength } from '../../../core/geometry/lengthUnits';
 import { SPACING } from '../../../theme/tokens';
+import { useWindowClass } from '../../../theme/useWindowClass';
 import type { CropForm, LengthName } from '../data/useCropForm';
 import { useCropMessages } from '../useCropMessages';
 
@@ -21,6 +22,7 @@ const MARGIN_ROWS: LengthName[][] = [
 export function LengthFields({ form }: { form: CropForm }): ReactElement[] {
   const t = useCropMessages();
   const { language } = useTranslation().i18n;
+  const { hasLargeText } = useWindowClass();
   const { area, unit, typedLengths } = form;
   const lengths = { ...area.margins, ...area.pageSize };
   const range = {
@@ -31,7 +33,7 @@ export function LengthFields({ form }: { form: CropForm }): ReactElement[] {
   function renderField(name: LengthName): ReactElement {
     const typedLength = typedLengths[name];
     return (
-      <View key={name} style={styles.field}>
+      <View key={name} style={!hasLargeText && styles.field}>
         <TextField
           label={t(name)}
           keyboardType="decimal-pad"
@@ -52,7 +54,7 @@ export function LengthFields({ form }: { form: CropForm }): ReactElement[] {
   }
 
   return (area.pageSize ? SIZE_ROWS : MARGIN_ROWS).map((names) => (
-    <View key={names.join()} style={styles.row}>
+    <View key={names.join()} style={hasLargeText ? styles.stack : styles.row}>
       {names.map(renderField)}
     </View>
   ));
@@ -60,6 +62,7 @@ export function LengthFields({ form }: { form: CropForm }): ReactElement[] {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
+  stack: { gap: SPACING.md },
   field: { flex: 1 },
   unit: { paddingRight: 12 },
 });

@@ -31,9 +31,7 @@ export function ToolTile({
             {t(`${id}Description`)}
           </AppText>
         </View>
-        <View style={!isHorizontal && styles.cornerBadge}>
-          <ToolLockBadge toolId={id} />
-        </View>
+        <ToolLockBadge toolId={id} style={!isHorizontal && styles.cornerBadge} />
       </Card>
     </Touchable>
   );
