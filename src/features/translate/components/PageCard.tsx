@@ -2,11 +2,10 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
 import { Card } from '../../../components/GroupedCard';
 import { Icon } from '../../../components/Icon';
 import { useCommonMessages } from '../../../i18n/useCommonMessages';
@@ -25,24 +24,27 @@ const ICON_PROPS_BY_STATUS = {
   failed: { icon: CircleAlert, color: 'danger' },
 } as const;
 
-interface PageCardProps {
-  page: PageTranslation;
-  isRetryDisabled: boolean;
-  onRetry: () => void;
+interface PageCardProps extends PageTranslation {
+  /** The Retry button of a failed page. */
+  children: ReactNode;
 }
 
-export function PageCard({ page, isRetryDisabled, onRetry }: PageCardProps): ReactElement {
+/** Memoized, because the list renders again whenever any page changes its state. */
+export const PageCard = memo(function PageCard({
+  pageIndex,
+  sourceText,
+  state,
+  children,
+}: PageCardProps): ReactElement {
   const t = useTranslateMessages();
   const common = useCommonMessages();
   const getErrorMessage = useErrorMessage();
   const { colors } = useTheme();
-  const { state } = page;
-  const pageNumber = page.pageIndex + 1;
   return (
     <Card style={styles.card}>
       <View accessible style={styles.header}>
         <AppText variant="bodyStrong" style={styles.title}>
-          {common('pageNumber', { pageNumber })}
+          {common('pageNumber', { pageNumber: pageIndex + 1 })}
         </AppText>
         <AppText variant="caption" color="textSecondary" style={styles.status}>
           {t(state.status)}
@@ -55,24 +57,17 @@ export function PageCard({ page, isRetryDisabled, onRetry }: PageCardProps): Rea
       </View>
       {(state.status === 'waiting' || state.status === 'translating') && (
         <AppText variant="caption" color="textSecondary" numberOfLines={2}>
-          {page.sourceText.slice(0, SOURCE_EXCERPT_LENGTH)}
+          {sourceText.slice(0, SOURCE_EXCERPT_LENGTH)}
         </AppText>
       )}
       {state.status === 'done' && <AppText selectable>{state.text}</AppText>}
       {state.status === 'failed' && (
-        <>
-          <AppText color="danger">{getErrorMessage(state.error)}</AppText>
-          <Button
-            variant="outlined"
-            label={t('retryPage', { pageNumber })}
-            isDisabled={isRetryDisabled}
-            onPress={onRetry}
-          />
-        </>
+        <AppText color="danger">{getErrorMessage(state.error)}</AppText>
       )}
+      {children}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, marginBottom: SPACING.sm },

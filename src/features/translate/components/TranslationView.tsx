@@ -137,11 +137,16 @@ export function TranslationView({
           contentContainerStyle={styles.content}
           ListHeaderComponent={task.isPending ? null : options}
           renderItem={({ item: page }) => (
-            <PageCard
-              page={page}
-              isRetryDisabled={task.isPending}
-              onRetry={() => task.start(page.pageIndex)}
-            />
+            <PageCard {...page}>
+              {page.state.status === 'failed' && (
+                <Button
+                  variant="outlined"
+                  label={t('retryPage', { pageNumber: page.pageIndex + 1 })}
+                  isDisabled={task.isPending}
+                  onPress={() => task.start(page.pageIndex)}
+                />
+              )}
+            </PageCard>
           )}
         />
       </ContentColumn>
