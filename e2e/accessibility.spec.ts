@@ -11,6 +11,7 @@ for (const [area, runTour] of Object.entries(TOURS_BY_AREA)) {
     page,
     provider,
   }) => {
+    test.slow(true, 'A tour checks about 20 screens in two themes.');
     await runTour({
       app,
       provider,
