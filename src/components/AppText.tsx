@@ -21,10 +21,12 @@ export function AppText({
   color = 'text',
   isCentered,
   style,
+  maxFontSizeMultiplier,
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
-  const maxFontScale = use(MaxFontScaleContext) ?? MAX_FONT_SCALE_BY_VARIANT[variant];
+  const maxFontScale =
+    maxFontSizeMultiplier ?? use(MaxFontScaleContext) ?? MAX_FONT_SCALE_BY_VARIANT[variant];
   const textAlign = isCentered ? 'center' : undefined;
   return (
     <Text

@@ -26,6 +26,6 @@ export function ProgressCard(props: { label: string; fraction: number }): ReactE
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  label: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 12 },
+  label: { flexGrow: 1, maxWidth: '85%' },
 });
