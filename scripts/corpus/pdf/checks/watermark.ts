@@ -10,7 +10,7 @@ import type { PdfCheck } from '../PdfCheck';
 import { findRenderProblems, renderWithPoppler, type PageImage } from '../poppler';
 import { shrinkImage } from '../shrinkImage';
 
-const CHECKED_FILE_PATTERN = /^(geometry|scan|damaged|layers|signed|encrypted-r6)/;
+const CHECKED_FILE_PATTERN = /^(annot|form|geometry|scan|damaged|layers|signed|encrypted-r6)/;
 const LONG_EDGE_PIXELS = 600;
 const CONTENT = { text: 'Draft 7', color: '#dc2626' };
 const STYLE: WatermarkStyle = { position: 'topRight', rotationDeg: 30, scale: 0.8, opacity: 0.5 };
