@@ -53,6 +53,24 @@ for (const [bitsPerComponent, columnCount, expected] of [
   });
 }
 
+// The lengths lie around the size of the buffer that short streams share.
+for (const byteCount of [1000, 1_048_576, 1_048_577]) {
+  const data = Buffer.alloc(byteCount, 'Some text. ');
+
+  test(`inflates ${byteCount} bytes in full`, () => {
+    expect(decodeBytes(deflateSync(data), { Filter: 'FlateDecode' }).equals(data)).toBe(true);
+  });
+}
+
+test('keeps a result when it decodes another stream', () => {
+  const context = PDFContext.create();
+
+  const first = decodeStream(context.flateStream('first'));
+  decodeStream(context.flateStream('other'));
+
+  expect(Buffer.from(first).toString()).toBe('first');
+});
+
 test('rejects corrupt data', () => {
   expect(() => decodeBytes('x\x9C\xFF\xFF\xFF', { Filter: 'FlateDecode' })).toThrow(
     expect.objectContaining({ code: 'damagedPdf' }),

@@ -40,15 +40,24 @@ function addTextField(document: PDFDocument, y: number) {
   field.addToPage(document.getPage(0), { x: 180, y, width: 250, height: 60 });
 }
 
-test('turns only signatures into page content', { tag: '@webkit' }, async ({ engine }) => {
+function createSignedForm(engine: EngineHarness) {
   const annotations = [createStroke(), createPlacement({ rotationDeg: 30 })];
-  const file = await createAnnotatedPdf(engine, annotations, (document) =>
-    addTextField(document, 20),
-  );
+  return createAnnotatedPdf(engine, annotations, (document) => addTextField(document, 20));
+}
+
+test('turns only signatures into page content', { tag: '@webkit' }, async ({ engine }) => {
+  const file = await createSignedForm(engine);
 
   const output = await flattenFile(engine, file, 'signatures');
 
   expect(await readSubtypes(output)).toEqual(['Ink', 'Widget']);
+});
+
+test('renders a flattened signature as before', async ({ engine }) => {
+  const file = await createSignedForm(engine);
+
+  const output = await flattenFile(engine, file, 'signatures');
+
   expect(await countChangedSamples(file, output)).toBe(0);
 });
 

@@ -185,13 +185,20 @@ test('removes the outlines of hidden drawings and of their clipping paths', asyn
   expect(await dumpObjects(outputFiles[0])).not.toMatch(/77 77|88 88/);
 });
 
-test('removes earlier revisions with every kind off', async ({ engine }) => {
+test.describe('with every kind off, an earlier revision', () => {
   const file = createRawPdf({ ...MINIMAL_OBJECTS, 4: SECRET_STREAM[5] }, { 4: MINIMAL_OBJECTS[4] });
 
-  const { outputFiles, result } = await engine.run(sanitizeDocument, [file], { kinds: [] });
+  test('is reported', async ({ engine }) => {
+    const { result } = await engine.run(sanitizeDocument, [file], { kinds: [] });
 
-  expect(result.findings).toEqual([{ type: 'revision', count: 1, examples: [] }]);
-  expect(Buffer.from(outputFiles[0].bytes).includes('Secret')).toBe(false);
+    expect(result.findings).toEqual([{ type: 'revision', count: 1, examples: [] }]);
+  });
+
+  test('is removed', async ({ engine }) => {
+    const { outputFiles } = await engine.run(sanitizeDocument, [file], { kinds: [] });
+
+    expect(Buffer.from(outputFiles[0].bytes).includes('Secret')).toBe(false);
+  });
 });
 
 test('keeps the visible border of a removed link', async ({ engine }) => {
