@@ -9,6 +9,8 @@ const MAX_REBUILT_INDEX_PAGES = 8;
  * Drops the trigrams of deleted text by merging the index into one segment. Each write to the index
  * meanwhile restarts the merge. FTS5's "optimize" command is no substitute: it holds the connection
  * for seconds in a large Library, needs space for a second index, and can keep those trigrams.
+ * Its "secure-delete" option makes deleting a page about 100 times slower there, and every save
+ * deletes all pages of its document.
  */
 export async function compactSearchIndex(database: Database): Promise<void> {
   // FTS5 keeps deleted trigrams if all segments are on one level, or already in a merge. One more
