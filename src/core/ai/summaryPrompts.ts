@@ -45,6 +45,19 @@ export function createSummaryPrompt(passages: Passage[], instructions: string): 
   return passages.map(quotePassage).join('') + instructions;
 }
 
+/** Reads no further than the passage that exceeds `maxPromptTokens`. */
+export function fitsOnePrompt(
+  passages: Passage[],
+  instructions: string,
+  maxPromptTokens: number,
+): boolean {
+  let tokenCount = estimatePromptTokens([{ role: 'user', content: instructions }]);
+  return passages.every((passage) => {
+    tokenCount += estimateTokens(quotePassage(passage));
+    return tokenCount <= maxPromptTokens;
+  });
+}
+
 /** Distributes all of the passages' text over prompts of at most `maxPromptTokens`. */
 export function batchPassages(
   passages: Passage[],

@@ -16,8 +16,9 @@ const MIN_TRUNCATED_TOKEN_COUNT = 200;
 
 /** Returns a token count that common tokenizers stay below. */
 export function estimateTokens(text: string): number {
-  let tokenCount = countMatchedCharacters(text, SINGLE_TOKEN_PATTERN);
-  let remainingText = text.replace(SINGLE_TOKEN_PATTERN, '').replace(SPACE_PATTERN, '');
+  const words = text.replace(SINGLE_TOKEN_PATTERN, '');
+  let tokenCount = text.length - words.length;
+  let remainingText = words.replace(SPACE_PATTERN, '');
   for (const { pattern, maxTokensPerLetter } of Object.values(SCRIPTS)) {
     const otherText = remainingText.replace(pattern, '');
     tokenCount += (remainingText.length - otherText.length) * maxTokensPerLetter;

@@ -3,6 +3,7 @@ import { partition, sumBy } from 'es-toolkit';
 import {
   batchPassages,
   createSummaryPrompt,
+  fitsOnePrompt,
   getNoteInstructions,
   getSummaryInstructions,
   type Passage,
@@ -84,7 +85,7 @@ function summarizePassages(
   }
 
   return model.fitToContext(async (maxPromptTokens) => {
-    while (batchPassages(passages, instructions, maxPromptTokens).length > 1) {
+    while (!fitsOnePrompt(passages, instructions, maxPromptTokens)) {
       passages = await reducePassages(maxPromptTokens);
     }
     return model.requestText(createSummaryPrompt(passages, instructions));
