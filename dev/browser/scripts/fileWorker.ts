@@ -15,6 +15,9 @@ declare global {
   }
 }
 
+// In Chromium, `createSyncAccessHandle` never settles if its file handle is garbage collected.
+const openingHandles = new Set<FileSystemFileHandle>();
+
 const api: FileWorkerApi = {
   async getFileSize(uri) {
     return (await ignoreMissingEntry(readFile(uri)))?.size ?? null;
@@ -31,7 +34,11 @@ const api: FileWorkerApi = {
   },
 
   async appendBase64(uri, data) {
-    const accessHandle = await (await openFileHandle(uri, true)).createSyncAccessHandle();
+    const fileHandle = await openFileHandle(uri, true);
+    openingHandles.add(fileHandle);
+    const accessHandle = await fileHandle
+      .createSyncAccessHandle()
+      .finally(() => openingHandles.delete(fileHandle));
     try {
       accessHandle.write(Uint8Array.fromBase64(data), { at: accessHandle.getSize() });
     } finally {
