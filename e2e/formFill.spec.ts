@@ -2,6 +2,7 @@ import { createApplicationPdf } from '../test/fixtures/createFormPdf';
 import { createTextPdf } from '../test/fixtures/createTextPdf';
 import { readFieldValues } from '../test/readers/readFieldValues';
 import { expect, test } from './support/appTest';
+import { getCenter } from './support/touch';
 
 async function openFormWithProfile(app, profileValues) {
   await app.openFile(await createApplicationPdf());
@@ -52,4 +53,15 @@ test('leaving the Paywall of AI match keeps the typed values', async ({ app }) =
   await app.tapButton('Back');
 
   await expect(app.getByRole('textbox', 'Full Name')).toHaveValue('Ana');
+});
+
+test('a tap on a field in the page preview focuses it', async ({ app, page }) => {
+  await app.openFile(await createApplicationPdf());
+  await app.tapButton('Fill');
+  // The preview centres the first field at about one pixel per point. The second is 40 points lower.
+  const { x, y } = await getCenter(app.getByRole('button', 'Zoom the page preview'));
+
+  await page.touchscreen.tap(x, y + 40);
+
+  await expect(app.getByRole('textbox', "Spouse's name")).toBeFocused();
 });

@@ -2,9 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../theme/tokens';
-import { useWindowClass } from '../theme/useWindowClass';
-import { AppText } from './AppText';
-import { TintedIcon, type IconComponent } from './Icon';
+import { Headline } from './Headline';
+import type { IconComponent } from './Icon';
 
 interface EmptyStateProps {
   icon: IconComponent;
@@ -15,23 +14,11 @@ interface EmptyStateProps {
 }
 
 /** Fills the space of content that is absent, unavailable or failed. */
-export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
-  const { hasLargeText } = useWindowClass();
-  const columnStyle = [styles.column, hasLargeText && styles.wideColumn];
+export function EmptyState({ children, ...headline }: EmptyStateProps): ReactElement {
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.container}>
-      {!hasLargeText && <TintedIcon icon={icon} size={72} />}
-      <View style={columnStyle}>
-        <AppText role="heading" variant="heading" isCentered>
-          {title}
-        </AppText>
-        {message !== undefined && (
-          <AppText color="textSecondary" isCentered>
-            {message}
-          </AppText>
-        )}
-      </View>
-      {children && <View style={columnStyle}>{children}</View>}
+      <Headline {...headline} />
+      {children && <View style={styles.buttons}>{children}</View>}
     </ScrollView>
   );
 }
@@ -43,7 +30,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.lg,
     padding: SPACING.lg,
+    paddingBottom: SPACING.xxl,
   },
-  column: { width: '100%', maxWidth: 320, gap: SPACING.sm },
-  wideColumn: { maxWidth: 560 },
+  buttons: { width: '100%', maxWidth: 340, gap: SPACING.sm },
 });

@@ -28,6 +28,8 @@ async function tourAnnotate({ app, inspectScreen }: Tour): Promise<void> {
   const toScreen = await locatePage(app);
   await dragThrough(app, [toScreen(100, 600), toScreen(200, 640), toScreen(400, 590)]);
   await inspectScreen('Annotate', app.getByRole('img', 'Page 1'));
+  await app.tapButton('Width');
+  await inspectScreen('pen widths', app.getByRole('radio', '4 pt'));
   await app.tapButton('Page 1 of 4');
   await inspectScreen('page chooser', app.getByRole('button', 'Page 4'));
   await app.tapButton('Close');

@@ -1,3 +1,5 @@
+import { noop } from 'es-toolkit';
+
 import { createPagePhoto } from '../../../test/fixtures/createPagePhoto';
 import { feedCamera } from '../feedCamera';
 import type { Tour } from './Tour';
@@ -15,8 +17,15 @@ export async function tourScanner({ app, inspectScreen }: Tour): Promise<void> {
   await inspectScreen('denied camera', app.getByRole('button', 'Open Settings'));
 
   await app.relaunch();
-  await feedCamera(app.page, photo);
+  await app.page.context().grantPermissions(['camera']);
+  await app.page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('The camera is in use'));
+  });
   await app.openTab('Scan');
+  await inspectScreen('failed camera', app.getByRole('button', 'Retry'));
+
+  await feedCamera(app.page, photo);
+  await app.tapButton('Retry');
   await app.tapButton('Take picture');
   await app.getByRole('button', 'Page 1').waitFor();
   await app.tapButton('Take picture');
@@ -34,4 +43,15 @@ export async function tourScanner({ app, inspectScreen }: Tour): Promise<void> {
   await app.tapButton('Done');
   await app.tapButton('Save');
   await inspectScreen('Save scan', app.getByRole('button', 'Save PDF'));
+
+  // A request for the language model that never ends keeps the recognition running.
+  await app.page.context().route('**/*.traineddata*', noop);
+  await app.tapButton('Save PDF');
+  await inspectScreen('text recognition', app.getByRole('button', 'Open now'));
+  await app.tapButton('Open now');
+  await app.tapButton('Back');
+  await inspectScreen(
+    'Library during recognition',
+    app.getByRole('progressbar', 'Recognizing text…'),
+  );
 }

@@ -6,7 +6,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { SelectionMark } from '../SelectionMark';
-import { Touchable } from '../Touchable';
+import { Touchable, type TouchableProps } from '../Touchable';
 import { DocumentCover } from './DocumentCover';
 import { useDocumentSummary } from './useDocumentSummary';
 
@@ -30,7 +30,7 @@ export function getDocumentItemProps({
   onPress,
   onLongPress,
   isSelected,
-}: DocumentItemProps) {
+}: DocumentItemProps): TouchableProps {
   const role = isSelected === undefined ? 'button' : 'checkbox';
   return {
     role,
@@ -38,7 +38,7 @@ export function getDocumentItemProps({
     'aria-label': document.title,
     onPress,
     onLongPress,
-  } as const;
+  };
 }
 
 export function DocumentRow(props: DocumentItemProps & { hidesDate?: boolean }): ReactElement {

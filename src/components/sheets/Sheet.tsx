@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -56,6 +56,15 @@ export function Sheet({ title, description, isTall, onClose, children }: SheetPr
       }
     });
 
+  /** People tap outside to put the keyboard away, which must not discard what they entered. */
+  function dismissKeyboardOrSheet(): void {
+    if (Keyboard.isVisible()) {
+      Keyboard.dismiss();
+    } else {
+      onClose();
+    }
+  }
+
   const paddingBottom = isTablet ? SPACING.md : Math.max(insets.bottom, SPACING.md);
   const contentStyle = [styles.content, { paddingBottom }];
   const content = (
@@ -69,7 +78,13 @@ export function Sheet({ title, description, isTall, onClose, children }: SheetPr
       behavior="padding"
       style={[styles.overlay, isTablet && styles.centered, { paddingTop: insets.top + SPACING.lg }]}
     >
-      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <Pressable
+        testID="sheet-backdrop"
+        aria-hidden
+        tabIndex={-1}
+        onPress={dismissKeyboardOrSheet}
+        style={StyleSheet.absoluteFill}
+      />
       <Animated.View
         role="dialog"
         aria-modal
@@ -90,7 +105,7 @@ export function Sheet({ title, description, isTall, onClose, children }: SheetPr
               >
                 {title}
               </AppText>
-              <IconButton variant="plain" icon={X} label={t('close')} onPress={onClose} />
+              <IconButton icon={X} label={t('close')} onPress={onClose} />
             </View>
           </View>
         </GestureDetector>
@@ -125,7 +140,7 @@ const useStyles = createStyles((colors) => ({
     maxWidth: 560,
     maxHeight: 760,
     marginBottom: SPACING.xl,
-    paddingTop: SPACING.xs,
+    paddingTop: SPACING.sm,
     borderRadius: RADIUS.sheet,
     borderWidth: StyleSheet.hairlineWidth,
     borderColor: colors.border,
@@ -145,8 +160,10 @@ const useStyles = createStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: SPACING.md,
-    paddingRight: SPACING.xs,
-    paddingVertical: SPACING.xs,
+    gap: SPACING.sm,
+    paddingRight: SPACING.md - 2,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.sm,
   },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.md },
 }));

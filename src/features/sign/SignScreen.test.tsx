@@ -1,4 +1,5 @@
 import { screen, userEvent } from 'expo-router/testing-library';
+import { Keyboard } from 'react-native';
 
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { SIGNATURE_PATH } from '../../../test/fixtures/annotations';
@@ -52,4 +53,15 @@ it('deletes a saved signature after a confirmation', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Delete' }));
 
   expect(await screen.findByText('No signatures yet')).toBeOnTheScreen();
+});
+
+it('keeps the pad open when a tap outside it puts the keyboard away', async () => {
+  await renderApp(createFakeServices(), '/settings/signatures');
+  await userEvent.press(screen.getByRole('button', { name: 'New signature' }));
+  const backdrop = await screen.findByTestId('sheet-backdrop', { includeHiddenElements: true });
+  jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true);
+
+  await userEvent.press(backdrop);
+
+  expect(screen.getByRole('img', { name: 'Signature pad' })).toBeOnTheScreen();
 });

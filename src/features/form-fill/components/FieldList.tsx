@@ -23,6 +23,8 @@ const INPUT_VIEW_POSITION = 0.9;
 
 export interface FieldListHandle {
   scrollToField(field: FormField): void;
+  /** Activates the field, and focuses it if it takes text. */
+  editField(field: FormField): void;
 }
 
 interface FieldListProps {
@@ -53,7 +55,25 @@ export function FieldList({
   async function scrollToField(field: FormField, viewPosition: number): Promise<void> {
     await listRef.current?.scrollToIndex({ index: findIndex(field), viewPosition, animated: true });
   }
-  useImperativeHandle(ref, () => ({ scrollToField: (field) => void scrollToField(field, 0) }));
+
+  async function editField(field: FormField): Promise<void> {
+    if (field.type !== 'text' || field.isReadOnly) {
+      Keyboard.dismiss();
+    }
+    onActivate(field);
+    // Focusing before the scroll keeps further keystrokes out of the previous field.
+    const mountedInput = inputsByNameRef.current.get(field.name);
+    mountedInput?.focus();
+    await scrollToField(field, INPUT_VIEW_POSITION);
+    if (!mountedInput) {
+      inputsByNameRef.current.get(field.name)?.focus();
+    }
+  }
+
+  useImperativeHandle(ref, () => ({
+    scrollToField: (field) => void scrollToField(field, 0),
+    editField: (field) => void editField(field),
+  }));
 
   const revealActiveInput = useEffectEvent(
     () => void scrollToField(activeField, INPUT_VIEW_POSITION),
@@ -63,16 +83,12 @@ export function FieldList({
     return () => subscription.remove();
   }, []);
 
-  async function goToNextField(index: number): Promise<void> {
+  function goToNextField(index: number): void {
     const nextField = fields.slice(index + 1).find((field) => !field.isReadOnly);
-    if (nextField?.type !== 'text') {
-      Keyboard.dismiss();
-    }
     if (nextField) {
-      onActivate(nextField);
-      // Focusing before the scroll keeps further keystrokes out of the previous field.
-      inputsByNameRef.current.get(nextField.name)?.focus();
-      await scrollToField(nextField, INPUT_VIEW_POSITION);
+      void editField(nextField);
+    } else {
+      Keyboard.dismiss();
     }
   }
 
@@ -103,7 +119,7 @@ export function FieldList({
           inputRef={(input) => void inputsByNameRef.current.set(field.name, input)}
           onActivate={() => onActivate(field)}
           onChange={(value) => onChange(field, value)}
-          onSubmit={() => void goToNextField(index)}
+          onSubmit={() => goToNextField(index)}
         />
       </View>
     );

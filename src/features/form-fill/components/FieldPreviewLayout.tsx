@@ -1,16 +1,14 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MeasuredView } from '../../../components/MeasuredView';
 import type { FormField } from '../../../core/entities/FormField';
-import { getFieldCrop } from '../../../core/forms/getFieldCrop';
 import { createStyles } from '../../../theme/createStyles';
 import { CENTERED_COLUMN, PAPER_COLOR, RADIUS, SPACING } from '../../../theme/tokens';
 import { useWindowClass } from '../../../theme/useWindowClass';
 import { useIsKeyboardVisible } from '../data/useIsKeyboardVisible';
 import type { OpenForm } from '../OpenForm';
-import { useFillMessages } from '../useFillMessages';
-import { CroppedPage } from './CroppedPage';
+import { FieldPreview } from './FieldPreview';
 
 const WINDOW_HEIGHT_FRACTIONS = { phone: 0.19, tablet: 0.34 };
 /** Leaves more room to the content while the keyboard is open. */
@@ -19,24 +17,19 @@ const KEYBOARD_HEIGHT_FACTOR = 0.7;
 interface FieldPreviewLayoutProps {
   form: OpenForm;
   field: FormField;
+  onSelectField?: (field: FormField) => void;
   children: ReactNode;
 }
 
-/**
- * Shows the page around a field above `children`, or beside them on a tablet in landscape. A tap
- * switches between the field's surroundings and the page's whole width.
- */
+/** Shows the page around a field above `children`, or beside them on a tablet in landscape. */
 export function FieldPreviewLayout({
   form,
   field: { location },
+  onSelectField,
   children,
 }: FieldPreviewLayoutProps): ReactElement {
-  const t = useFillMessages();
   const styles = useStyles();
   const { isTablet, isLandscapeTablet } = useWindowClass();
-  const [isZoomToggled, setIsZoomToggled] = useState(false);
-  // A tablet starts at the page's width, and a phone at the field.
-  const showsPageWidth = isZoomToggled ? !isTablet : isTablet;
   const heightFraction =
     WINDOW_HEIGHT_FRACTIONS[isTablet ? 'tablet' : 'phone'] *
     (useIsKeyboardVisible() ? KEYBOARD_HEIGHT_FACTOR : 1);
@@ -44,25 +37,20 @@ export function FieldPreviewLayout({
   return (
     <View style={[styles.fill, isLandscapeTablet && styles.panes]}>
       <View style={isLandscapeTablet ? styles.sidePreview : [styles.topPreview, { height }]}>
-        <Pressable
-          role="button"
-          aria-label={t('pageCrop')}
-          onPress={() => setIsZoomToggled(!isZoomToggled)}
-          style={styles.viewport}
-        >
+        <View style={styles.viewport}>
           <MeasuredView>
             {(viewport) =>
               location && (
-                <CroppedPage
-                  key={location.pageIndex}
+                <FieldPreview
                   form={form}
                   location={location}
-                  crop={getFieldCrop(location, viewport, showsPageWidth)}
+                  viewport={viewport}
+                  onSelectField={onSelectField}
                 />
               )
             }
           </MeasuredView>
-        </Pressable>
+        </View>
       </View>
       <View style={styles.fill}>{children}</View>
     </View>

@@ -93,7 +93,11 @@ export function FillEditor({
   }
   return (
     <EditorScreen editor={editor} tool={fillTool} onSaved={offerNextSteps}>
-      <FieldPreviewLayout form={form} field={activeField}>
+      <FieldPreviewLayout
+        form={form}
+        field={activeField}
+        onSelectField={(field) => listRef.current?.editField(field)}
+      >
         <FieldList
           ref={listRef}
           fields={fields}

@@ -1,5 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { range } from 'es-toolkit';
+import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -30,6 +31,7 @@ export function ThumbnailRail({
 }: PageNavigationProps & { isVertical?: boolean }): ReactElement {
   const t = useCommonMessages();
   const styles = useStyles();
+  const isFocused = useIsFocused();
   const listRef = useRef<FlashListRef<number>>(null);
   const [viewportLength, setViewportLength] = useState(0);
   const pageIndexes = useMemo(() => range(document.pageCount), [document.pageCount]);
@@ -48,35 +50,40 @@ export function ThumbnailRail({
         isVertical ? styles.column : [styles.row, { width: pageIndexes.length * itemSize.width }]
       }
     >
-      <FlashList
-        ref={listRef}
-        horizontal={!isVertical}
-        data={pageIndexes}
-        onLoad={() => listRef.current?.scrollToOffset({ offset: centeredOffset, animated: false })}
-        showsHorizontalScrollIndicator={false}
-        showsVerticalScrollIndicator={false}
-        maintainVisibleContentPosition={{ disabled: true }}
-        renderItem={({ item }) => (
-          <Touchable
-            role="radio"
-            aria-checked={item === pageIndex}
-            aria-label={t('pageNumber', { pageNumber: item + 1 })}
-            onPress={() => onGoToPage(item)}
-            style={[styles.item, itemSize, item === pageIndex && styles.currentItem]}
-          >
-            <PageThumbnail document={document} pageIndex={item} bounds={bounds} />
-            {isVertical && (
-              <AppText
-                variant="label"
-                color="textSecondary"
-                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-              >
-                {item + 1}
-              </AppText>
-            )}
-          </Touchable>
-        )}
-      />
+      {/* A covered Viewer must not render thumbnails for each revision that an editor saves. */}
+      {isFocused && (
+        <FlashList
+          ref={listRef}
+          horizontal={!isVertical}
+          data={pageIndexes}
+          onLoad={() =>
+            listRef.current?.scrollToOffset({ offset: centeredOffset, animated: false })
+          }
+          showsHorizontalScrollIndicator={false}
+          showsVerticalScrollIndicator={false}
+          maintainVisibleContentPosition={{ disabled: true }}
+          renderItem={({ item }) => (
+            <Touchable
+              role="radio"
+              aria-checked={item === pageIndex}
+              aria-label={t('pageNumber', { pageNumber: item + 1 })}
+              onPress={() => onGoToPage(item)}
+              style={[styles.item, itemSize, item === pageIndex && styles.currentItem]}
+            >
+              <PageThumbnail document={document} pageIndex={item} bounds={bounds} />
+              {isVertical && (
+                <AppText
+                  variant="label"
+                  color="textSecondary"
+                  maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                >
+                  {item + 1}
+                </AppText>
+              )}
+            </Touchable>
+          )}
+        />
+      )}
     </View>
   );
 }
