@@ -5,8 +5,9 @@ import { cloneElement, findElements } from '../html/elements';
 import { fitText } from '../html/fitText';
 import { toFontFamily } from '../html/fonts';
 import { createOmission } from '../html/omissions';
+import { applyLineDashes } from './charts/applyLineDashes';
 import { configureCharts } from './charts/configureCharts';
-import { applyLineDashes, correctLegendColors } from './charts/correctSeriesStyles';
+import { correctLegend } from './charts/correctLegend';
 import { fitChartText } from './charts/fitChartText';
 import { fitPlotArea } from './charts/fitPlotArea';
 import { formatChartValues } from './charts/formatChartValues';
@@ -26,7 +27,7 @@ function refineCharts(charts: EChartsType[], chartXmls: Element[]): void {
       applyLineDashes(chart, chartXmls[index]);
       fitPlotArea(chart, chartXmls[index]);
     }
-    correctLegendColors(chart);
+    correctLegend(chart);
     fitChartText(chart);
   }
 }

@@ -1,4 +1,4 @@
-import { expect, test } from '../../../../../test/engine/officeTest';
+import { expect, findTextBox, test } from '../../../../../test/engine/officeTest';
 import { createPptx } from '../../../../../test/fixtures/office/createPptx';
 import {
   CACHED_SERIES,
@@ -108,4 +108,21 @@ test('extends the axis below zero for a stack of mixed signs', async ({ convertF
   );
 
   expect(pageTexts[0]).toContain('-40');
+});
+
+test('wraps a legend that is wider than its chart', async ({ convertFile }) => {
+  const names = ['North', 'East', 'South', 'West', 'Last'].map(
+    (name) => `${name} regional sales office`,
+  );
+  const categories = `<c:cat><c:strRef><c:strCache>${writePoints(names)}</c:strCache></c:strRef></c:cat>`;
+  const chartMarkup = '<c:legend><c:legendPos val="b"/></c:legend>';
+
+  const { pdf } = await convertFile(
+    createChartSlide(categories + writeNumbers('val', [1, 2, 3, 4, 5]), {
+      plotName: 'pieChart',
+      chartMarkup,
+    }),
+  );
+
+  expect((await findTextBox(pdf, 'Last regional sales office')).right).toBeLessThan(288);
 });
