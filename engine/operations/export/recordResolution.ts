@@ -35,10 +35,8 @@ function recordJpegResolution(jpeg: Uint8Array, dpi: number): Uint8Array {
   if (!parts) {
     return jpeg;
   }
-  const [density, thumbnailSize] = [
-    [dpi >> 8, dpi & 0xff],
-    [0, 0],
-  ];
+  const density = [dpi >> 8, dpi & 0xff];
+  const thumbnailSize = [0, 0];
   const payload = Uint8Array.of(...JFIF_PREFIX, ...density, ...density, ...thumbnailSize);
   const otherSegments = parts.segments.filter(({ marker }) => marker !== JPEG_MARKER.jfif);
   return joinJpeg({
