@@ -33,7 +33,8 @@ export function refineCorners(
   });
   const visibleCorners = intersectSides(sides);
   for (const index of hiddenSideIndexes) {
-    const direction = estimateDirection(visibleCorners, index, hiddenSideIndexes.length > 1);
+    const isOppositeHidden = hiddenSideIndexes.includes((index + 2) % 4);
+    const direction = estimateDirection(visibleCorners, index, isOppositeHidden);
     const ends: [Point, Point] = [corners[index], corners[(index + 1) % 4]];
     // The page lies to the right of each side.
     const origin = maxBy(ends, ({ x, y }) => x * direction.y - y * direction.x);
