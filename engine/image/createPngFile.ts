@@ -2,7 +2,9 @@ import { mergeUint8Arrays, typedArrayFor } from '@cantoo/pdf-lib';
 import CRC32 from 'crc-32';
 import { zlibSync } from 'fflate';
 
-import type { RasterLayout } from './Raster';
+import { releaseBytes } from '../runtime/releaseBytes';
+import { deflateRaster } from './deflateRaster';
+import type { Raster, RasterLayout } from './Raster';
 
 const SIGNATURE = typedArrayFor('\x89PNG\r\n\x1A\n');
 // The profile's name, its terminator and the compression method.
@@ -17,10 +19,19 @@ export interface PngColors {
   iccProfile?: Uint8Array;
 }
 
-/** Puts the PNG container around `imageData`: the parts of one zlib stream of filtered rows. */
+/** Releases the samples of `raster`. */
+export function encodePng(raster: Raster, colors?: PngColors): Uint8Array {
+  const imageData = deflateRaster(raster);
+  releaseBytes(raster.samples);
+  const png = createPngFile(raster, imageData, colors);
+  releaseBytes(imageData);
+  return png;
+}
+
+/** Puts the PNG container around `imageData`: filtered rows that are deflated already. */
 export function createPngFile(
   { width, height, channelCount, bitsPerComponent }: RasterLayout,
-  imageData: Uint8Array[],
+  imageData: Uint8Array,
   { palette, paletteAlphas, iccProfile }: PngColors = {},
 ): Uint8Array {
   const colorType = palette ? PALETTE_COLOR_TYPE : COLOR_TYPES_BY_CHANNEL_COUNT[channelCount];
@@ -35,7 +46,7 @@ export function createPngFile(
     ),
     ...createChunk('PLTE', palette),
     ...createChunk('tRNS', paletteAlphas),
-    ...imageData.flatMap((part) => createChunk('IDAT', part)),
+    ...createChunk('IDAT', imageData),
     ...createChunk('IEND', new Uint8Array()),
   ]);
 }

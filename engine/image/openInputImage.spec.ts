@@ -28,7 +28,7 @@ for (const orientation of [1, 6]) {
 
 test('refuses a huge PNG by its header', { tag: '@webkit' }, async ({ engine }) => {
   const layout = { ...HUGE_SIZE, channelCount: 3, bitsPerComponent: 8 };
-  const file = { name: 'huge.png', bytes: createPngFile(layout, [new Uint8Array(100)]) };
+  const file = { name: 'huge.png', bytes: createPngFile(layout, new Uint8Array(100)) };
 
   await expect(engine.run(createPdfFromImages, [file], {})).rejects.toMatchObject(TOO_LARGE_ERROR);
 });

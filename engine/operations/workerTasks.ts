@@ -1,4 +1,3 @@
-import { deflateBandTask } from '../image/deflateBandTask';
 import { renderPageFileTask } from '../pdf/pdfium/renderPageFiles';
 import type { Task } from '../runtime/tasks/Task';
 import { comparePageTask } from './compare/comparePageTask';
@@ -7,7 +6,6 @@ import { extractPageTextTask } from './extract-text/extractPageTextTask';
 
 /** A task Worker compiles all that these import when it starts, so none of them imports pdf-lib. */
 export const workerTasks: Task[] = [
-  deflateBandTask,
   analyzePageTask,
   comparePageTask,
   listLineRowsTask,

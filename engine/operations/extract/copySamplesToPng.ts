@@ -1,8 +1,7 @@
-import { createPngFile, type PngColors } from '../../image/createPngFile';
-import { encodePng } from '../../image/encodePng';
+import { createPngFile, encodePng, type PngColors } from '../../image/createPngFile';
 import { describeImage } from '../../pdf/images/describeImage';
 import { canReadRaster, readRaster } from '../../pdf/images/readRaster';
-import type { OperationContext } from '../../runtime/OperationContext';
+import type { EnginePlatform } from '../../runtime/OperationContext';
 import type { PaintedImage } from './findImages';
 import { isPngImageData } from './isPngImageData';
 import { readIccProfile } from './readIccProfile';
@@ -17,32 +16,31 @@ const PNG_BIT_DEPTHS = { gray: [1, 2, 4, 8, 16], rgb: [8, 16], palette: [1, 2, 4
  */
 export async function copySamplesToPng(
   image: PaintedImage,
-  context: OperationContext,
+  platform: EnginePlatform,
 ): Promise<Uint8Array | undefined> {
   const { stream } = image;
   const description = describeImage(stream);
   if (description.mask) {
-    const raster = await readMaskedRaster(stream, context);
+    const raster = await readMaskedRaster(stream, platform);
     return (
-      raster &&
-      encodePng(raster, context, { iccProfile: readIccProfile(description.displayColorSpace) })
+      raster && encodePng(raster, { iccProfile: readIccProfile(description.displayColorSpace) })
     );
   }
-  const colors = canReadRaster(stream) && (await readPngColors(image, context));
+  const colors = canReadRaster(stream) && (await readPngColors(image, platform));
   if (!colors) {
     return undefined;
   }
   if (await isPngImageData(stream, description)) {
-    return createPngFile(description, [stream.getContents()], colors);
+    return createPngFile(description, stream.getContents(), colors);
   }
-  const raster = await readRaster(stream, context);
-  return raster && encodePng(raster, context, colors);
+  const raster = await readRaster(stream, platform);
+  return raster && encodePng(raster, colors);
 }
 
 /** Returns `undefined` when PNG cannot express what the samples mean. */
 async function readPngColors(
   image: PaintedImage,
-  context: OperationContext,
+  platform: EnginePlatform,
 ): Promise<PngColors | undefined> {
   const { channelCount, bitsPerComponent, displayColorSpace, hasTransparency } = describeImage(
     image.stream,
@@ -53,5 +51,5 @@ async function readPngColors(
     return hasPngDepth ? { iccProfile: readIccProfile(displayColorSpace) } : undefined;
   }
   const fitsPalette = channelCount === 1 && PNG_BIT_DEPTHS.palette.includes(bitsPerComponent);
-  return fitsPalette ? readPalette(image, context) : undefined;
+  return fitsPalette ? readPalette(image, platform) : undefined;
 }

@@ -1,7 +1,7 @@
 import { isEqual } from 'es-toolkit';
 
 import type { EmbeddedImage } from '../../../src/core/operations/listEmbeddedResources';
-import { encodePng } from '../../image/encodePng';
+import { encodePng } from '../../image/createPngFile';
 import { readJpegIccProfile, replaceJpegIccProfile } from '../../image/jpeg/jpegIccProfile';
 import { joinJpeg } from '../../image/jpeg/jpegSegments';
 import { packColors, packColorsAndAlpha } from '../../image/packPixels';
@@ -10,7 +10,7 @@ import { decodeImageStream } from '../../pdf/images/decodeImageStream';
 import { describeImage } from '../../pdf/images/describeImage';
 import { findSizeError } from '../../pdf/images/findSizeError';
 import { readPlainJpeg } from '../../pdf/images/readPlainJpeg';
-import type { OperationContext } from '../../runtime/OperationContext';
+import type { EnginePlatform } from '../../runtime/OperationContext';
 import { releaseBytes } from '../../runtime/releaseBytes';
 import { copySamplesToPng } from './copySamplesToPng';
 import type { PaintedImage } from './findImages';
@@ -30,7 +30,7 @@ export function predictFormat({ stream }: PaintedImage): ImageFile['format'] {
 /** Returns an image at full resolution, by the first way that loses nothing. */
 export async function exportImage(
   image: PaintedImage,
-  context: OperationContext,
+  platform: EnginePlatform,
 ): Promise<ImageFile> {
   const jpeg = copyJpeg(image);
   if (jpeg) {
@@ -40,7 +40,7 @@ export async function exportImage(
   if (sizeError) {
     throw sizeError;
   }
-  const png = (await copySamplesToPng(image, context)) ?? (await renderToPng(image, context));
+  const png = (await copySamplesToPng(image, platform)) ?? (await renderToPng(image, platform));
   return { format: 'png', bytes: png };
 }
 
@@ -57,12 +57,12 @@ function copyJpeg({ stream }: PaintedImage): Uint8Array | undefined {
 
 async function renderToPng(
   { stream, fillColor }: PaintedImage,
-  context: OperationContext,
+  platform: EnginePlatform,
 ): Promise<Uint8Array> {
-  const pixels = await decodeImageStream(stream, context, { fillColor });
+  const pixels = await decodeImageStream(stream, platform, { fillColor });
   const raster = isOpaque(pixels) ? packColors(pixels) : packColorsAndAlpha(pixels);
   if (raster.samples.buffer !== pixels.data.buffer) {
     releaseBytes(pixels.data);
   }
-  return encodePng(raster, context);
+  return encodePng(raster);
 }

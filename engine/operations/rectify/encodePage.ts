@@ -1,8 +1,7 @@
 import type { ScanFilter } from '../../../src/core/operations/rectifyImage';
-import { encodePng } from '../../image/encodePng';
+import { encodePng } from '../../image/createPngFile';
 import { packColors } from '../../image/packPixels';
-import type { RgbaImage } from '../../runtime/ImageCodec';
-import type { OperationContext } from '../../runtime/OperationContext';
+import type { ImageCodec, RgbaImage } from '../../runtime/ImageCodec';
 
 const ORIGINAL_QUALITY = 0.85;
 const BEST_QUALITY = 0.75;
@@ -14,13 +13,13 @@ const MAX_PAGE_BYTES = 370_000;
 export async function encodePage(
   page: RgbaImage,
   filter: ScanFilter,
-  context: OperationContext,
+  codec: ImageCodec,
 ): Promise<{ name: string; bytes: Uint8Array }> {
   if (filter === 'blackAndWhite') {
-    return { name: 'page.png', bytes: await encodePng(packColors(page), context) };
+    return { name: 'page.png', bytes: encodePng(packColors(page)) };
   }
   const encodeJpeg = (quality: number): Promise<Uint8Array> =>
-    context.imageCodec.encodePixels(page, { format: 'jpeg', quality });
+    codec.encodePixels(page, { format: 'jpeg', quality });
   if (filter === 'original') {
     return { name: 'page.jpg', bytes: await encodeJpeg(ORIGINAL_QUALITY) };
   }

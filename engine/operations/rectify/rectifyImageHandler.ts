@@ -37,7 +37,7 @@ export const rectifyImageHandler = implementOperation(rectifyImage, async (optio
       eraseBackgroundSlivers(page);
     }
   }
-  const { name, bytes } = await encodePage(page, filter, context);
+  const { name, bytes } = await encodePage(page, filter, context.imageCodec);
   releaseBytes(page.data);
   await context.writeFile(name, bytes);
   return { widthPx: page.width, heightPx: page.height };

@@ -6,7 +6,5 @@ import type { TaskContext } from '../OperationContext';
  */
 export interface Task<Input = unknown, Result = unknown> {
   name: string;
-  /** Defaults to true, which rules out task Workers for large input files. */
-  readsInputFiles?: boolean;
   run(input: Input, context: TaskContext): Promise<Result>;
 }

@@ -23,7 +23,7 @@ export async function* runTasks<Input, Result>(
   maxThreadCount: number,
 ): AsyncGenerator<Result> {
   const { taskWorkers } = context;
-  const threadCount = getThreadCount(task, context, maxThreadCount);
+  const threadCount = getThreadCount(context, maxThreadCount);
   const inputFiles = context.inputFiles.map((file) =>
     pick(file, ['uri', 'name', 'sizeBytes', 'password']),
   );
@@ -48,11 +48,10 @@ export async function* runTasks<Input, Result>(
 }
 
 function getThreadCount(
-  { readsInputFiles = true }: Task,
   { inputFiles, taskWorkers }: OperationContext,
   maxThreadCount: number,
 ): number {
-  const inputBytes = readsInputFiles ? sumBy(inputFiles, ({ sizeBytes }) => sizeBytes) : 0;
+  const inputBytes = sumBy(inputFiles, ({ sizeBytes }) => sizeBytes);
   const workerCount = Math.min(taskWorkers?.maxCount ?? 0, MAX_COPIED_BYTES / inputBytes);
   return Math.floor(clamp(Math.min(maxThreadCount, 1 + workerCount), 1, MAX_THREAD_COUNT));
 }
