@@ -78,7 +78,7 @@ test('shrinks overflowing text to no less than half its size', async ({ convertF
 test('counts up from the start of a numbered list', async ({ convertFile }) => {
   const item =
     '<a:p><a:pPr><a:buAutoNum type="arabicPeriod" startAt="3"/></a:pPr><a:r><a:t>Item</a:t></a:r></a:p>';
-  const shapes = `<p:sp><p:spPr><a:xfrm>${POSITION}</a:xfrm></p:spPr><p:txBody><a:bodyPr/>${item.repeat(3)}</p:txBody></p:sp>`;
+  const shapes = `<p:sp><p:spPr><a:xfrm>${SLIDE_POSITION}</a:xfrm></p:spPr><p:txBody><a:bodyPr/>${item.repeat(3)}</p:txBody></p:sp>`;
 
   const { pageTexts } = await convertFile(createPptx([{ shapes }]));
 
@@ -86,7 +86,7 @@ test('counts up from the start of a numbered list', async ({ convertFile }) => {
 });
 
 test('outlines a shape that only its shadow sets apart', async ({ convertFile }) => {
-  const shapes = `<p:sp><p:spPr><a:xfrm>${POSITION}</a:xfrm><a:prstGeom prst="rect"/>
+  const shapes = `<p:sp><p:spPr><a:xfrm>${SLIDE_POSITION}</a:xfrm><a:prstGeom prst="rect"/>
     <a:solidFill><a:srgbClr val="FFFFFF"/></a:solidFill><a:effectLst><a:outerShdw/></a:effectLst></p:spPr></p:sp>`;
 
   const { pdf } = await convertFile(createPptx([{ shapes }]));

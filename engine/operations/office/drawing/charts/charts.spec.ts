@@ -4,11 +4,11 @@ import {
   CACHED_SERIES,
   CHART_GRAPHIC,
   createChartPart,
-  EXTENT,
+  SLIDE_POSITION,
   type ChartOptions,
 } from '../../../../../test/fixtures/office/graphics';
 
-const FRAME = `<p:graphicFrame><p:xfrm><a:off x="0" y="0"/><a:ext ${EXTENT}/></p:xfrm>${CHART_GRAPHIC}</p:graphicFrame>`;
+const FRAME = `<p:graphicFrame><p:xfrm>${SLIDE_POSITION}</p:xfrm>${CHART_GRAPHIC}</p:graphicFrame>`;
 const GREEN_FILL = '<a:solidFill><a:srgbClr val="008800"/></a:solidFill>';
 
 function createChartSlide(series: string, options?: ChartOptions) {
