@@ -13,35 +13,34 @@ export async function tourAi(tour: Tour): Promise<void> {
   await app.openFile(await createTextPdf([''], { name: 'Scan.pdf' }));
   await openAiFeature(app, 'Chat');
   await inspectScreen('no provider', app.getByRole('heading', 'Connect an AI provider'));
-  await app.relaunch();
+  await returnToLibrary(app);
 
   await buyPro(app);
   await addProvider(app, provider.baseUrl);
   await app.tapButton('Scan');
   await openAiFeature(app, 'Chat');
   await inspectScreen('no readable text', app.getByRole('button', 'Run OCR'));
-  await app.relaunch();
+  await returnToLibrary(app);
 
   await app.openFile(await createLease());
   await tourChat(tour);
   await tourSummary(tour);
-  await app.relaunch();
+  await returnToLibrary(app);
   await tourTranslate(tour);
-  await app.relaunch();
+  await returnToLibrary(app);
   await tourAutoTag(tour);
-  await app.relaunch();
-
-  await app.tapButton('Rental agreement');
-  await openAiFeature(app, 'Chat');
-  await app.page.route(`**${CHAT_PATH}`, (route) => route.abort('connectionrefused'));
-  await app.fillField('Ask about this document', 'Are pets allowed?');
-  await app.tapButton('Send');
-  await inspectScreen('unreachable provider', app.getByText(/not reachable$/));
 }
 
 async function openAiFeature(app: AppDriver, name: string): Promise<void> {
   await app.tapButton('AI');
   await app.tapButton(new RegExp(`^${name}`));
+}
+
+/** Closes an AI screen and the Viewer behind it. */
+async function returnToLibrary(app: AppDriver): Promise<void> {
+  await app.tapButton('Back');
+  await app.getByRole('button', 'AI').waitFor();
+  await app.tapButton('Back');
 }
 
 async function tourChat({ app, inspectScreen }: Tour): Promise<void> {
@@ -58,6 +57,12 @@ async function tourChat({ app, inspectScreen }: Tour): Promise<void> {
   await app.tapButton(/^AI provider:/);
   await inspectScreen('provider picker', app.getByRole('button', 'Manage providers'));
   await app.tapButton('Close');
+
+  await app.page.route(`**${CHAT_PATH}`, (route) => route.abort('connectionrefused'));
+  await app.fillField('Ask about this document', 'Are pets allowed?');
+  await app.tapButton('Send');
+  await inspectScreen('unreachable provider', app.getByText(/not reachable$/));
+  await app.page.unrouteAll();
   await app.tapButton('Back');
 }
 
