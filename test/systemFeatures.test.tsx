@@ -14,7 +14,7 @@ it('keeps the screen awake only once a job runs', async () => {
 
   fireEvent.press(screen.getByRole('button', { name: 'Back up now' }));
 
-  await screen.findByText(/^Your backup .* is ready/);
+  await screen.findByText(/^Your backup is ready/);
   expect(useKeepAwake).toHaveBeenCalled();
 });
 
