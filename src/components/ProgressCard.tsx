@@ -18,7 +18,9 @@ export function ProgressCard(props: { label: string; fraction: number }): ReactE
         <AppText variant="bodyStrong" style={styles.label}>
           {props.label}
         </AppText>
-        <AppText color="textSecondary">{formatPercent(props.fraction)}</AppText>
+        <AppText color="textSecondary" style={styles.percent}>
+          {formatPercent(props.fraction)}
+        </AppText>
       </View>
       <ProgressBar {...props} />
     </Card>
@@ -27,5 +29,6 @@ export function ProgressCard(props: { label: string; fraction: number }): ReactE
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 12 },
-  label: { flexGrow: 1, maxWidth: '85%' },
+  label: { maxWidth: '85%' },
+  percent: { marginLeft: 'auto' },
 });

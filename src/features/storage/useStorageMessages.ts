@@ -46,7 +46,7 @@ export const useStorageMessages = defineMessages('storage', {
     documents: 'Documentos',
     earlierRevisions: 'Versiones anteriores',
     freeUpSpace: 'Liberar espacio',
-    otherData: 'Índice de búsqueda y otros datos',
+    otherData: 'Índice y otros datos',
     title: 'Almacenamiento',
     used: 'en uso en este teléfono',
     versionsDeleted: 'Versiones anteriores eliminadas',
