@@ -32,6 +32,7 @@ function createPlatformProject(platform) {
     roots: ROOTS,
     testMatch: ['**/*.test.tsx', '**/src/adapters/**/*.test.ts'],
     setupFiles: ['<rootDir>/test/setUpReactNative.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/unmountAfterEach.ts'],
     transform: {
       '\\.[jt]sx?$': babelTransform,
       '\\.mjs$': babelTransform,

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { AppState, View } from 'react-native';
 
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
@@ -87,10 +87,10 @@ it('opens Photos again on return from Settings after a denial', async () => {
 
 it('turns the torch off when the user leaves', async () => {
   await renderApp(createFakeServices(), '/scan');
-  await userEvent.press(await screen.findByRole('switch', { name: 'Torch' }));
+  fireEvent.press(await screen.findByRole('switch', { name: 'Torch' }));
 
-  await userEvent.press(screen.getByRole('tab', { name: 'Library' }));
-  await userEvent.press(screen.getByRole('tab', { name: 'Scan' }));
+  fireEvent.press(screen.getByRole('tab', { name: 'Library' }));
+  fireEvent.press(screen.getByRole('tab', { name: 'Scan' }));
 
   expect(await screen.findByRole('switch', { name: 'Torch' })).not.toBeChecked();
 });
