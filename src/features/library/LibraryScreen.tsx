@@ -58,6 +58,10 @@ export function LibraryScreen(): ReactElement {
   const documents = filterDocuments(sortedDocuments, filter);
   const selectedDocuments = useDocumentsById(selectedIds);
   const isSelecting = selectedDocuments.length > 0;
+  const toggleDocument = useCallback(
+    (documentId: string) => setSelectedIds((current) => xor(current, [documentId])),
+    [],
+  );
   // A tool that opens takes the selection with it.
   useFocusEffect(useCallback(() => () => setSelectedIds([]), []));
 
@@ -121,7 +125,7 @@ export function LibraryScreen(): ReactElement {
             {addButtons}
           </EmptyState>
         }
-        onToggle={(documentId) => setSelectedIds((current) => xor(current, [documentId]))}
+        onToggle={toggleDocument}
       />
     );
   }

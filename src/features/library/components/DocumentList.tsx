@@ -1,24 +1,18 @@
 import { FlashList } from '@shopify/flash-list';
 import { chunk } from 'es-toolkit';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Share from 'lucide-react-native/icons/share';
-import type { ReactElement } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DocumentRow } from '../../../components/documents/DocumentRow';
 import { useDocumentMenu } from '../../../components/documents/useDocumentMenu';
 import { useShareDocuments } from '../../../components/documents/useShareDocuments';
-import { playImpactHaptic } from '../../../components/haptics';
-import { IconButton } from '../../../components/IconButton';
-import { openDocument } from '../../../components/navigation';
 import type { Document } from '../../../core/entities/Document';
 import { useCommonMessages } from '../../../i18n/useCommonMessages';
 import { SPACING } from '../../../theme/tokens';
 import { useIsGridLayout } from '../data/useIsGridLayout';
 import { useLibraryMessages } from '../useLibraryMessages';
-import { DocumentStatus } from './DocumentStatus';
-import { DocumentTile } from './DocumentTile';
+import { DocumentItem } from './DocumentItem';
 
 const MIN_GRID_COLUMN_COUNT = 2;
 const PREFERRED_TILE_WIDTH = 160;
@@ -31,6 +25,7 @@ interface DocumentListProps {
   selectedIds: string[] | undefined;
   header: ReactElement;
   emptyState: ReactElement;
+  /** Has to be stable. */
   onToggle: (documentId: string) => void;
 }
 
@@ -60,32 +55,22 @@ export function DocumentList({
       { icon: Share, label: common('share'), onPress: () => shareDocuments.mutate([document]) },
     ]);
   }
+  const showMenuRef = useRef(showMenu);
+  useEffect(() => {
+    showMenuRef.current = showMenu;
+  });
+  const showLatestMenu = useCallback((document: Document) => showMenuRef.current(document), []);
 
-  function renderDocument(document: Document, columnIndex: number): ReactElement {
-    const itemProps = {
-      document,
-      isSelected: selectedIds?.includes(document.id),
-      onPress: () => (selectedIds ? onToggle(document.id) : openDocument(document.id)),
-      onLongPress: () => {
-        playImpactHaptic();
-        onToggle(document.id);
-      },
-      trailing: !selectedIds && (
-        <IconButton
-          variant="plain"
-          icon={EllipsisVertical}
-          label={t('documentMenu', { title: document.title })}
-          onPress={() => showMenu(document)}
-        />
-      ),
-      children: <DocumentStatus document={document} />,
-    };
-    return isGrid ? (
-      <DocumentTile key={columnIndex} {...itemProps} width={listWidth / columnCount} />
-    ) : (
-      <DocumentRow key={columnIndex} {...itemProps} />
-    );
-  }
+  const renderDocument = (document: Document, columnIndex: number): ReactElement => (
+    <DocumentItem
+      key={columnIndex}
+      document={document}
+      tileWidth={isGrid ? listWidth / columnCount : undefined}
+      isSelected={selectedIds?.includes(document.id)}
+      onToggle={onToggle}
+      onShowMenu={showLatestMenu}
+    />
+  );
 
   return (
     <FlashList
