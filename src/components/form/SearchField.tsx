@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useCommonMessages } from '../../i18n/useCommonMessages';
 import { createStyles } from '../../theme/createStyles';
 import { RADIUS, SPACING } from '../../theme/tokens';
+import { MAX_BAR_FONT_SCALE } from '../Header';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { ThemedTextInput } from './TextField';
@@ -27,6 +28,7 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactEl
         role="searchbox"
         aria-label={label}
         placeholder={label}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

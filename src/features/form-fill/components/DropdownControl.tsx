@@ -1,5 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
@@ -67,7 +68,9 @@ export function DropdownControl({
 
   return (
     <>
-      <FieldLabel field={field} />
+      <View style={styles.label}>
+        <FieldLabel field={field} />
+      </View>
       <Touchable
         aria-label={`${field.label}: ${valueText || t('choose')}`}
         onPress={() => void askForValue(selectOption)}
@@ -102,5 +105,6 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
+  label: { paddingHorizontal: SPACING.xs },
   value: { flex: 1 },
 }));
