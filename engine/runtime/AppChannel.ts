@@ -72,11 +72,10 @@ export class AppChannel {
     }
   }
 
-  /** Consumes `chunk`, which has at most CHUNK_SIZE_BYTES. Resolves when the app has written it. */
-  async appendOutput(requestId: number, outputIndex: number, chunk: Bytes): Promise<void> {
-    const reply = this.callApp(requestId, { method: 'appendOutput', outputIndex }, toBase64(chunk));
-    releaseBytes(chunk);
-    await reply;
+  /** `chunk` has at most CHUNK_SIZE_BYTES. Returns its buffer for reuse once the app has written it. */
+  async appendOutput(requestId: number, outputIndex: number, chunk: Bytes): Promise<ArrayBuffer> {
+    await this.callApp(requestId, { method: 'appendOutput', outputIndex }, toBase64(chunk));
+    return transfer(chunk.buffer, [chunk.buffer]);
   }
 
   private callApp(requestId: number, call: FileCall, data = ''): Promise<string> {

@@ -7,7 +7,8 @@ function createTransfer() {
   const chunksByOutputIndex = [];
   const appendOutput = async (_requestId, outputIndex, chunk) => {
     chunksByOutputIndex[outputIndex] ??= [];
-    chunksByOutputIndex[outputIndex].push(chunk);
+    chunksByOutputIndex[outputIndex].push(chunk.slice());
+    return chunk.buffer;
   };
   return { transfer: new FileTransfer({ appendOutput }, 1), chunksByOutputIndex };
 }

@@ -17,7 +17,9 @@ export class FileTransfer {
   private readonly channel: RemoteAppChannel;
   private readonly requestId: number;
   private readonly pendingWrites = new Set<Promise<unknown>>();
-  private readonly buffer = new Uint8Array(CHUNK_SIZE_BYTES);
+  // Filling new memory takes several times as long as filling a used buffer.
+  private readonly idleBuffers: ArrayBuffer[] = [];
+  private buffer = new Uint8Array(CHUNK_SIZE_BYTES);
   private bufferedByteCount = 0;
   private measuredUntilMs = 0;
 
@@ -71,10 +73,12 @@ export class FileTransfer {
     if (this.outputs.length === 0) {
       return;
     }
-    const chunk = this.buffer.slice(0, this.bufferedByteCount);
+    const chunk = this.buffer.subarray(0, this.bufferedByteCount);
+    this.buffer = new Uint8Array(this.idleBuffers.pop() ?? new ArrayBuffer(CHUNK_SIZE_BYTES));
     this.bufferedByteCount = 0;
     const write: Promise<unknown> = this.channel
       .appendOutput(this.requestId, this.outputs.length - 1, transfer(chunk, [chunk.buffer]))
+      .then((buffer) => this.idleBuffers.push(buffer))
       .then(() => this.pendingWrites.delete(write));
     this.pendingWrites.add(write);
     if (this.pendingWrites.size >= MAX_PENDING_CHUNK_COUNT) {

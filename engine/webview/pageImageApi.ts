@@ -6,7 +6,6 @@ import type { Size } from '../../src/core/geometry/shapes';
 import { loadImageElement } from '../image/loadImageElement';
 import { releaseCanvas } from '../runtime/canvas';
 import type { ImageEncoding, RgbaImage } from '../runtime/ImageCodec';
-import { releaseBytes } from '../runtime/releaseBytes';
 
 /** The part of the image codec that needs the main thread: only there can WebKit read a Blob. */
 export const pageImageApi = {
@@ -21,7 +20,6 @@ export const pageImageApi = {
     return transfer(bitmap, [bitmap]);
   },
 
-  /** Consumes `data`. */
   async encodeSmallImage(
     { data, width, height }: RgbaImage,
     { format, quality }: ImageEncoding,
@@ -34,7 +32,6 @@ export const pageImageApi = {
     context.putImageData(new ImageData(data, width, height), 0, 0);
     const [, base64] = canvas.toDataURL(`image/${format}`, quality).split(',');
     releaseCanvas(canvas);
-    releaseBytes(data);
     return fromBase64(base64);
   },
 
