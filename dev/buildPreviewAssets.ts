@@ -8,7 +8,13 @@ import { PROJECT_DIRECTORY } from '../scripts/paths';
 
 const PUBLIC_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dev/browser/public');
 
-const SCRIPT_NAMES = ['fileServiceWorker', 'fileWorker', 'pdfViewer', 'sqliteWorker'];
+const SCRIPT_NAMES = [
+  'fileServiceWorker',
+  'fileWorker',
+  'imageWorker',
+  'pdfViewer',
+  'sqliteWorker',
+];
 
 /** Paths in node_modules, by their path in the public directory. */
 const COPIED_FILES = {

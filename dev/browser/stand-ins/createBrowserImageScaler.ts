@@ -1,4 +1,7 @@
+import { transfer, wrap } from 'comlink';
+
 import { AppError } from '../../../src/core/AppError';
+import type { Size } from '../../../src/core/geometry/shapes';
 import {
   canBeTransparent,
   limitPixelCount,
@@ -6,6 +9,15 @@ import {
 } from '../../../src/core/images/imageScaling';
 import type { ImageFile, ImageScaler } from '../../../src/core/ports/ImageScaler';
 import type { BrowserFileStore } from './createBrowserFileStore';
+
+export type EncodeBitmap = (
+  bitmap: ImageBitmap,
+  size: Size,
+  encoding: ImageEncodeOptions,
+) => Promise<Blob>;
+
+// The phones scale images off the app's thread too.
+const encodeBitmap = wrap<EncodeBitmap>(new Worker('/imageWorker.js', { type: 'module' }));
 
 /** Chromium reads no HEIC, which the phones do. */
 export function createBrowserImageScaler(fileStore: BrowserFileStore): ImageScaler {
@@ -28,14 +40,9 @@ export async function saveBitmap(
   maxPixelCount: number,
 ): Promise<ImageFile> {
   const { width, height } = limitPixelCount(bitmap, maxPixelCount);
-  const canvas = new OffscreenCanvas(width, height);
-  canvas.getContext('2d', { willReadFrequently: true })?.drawImage(bitmap, 0, 0, width, height);
-  bitmap.close();
   const format = canBeTransparent(name) ? 'png' : 'jpeg';
-  const blob = await canvas.convertToBlob({
-    type: `image/${format}`,
-    quality: SCALED_JPEG_QUALITY,
-  });
+  const encoding = { type: `image/${format}`, quality: SCALED_JPEG_QUALITY };
+  const blob = await encodeBitmap(transfer(bitmap, [bitmap]), { width, height }, encoding);
   const uri = `${fileStore.cacheDirectoryUri}ImageManipulator/${crypto.randomUUID()}.${format}`;
   await fileStore.writeBlob(uri, blob);
   return { uri, name, width, height, sizeBytes: blob.size };

@@ -1,4 +1,4 @@
-import { partition, sumBy } from 'es-toolkit';
+import { chunk, delay, partition, sumBy } from 'es-toolkit';
 
 import {
   batchPassages,
@@ -21,6 +21,7 @@ import type { ModelClient } from './ModelClient';
 const LEVEL_PROGRESS_SHARE = 0.85;
 /** Notes longer than this share of their text would take too many paid levels to converge. */
 const MAX_NOTE_LENGTH_RATIO = 0.8;
+const PASSAGES_PER_STEP = 50;
 
 interface SummaryRequest extends SummaryOptions, ModelOptions {
   onProgress?: (fraction: number) => void;
@@ -65,7 +66,7 @@ function summarizePassages(
   let progress = 0;
 
   async function reducePassages(maxPromptTokens: number): Promise<Passage[]> {
-    const batches = batchPassages(passages, getNoteInstructions(maxPromptTokens), maxPromptTokens);
+    const batches = await batchInSteps(passages, maxPromptTokens);
     const progressPerBatch = ((1 - progress) * LEVEL_PROGRESS_SHARE) / batches.length;
     const notes = await mapConcurrently(batches, model.concurrency, async (batch) => {
       const batchNotes = await writeNotes(model, batch, notesByPrompt);
@@ -90,6 +91,22 @@ function summarizePassages(
     }
     return model.requestText(createSummaryPrompt(passages, instructions));
   });
+}
+
+/** Equals `batchPassages`, which would block the app's JS thread on a long document. */
+async function batchInSteps(passages: Passage[], maxPromptTokens: number): Promise<Passage[][]> {
+  const instructions = getNoteInstructions(maxPromptTokens);
+  const batches: Passage[][] = [];
+  for (const nextPassages of chunk(passages, PASSAGES_PER_STEP)) {
+    if (batches.length > 0) {
+      await delay(0);
+    }
+    const unfilledBatch = batches.pop() ?? [];
+    batches.push(
+      ...batchPassages([...unfilledBatch, ...nextPassages], instructions, maxPromptTokens),
+    );
+  }
+  return batches;
 }
 
 /** Returns one note, or several when the batch proves too long for the model. */

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { range } from 'es-toolkit';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
@@ -31,7 +31,8 @@ export function ThumbnailRail({
 }: PageNavigationProps & { isVertical?: boolean }): ReactElement {
   const t = useCommonMessages();
   const styles = useStyles();
-  const isFocused = useIsFocused();
+  // Deferred, so that the Viewer appears before the rail's cells render.
+  const isFocused = useDeferredValue(useIsFocused(), false);
   const listRef = useRef<FlashListRef<number>>(null);
   const [viewportLength, setViewportLength] = useState(0);
   const pageIndexes = useMemo(() => range(document.pageCount), [document.pageCount]);
