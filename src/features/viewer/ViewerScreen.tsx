@@ -1,5 +1,5 @@
 import { clamp } from 'es-toolkit';
-import { useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PagePositionButton } from '../../components/documents/PagePositionButton';
@@ -38,6 +38,8 @@ export function ViewerScreen({
   const { isLandscapeTablet } = useWindowClass();
   const viewRef = useRef<PdfViewHandle>(null);
   const [areControlsVisible, setAreControlsVisible] = useState(true);
+  // Deferred, so that the page starts to load before the controls render.
+  const areControlsRendered = useDeferredValue(areControlsVisible, false);
   const [findPosition, setFindPosition] = useState<FindPosition | undefined>(
     initialQuery ? { query: initialQuery, pageIndex: initialPageIndex } : undefined,
   );
@@ -96,7 +98,7 @@ export function ViewerScreen({
           onTap={() => setAreControlsVisible((areVisible) => !areVisible)}
         />
       </View>
-      {areControlsVisible && (
+      {areControlsRendered && (
         <View style={styles.controls}>
           <ViewerHeader {...navigationProps} onFind={() => void showFindPanel()} />
           <View style={styles.pageControls}>
