@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 
 import { QueryView } from '../../components/QueryView';
 import { listFormFields } from '../../core/operations/listFormFields';
@@ -11,15 +11,19 @@ export function FillScreen(props: Omit<FillEditorProps, 'fields'>): ReactElement
   const t = useFillMessages();
   const { document } = props;
   const query = useDocumentQuery(listFormFields, document, {});
+  const fields = useMemo(
+    () =>
+      (query.data?.result.fields ?? [])
+        .filter(({ location, type }) => location !== null && type !== 'button')
+        .map((field, index) => ({
+          ...field,
+          label: field.label || t('unlabelledField', { fieldNumber: index + 1 }),
+        })),
+    [query.data, t],
+  );
   return (
     <QueryView query={query} screenTitle={document.title}>
       {({ result }) => {
-        const fields = result.fields
-          .filter(({ location, type }) => location !== null && type !== 'button')
-          .map((field, index) => ({
-            ...field,
-            label: field.label || t('unlabelledField', { fieldNumber: index + 1 }),
-          }));
         if (fields.every(({ type }) => type === 'signature')) {
           return (
             <NoFieldsScreen
